@@ -1,0 +1,77 @@
+import expo from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+
+const UI = ['src/screens', 'src/components', 'src/navigation', 'src/context', 'App.js'];
+const SHIPPED = ['src', 'backend', 'contract', 'plugins', 'App.js', 'index.js'];
+const PHONE_ONLY_MODULES = [
+  '@maplibre/*',
+  '@react-native-firebase/*',
+  '@react-native-async-storage/*',
+  'expo-*',
+  '!expo-status-bar',
+];
+
+const forbid = (target, from, message) => ({ target, from, message });
+
+const IMPORT_DIRECTIONS = [
+  forbid(SHIPPED, ['dev', 'test', 'bench'], 'Nothing that ships imports dev tooling.'),
+  forbid(
+    [...UI, 'src/stores', 'src/services', 'src/rules', 'src/config'],
+    'src/device',
+    'Only an entry imports device adapters.',
+  ),
+  forbid(['src/stores', 'src/services', 'src/rules'], UI, 'Only the UI imports the UI.'),
+  forbid(['src/components', 'src/context'], 'src/screens', 'Shared pieces import no screen.'),
+  forbid(['src/services', 'src/rules'], 'src/stores', 'Stores sit above services and rules.'),
+  forbid('src/rules', 'src/services', 'Rules are pure.'),
+  forbid(['contract', 'backend'], 'src', 'The app and the backend share only contract/.'),
+  forbid(['contract', 'src'], 'backend', 'The app and the backend share only contract/.'),
+];
+
+const NO_STAND_IN_SWITCH = 'An entry hands stand-ins in; shipped code never picks one.';
+const SHIPPED_SYNTAX = [
+  { selector: 'Identifier[name="__DEV__"]', message: NO_STAND_IN_SWITCH },
+  { selector: 'BinaryExpression > Literal[value="web"]', message: NO_STAND_IN_SWITCH },
+  { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Visible text goes through i18next.' },
+  {
+    selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+    message: 'Colours belong in src/config/theme.js.',
+  },
+];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'dev/public/', 'test-results/'] },
+  ...expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }],
+    },
+  },
+  {
+    files: ['backend/**', 'bench/**', 'dev/**', 'plugins/**', 'test/**', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/phone/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['src/**', 'contract/**', 'App.js', 'index.js'],
+    ignores: ['src/config/theme.js'],
+    rules: { 'no-console': 'error', 'no-restricted-syntax': ['error', ...SHIPPED_SYNTAX] },
+  },
+  {
+    files: ['src/**', 'App.js'],
+    ignores: ['src/device/**'],
+    rules: { 'no-restricted-imports': ['error', { patterns: PHONE_ONLY_MODULES }] },
+  },
+  {
+    files: ['src/services/**', 'src/rules/**', 'contract/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [...PHONE_ONLY_MODULES, 'expo', 'react', 'react-*', 'node:*'] },
+      ],
+    },
+  },
+];

@@ -1,0 +1,13 @@
+export { default as auth } from './auth.js';
+export { default as common } from './common.js';
+export { default as files } from './files.js';
+export { default as map } from './map.js';
+export { default as markers } from './markers.js';
+export { default as nearby } from './nearby.js';
+export { default as network } from './network.js';
+export { default as recorder } from './recorder.js';
+export { default as settings } from './settings.js';
+export { default as storage } from './storage.js';
+export { default as traces } from './traces.js';
+export { default as upload } from './upload.js';
+export { default as zones } from './zones.js';

@@ -1,0 +1,12 @@
+export const MARKER_PRESETS = [
+  'gate',
+  'bench',
+  'pathJunction',
+  'steps',
+  'bridge',
+  'crossing',
+  'signpost',
+  'drinkingWater',
+  'busStop',
+  'surfaceChange',
+];

@@ -1,0 +1,3 @@
+const ImportButton = () => null;
+
+export default ImportButton;

@@ -1,0 +1,3 @@
+const NearbyScreen = () => null;
+
+export default NearbyScreen;

@@ -1,0 +1,3 @@
+const NOTHING = { overlay: { sources: {}, layers: [] }, notice: null };
+
+export const useNearbyOverlay = () => NOTHING;

@@ -1,0 +1,3 @@
+const AboutScreen = () => null;
+
+export default AboutScreen;

@@ -1,0 +1,3 @@
+const TraceDetailScreen = () => null;
+
+export default TraceDetailScreen;

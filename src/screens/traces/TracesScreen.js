@@ -1,0 +1,3 @@
+const TracesScreen = () => null;
+
+export default TracesScreen;

@@ -1,0 +1,3 @@
+const ZoneEditorScreen = () => null;
+
+export default ZoneEditorScreen;

@@ -1,0 +1,3 @@
+const ZonesScreen = () => null;
+
+export default ZonesScreen;
