@@ -6,7 +6,7 @@ import {
   joinTags,
   splitTags,
 } from '@treadline/contract/trace-details.js';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const SOUND = { description: 'Towpath', tags: '', visibility: 'trackable' };
 
