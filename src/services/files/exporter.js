@@ -1,0 +1,64 @@
+import { AppError } from '../../rules/app-error.js';
+import { gpxFileName } from '../../rules/gpx/file-name.js';
+import { GPX_MIME_TYPE } from '../../rules/gpx/writer.js';
+import { createPacer } from './pacer.js';
+
+/**
+ * A name that came with an imported file was not written for publication: other apps put the time
+ * of setting off in it, or "Home to work". It is left out until the user renames the trace.
+ */
+const ownName = (trace) => (trace.name === trace.importedName ? '' : trace.name);
+
+const nothingLeftError = ({ zones }) => {
+  if (zones.length === 0) return new AppError('files.export.tooFewPoints');
+  const widened = zones.find((zone) => zone.hasPublishingCircle);
+  return widened
+    ? new AppError('files.export.allInCircle', { zone: widened.name })
+    : new AppError('files.export.allInZone', { zone: zones[0].name });
+};
+
+/** Writes the files that other people get to see, cut by today's zones and the trim. */
+export const createExporter = ({ preferences, sync, publishing, outgoingFiles, writeTrace }) => {
+  const planFor = async (trace) => {
+    const plan = await publishing.plan(trace);
+    if (plan.pointCount === 0) throw nothingLeftError(plan.withheld);
+    return plan;
+  };
+
+  const write = async (trace, { ranges, pointCount, markers, name }, onProgress) => {
+    const pace = createPacer(onProgress);
+    const file = await outgoingFiles.write(gpxFileName(name), (append) =>
+      writeTrace(trace, { ranges, name, markers }, async (text, writtenCount) => {
+        await append(text);
+        await pace(writtenCount / pointCount);
+      }),
+    );
+    onProgress?.(1);
+    return file;
+  };
+
+  /** A new phone does not know the user's zones until it has synced, which brings the secret too. */
+  const ensureZonesAreKnown = async () => {
+    if (preferences.state.getState().publishingSecret) return;
+    try {
+      await sync.syncNow();
+    } catch (cause) {
+      throw new AppError('files.export.needsSync', {}, { cause });
+    }
+  };
+
+  return {
+    start: outgoingFiles.clearLeftovers,
+
+    /** The caller removes the file. It has no markers: OSM would only publish their notes. */
+    writeForUpload: async (trace, { onProgress } = {}) =>
+      write(trace, { ...(await planFor(trace)), markers: [], name: ownName(trace) }, onProgress),
+
+    share: async (trace, { onProgress } = {}) => {
+      await ensureZonesAreKnown();
+      const plan = await planFor(trace);
+      const name = plan.pointCount === trace.storedPointCount ? trace.name : ownName(trace);
+      await outgoingFiles.share(await write(trace, { ...plan, name }, onProgress), GPX_MIME_TYPE);
+    },
+  };
+};
