@@ -1,0 +1,126 @@
+import { Mutex } from 'async-mutex';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../rules/app-error.js';
+import { createSessionStorage } from './session-storage.js';
+
+const grantSchema = z.object({
+  userId: z.int(),
+  displayName: z.string(),
+  accessToken: z.string().min(1),
+  osmToken: z.string().min(1),
+});
+
+const LOGIN_PAGE_ERRORS = {
+  cancelled: 'auth.cancelled',
+  denied: 'auth.denied',
+  failed: 'auth.failed',
+};
+
+export const createAuth = (parts) => {
+  const { config, authorize, transport, crashReports, beforeOwnerChange } = parts;
+  const state = createStore(() => ({ status: 'loading', account: null, ownerId: null }));
+  const storage = createSessionStorage(parts);
+  // Guards storage and state together, so that nobody reads one user's tokens as another's.
+  const mutex = new Mutex();
+  let signingIn = null;
+
+  const publish = ({ account, ownerId }) => {
+    state.setState({ status: account ? 'signedIn' : 'signedOut', account, ownerId });
+    crashReports.setUserId(account?.userId ?? null);
+  };
+
+  const start = () =>
+    mutex.runExclusive(async () => {
+      if (state.getState().status !== 'loading') return;
+      const record = await storage.readRecord();
+      if (!record.account) await storage.removeTokens();
+      publish(record);
+    });
+
+  /** The identity of `account` stands for the session: each sign-in makes a new object. */
+  const readSession = () =>
+    mutex.runExclusive(async () => {
+      const { account } = state.getState();
+      return { account, tokens: account && (await storage.readTokens()) };
+    });
+
+  /** The owner stays, so that a recording goes on and its draft is there after signing in again. */
+  const expire = (account) =>
+    mutex.runExclusive(async () => {
+      if (state.getState().account !== account) return;
+      const record = { account: null, ownerId: account.userId };
+      // If this cannot be saved, the next launch meets the same 401.
+      await Promise.allSettled([storage.writeRecord(record), storage.removeTokens()]);
+      publish(record);
+    });
+
+  const withTokens = async (ownerId, send) => {
+    const { account, tokens } = await readSession();
+    if (!account || (ownerId !== undefined && ownerId !== account.userId)) {
+      throw new AppError('network.unauthorized');
+    }
+    try {
+      return await send(tokens);
+    } catch (error) {
+      if (error.code === 'network.unauthorized') await expire(account);
+      throw error;
+    }
+  };
+
+  const obtainGrant = async () => {
+    const { type, ...body } = await authorize({ osmUrl: config.osmUrl, clientId: config.clientId });
+    if (type !== 'success') throw new AppError(LOGIN_PAGE_ERRORS[type]);
+    const reply = await transport.request('POST', '/auth/callback', { body }).catch((error) => {
+      throw [400, 401, 403].includes(error.details.status) ? new AppError('auth.refused') : error;
+    });
+    const { data, error } = grantSchema.safeParse(reply);
+    if (error) throw new AppError('network.garbled');
+    return data;
+  };
+
+  const signIn = async () => {
+    const { userId, displayName, ...tokens } = await obtainGrant();
+    await beforeOwnerChange(userId);
+    const account = { userId, displayName, signedInAt: new Date().toISOString() };
+    // Ended first, so that a kill halfway cannot leave the old account with the new tokens.
+    if (state.getState().account) await expire(state.getState().account);
+    await mutex.runExclusive(async () => {
+      await storage.writeTokens(tokens);
+      await storage.writeRecord({ account, ownerId: userId });
+      publish({ account, ownerId: userId });
+    });
+    return account;
+  };
+
+  const getToken = async () => (await readSession()).tokens?.accessToken ?? null;
+
+  const signOut = async () => {
+    await beforeOwnerChange(null);
+    const accessToken = await getToken().catch(() => null);
+    await mutex.runExclusive(async () => {
+      await storage.writeRecord({ account: null, ownerId: null });
+      await storage.removeTokens();
+      publish({ account: null, ownerId: null });
+    });
+    if (!accessToken) return;
+    const headers = { Authorization: `Bearer ${accessToken}` };
+    // Offline, the server's session is left to expire: its only token has just been destroyed.
+    await transport.request('POST', '/auth/signout', { headers }).catch(() => {});
+  };
+
+  return {
+    state,
+    start,
+    /** A second tap joins the attempt that is under way. */
+    signIn: () => {
+      signingIn ??= signIn().finally(() => {
+        signingIn = null;
+      });
+      return signingIn;
+    },
+    signOut,
+    getToken,
+    withTokens,
+  };
+};

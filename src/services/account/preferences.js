@@ -1,0 +1,108 @@
+import { DEFAULT_SETTINGS, settingsPatchSchema } from '@treadline/contract/settings.js';
+import { MAX_ZONES, zoneFieldsSchema, zoneIdSchema } from '@treadline/contract/zone.js';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../rules/app-error.js';
+import { editReplica, viewReplica } from '../../rules/replica.js';
+
+const NOT_LOADED = {
+  isLoaded: false,
+  settings: DEFAULT_SETTINGS,
+  zones: [],
+  publishingSecret: null,
+  error: null,
+};
+
+const flagKey = (name) => `treadline.seen.v1.${name}`;
+
+const check = (schema, input) => {
+  const { data, error } = schema.safeParse(input);
+  if (!error) return data;
+  const [{ path, keys }] = error.issues;
+  throw new AppError('settings.invalid', { field: path[0] ?? keys?.[0] ?? 'id' });
+};
+
+/** Keeps the identity of what a sync left unchanged, so that nothing is redrawn or cut again. */
+const reuseUnchanged = (next, previous) => {
+  const hasSameZones =
+    next.zones.length === previous.zones.length &&
+    next.zones.every((zone, index) => shallow(zone, previous.zones[index]));
+  return {
+    ...next,
+    settings: shallow(next.settings, previous.settings) ? previous.settings : next.settings,
+    zones: hasSameZones ? previous.zones : next.zones,
+  };
+};
+
+/** The current owner's settings and zones. A change shows only once it has been saved. */
+export const createPreferences = ({ auth, replicas, keyValue, randomUUID, onEdit }) => {
+  const state = createStore(() => NOT_LOADED);
+  const views = new WeakMap();
+  const currentOwnerId = () => auth.state.getState().ownerId;
+
+  const viewOf = (replica) => {
+    if (!views.has(replica)) {
+      const view = { ...viewReplica(replica), isLoaded: true, error: null };
+      views.set(replica, reuseUnchanged(view, state.getState()));
+    }
+    return views.get(replica);
+  };
+
+  const publish = () => {
+    const replica = replicas.loaded.getState()[currentOwnerId()];
+    state.setState(replica ? viewOf(replica) : NOT_LOADED, true);
+  };
+
+  const reload = async () => {
+    const ownerId = currentOwnerId();
+    publish();
+    if (ownerId === null) return;
+    await replicas.read(ownerId).catch((error) => {
+      if (ownerId === currentOwnerId()) state.setState({ error });
+    });
+  };
+
+  replicas.loaded.subscribe(publish);
+  auth.state.subscribe(reload);
+
+  /** `chooseValues` runs in turn with other edits and syncs, on the newest view. */
+  const edit = async (chooseValues) => {
+    const ownerId = currentOwnerId();
+    if (ownerId === null) throw new AppError('network.unauthorized');
+    const saved = await replicas.update(ownerId, (replica) =>
+      editReplica(replica, chooseValues(viewOf(replica)), Date.now()),
+    );
+    onEdit();
+    return viewOf(saved);
+  };
+
+  const saveZone = async (zone) => {
+    const id = check(zoneIdSchema, zone.id ?? randomUUID());
+    const fields = check(zoneFieldsSchema, zone);
+    const findIn = ({ zones }) => zones.find((other) => other.id === id);
+    const saved = await edit((view) => {
+      const existing = findIn(view);
+      if (!existing && view.zones.length >= MAX_ZONES) {
+        throw new AppError('zones.tooMany', { limit: MAX_ZONES });
+      }
+      return { [id]: { ...fields, createdAt: existing?.createdAt ?? new Date().toISOString() } };
+    });
+    return findIn(saved);
+  };
+
+  return {
+    state,
+    start: reload,
+    reload,
+    load: async (ownerId) => viewOf(await replicas.read(ownerId)),
+    changeSettings: async (patch) => {
+      await edit(() => check(settingsPatchSchema, patch));
+    },
+    saveZone,
+    deleteZone: async (id) => {
+      await edit(() => ({ [check(zoneIdSchema, id)]: null }));
+    },
+    hasSeen: async (name) => (await keyValue.getItem(flagKey(name))) !== null,
+    markSeen: (name) => keyValue.setItem(flagKey(name), 'true'),
+  };
+};

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { AppError } from '../../rules/app-error.js';
+
+const RECORD_KEY = 'treadline.account';
+const ACCESS_TOKEN_KEY = 'treadline.accessToken';
+const OSM_TOKEN_KEY = 'treadline.osmToken';
+
+const recordSchema = z.object({
+  version: z.literal(1),
+  ownerId: z.int().nullable(),
+  account: z
+    .object({ userId: z.int(), displayName: z.string(), signedInAt: z.string() })
+    .nullable(),
+});
+
+const failingAs =
+  (code, work) =>
+  async (...args) => {
+    try {
+      return await work(...args);
+    } catch (cause) {
+      throw new AppError(code, {}, { cause });
+    }
+  };
+
+/**
+ * Who is signed in is kept apart from their tokens, so a locked keychain signs nobody out. That
+ * record is also the install marker: iOS keeps tokens when the app is removed, but not the record.
+ */
+export const createSessionStorage = ({ keyValue, secrets }) => ({
+  readRecord: failingAs('auth.unreadable', async () => {
+    const text = await keyValue.getItem(RECORD_KEY);
+    return text === null ? { ownerId: null, account: null } : recordSchema.parse(JSON.parse(text));
+  }),
+  writeRecord: failingAs('settings.saveFailed', ({ ownerId, account }) =>
+    keyValue.setItem(RECORD_KEY, JSON.stringify({ version: 1, ownerId, account })),
+  ),
+  readTokens: failingAs('auth.keychainFailed', async () => ({
+    accessToken: await secrets.get(ACCESS_TOKEN_KEY),
+    osmToken: await secrets.get(OSM_TOKEN_KEY),
+  })),
+  writeTokens: failingAs('auth.keychainFailed', async ({ accessToken, osmToken }) => {
+    await secrets.set(ACCESS_TOKEN_KEY, accessToken);
+    await secrets.set(OSM_TOKEN_KEY, osmToken);
+  }),
+  // Never fails: a token left behind is not used, and each signed-out launch tries again.
+  removeTokens: () =>
+    Promise.allSettled([ACCESS_TOKEN_KEY, OSM_TOKEN_KEY].map(async (key) => secrets.remove(key))),
+});
