@@ -1,0 +1,19 @@
+import { createHash } from 'node:crypto';
+import { CLIENT } from '../osm/accounts.js';
+
+/** The same on every run, so that sessions and encrypted zones outlive a restart. Not secret. */
+const devKey = (purpose) => createHash('sha256').update(`treadline dev ${purpose}`).digest('hex');
+
+/** The settings of a backend on loopback that talks to a stand-in OSM. */
+export const backendEnv = ({ port, databaseUrl, osm }) => ({
+  HOST: '127.0.0.1',
+  PORT: String(port),
+  DATABASE_URL: databaseUrl,
+  JWT_SECRET: devKey('sessions'),
+  DATA_KEY: devKey('data'),
+  OSM_URL: osm.url,
+  OSM_API_URL: osm.apiUrl,
+  OSM_CLIENT_ID: CLIENT.id,
+  OAUTH_REDIRECT_URIS: CLIENT.redirectUris.join(','),
+  CORS_ORIGINS: new URL(CLIENT.redirectUris[0]).origin,
+});
