@@ -1,0 +1,94 @@
+import { FIREBASE_FILES, hasFirebaseFiles } from './plugins/firebase-files.js';
+import { PERMISSION_TEXTS, toInfoPlistStrings } from './plugins/permission-texts.js';
+import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
+import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
+import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
+import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
+import { colors } from './src/config/theme.js';
+
+const appId = process.env.APP_ID || 'app.treadline';
+const buildNumber = process.env.BUILD_NUMBER || '1';
+const hasFirebase = hasFirebaseFiles();
+
+if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
+
+const LOCATION = {
+  locationWhenInUsePermission: PERMISSION_TEXTS.en.whenInUse,
+  locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.en.always,
+  locationAlwaysPermission: PERMISSION_TEXTS.en.always,
+  // Never asked for, but expo-location links the motion API and Apple then requires the text.
+  motionUsagePermission: PERMISSION_TEXTS.en.motion,
+  isIosBackgroundLocationEnabled: true,
+  isAndroidBackgroundLocationEnabled: true,
+  isAndroidForegroundServiceEnabled: true,
+  androidForegroundServiceIcon: './assets/notification-icon.png',
+};
+
+const SPLASH = { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.splash };
+
+const FIREBASE_PLUGINS = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+  withFirebaseSessionsOff,
+];
+
+export default ({ config }) => ({
+  name: 'Treadline',
+  slug: 'treadline',
+  version: config.version,
+  scheme: 'treadline',
+  platforms: ['android', 'ios'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: colors.screen,
+  icon: './assets/icon.png',
+  locales: {
+    en: { ios: toInfoPlistStrings(PERMISSION_TEXTS.en) },
+    es: { ios: toInfoPlistStrings(PERMISSION_TEXTS.es) },
+  },
+  ios: {
+    bundleIdentifier: appId,
+    buildNumber,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.ios }),
+  },
+  android: {
+    package: appId,
+    versionCode: Number(buildNumber),
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.screen,
+    },
+    allowBackup: false,
+    permissions: [
+      'android.permission.POST_NOTIFICATIONS',
+      // Fixes arrive as persisted jobs, and scheduling one without this crashes (expo/expo#48935).
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+    ],
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+    ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.android }),
+  },
+  plugins: [
+    '@maplibre/maplibre-react-native',
+    ['expo-dev-client', { addGeneratedScheme: false }],
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    ['expo-location', LOCATION],
+    // Android's phone-to-phone transfer ignores `allowBackup`. This plugin's rules keep the
+    // databases out of it.
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', SPLASH],
+    withBuildSettingsCheck,
+    withDatabaseOutOfBackups,
+    withoutBackgroundFetch,
+    ...(hasFirebase ? FIREBASE_PLUGINS : []),
+  ],
+  extra: { hasFirebase },
+});

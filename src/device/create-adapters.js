@@ -1,0 +1,53 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { getLocales } from 'expo-localization';
+import { Linking } from 'react-native';
+
+import { appState } from './app-state.js';
+import { createAuthorize } from './authorize.js';
+import { createClock } from './clock.js';
+import { createCrashReports } from './crash-reports.js';
+import { openDatabase } from './database.js';
+import { createFiles } from './files.js';
+import { createLocation } from './location.js';
+import { secrets } from './secrets.js';
+
+const KEEP_AWAKE_TAG = 'recording';
+
+// Comforts must not fail a recording: Android has no window to keep awake once the app is swiped
+// away, and not every device can vibrate.
+const ignoreFailure = (promise) => promise.catch(() => {});
+
+const keepAwake = {
+  set: (isOn) =>
+    ignoreFailure(
+      isOn ? activateKeepAwakeAsync(KEEP_AWAKE_TAG) : deactivateKeepAwake(KEEP_AWAKE_TAG),
+    ),
+};
+
+const haptics = { tick: () => ignoreFailure(impactAsync(ImpactFeedbackStyle.Medium)) };
+
+/** Everything that the services need from a phone. */
+export const createAdapters = () => {
+  const { scheme, extra } = Constants.expoConfig;
+  return {
+    crashReports: createCrashReports(extra),
+    appState,
+    authorize: createAuthorize({ redirectUri: `${scheme}://auth` }),
+    clock: createClock(),
+    deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
+    fetch: (url, init) => fetch(url, init),
+    files: createFiles({ appState }),
+    haptics,
+    keepAwake,
+    keyValue: AsyncStorage,
+    location: createLocation(),
+    openDatabase,
+    openUrl: (url) => Linking.openURL(url),
+    randomUUID,
+    secrets,
+  };
+};

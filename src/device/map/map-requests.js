@@ -1,0 +1,14 @@
+import { LogManager, TransformRequestManager } from '@maplibre/maplibre-react-native';
+
+/** Call it before the first map is shown. */
+export const prepareMapRequests = ({ appVersion, backendUrl }) => {
+  // OpenStreetMap's tile servers block a library's default User-Agent.
+  TransformRequestManager.addHeader({
+    id: 'user-agent',
+    name: 'User-Agent',
+    value: `Treadline/${appVersion} (+${backendUrl})`,
+  });
+  // Messages about failed requests name tiles, and a tile is a position.
+  LogManager.setLogLevel('error');
+  LogManager.onLog(() => true);
+};
