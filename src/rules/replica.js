@@ -81,7 +81,8 @@ export const acceptReply = (replica, reply, sentSerial, nowMs) => {
   );
   const localOnlyKeys = [];
   for (const [key, kept] of Object.entries(replica.confirmed)) {
-    if (confirmed[key]?.updatedAt >= kept.updatedAt) continue;
+    const wasSent = replica.pending[key]?.serial <= sentSerial;
+    if (confirmed[key] && (wasSent || confirmed[key].updatedAt >= kept.updatedAt)) continue;
     confirmed[key] = kept;
     if (!pending[key]) localOnlyKeys.push(key);
   }
