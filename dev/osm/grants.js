@@ -2,10 +2,9 @@ import { createHash, randomBytes } from 'node:crypto';
 
 const CODE_LIFETIME_MS = 600_000;
 
-const newSecret = () => randomBytes(32).toString('base64url');
+const digest = (text) => createHash('sha256').update(text).digest('base64url');
 
-export const s256Challenge = (verifier) =>
-  createHash('sha256').update(verifier).digest('base64url');
+export const s256Challenge = digest;
 
 const withoutLoopbackPort = (uri) => uri.replace(/^(http:\/\/127\.0\.0\.1):\d+(?=\/)/, '$1');
 
@@ -21,9 +20,10 @@ export const meetsChallenge = ({ challenge, challengeMethod }, verifier) => {
 export const createGrants = () => {
   const codes = new Map();
   const tokens = new Map();
+  let revocationCount = 0;
 
   const issueCode = (grant) => {
-    const code = newSecret();
+    const code = randomBytes(32).toString('base64url');
     codes.set(code, { ...grant, expiresAtMs: Date.now() + CODE_LIFETIME_MS });
     return code;
   };
@@ -33,11 +33,15 @@ export const createGrants = () => {
     return grant?.expiresAtMs > Date.now() ? grant : undefined;
   };
 
-  /** The same user and scopes get the same token back, so a user's devices share one. */
+  /**
+   * The same user and scopes get the same token back, so a user's devices share one. Its value is
+   * derived, not drawn, so that restarting the stand-in need not sign a developer out.
+   */
   const issueToken = (login, scopes) => {
     const scope = [...scopes].sort().join(' ');
     const existing = [...tokens.values()].find((it) => it.login === login && it.scope === scope);
-    const token = existing ?? { value: newSecret(), login, scope, createdAtMs: Date.now() };
+    const value = digest(`${login} ${scope} ${revocationCount}`);
+    const token = existing ?? { value, login, scope, createdAtMs: Date.now() };
     tokens.set(token.value, token);
     return token;
   };
@@ -48,8 +52,12 @@ export const createGrants = () => {
     return issueToken(login, scopes);
   };
 
+  const revokeToken = (value) => {
+    if (tokens.delete(value)) revocationCount += 1;
+  };
+
   const revokeTokens = (login) => {
-    for (const token of tokens.values()) if (token.login === login) tokens.delete(token.value);
+    for (const token of tokens.values()) if (token.login === login) revokeToken(token.value);
   };
 
   return {
@@ -58,7 +66,7 @@ export const createGrants = () => {
     redeemCode,
     issueToken,
     findToken: (value) => tokens.get(value),
-    revokeToken: (value) => tokens.delete(value),
+    revokeToken,
     revokeTokens,
   };
 };

@@ -43,12 +43,12 @@ const createHandle = ({ faults, grants, traces, traffic }) => ({
 export const startOsm = async ({
   port = 0,
   importDelayMs,
-  firstTraceId = 5001,
+  firstUploadId = 5001,
   clientSecret,
 } = {}) => {
   const faults = createFaults();
   const grants = createGrants();
-  const traces = createTraceStore({ importDelayMs, firstTraceId });
+  const traces = createTraceStore({ importDelayMs, firstUploadId });
   const traffic = createTraffic();
   const osm = createHandle({ faults, grants, traces, traffic });
   const endpoint = (name) => [traffic.record(name), faults.inject(name)];

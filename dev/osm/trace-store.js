@@ -4,16 +4,16 @@ import { isGzip, readImportablePoints } from './importer.js';
 /** OSM deletes a trace whose import fails, so that looks the same as one its owner deleted. */
 const exists = ({ status }) => status === 'pending' || status === 'imported';
 
+const newTrace = (details) => ({ uploadedAtMs: Date.now(), points: [], ...details });
+
 /**
  * Every trace at the stand-in. An upload's status goes from `unlisted` (the file is taken, but the
  * request is still being worked on) to `pending`, then `imported` or `failed`, or `deleted`.
  */
-export const createTraceStore = ({ importDelayMs, firstTraceId }) => {
+export const createTraceStore = ({ importDelayMs, firstUploadId }) => {
   const uploads = [];
   const publicTraces = [];
-  let nextId = firstTraceId;
-
-  const newTrace = (details) => ({ id: nextId++, uploadedAtMs: Date.now(), ...details });
+  let nextUploadId = firstUploadId;
 
   const runImport = async (upload) => {
     const outcome = upload.importError
@@ -28,7 +28,8 @@ export const createTraceStore = ({ importDelayMs, firstTraceId }) => {
   const take = ({ bytes, ...details }) => {
     const isGzipped = isGzip(bytes);
     const text = () => (isGzipped ? gunzipSync(bytes) : bytes).toString();
-    const upload = newTrace({ ...details, status: 'unlisted', points: [], bytes, isGzipped, text });
+    const id = nextUploadId++;
+    const upload = newTrace({ id, ...details, status: 'unlisted', bytes, isGzipped, text });
     uploads.push(upload);
     return upload;
   };
@@ -45,6 +46,7 @@ export const createTraceStore = ({ importDelayMs, firstTraceId }) => {
   /** Adds somebody's imported trace. Its points are `{ lat, lon, timeMs, segment? }`. */
   const addPublicTrace = (details) => {
     const trace = newTrace({
+      id: publicTraces.length + 1,
       login: 'demo_mapper_1',
       name: 'survey.gpx',
       description: 'Survey',

@@ -1,5 +1,6 @@
 import { startBackend } from '../../backend/src/start.js';
 import { backendEnv } from '../../dev/launcher/backend-env.js';
+import { demoTraces } from '../../dev/osm/demo-traces.js';
 import { startOsm } from '../../dev/osm/server.js';
 import { authorizeAt } from './authorize.js';
 import { createTestDatabase } from './test-database.js';
@@ -13,6 +14,7 @@ export { createTestDatabase };
 export const startServers = async ({ env: overrides = {}, ...osmOptions } = {}) => {
   const database = await createTestDatabase();
   const osm = await startOsm({ clientSecret: overrides.OSM_CLIENT_SECRET, ...osmOptions });
+  demoTraces().forEach(osm.addPublicTrace);
   const env = { ...backendEnv({ port: 0, databaseUrl: database.url, osm }), ...overrides };
   const backend = await startBackend(env).catch(async (error) => {
     await Promise.all([osm.close(), database.drop()]);

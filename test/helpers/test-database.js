@@ -9,10 +9,10 @@ const withDatabase = (url, name) => url.replace(/^(\w+:\/\/[^/?]*)[^?]*/, `$1/${
 /** A throwaway database, on the server that DATABASE_URL names or else on the local one. */
 export const createTestDatabase = async () => {
   const name = `treadline_test_${randomBytes(6).toString('hex')}`;
-  const { DATABASE_URL } = process.env;
+  const serverUrl = process.env.DATABASE_URL;
   await run(`CREATE DATABASE ${name}`);
   return {
-    url: DATABASE_URL ? withDatabase(DATABASE_URL, name) : localDatabaseUrl(name),
+    url: serverUrl ? withDatabase(serverUrl, name) : localDatabaseUrl(name),
     drop: () => run(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`),
   };
 };
