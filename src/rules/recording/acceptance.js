@@ -1,0 +1,78 @@
+import { distanceM } from '../geo.js';
+import { createZoneFinder } from '../zones.js';
+import { createMotionFilter } from './motion-filter.js';
+
+/** Receivers tick a few milliseconds early or late; without this, every other point would slip. */
+const INTERVAL_JITTER_MS = 50;
+
+export const isAccurateEnough = ({ accuracyM }, settings) =>
+  accuracyM !== null && accuracyM <= settings.maxAccuracyM;
+
+const isDue = (fix, lastKept, { recordMode, distanceM: spacingM, intervalS }) =>
+  recordMode === 'time'
+    ? fix.timeMs - lastKept.timeMs >= intervalS * 1000 - INTERVAL_JITTER_MS
+    : distanceM(lastKept, fix) >= spacingM;
+
+/**
+ * Turns timed fixes into the points to store: the zone check, then accuracy, then motion, then
+ * spacing. Accepted points wait here, each with `startsSegment`, until they are reported saved.
+ */
+export const createAcceptance = ({ periods, lastStored }) => {
+  let rules = null;
+  let unsaved = [];
+  let lastKept = lastStored;
+  let lastOfferedMs = lastStored?.timeMs ?? -Infinity;
+  let lastSound = null;
+  let mustBreak = true;
+
+  const motion = createMotionFilter((fix, isBreak) => {
+    // A doubted fix may have waited while a zone was made around it.
+    const isInZone = rules.finder.zoneAt(fix);
+    if (isBreak || isInZone || fix.period !== lastSound?.period) mustBreak = true;
+    lastSound = fix;
+    if (isInZone || (lastKept && !isDue(fix, lastKept, rules.settings))) return;
+    const startsSegment = mustBreak || Boolean(rules.finder.zoneBetween(lastKept, fix));
+    unsaved.push({ ...fix, startsSegment });
+    lastKept = fix;
+    mustBreak = false;
+  });
+
+  const judge = (fix) => {
+    if (rules.finder.zoneAt(fix)) {
+      // However poor its accuracy or odd its time, no line may join across it.
+      motion.release();
+      mustBreak = true;
+      if (fix.period) periods.noteZone(fix, true);
+    } else if (fix.period && fix.timeMs > lastOfferedMs && isAccurateEnough(fix, rules.settings)) {
+      lastOfferedMs = fix.timeMs;
+      periods.noteZone(fix, false);
+      motion.offer(fix);
+    }
+  };
+
+  /** Points that are waiting for a full disk to free must obey the zones made meanwhile. */
+  const applyToUnsaved = ({ zoneAt, zoneBetween }) => {
+    unsaved = unsaved
+      .map((point, index) =>
+        index > 0 && zoneBetween(unsaved[index - 1], point)
+          ? { ...point, startsSegment: true }
+          : point,
+      )
+      .filter((point) => !zoneAt(point));
+  };
+
+  return {
+    offer: (fixes, { settings, zones }) => {
+      const finder = zones === rules?.zones ? rules.finder : createZoneFinder(zones);
+      if (finder !== rules?.finder) applyToUnsaved(finder);
+      rules = { settings, zones, finder };
+      fixes.forEach(judge);
+    },
+    release: motion.release,
+    lastSoundFix: () => lastSound,
+    unsavedPoints: () => unsaved,
+    markSaved: (count) => {
+      unsaved = unsaved.slice(count);
+    },
+  };
+};

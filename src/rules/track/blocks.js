@@ -1,0 +1,64 @@
+import { joinLines, lineOfPoints, simplifyLine } from './line.js';
+import { joinProfiles, profileOfPoints, thinProfile } from './profile.js';
+import { mergeSummaries, summarize } from './summary.js';
+
+/**
+ * Full blocks of points are summarised at three sizes, so a few dozen pieces cover any range of a
+ * million-point track. These sizes are part of the stored format.
+ */
+export const BLOCK_LEVELS = [
+  { pointCount: 256, maxVertices: 64, profileShares: 16 },
+  { pointCount: 4096, maxVertices: 256, profileShares: 64 },
+  { pointCount: 65_536, maxVertices: 384, profileShares: 96 },
+];
+export const TOP_LEVEL = BLOCK_LEVELS.length - 1;
+/** Below the smallest blocks lie the points themselves. */
+export const POINT_LEVEL = -1;
+
+export const blockRange = (level, position) => {
+  const { pointCount } = BLOCK_LEVELS[level];
+  return { fromSeq: position * pointCount, toSeq: (position + 1) * pointCount - 1 };
+};
+
+/** The blocks that fill up as a track grows from one length to another, smallest first. */
+export const blocksFilled = (countBefore, countAfter) =>
+  BLOCK_LEVELS.flatMap(({ pointCount }, level) => {
+    const firstPosition = Math.floor(countBefore / pointCount);
+    const length = Math.floor(countAfter / pointCount) - firstPosition;
+    return Array.from({ length }, (_, index) => ({ level, position: firstPosition + index }));
+  });
+
+/** Splits a range, in order, into runs of the largest whole blocks that fit. */
+export const coverRange = ({ fromSeq, toSeq }, level = TOP_LEVEL) => {
+  if (fromSeq > toSeq) return [];
+  if (level === POINT_LEVEL) return [{ level, fromSeq, toSeq }];
+  const { pointCount } = BLOCK_LEVELS[level];
+  const start = Math.ceil(fromSeq / pointCount) * pointCount;
+  const end = Math.floor((toSeq + 1) / pointCount) * pointCount;
+  if (start >= end) return coverRange({ fromSeq, toSeq }, level - 1);
+  return [
+    ...coverRange({ fromSeq, toSeq: start - 1 }, level - 1),
+    { level, fromSeq: start, toSeq: end - 1 },
+    ...coverRange({ fromSeq: end, toSeq }, level - 1),
+  ];
+};
+
+const toBlock = (level, summary, line, profile) => ({
+  summary,
+  line: simplifyLine(line, summary.bounds, BLOCK_LEVELS[level].maxVertices),
+  profile: thinProfile(profile, BLOCK_LEVELS[level].profileShares),
+});
+
+export const summaryOfPieces = (pieces) =>
+  pieces.reduce((merged, piece) => mergeSummaries(merged, piece.summary), null);
+
+export const blockOfPoints = (points) =>
+  toBlock(0, summarize(points), lineOfPoints(points), profileOfPoints(points));
+
+export const blockOfBlocks = (level, blocks) =>
+  toBlock(
+    level,
+    summaryOfPieces(blocks),
+    joinLines(blocks.map(({ line }) => line)),
+    joinProfiles(blocks),
+  );

@@ -1,0 +1,64 @@
+import simplify from 'simplify-js';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo.js';
+import { unwrappedLon } from './stored-points.js';
+
+// A line is `{ vertices, errorM }`. A vertex is `[lon, lat, segment]`, and `errorM` is how far the
+// line may stray from the points that it stands for.
+
+const SIMPLIFY_ATTEMPTS = 5;
+const MIN_TOLERANCE_M = 0.25;
+
+export const lineOfPoints = (points) => ({
+  vertices: points.map((point) => [unwrappedLon(point), point.lat, point.segment]),
+  errorM: 0,
+});
+
+export const joinLines = (lines) => ({
+  vertices: lines.flatMap((line) => line.vertices),
+  errorM: lines.reduce((worstM, line) => Math.max(worstM, line.errorM), 0),
+});
+
+const bySegment = (vertices, convert) => {
+  const runs = [];
+  let segment = null;
+  for (const vertex of vertices) {
+    if (vertex[2] !== segment) runs.push([]);
+    segment = vertex[2];
+    runs[runs.length - 1].push(convert(vertex));
+  }
+  return runs;
+};
+
+/** Keeps both ends and evenly spaced vertices between them, with no regard for shape. */
+export const thinVertices = (vertices, maxCount) => {
+  const stride = Math.ceil(vertices.length / (maxCount - 1));
+  return vertices.filter((_, index) => index % stride === 0 || index === vertices.length - 1);
+};
+
+/** The closest line to the given one that has at most `maxCount` vertices. */
+export const simplifyLine = (line, [west, south, east, north], maxCount) => {
+  if (line.vertices.length <= maxCount) return line;
+  const metresPerLon = METRES_PER_DEGREE * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
+  const diagonalM = Math.hypot((east - west) * metresPerLon, (north - south) * METRES_PER_DEGREE);
+  let runs = bySegment(line.vertices, (vertex) => ({
+    x: vertex[0] * metresPerLon,
+    y: vertex[1] * METRES_PER_DEGREE,
+    vertex,
+  }));
+  let toleranceM = Math.max(MIN_TOLERANCE_M, diagonalM / (4 * maxCount));
+  let { errorM } = line;
+  for (let attempt = 0; attempt < SIMPLIFY_ATTEMPTS; attempt += 1) {
+    runs = runs.map((run) => simplify(run, toleranceM));
+    errorM += toleranceM;
+    const kept = runs.flat();
+    if (kept.length <= maxCount) return { vertices: kept.map(({ vertex }) => vertex), errorM };
+    toleranceM *= 2;
+  }
+  // Very many segments, or laps of one place: no tolerance that keeps the shape is enough.
+  const vertices = runs.flat().map(({ vertex }) => vertex);
+  return { vertices: thinVertices(vertices, maxCount), errorM: diagonalM };
+};
+
+/** GeoJSON MultiLineString coordinates. A segment of one point has no line. */
+export const toCoordinates = (vertices) =>
+  bySegment(vertices, ([lon, lat]) => [lon, lat]).filter((run) => run.length > 1);

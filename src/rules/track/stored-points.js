@@ -1,0 +1,55 @@
+/** OpenStreetMap keeps seven decimals of a degree, which is about a centimetre. */
+export const UNITS_PER_DEGREE = 1e7;
+
+const SMOOTHING_SPAN_MS = 30_000;
+const MIN_SMOOTHING_WEIGHT = 0.15;
+/** GPS altitude wanders by about 3 m either way, so a smaller turn is not a hill. */
+const CLIMB_REVERSAL_M = 6.5;
+
+export const NO_CLIMB = { smoothEle: null, levelM: null, trend: 0 };
+
+export const roundDegrees = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+
+const roundMetres = (metres) => (Number.isFinite(metres) ? Math.round(metres * 100) / 100 : null);
+
+/** `levelM` is the altitude without its noise: ascent and descent are the sums of its steps. */
+const nextClimb = (climb, ele, elapsedMs) => {
+  if (climb.levelM === null) return { smoothEle: ele, levelM: ele, trend: 0 };
+  const weight = Math.min(1, Math.max(MIN_SMOOTHING_WEIGHT, elapsedMs / SMOOTHING_SPAN_MS));
+  const smoothEle = climb.smoothEle + weight * (ele - climb.smoothEle);
+  const stepM = smoothEle - climb.levelM;
+  return stepM * climb.trend > 0 || Math.abs(stepM) > CLIMB_REVERSAL_M
+    ? { smoothEle, levelM: roundMetres(smoothEle), trend: Math.sign(stepM) }
+    : { smoothEle, levelM: climb.levelM, trend: climb.trend };
+};
+
+/**
+ * Numbers and rounds the points that follow `last`. A point's `lap` counts crossings of 180°, so
+ * that `lon + 360 * lap` never leaps.
+ */
+export const toStoredPoints = (points, { last, climb: startClimb, startsSegment }) => {
+  let previous = last;
+  let climb = startClimb;
+  const stored = points.map((point) => {
+    const isJoined = !startsSegment(point) && previous !== null;
+    const ele = roundMetres(point.ele);
+    if (!isJoined) climb = NO_CLIMB;
+    if (ele !== null) climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0);
+    previous = {
+      seq: previous ? previous.seq + 1 : 0,
+      segment: previous ? previous.segment + (isJoined ? 0 : 1) : 0,
+      timeMs: Math.round(point.timeMs),
+      lat: roundDegrees(point.lat),
+      lon: roundDegrees(point.lon),
+      ele,
+      accuracyM: roundMetres(point.accuracyM),
+      speedMs: roundMetres(point.speedMs),
+      lap: previous ? previous.lap + Math.round((previous.lon - point.lon) / 360) : 0,
+      levelM: climb.levelM,
+    };
+    return previous;
+  });
+  return { stored, climb };
+};
+
+export const unwrappedLon = ({ lon, lap }) => (lap === 0 ? lon : roundDegrees(lon + 360 * lap));

@@ -1,0 +1,150 @@
+import { figuresOf } from '../../rules/track/summary.js';
+
+const COLUMN_OF_FIELD = {
+  ownerId: 'owner_id',
+  id: 'id',
+  trackKey: 'track_key',
+  state: 'state',
+  uploadState: 'upload_state',
+  searchText: 'search_text',
+  name: 'name',
+  description: 'description',
+  tags: 'tags',
+  visibility: 'visibility',
+  startedAt: 'started_at_ms',
+  endedAt: 'ended_at_ms',
+  recordedUntilMs: 'recorded_until_ms',
+  killedAtMs: 'killed_at_ms',
+  durationMs: 'duration_ms',
+  remoteId: 'remote_id',
+  remoteStatus: 'remote_status',
+  lastError: 'last_error',
+  contentHash: 'content_hash',
+  trim: 'trim',
+  trimmedSummary: 'trimmed_summary',
+  outline: 'outline',
+};
+const JSON_FIELDS = ['tags', 'trim', 'trimmedSummary', 'outline'];
+const SEARCHED_FIELDS = ['name', 'description', 'tags'];
+const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
+
+/** SQLite ignores case in ASCII only, so "ÁVILA" is matched to "avila" here. */
+const foldText = (text) => text.toLowerCase().normalize('NFD').replace(COMBINING_ACCENTS, '');
+
+const searchTextOf = (trace) =>
+  foldText(SEARCHED_FIELDS.flatMap((field) => trace[field]).join('\n'));
+
+const withoutUndefined = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+const toColumns = (fields) => {
+  const given = Object.keys(COLUMN_OF_FIELD).filter((field) => fields[field] !== undefined);
+  return {
+    columns: given.map((field) => COLUMN_OF_FIELD[field]),
+    values: given.map((field) =>
+      JSON_FIELDS.includes(field) && fields[field] !== null
+        ? JSON.stringify(fields[field])
+        : fields[field],
+    ),
+  };
+};
+
+const toTrace = (row) => {
+  const { searchText, trimmedSummary, durationMs, ...fields } = Object.fromEntries(
+    Object.entries(COLUMN_OF_FIELD).map(([field, column]) => [
+      field,
+      JSON_FIELDS.includes(field) ? JSON.parse(row[column]) : row[column],
+    ]),
+  );
+  const summary = JSON.parse(row.summary);
+  const recordedDurationS = Math.round(durationMs / 1000);
+  return {
+    ...fields,
+    ...figuresOf(trimmedSummary ?? summary, { recordedDurationS, isTrimmed: fields.trim !== null }),
+    recordedDurationS,
+    storedPointCount: summary?.pointCount ?? 0,
+  };
+};
+
+const selectWhere = async (sql, clause, values) =>
+  (
+    await sql.all(
+      `SELECT traces.*, tracks.summary FROM traces JOIN tracks ON tracks.key = track_key WHERE ${clause}`,
+      values,
+    )
+  ).map(toTrace);
+
+const selectOneWhere = async (...query) => (await selectWhere(...query))[0] ?? null;
+
+export const selectTrace = (sql, { ownerId, id }) =>
+  selectOneWhere(sql, 'owner_id = ? AND id = ?', [ownerId, id]);
+
+export const selectActiveTrace = (sql) => selectOneWhere(sql, "state <> 'finished'");
+
+export const selectTraceByContent = (sql, ownerId, contentHash) =>
+  selectOneWhere(sql, 'owner_id = ? AND content_hash = ? LIMIT 1', [ownerId, contentHash]);
+
+/** A page of an owner's traces, newest first. Every word of `search` must occur. */
+export const selectTraces = (
+  sql,
+  ownerId,
+  { search = '', onlyNotUploaded, withActive, after, limit },
+) => {
+  const words = foldText(search).split(/\s+/).filter(Boolean);
+  const conditions = [
+    ['owner_id = ?', ownerId],
+    !withActive && ["state = 'finished'"],
+    onlyNotUploaded && ["upload_state <> 'uploaded'"],
+    after && ['(started_at_ms, id) < (?, ?)', after.startedAt, after.id],
+    words.length > 0 && [
+      'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)',
+      JSON.stringify(words),
+    ],
+  ].filter(Boolean);
+  return selectWhere(
+    sql,
+    `${conditions.map(([text]) => text).join(' AND ')} ORDER BY started_at_ms DESC, id DESC LIMIT ?`,
+    [...conditions.flatMap(([, ...values]) => values), limit],
+  );
+};
+
+export const insertTrace = async (sql, fields) => {
+  const { columns, values } = toColumns({ ...fields, searchText: searchTextOf(fields) });
+  await sql.run(`INSERT INTO traces (${columns}) VALUES (${columns.map(() => '?')})`, values);
+  return selectTrace(sql, fields);
+};
+
+/** Returns the trace as it now is, or null if it has been deleted. */
+export const updateTrace = async (sql, { ownerId, id }, changes) => {
+  const fields = withoutUndefined(changes);
+  if (SEARCHED_FIELDS.some((field) => field in fields)) {
+    fields.searchText = searchTextOf({ ...(await selectTrace(sql, { ownerId, id })), ...fields });
+  }
+  const { columns, values } = toColumns(fields);
+  if (columns.length > 0) {
+    await sql.run(
+      `UPDATE traces SET ${columns.map((column) => `${column} = ?`)} WHERE owner_id = ? AND id = ?`,
+      [...values, ownerId, id],
+    );
+  }
+  return selectTrace(sql, { ownerId, id });
+};
+
+export const deleteTrace = (sql, { ownerId, id }) =>
+  sql.run('DELETE FROM traces WHERE owner_id = ? AND id = ?', [ownerId, id]);
+
+export const markUploading = async (sql, { ownerId, id }) => {
+  const { changes } = await sql.run(
+    `UPDATE traces SET upload_state = 'uploading', last_error = NULL
+     WHERE owner_id = ? AND id = ? AND state = 'finished' AND remote_id IS NULL
+       AND upload_state IN ('local', 'failed')`,
+    [ownerId, id],
+  );
+  return changes > 0;
+};
+
+export const markUploadsFailed = (sql, lastError) =>
+  sql.run(
+    "UPDATE traces SET upload_state = 'failed', last_error = ? WHERE upload_state = 'uploading'",
+    [lastError],
+  );

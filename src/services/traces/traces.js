@@ -1,0 +1,105 @@
+import { AppError } from '../../rules/app-error.js';
+import { summaryOfPieces } from '../../rules/track/blocks.js';
+import { MIN_TRACE_POINTS, rangeLength, wholeRange } from '../../rules/track/ranges.js';
+import { insertMarkers } from '../storage/marker-table.js';
+import { refreshOverview } from '../storage/trace-storage.js';
+import {
+  insertTrace,
+  markUploading,
+  markUploadsFailed,
+  selectTrace,
+  selectTraceByContent,
+  selectTraces,
+  updateTrace,
+} from '../storage/trace-table.js';
+import { selectPieces } from '../storage/track-table.js';
+
+const DEFAULT_PAGE_LENGTH = 50;
+const RECENT_TRACE_COUNT = 30;
+const RECENT_VALUE_COUNT = 8;
+
+const firstDistinct = (values) =>
+  [...new Set(values.map((value) => value.trim()))].filter(Boolean).slice(0, RECENT_VALUE_COUNT);
+
+const checkedTrim = (trace, range) => {
+  const whole = wholeRange(trace);
+  const trim = {
+    fromSeq: Math.max(whole.fromSeq, Math.round(range.fromSeq)),
+    toSeq: Math.min(whole.toSeq, Math.round(range.toSeq)),
+  };
+  if (!(rangeLength(trim) >= MIN_TRACE_POINTS)) throw new AppError('storage.trimTooShort');
+  return rangeLength(trim) === rangeLength(whole) ? null : trim;
+};
+
+/** A file has no recording state, so unless it says otherwise its times are those of its points. */
+const insertImportedTrace = async (sql, { markers, recordedDurationS, ...fields }) => {
+  const trace = await insertTrace(sql, { ...fields, state: 'finished', startedAt: 0 });
+  const summary = summaryOfPieces(await selectPieces(sql, trace.trackKey, wholeRange(trace)));
+  await updateTrace(sql, trace, {
+    startedAt: fields.startedAt ?? summary.first.timeMs,
+    endedAt: fields.endedAt ?? summary.last.timeMs,
+    durationMs: recordedDurationS === undefined ? summary.spanMs : recordedDurationS * 1000,
+  });
+  await insertMarkers(sql, trace, markers);
+  return refreshOverview(sql, { ...trace, trim: trace.trim && checkedTrim(trace, trace.trim) });
+};
+
+/** The current owner's traces. Another account's are out of its reach. */
+export const createTraces = ({ storage, auth, preferences, randomUUID }) => {
+  const currentOwnerId = () => auth.state.getState().ownerId;
+  const own = (id) => ({ ownerId: currentOwnerId(), id });
+  const read = (select, ...values) => storage.read((sql) => select(sql, ...values));
+  const change = (work, ...values) => storage.change((sql) => work(sql, ...values));
+
+  const get = (id) => read(selectTrace, own(id));
+  const list = ({ limit = DEFAULT_PAGE_LENGTH, ...query } = {}) =>
+    read(selectTraces, currentOwnerId(), { ...query, limit });
+
+  const beginImport = () => {
+    const ownerId = currentOwnerId();
+    const { key, append, abort } = storage.beginTrack();
+    const commit = async ({ id = randomUUID(), markers = [], visibility, ...fields }) =>
+      change(insertImportedTrace, {
+        ...fields,
+        id,
+        ownerId,
+        trackKey: await key(),
+        visibility: visibility ?? (await preferences.load(ownerId)).settings.defaultVisibility,
+        markers: markers.map((marker) => ({ ...marker, id: marker.id ?? randomUUID() })),
+      });
+    return { append, commit, abort };
+  };
+
+  return {
+    state: storage.changes,
+    start: storage.sweepUp,
+    get,
+    list,
+    beginImport,
+    readPages: storage.readPages,
+    findByContentHash: (hash) => read(selectTraceByContent, currentOwnerId(), hash),
+    /** Work that can outlast a sign-out, such as an upload, names the trace's owner. */
+    update: (id, changes, ownerId = currentOwnerId()) =>
+      change(updateTrace, { ownerId, id }, changes),
+    claimForUpload: (id) => change(markUploading, own(id)),
+    failInterruptedUploads: (lastError) => change(markUploadsFailed, lastError),
+    setTrim: (id, range) =>
+      change(async (sql, reference) => {
+        const trace = await selectTrace(sql, reference);
+        return (
+          trace && refreshOverview(sql, { ...trace, trim: range && checkedTrim(trace, range) })
+        );
+      }, own(id)),
+    remove: async (id) => {
+      const trace = await get(id);
+      if (trace?.state === 'finished') await storage.eraseTrace(trace);
+    },
+    recentDetails: async () => {
+      const recent = await list({ limit: RECENT_TRACE_COUNT });
+      return {
+        descriptions: firstDistinct(recent.map((trace) => trace.description)),
+        tags: firstDistinct(recent.flatMap((trace) => trace.tags)),
+      };
+    },
+  };
+};
