@@ -1,0 +1,6 @@
+export const createAccountController = ({ userModel }) => ({
+  erase: async (req, res) => {
+    await userModel.remove(req.session.userId);
+    res.json({});
+  },
+});

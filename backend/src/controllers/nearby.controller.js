@@ -1,0 +1,53 @@
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+import { z } from 'zod';
+import { MAX_NEARBY_PAGE, MAX_NEARBY_SPAN_DEG } from '../config/limits.js';
+import { parseInput } from '../utils/parse-input.js';
+
+const gunzip = promisify(zlib.gunzip);
+
+/** 0.55 - 0.3 is a little over 0.25 in floating point. */
+const ROUNDING_DEG = 1e-9;
+const BBOX_SHAPE = 'must be four numbers: left,bottom,right,top';
+const PAGE_RANGE = `must be a whole number from 0 to ${MAX_NEARBY_PAGE}`;
+
+const degreesWithin = (limitDeg) =>
+  z
+    .string(BBOX_SHAPE)
+    .trim()
+    .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/, BBOX_SHAPE)
+    .transform((text) => Number(Number(text).toFixed(7)))
+    .refine((degrees) => Math.abs(degrees) <= limitDeg, 'must lie within ±180 and ±90 degrees');
+
+const bboxSchema = z
+  .string(BBOX_SHAPE)
+  .transform((text) => text.split(','))
+  .pipe(z.tuple([180, 90, 180, 90].map(degreesWithin), BBOX_SHAPE))
+  .refine(
+    ([left, bottom, right, top]) => left <= right && bottom <= top,
+    'left must not exceed right, nor bottom top; split a box that crosses 180 degrees',
+  )
+  .refine(
+    ([left, bottom, right, top]) =>
+      Math.max(right - left, top - bottom) <= MAX_NEARBY_SPAN_DEG + ROUNDING_DEG,
+    `must be at most ${MAX_NEARBY_SPAN_DEG} degrees wide and high`,
+  );
+
+const querySchema = z.object({
+  bbox: bboxSchema,
+  page: z
+    .string(PAGE_RANGE)
+    .regex(/^\d+$/, PAGE_RANGE)
+    .transform(Number)
+    .refine((page) => page <= MAX_NEARBY_PAGE, PAGE_RANGE)
+    .default(0),
+});
+
+export const createNearbyController = ({ nearbyPages }) => ({
+  readPage: async (req, res) => {
+    const gzippedJson = await nearbyPages.read(parseInput(querySchema, req.query));
+    res.type('json').vary('Accept-Encoding');
+    if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').send(gzippedJson);
+    else res.send(await gunzip(gzippedJson));
+  },
+});

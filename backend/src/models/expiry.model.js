@@ -1,0 +1,16 @@
+const EXPIRING_TABLES = [
+  'sessions',
+  'uploads',
+  'tickets',
+  'request_counts',
+  'nearby_pages',
+  'download_pauses',
+];
+
+export const createExpiryModel = ({ database }) => ({
+  removeExpiredRows: async () => {
+    for (const table of EXPIRING_TABLES) {
+      await database.query(`DELETE FROM ${table} WHERE expires_at <= now()`);
+    }
+  },
+});

@@ -1,0 +1,34 @@
+import { createSecretKey } from 'node:crypto';
+import jwt from 'jsonwebtoken';
+import { SESSION_LIFETIME_S } from '../config/limits.js';
+
+const ALGORITHM = 'HS256';
+
+/** The app token is a JWT that names a session row, so deleting the row revokes it. */
+export const createSessions = ({ config, sessionModel, vault }) => {
+  const signingKey = createSecretKey(Buffer.from(config.JWT_SECRET));
+
+  const readSessionId = (accessToken) => {
+    try {
+      return jwt.verify(accessToken, signingKey, { algorithms: [ALGORITHM] }).sid;
+    } catch {
+      return undefined;
+    }
+  };
+
+  return {
+    /** Resolves to the new session's app token. */
+    open: async (userId, osmToken) => {
+      const sid = await sessionModel.create(userId, vault.fingerprint(osmToken));
+      return jwt.sign({ sid }, signingKey, { algorithm: ALGORITHM, expiresIn: SESSION_LIFETIME_S });
+    },
+
+    /** Resolves to the live session that the token names, if there is one. */
+    find: async (accessToken) => {
+      const sessionId = readSessionId(accessToken);
+      return sessionId && sessionModel.findLive(sessionId);
+    },
+
+    ownsOsmToken: (session, osmToken) => session.osmTokenHash === vault.fingerprint(osmToken),
+  };
+};

@@ -1,0 +1,87 @@
+import { SaxesParser } from 'saxes';
+import { MAX_UPLOAD_POINTS } from '../../config/limits.js';
+import { ApiError } from '../../utils/api-error.js';
+
+// The parser holds the open elements and whatever it has read since the last tag.
+const MAX_DEPTH = 32;
+const MAX_CHARACTERS_BETWEEN_TAGS = 250_000;
+
+const notGpx = (problem) => new ApiError('not_gpx', `file: ${problem}`, { field: 'file' });
+
+const tooManyPoints = () =>
+  new ApiError('too_large', `file: has over ${MAX_UPLOAD_POINTS.toLocaleString('en')} points`, {
+    field: 'file',
+  });
+
+const isWithin = (text, limitDeg) => Boolean(text?.trim()) && Math.abs(Number(text)) <= limitDeg;
+
+/**
+ * Checks, chunk by chunk, that OpenStreetMap will be able to import a file. It accepts any bytes
+ * with an id, then silently deletes a trace that is malformed, too long or has no timed point.
+ * `write(bytes)` and `end()` throw an ApiError that names the cause.
+ */
+export const createGpxCheck = () => {
+  const parser = new SaxesParser();
+  const decoder = new TextDecoder();
+  let depth = 0;
+  let pointDepth = null;
+  let pointCount = 0;
+  let hasTimedPoint = false;
+  let timeText = null;
+  let charactersSinceTag = 0;
+
+  const badPoint = (problem) => notGpx(`the track point on line ${parser.line} ${problem}`);
+
+  const openPoint = ({ lat, lon }) => {
+    pointDepth = depth;
+    pointCount += 1;
+    if (pointCount > MAX_UPLOAD_POINTS) throw tooManyPoints();
+    if (!isWithin(lat, 90) || !isWithin(lon, 180)) throw badPoint('has no valid lat and lon');
+  };
+
+  const closeTime = () => {
+    if (Number.isNaN(Date.parse(timeText.trim()))) throw badPoint('has an unreadable time');
+    hasTimedPoint = true;
+    timeText = null;
+  };
+
+  const readText = (text) => {
+    if (timeText !== null) timeText += text;
+  };
+
+  parser.on('opentag', ({ name, attributes }) => {
+    charactersSinceTag = 0;
+    depth += 1;
+    if (depth === 1 && name !== 'gpx') throw notGpx('its root element is not <gpx>');
+    if (depth > MAX_DEPTH) throw notGpx(`its elements are nested over ${MAX_DEPTH} deep`);
+    if (timeText !== null) throw badPoint('has an unreadable time');
+    if (name === 'trkpt') openPoint(attributes);
+    else if (name === 'time' && pointDepth === depth - 1) timeText = '';
+  });
+  parser.on('closetag', () => {
+    if (timeText !== null) closeTime();
+    if (depth === pointDepth) pointDepth = null;
+    depth -= 1;
+  });
+  parser.on('text', readText);
+  parser.on('cdata', readText);
+  parser.on('error', () => {
+    throw notGpx(`is not complete, uncompressed UTF-8 XML (see line ${parser.line})`);
+  });
+
+  return {
+    write: (bytes) => {
+      const text = decoder.decode(bytes, { stream: true });
+      charactersSinceTag += text.length;
+      parser.write(text);
+      if (charactersSinceTag > MAX_CHARACTERS_BETWEEN_TAGS) {
+        throw notGpx(`has a tag, text or comment that is too long (see line ${parser.line})`);
+      }
+    },
+
+    end: () => {
+      parser.close();
+      if (!hasTimedPoint) throw notGpx('has no track point with a time');
+    },
+  };
+};
