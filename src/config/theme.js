@@ -51,7 +51,7 @@ export const mapColors = {
   position: '#1a73e8',
   publicPoint: '#6b6b6b',
   highlight: '#8e24aa',
-  creditFill: '#1c1c1c',
+  creditFill: 'rgba(255, 255, 255, 0.85)',
 };
 
 export const space = { xs: 5, sm: 10, md: 15, lg: 20, xl: 30 };
@@ -60,13 +60,16 @@ export const radii = { chip: 6, field: 8, row: 10, card: 15, pill: 20, round: 99
 
 export const sizes = { touch: 44, button: 50, column: 600, dialog: 420 };
 
+/** Fills a phone's width, and keeps to the middle of a tablet's. */
+export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };
+
 export const iconSizes = { inline: 16, row: 20, bar: 24, state: 48 };
 
 export const type = {
   caption: { fontSize: 12, color: colors.textSecondary },
-  secondary: { fontSize: 14, color: colors.textSecondary },
+  secondary: { fontSize: 14, lineHeight: 19, color: colors.textSecondary },
   label: { fontSize: 14, fontWeight: '600', color: colors.cream },
-  body: { fontSize: 16, color: colors.text },
+  body: { fontSize: 16, lineHeight: 22, color: colors.text },
   strong: { fontSize: 16, fontWeight: '700', color: colors.cream },
   section: { fontSize: 18, fontWeight: '700', color: colors.cream },
   title: { fontSize: 20, fontWeight: '700', color: colors.cream },

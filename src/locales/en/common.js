@@ -1,1 +1,46 @@
-export default {};
+export default {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  retry: 'Retry',
+  save: 'Save',
+  loading: 'Loading…',
+  percent: '{{percent}}%',
+  language: 'Language',
+  languages: { en: 'English', es: 'Español' },
+  number: {
+    invalid: 'Enter a number, such as 25.',
+    ambiguous: '“{{text}}” could be thousands or a decimal. Type {{whole}}, or use fewer decimals.',
+    outOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
+  },
+  visibility: {
+    label: 'Visibility',
+    retired: 'Retired',
+    names: {
+      trackable: 'Trackable',
+      identifiable: 'Identifiable',
+      public: 'Public',
+      private: 'Private',
+    },
+    exposes: {
+      trackable: 'Anyone can see the route and its times, but not your name.',
+      identifiable: 'Anyone can see the route, its times, description and tags, and your name.',
+      public: 'Listed under your name. OpenStreetMap no longer accepts it.',
+      private: 'Loose points with no name or times. OpenStreetMap no longer accepts it.',
+    },
+  },
+  startup: {
+    title: 'Treadline could not start',
+    dataKept: 'Your traces, zones and settings are kept on this phone. Nothing has been deleted.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown.',
+    stillRecording: 'Recording is still going, and every point is being saved.',
+    dataKept: 'Your traces are safe on this phone.',
+    recover: 'Back to the map',
+  },
+};

@@ -1,1 +1,97 @@
-export default {};
+export default {
+  label: 'Map',
+  credits: 'Map credits',
+  reloadStyle: 'Load it again',
+  styleProblems: {
+    failed: '{{name}} did not load, so the map is plain.',
+    missingKey: 'This build has no key for {{name}}, so the map is plain. Choose another style.',
+  },
+  styles: {
+    title: 'Map style',
+    missingKey: 'Not available: this build has no key for it.',
+    names: {
+      cartoVector: 'Carto Vector',
+      topoVector: 'Topo Vector',
+      topoRaster: 'Topo Raster',
+      osmRaster: 'OSM Raster',
+      openTopo: 'OpenTopoMap',
+      protomaps: 'Protomaps',
+      transport: 'Transport',
+    },
+    details: {
+      cartoVector: 'Calm streets, sharp at any zoom',
+      topoVector: 'Contours and trails, sharp at any zoom',
+      topoRaster: 'Shaded relief and land cover',
+      osmRaster: 'The standard map, with the most detail',
+      openTopo: 'A classic hiking map',
+      protomaps: 'Light and uncluttered',
+      transport: 'Railways, bus routes and stops',
+    },
+  },
+  tools: { nearby: 'Show nearby traces', centre: 'Centre on me' },
+  places: { Traces: 'Traces', Nearby: 'Nearby', Zones: 'Zones', Settings: 'Settings' },
+  controls: { record: 'Record', pause: 'Pause', resume: 'Resume', stop: 'Stop' },
+  status: {
+    recording: 'Recording',
+    paused: 'Paused',
+    autoPaused: 'Paused: exclusion zone',
+    idle: 'Recording stopped',
+  },
+  dashboard: 'Dashboard',
+  noReading: 'no reading',
+  figures: {
+    distance: 'Distance',
+    time: 'Time',
+    speed: 'Speed',
+    elevation: 'Elevation',
+    accuracy: 'Accuracy',
+    points: 'Points',
+  },
+  problems: {
+    waitingForGps: 'Waiting for GPS',
+    lowAccuracy: 'Accuracy too low',
+    approximateOnly: 'Approximate location only',
+    locationOff: 'Location is switched off',
+    permissionWithdrawn: 'Location permission withdrawn',
+    storageFull: 'Storage is full',
+    storageFailed: 'Points cannot be saved',
+    zonesUnreadable: 'Your zones cannot be read',
+  },
+  remedies: {
+    waitingForGps: 'No points are saved yet. Open sky helps.',
+    lowAccuracy: '{{accuracy}} now; points need {{limit}} or better.',
+    approximateOnly: 'Allow precise location to save points.',
+    locationOff: 'Switch it on to save points.',
+    permissionWithdrawn: 'Allow it again to save points.',
+    storageFull: 'Free some space, and recording carries on.',
+    storageFailed: 'Earlier points are safe. Treadline keeps trying.',
+    zonesUnreadable: 'To keep them private, nothing is saved until they can.',
+  },
+  openSettings: 'Open settings',
+  access: {
+    deniedTitle: 'Location access is denied',
+    denied: 'Treadline needs it to record.',
+    whileUsing: 'Background recording will stop: location is allowed only while using the app.',
+  },
+  killed: {
+    title: 'Recording was interrupted',
+    message: 'The app was closed on {{time}}. Your trace is safe: tap Resume to carry on.',
+  },
+  backgroundGap: {
+    title: 'No GPS for {{gap}} in the background',
+    message:
+      'Battery saving may be the cause. Lift its limits on Treadline in the battery settings.',
+  },
+  battery: {
+    title: 'Recording uses battery',
+    message:
+      'Long background GPS use can drain the battery heavily. Start a long journey fully charged, and stop recording when you arrive.',
+    confirm: 'Got it',
+  },
+  stop: {
+    title: 'Stop recording?',
+    message: 'This finishes the trace. You can review it before anything is uploaded.',
+    confirm: 'Stop and save',
+    discarded: 'Trace discarded: it had fewer than 2 points.',
+  },
+};

@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'Marker',
+  drop: 'Marker',
+  savedAt: 'Saved at {{time}}. Say what is here, if you like.',
+  kind: 'What is here',
+  note: 'Note',
+  noteHint: 'Markers go into files you share, never into uploads.',
+  remove: {
+    title: 'Delete this marker?',
+    message: 'Its note goes with it. The track stays as it is.',
+    confirm: 'Delete marker',
+  },
+  presets: {
+    gate: 'Gate',
+    bench: 'Bench',
+    pathJunction: 'Path junction',
+    steps: 'Steps',
+    bridge: 'Bridge',
+    crossing: 'Crossing',
+    signpost: 'Signpost',
+    drinkingWater: 'Drinking water',
+    busStop: 'Bus stop',
+    surfaceChange: 'Surface change',
+  },
+};

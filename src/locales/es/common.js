@@ -1,1 +1,48 @@
-export default {};
+export default {
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  dismiss: 'Descartar',
+  done: 'Listo',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  loading: 'Cargando…',
+  percent: '{{percent}} %',
+  language: 'Idioma',
+  languages: { en: 'English', es: 'Español' },
+  number: {
+    invalid: 'Escribe un número, por ejemplo 25.',
+    ambiguous:
+      '«{{text}}» puede indicar miles o decimales. Escribe {{whole}} o usa menos decimales.',
+    outOfRange: 'Escribe un número entre {{min}} y {{max}} {{unit}}.',
+  },
+  visibility: {
+    label: 'Visibilidad',
+    retired: 'Retirada',
+    names: {
+      trackable: 'Rastreable',
+      identifiable: 'Identificable',
+      public: 'Pública',
+      private: 'Privada',
+    },
+    exposes: {
+      trackable: 'Cualquiera puede ver la ruta y sus horas, pero no tu nombre.',
+      identifiable:
+        'Cualquiera puede ver la ruta, sus horas, descripción y etiquetas, y tu nombre.',
+      public: 'Aparece con tu nombre. OpenStreetMap ya no la acepta.',
+      private: 'Puntos sueltos, sin nombre ni horas. OpenStreetMap ya no la acepta.',
+    },
+  },
+  startup: {
+    title: 'Treadline no ha podido iniciarse',
+    dataKept: 'Tus trazas, zonas y ajustes siguen en este teléfono. No se ha borrado nada.',
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    message: 'No se ha podido mostrar esta pantalla.',
+    stillRecording: 'La grabación continúa y se están guardando todos los puntos.',
+    dataKept: 'Tus trazas están a salvo en este teléfono.',
+    recover: 'Volver al mapa',
+  },
+};

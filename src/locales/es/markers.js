@@ -1,1 +1,25 @@
-export default {};
+export default {
+  title: 'Marcador',
+  drop: 'Marcar',
+  savedAt: 'Guardado a las {{time}}. Si quieres, indica qué hay aquí.',
+  kind: 'Qué hay aquí',
+  note: 'Nota',
+  noteHint: 'Los marcadores van en los archivos que compartes, nunca en las subidas.',
+  remove: {
+    title: '¿Eliminar este marcador?',
+    message: 'Su nota se elimina con él. El recorrido no cambia.',
+    confirm: 'Eliminar marcador',
+  },
+  presets: {
+    gate: 'Portón',
+    bench: 'Banco',
+    pathJunction: 'Cruce de caminos',
+    steps: 'Escaleras',
+    bridge: 'Puente',
+    crossing: 'Paso de peatones',
+    signpost: 'Señal',
+    drinkingWater: 'Agua potable',
+    busStop: 'Parada de bus',
+    surfaceChange: 'Cambio de superficie',
+  },
+};

@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space, tones } from '../config/theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import IconButton from './IconButton.js';
+import Touchable from './Touchable.js';
+
+const TONE_ICONS = {
+  neutral: 'information-circle-outline',
+  waiting: 'time-outline',
+  info: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  error: 'alert-circle-outline',
+};
+
+/** A message that stays, with at most one thing to do about it. */
+const Banner = ({
+  tone = 'neutral',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  actionLabel,
+  onAction,
+  onDismiss,
+  children,
+  style,
+}) => {
+  const { t } = useTranslation();
+  const { text, fill } = tones[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: fill }, style]}>
+      <Icon name={icon} color={text} />
+      <View style={styles.body}>
+        <View role={tone === 'error' ? 'alert' : 'status'} style={styles.words}>
+          {title && <AppText variant="label">{title}</AppText>}
+          {message && (
+            <AppText variant="secondary" color={colors.text}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {children}
+        {actionLabel && (
+          <Touchable onPress={onAction} style={styles.action}>
+            <AppText variant="label" color={text} style={styles.actionLabel}>
+              {actionLabel}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color={colors.textSecondary}
+          onPress={onDismiss}
+          style={styles.dismiss}
+        />
+      )}
+    </View>
+  );
+};
+
+const PADDING = 12;
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    padding: PADDING,
+    borderRadius: radii.row,
+  },
+  body: { flex: 1 },
+  words: { gap: 2, paddingTop: 1 },
+  action: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginBottom: -PADDING,
+    paddingVertical: space.sm,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+  dismiss: { margin: -PADDING },
+});
+
+export default Banner;

@@ -1,0 +1,67 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '../config/theme.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+
+const LABEL_COLORS = {
+  primary: colors.onCream,
+  secondary: colors.cream,
+  danger: colors.onCream,
+  dangerOutline: colors.error,
+  quiet: colors.cream,
+};
+
+/** While busy it keeps its size and its name, shows a spinner and ignores taps. */
+const Button = ({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  iconColor,
+  isBusy = false,
+  style,
+  ...touchableProps
+}) => {
+  const color = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[styles.button, styles[variant], style]}
+      {...touchableProps}
+    >
+      <View style={[styles.content, isBusy && styles.hidden]}>
+        {icon && <Icon name={icon} color={iconColor ?? color} />}
+        <AppText variant="strong" color={color} isCentered style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      {isBusy && <ActivityIndicator aria-hidden color={color} style={StyleSheet.absoluteFill} />}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+  },
+  primary: { backgroundColor: colors.cream },
+  secondary: { backgroundColor: colors.card, borderColor: colors.controlBorder },
+  danger: { backgroundColor: colors.stop },
+  dangerOutline: { borderColor: colors.error },
+  quiet: { minHeight: sizes.touch },
+  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  label: { flexShrink: 1 },
+  hidden: { opacity: 0 },
+});
+
+export default Button;

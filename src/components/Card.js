@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '../config/theme.js';
+import AppText from './AppText.js';
+
+/** `title` heads the card from inside; `band` puts its heading on a cream strip across the top. */
+const Card = ({ title, band, children, style, contentStyle, ...viewProps }) => (
+  <View style={[styles.card, style]} {...viewProps}>
+    {band && (
+      <View style={styles.band}>
+        <AppText role="heading" aria-level={2} variant="strong" color={colors.onCream} isCentered>
+          {band}
+        </AppText>
+      </View>
+    )}
+    <View style={[styles.content, contentStyle]}>
+      {title && (
+        <AppText role="heading" aria-level={2} variant="section">
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  card: {
+    backgroundColor: colors.card,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    overflow: 'hidden',
+  },
+  band: {
+    minHeight: 30,
+    justifyContent: 'center',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    backgroundColor: colors.cream,
+  },
+  content: { padding: space.md, gap: space.sm },
+});
+
+export default Card;

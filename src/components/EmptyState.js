@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, iconSizes, sizes, space } from '../config/theme.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import Icon from './Icon.js';
+
+/** Fills the place of missing content, and says what to do next. */
+const EmptyState = ({
+  icon,
+  iconColor = colors.textFaint,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  ...viewProps
+}) => (
+  <View style={styles.state} {...viewProps}>
+    {icon && <Icon name={icon} size={iconSizes.state} color={iconColor} />}
+    {title && (
+      <AppText role="heading" aria-level={2} variant="section" isCentered style={styles.words}>
+        {title}
+      </AppText>
+    )}
+    {message && (
+      <AppText color={colors.textSecondary} isCentered style={styles.words}>
+        {message}
+      </AppText>
+    )}
+    {actionLabel && (
+      <Button variant="secondary" label={actionLabel} onPress={onAction} style={styles.action} />
+    )}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+  },
+  words: { width: '100%', maxWidth: sizes.dialog },
+  action: { marginTop: space.sm, paddingHorizontal: space.xl },
+});
+
+export default EmptyState;

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes, space } from '../config/theme.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+
+const Header = ({ title, actions, onBack }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + space.xs }]}>
+      <IconButton
+        icon="arrow-back"
+        label={t('common.back')}
+        onPress={onBack ?? navigation.goBack}
+      />
+      <AppText role="heading" variant="title" isCentered numberOfLines={2} style={styles.title}>
+        {title}
+      </AppText>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.xs,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+  },
+  title: { flex: 1 },
+  actions: { minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center' },
+});
+
+export default Header;

@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat, useServices, useToast } from '../context/ServicesContext.js';
+import { MARKER_PRESETS } from '../rules/markers.js';
+import AppText from './AppText.js';
+import Button from './Button.js';
+import ButtonRow from './ButtonRow.js';
+import Chip from './Chip.js';
+import Sheet from './Sheet.js';
+import TextField from './TextField.js';
+import { useBusyAction } from './use-busy-action.js';
+import Wrap from './Wrap.js';
+
+const MarkerEditor = ({ traceId, marker, onClose }) => {
+  const { t } = useTranslation();
+  const { markers } = useServices();
+  const format = useFormat();
+  const toast = useToast();
+  const [details, setDetails] = useState({ preset: marker.preset, note: marker.note });
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+
+  const handleChange = (patch) => {
+    const next = { ...details, ...patch };
+    setDetails(next);
+    markers.update(traceId, marker.id, next).catch(toast.showError);
+  };
+
+  // Saving once more keeps the sheet, and what was typed, on show if an earlier save failed.
+  const [handleDone, isSaving] = useBusyAction(async () => {
+    await markers.update(traceId, marker.id, details);
+    onClose();
+  });
+
+  const [handleDelete, isDeleting] = useBusyAction(async () => {
+    await markers.remove(traceId, marker.id);
+    onClose();
+  });
+
+  if (isConfirmingDelete) {
+    return (
+      <Sheet
+        visible
+        title={t('markers.remove.title')}
+        onClose={onClose}
+        footer={
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={() => setIsConfirmingDelete(false)}
+            />
+            <Button
+              variant="danger"
+              label={t('markers.remove.confirm')}
+              isBusy={isDeleting}
+              onPress={handleDelete}
+            />
+          </ButtonRow>
+        }
+      >
+        <AppText>{t('markers.remove.message')}</AppText>
+      </Sheet>
+    );
+  }
+
+  return (
+    <Sheet
+      visible
+      title={t('markers.title')}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="dangerOutline"
+            label={t('common.delete')}
+            onPress={() => setIsConfirmingDelete(true)}
+          />
+          <Button label={t('common.done')} isBusy={isSaving} onPress={handleDone} />
+        </ButtonRow>
+      }
+    >
+      {marker.timeMs !== null && (
+        <AppText variant="secondary">
+          {t('markers.savedAt', { time: format.time(marker.timeMs) })}
+        </AppText>
+      )}
+      <Wrap role="radiogroup" aria-label={t('markers.kind')}>
+        {MARKER_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={t(`markers.presets.${preset}`)}
+            isSelected={preset === details.preset}
+            onPress={() => handleChange({ preset: preset === details.preset ? null : preset })}
+          />
+        ))}
+      </Wrap>
+      <TextField
+        label={t('markers.note')}
+        hint={t('markers.noteHint')}
+        value={details.note}
+        returnKeyType="done"
+        onChangeText={(note) => handleChange({ note })}
+        onSubmitEditing={handleDone}
+      />
+    </Sheet>
+  );
+};
+
+/**
+ * Edits or deletes a marker; open while `marker` is set. Changes save as they are made. It asks
+ * about deleting in the same sheet, since iOS cannot close two stacked modals at once.
+ */
+const MarkerSheet = ({ traceId, marker, onClose }) =>
+  marker ? (
+    <MarkerEditor key={marker.id} traceId={traceId} marker={marker} onClose={onClose} />
+  ) : null;
+
+export default MarkerSheet;

@@ -1,0 +1,44 @@
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '../config/theme.js';
+import ToastHost from './ToastHost.js';
+
+/** The dimmed window of a dialog or sheet. A tap outside, or Android's back button, closes it. */
+const ModalLayer = ({ visible, label, onClose, style, children }) => {
+  const insets = useSafeAreaInsets();
+  const handleClose = () => onClose?.();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      visible={visible}
+      onRequestClose={handleClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <View
+          onAccessibilityEscape={handleClose}
+          style={[styles.stage, { paddingTop: insets.top + space.lg }, style]}
+        >
+          {children}
+        </View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
+      {visible && <ToastHost />}
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  stage: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
+});
+
+export default ModalLayer;

@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '../config/theme.js';
+import AppText from './AppText.js';
+
+/** How far a job has come, from 0 to 1, under its label and percentage. */
+const ProgressBar = ({ label, fraction }) => {
+  const { t } = useTranslation();
+  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.progress}
+    >
+      <View style={styles.words}>
+        <AppText variant="secondary" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="label">{t('common.percent', { percent })}</AppText>
+      </View>
+      <View style={styles.trough}>
+        <View style={[styles.fill, { width: `${percent}%` }]} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: { gap: 6 },
+  words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  label: { flex: 1 },
+  trough: { borderRadius: radii.round, backgroundColor: colors.trough, overflow: 'hidden' },
+  fill: { height: 6, backgroundColor: colors.cream },
+});
+
+export default ProgressBar;

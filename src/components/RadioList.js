@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, iconSizes, radii, space } from '../config/theme.js';
+import AppText from './AppText.js';
+import FieldNote from './FieldNote.js';
+import Icon from './Icon.js';
+import StatusChip from './StatusChip.js';
+import Touchable from './Touchable.js';
+
+const Option = ({ option, isChosen, disabled, onPress }) => (
+  <Touchable
+    role="radio"
+    aria-checked={isChosen}
+    disabled={disabled}
+    onPress={onPress}
+    style={[styles.option, isChosen && styles.chosen]}
+  >
+    {option.leading}
+    <View style={styles.words}>
+      <View style={styles.heading}>
+        <AppText variant="strong" style={styles.name}>
+          {option.label}
+        </AppText>
+        {option.badge && <StatusChip label={option.badge} tone="warning" />}
+      </View>
+      {option.detail && <AppText variant="secondary">{option.detail}</AppText>}
+    </View>
+    <Icon
+      name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
+      size={iconSizes.bar}
+      color={isChosen ? colors.cream : colors.textFaint}
+    />
+  </Touchable>
+);
+
+/** One of several `options`, each `{ value, label, detail?, badge?, leading?, disabled? }`. */
+const RadioList = ({ label, isLabelHidden, hint, error, options, value, onChange, disabled }) => (
+  <View style={styles.list}>
+    {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+    <FieldNote hint={hint} error={error} />
+    <View role="radiogroup" aria-label={label} style={styles.list}>
+      {options.map((option) => (
+        <Option
+          key={option.value}
+          option={option}
+          isChosen={option.value === value}
+          disabled={disabled || option.disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  list: { gap: 6 },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  chosen: { borderColor: colors.cream },
+  words: { flex: 1, gap: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  name: { maxWidth: '100%' },
+});
+
+export default RadioList;

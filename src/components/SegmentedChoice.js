@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, space } from '../config/theme.js';
+import AppText from './AppText.js';
+import Touchable from './Touchable.js';
+
+/** One of a few short `options`, each `{ value, label }`. */
+const SegmentedChoice = ({ label, isLabelHidden = false, options, value, onChange }) => (
+  <View style={styles.field}>
+    {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+    <View role="radiogroup" aria-label={label} style={styles.segments}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              { minWidth: `${96 / options.length}%` },
+              isChosen && styles.chosen,
+            ]}
+          >
+            <AppText variant="label" color={isChosen ? colors.onCream : colors.cream} isCentered>
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  segments: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.fieldFill,
+  },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.field,
+  },
+  chosen: { backgroundColor: colors.cream },
+});
+
+export default SegmentedChoice;

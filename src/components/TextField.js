@@ -1,0 +1,96 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, radii, sizes, space, type } from '../config/theme.js';
+import AppText from './AppText.js';
+import FieldNote from './FieldNote.js';
+import Icon from './Icon.js';
+import { useKeepInView } from './KeyboardScroll.js';
+
+/** A labelled TextInput with its hint or error beneath. Other props go to the TextInput. */
+const TextField = ({
+  label,
+  isLabelHidden = false,
+  hint,
+  error,
+  icon,
+  trailing,
+  multiline = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
+  const field = useRef(null);
+  const keepInView = useKeepInView();
+  const [isFocused, setIsFocused] = useState(false);
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    keepInView(field.current);
+    return () => keepInView(null);
+  }, [isFocused, error, keepInView]);
+
+  const handleFocus = (event) => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+
+  const handleBlur = (event) => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <View ref={field} collapsable={false} style={[styles.field, style]}>
+      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+        {icon && <Icon name={icon} color={colors.textSecondary} style={styles.icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          accessibilityHint={error || hint}
+          multiline={multiline}
+          maxFontSizeMultiplier={2}
+          keyboardAppearance="dark"
+          placeholderTextColor={colors.textFaint}
+          cursorColor={colors.cream}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      <FieldNote hint={hint} error={error} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.field,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.fieldFill,
+  },
+  focused: { borderColor: colors.cream },
+  invalid: { borderColor: colors.error },
+  icon: { marginLeft: 12 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touch,
+    paddingHorizontal: 12,
+    paddingVertical: space.sm,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+});
+
+export default TextField;

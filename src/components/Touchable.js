@@ -1,0 +1,26 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { opacities, sizes } from '../config/theme.js';
+
+/** The base of every control: large enough for a thumb, and dimmed when pressed or disabled. */
+const Touchable = ({ role = 'button', disabled = false, onPress, style, ...pressableProps }) => (
+  <Pressable
+    role={role}
+    disabled={disabled}
+    onPress={() => onPress?.()}
+    style={({ pressed }) => [
+      styles.target,
+      style,
+      pressed && styles.pressed,
+      disabled && styles.disabled,
+    ]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  target: { minWidth: sizes.touch, minHeight: sizes.touch },
+  pressed: { opacity: opacities.pressed },
+  disabled: { opacity: opacities.disabled },
+});
+
+export default Touchable;

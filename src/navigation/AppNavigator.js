@@ -1,0 +1,50 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import LoadingState from '../components/LoadingState.js';
+import { colors } from '../config/theme.js';
+import { useAppStore } from '../context/ServicesContext.js';
+import SignInScreen from '../screens/auth/SignInScreen.js';
+import MapScreen from '../screens/map/MapScreen.js';
+import NearbyScreen from '../screens/nearby/NearbyScreen.js';
+import AboutScreen from '../screens/settings/AboutScreen.js';
+import SettingsScreen from '../screens/settings/SettingsScreen.js';
+import TraceDetailScreen from '../screens/traces/TraceDetailScreen.js';
+import TracesScreen from '../screens/traces/TracesScreen.js';
+import ZoneEditorScreen from '../screens/zones/ZoneEditorScreen.js';
+import ZonesScreen from '../screens/zones/ZonesScreen.js';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DarkTheme,
+  colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.cream },
+};
+const SCREEN_OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+
+const AppNavigator = () => {
+  const status = useAppStore('auth', (auth) => auth.status);
+
+  if (status === 'loading') return <LoadingState />;
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {status === 'signedIn' ? (
+          <>
+            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen name="Traces" component={TracesScreen} />
+            <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
+            <Stack.Screen name="Nearby" component={NearbyScreen} />
+            <Stack.Screen name="Zones" component={ZonesScreen} />
+            <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'fade' }} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+export default AppNavigator;

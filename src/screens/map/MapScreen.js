@@ -1,0 +1,3 @@
+const MapScreen = () => null;
+
+export default MapScreen;
