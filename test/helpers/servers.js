@@ -7,6 +7,13 @@ import { createTestDatabase } from './test-database.js';
 
 export { createTestDatabase };
 
+const TEST_SETTINGS = {
+  LOG_LEVEL: 'error',
+  SHUTDOWN_GRACE_MS: '0',
+  SIGN_INS_PER_MINUTE: '100000',
+  REQUESTS_PER_MINUTE: '100000',
+};
+
 /**
  * The real backend on a throwaway database, and a stand-in OSM, both on free ports. `env` overrides
  * the backend's settings; any other option goes to `startOsm`.
@@ -15,7 +22,11 @@ export const startServers = async ({ env: overrides = {}, ...osmOptions } = {}) 
   const database = await createTestDatabase();
   const osm = await startOsm({ clientSecret: overrides.OSM_CLIENT_SECRET, ...osmOptions });
   demoTraces().forEach(osm.addPublicTrace);
-  const env = { ...backendEnv({ port: 0, databaseUrl: database.url, osm }), ...overrides };
+  const env = {
+    ...backendEnv({ port: 0, databaseUrl: database.url, osm }),
+    ...TEST_SETTINGS,
+    ...overrides,
+  };
   const backend = await startBackend(env).catch(async (error) => {
     await Promise.all([osm.close(), database.drop()]);
     throw error;
