@@ -20,7 +20,10 @@ export const createServices = ({ config, adapters }) => {
   const services = {};
   const storage = createTraceStorage(adapters);
   const parts = () => ({ config, storage, ...adapters, ...services });
-  const beforeOwnerChange = (ownerId) => services.recorder.finishUnlessOwnedBy(ownerId);
+  const beforeOwnerChange = async (nextOwnerId) => {
+    await services.recorder.finishUnlessOwnedBy(nextOwnerId);
+    await services.uploader.beforeOwnerChange(nextOwnerId);
+  };
 
   services.language = createLanguage(parts());
   Object.assign(services, createAccountServices({ ...parts(), beforeOwnerChange }));

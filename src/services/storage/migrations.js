@@ -42,6 +42,7 @@ export const MIGRATIONS = [
       CHECK (upload_state IN ('local', 'uploading', 'uploaded', 'failed')),
     search_text TEXT NOT NULL,
     name TEXT NOT NULL,
+    imported_name TEXT,
     description TEXT NOT NULL DEFAULT '',
     tags TEXT NOT NULL DEFAULT '[]',
     visibility TEXT NOT NULL,

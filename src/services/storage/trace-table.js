@@ -8,6 +8,7 @@ const COLUMN_OF_FIELD = {
   uploadState: 'upload_state',
   searchText: 'search_text',
   name: 'name',
+  importedName: 'imported_name',
   description: 'description',
   tags: 'tags',
   visibility: 'visibility',
