@@ -1,6 +1,7 @@
 import { createTimeWriter } from './time.js';
 import { textElement } from './xml-text.js';
 
+export const GPX_CREATOR = 'Treadline';
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
 const ROUNDS_TO_180 = 179.99999995;
@@ -20,7 +21,7 @@ const place = ({ lat, lon, ele }) =>
  * creation time, which could tell of points that were withheld.
  *
  * @param extension Adds markup of another namespace: `{ namespace, metadata, waypoint(waypoint),
- *   point(point, startsSegment) }`. Only a backup has one.
+ *   point(point) }`. Only a backup has one.
  */
 export const createGpxWriter = (extension = null) => {
   const writeTime = createTimeWriter();
@@ -36,7 +37,7 @@ export const createGpxWriter = (extension = null) => {
 
   const begin = ({ name, description, waypoints = [] }) =>
     '<?xml version="1.0" encoding="UTF-8"?>\n' +
-    '<gpx version="1.1" creator="Treadline" xmlns="http://www.topografix.com/GPX/1/1"' +
+    `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1"` +
     (extension ? ` ${extension.namespace}>\n<metadata>${extension.metadata}</metadata>\n` : '>\n') +
     waypoints.map(writeWaypoint).join('') +
     `<trk>${textElement('name', name)}${textElement('desc', description)}\n`;
@@ -52,12 +53,11 @@ export const createGpxWriter = (extension = null) => {
     let text = '';
     for (let index = 0; index < page.length; index += 1) {
       const point = page[index];
-      const startsSegment = point.segment !== openSegment;
-      if (startsSegment) {
+      if (point.segment !== openSegment) {
         text += `${endSegment()}<trkseg>\n`;
         openSegment = point.segment;
       }
-      const more = extension === null ? '' : extension.point(point, startsSegment);
+      const more = extension === null ? '' : extension.point(point);
       text += `<trkpt ${place(point)}<time>${writeTime(point.timeMs)}</time>${more}</trkpt>\n`;
     }
     return text;

@@ -8,3 +8,9 @@ export const escapeText = (text) =>
 
 /** An element holding `text`, or nothing when there is no text. */
 export const textElement = (name, text) => (text ? `<${name}>${escapeText(text)}</${name}>` : '');
+
+const jsonEscape = (character) => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+/** An element holding `value` as JSON, whose escapes keep even what XML cannot hold. */
+export const jsonElement = (name, value) =>
+  textElement(name, JSON.stringify(value).replace(FORBIDDEN_IN_XML, jsonEscape));

@@ -1,3 +1,63 @@
-const BackupSection = () => null;
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Card from '../../components/Card.js';
+import ProgressBar from '../../components/ProgressBar.js';
+import { useAnnouncement } from '../../components/use-announcement.js';
+import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { describeError } from '../../rules/app-error.js';
+import ImportDialog from './ImportDialog.js';
+import { useFileJob } from './use-file-job.js';
+
+const Outcome = ({ job: { result, error, close } }) => {
+  const { t } = useTranslation();
+  const message = result
+    ? t('files.backup.done', { count: result.traceCount })
+    : describeError(t, error);
+  useAnnouncement(message);
+  return <Banner tone={result ? 'success' : 'error'} message={message} onDismiss={close} />;
+};
+
+const BackupSection = () => {
+  const { t } = useTranslation();
+  const { backup, importer } = useServices();
+  const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
+  const exporting = useFileJob(backup.exportAll);
+  const restoring = useFileJob(importer.pickAndImport);
+
+  return (
+    <Card title={t('files.backup.title')}>
+      <AppText variant="secondary">{t('files.backup.purpose')}</AppText>
+      <Banner tone="warning" message={t('files.backup.uncut')} />
+      {isRecording && <Banner message={t('files.backup.recording')} />}
+      {exporting.status === 'running' ? (
+        <>
+          <ProgressBar label={t('files.backup.writing')} fraction={exporting.fraction} />
+          <Button variant="secondary" label={t('common.cancel')} onPress={exporting.close} />
+        </>
+      ) : (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t('files.backup.exportAll')}
+            onPress={exporting.start}
+          />
+          <Button
+            variant="secondary"
+            icon="download-outline"
+            label={t('files.backup.restore')}
+            isBusy={restoring.status === 'running'}
+            onPress={restoring.start}
+          />
+        </ButtonRow>
+      )}
+      {(exporting.result || exporting.error) && <Outcome job={exporting} />}
+      <ImportDialog job={restoring} />
+    </Card>
+  );
+};
 
 export default BackupSection;

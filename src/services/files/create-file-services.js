@@ -1,12 +1,18 @@
+import { createBackup } from './backup.js';
 import { createExporter } from './exporter.js';
-import { createOutgoingFiles } from './outgoing-files.js';
-import { createTraceWriter } from './trace-writer.js';
+import { createImporter } from './importer.js';
+import { createPhoneFiles } from './phone-files.js';
+import { createTraceToGpx } from './trace-to-gpx.js';
 
 export const createFileServices = (services) => {
   const parts = {
     ...services,
-    outgoingFiles: createOutgoingFiles(services),
-    writeTrace: createTraceWriter(services),
+    phoneFiles: createPhoneFiles(services),
+    traceToGpx: createTraceToGpx(services),
   };
-  return { exporter: createExporter(parts) };
+  return {
+    exporter: createExporter(parts),
+    importer: createImporter(parts),
+    backup: createBackup(parts),
+  };
 };

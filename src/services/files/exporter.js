@@ -18,7 +18,7 @@ const nothingLeftError = ({ zones }) => {
 };
 
 /** Writes the files that other people get to see, cut by today's zones and the trim. */
-export const createExporter = ({ preferences, sync, publishing, outgoingFiles, writeTrace }) => {
+export const createExporter = ({ preferences, sync, publishing, phoneFiles, traceToGpx }) => {
   const planFor = async (trace) => {
     const plan = await publishing.plan(trace);
     if (plan.pointCount === 0) throw nothingLeftError(plan.withheld);
@@ -26,9 +26,9 @@ export const createExporter = ({ preferences, sync, publishing, outgoingFiles, w
   };
 
   const write = async (trace, { ranges, pointCount, markers, name }, onProgress) => {
-    const pace = createPacer(onProgress);
-    const file = await outgoingFiles.write(gpxFileName(name), (append) =>
-      writeTrace(trace, { ranges, name, markers }, async (text, writtenCount) => {
+    const pace = createPacer({ onProgress });
+    const file = await phoneFiles.write(gpxFileName(name), (append) =>
+      traceToGpx(trace, { ranges, name, markers }, async (text, writtenCount) => {
         await append(text);
         await pace(writtenCount / pointCount);
       }),
@@ -48,7 +48,7 @@ export const createExporter = ({ preferences, sync, publishing, outgoingFiles, w
   };
 
   return {
-    start: outgoingFiles.clearLeftovers,
+    start: phoneFiles.clearLeftovers,
 
     /** The caller removes the file. It has no markers: OSM would only publish their notes. */
     writeForUpload: async (trace, { onProgress } = {}) =>
@@ -58,7 +58,7 @@ export const createExporter = ({ preferences, sync, publishing, outgoingFiles, w
       await ensureZonesAreKnown();
       const plan = await planFor(trace);
       const name = plan.pointCount === trace.storedPointCount ? trace.name : ownName(trace);
-      await outgoingFiles.share(await write(trace, { ...plan, name }, onProgress), GPX_MIME_TYPE);
+      await phoneFiles.share(await write(trace, { ...plan, name }, onProgress), GPX_MIME_TYPE);
     },
   };
 };

@@ -1,9 +1,8 @@
-import { AppError } from '../../rules/app-error.js';
 import { markerToWaypoint } from '../../rules/gpx/waypoints.js';
 import { createGpxWriter } from '../../rules/gpx/writer.js';
 
 /** The one way from stored points to GPX text, for uploads, shared files and backups alike. */
-export const createTraceWriter = ({ traces, language }) => {
+export const createTraceToGpx = ({ traces, language }) => {
   const presetLabel = (preset) => language.i18n.t(`markers.presets.${preset}`);
 
   /** Hands `append` the text for the given ranges, a page at a time, with the points so far. */
@@ -19,10 +18,6 @@ export const createTraceWriter = ({ traces, language }) => {
         text = '';
       }
       text += gpx.endSegment();
-    }
-    // Erasing points renumbers the rest, so the ranges would have let withheld points through.
-    if ((await traces.get(trace.id))?.storedPointCount !== trace.storedPointCount) {
-      throw new AppError('files.export.traceChanged');
     }
     await append(text + gpx.end(), pointCount);
   };

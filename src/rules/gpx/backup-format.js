@@ -1,0 +1,97 @@
+// What a backup adds to plain GPX, in `extensions` that other apps skip. See doc/files.md.
+import { VISIBILITIES } from '@treadline/contract/trace-details.js';
+import { z } from 'zod';
+import { AppError } from '../app-error.js';
+import { MARKER_PRESETS } from '../markers.js';
+import { jsonElement } from './xml-text.js';
+
+const FORMAT_VERSION = 1;
+const NAMESPACE = 'xmlns:treadline="urn:treadline:backup"';
+
+export const BACKUP_ELEMENTS = {
+  trace: 'treadline:trace',
+  marker: 'treadline:marker',
+  fix: 'treadline:fix',
+};
+
+const count = z.int().nonnegative();
+
+const traceSchema = z.object({
+  id: z.guid(),
+  name: z.string(),
+  importedName: z.string().nullish(),
+  startedAt: z.number(),
+  endedAt: z.number(),
+  recordedDurationS: z.number().nonnegative(),
+  trim: z.object({ fromSeq: count, toSeq: count }).nullable(),
+  description: z.string(),
+  tags: z.array(z.string()),
+  visibility: z.enum(VISIBILITIES),
+  uploadState: z.enum(['local', 'uploading', 'uploaded', 'failed']),
+  remoteId: count.nullable(),
+  remoteStatus: z.enum(['processing', 'published', 'gone']).nullable(),
+  lastError: z.string().nullable(),
+  contentHash: z.string().nullable(),
+});
+
+const traceRecordSchema = z
+  .object({
+    version: z.literal(FORMAT_VERSION),
+    ownerId: count,
+    pointCount: count,
+    trace: traceSchema,
+  })
+  .refine(
+    ({ pointCount, trace: { trim } }) =>
+      trim === null || (trim.fromSeq <= trim.toSeq && trim.toSeq < pointCount),
+  );
+
+const markerRecordSchema = z.object({
+  id: z.string().min(1),
+  preset: z.enum(MARKER_PRESETS).nullable(),
+  note: z.string(),
+});
+
+export const damagedBackup = (cause) => new AppError('files.import.damagedBackup', {}, { cause });
+
+const readRecord = (schema, text) => {
+  let record;
+  try {
+    record = JSON.parse(text);
+    return schema.parse(record);
+  } catch (cause) {
+    if (record?.version > FORMAT_VERSION) throw new AppError('files.import.newerBackup');
+    throw damagedBackup(cause);
+  }
+};
+
+export const readTraceRecord = (text) => readRecord(traceRecordSchema, text);
+export const readMarkerRecord = (text) => readRecord(markerRecordSchema, text);
+
+/** Fills in the fields of a point that GPX has no element for. */
+export const readFix = ({ accuracyM, speedMs }, point) => {
+  if (accuracyM !== undefined) point.accuracyM = +accuracyM;
+  if (speedMs !== undefined) point.speedMs = +speedMs;
+  if (!Number.isFinite(point.accuracyM + point.speedMs)) throw damagedBackup();
+};
+
+const extensions = (content) => `<extensions>${content}</extensions>`;
+
+const writeFix = ({ accuracyM, speedMs }) => {
+  const attributes =
+    (accuracyM === null ? '' : ` accuracyM="${accuracyM}"`) +
+    (speedMs === null ? '' : ` speedMs="${speedMs}"`);
+  return attributes && extensions(`<${BACKUP_ELEMENTS.fix}${attributes}/>`);
+};
+
+/** For the GPX writer. Records pass the reader's schema first, so what is written can be restored. */
+export const createBackupExtension = (trace, ownerId) => {
+  const record = { version: FORMAT_VERSION, ownerId, pointCount: trace.storedPointCount, trace };
+  return {
+    namespace: NAMESPACE,
+    metadata: extensions(jsonElement(BACKUP_ELEMENTS.trace, traceRecordSchema.parse(record))),
+    waypoint: (marker) =>
+      extensions(jsonElement(BACKUP_ELEMENTS.marker, markerRecordSchema.parse(marker))),
+    point: writeFix,
+  };
+};

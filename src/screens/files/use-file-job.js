@@ -1,0 +1,35 @@
+import { useEffect, useRef, useState } from 'react';
+
+const IDLE = { status: 'idle', fraction: null, result: null, error: null };
+
+/**
+ * Follows a long job on files, `work({ onProgress, signal })`, from idle through running to done or
+ * failed. A job that resolves to nothing, or is cancelled, goes back to idle. Leaving the screen
+ * cancels it, so that no share sheet opens out of nowhere.
+ */
+export const useFileJob = (work) => {
+  const [job, setJob] = useState(IDLE);
+  const running = useRef(null);
+
+  useEffect(() => () => running.current?.abort(), []);
+
+  const start = async () => {
+    if (running.current) return;
+    running.current = new AbortController();
+    const { signal } = running.current;
+    const onProgress = (fraction) => setJob({ ...IDLE, status: 'running', fraction });
+    onProgress(null);
+    try {
+      const result = await work({ onProgress, signal });
+      setJob(result ? { ...IDLE, status: 'done', result } : IDLE);
+    } catch (error) {
+      setJob(signal.aborted ? IDLE : { ...IDLE, status: 'failed', error });
+    } finally {
+      running.current = null;
+    }
+  };
+
+  const close = () => (running.current ? running.current.abort() : setJob(IDLE));
+
+  return { ...job, start, close };
+};

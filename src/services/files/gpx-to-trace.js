@@ -1,0 +1,109 @@
+import { AppError } from '../../rules/app-error.js';
+import { createIntake } from '../../rules/gpx/intake.js';
+import { MAX_POINTS } from '../../rules/gpx/limits.js';
+import { createPointCounter } from '../../rules/gpx/point-counter.js';
+import { createGpxReader } from '../../rules/gpx/reader.js';
+import { readText } from './gpx-sources.js';
+
+const POINTS_PER_PAGE = 1024;
+
+/** Refuses a file that is over the limit without parsing and storing a million points first. */
+const assertWithinLimit = async (source, pause) => {
+  const count = createPointCounter();
+  for await (const { text } of readText(source)) {
+    if (count(text) > MAX_POINTS) {
+      throw new AppError('files.import.tooManyPoints', { limit: MAX_POINTS });
+    }
+    await pause();
+  }
+};
+
+/** Yields a source's timed points in pages; the last may be empty. */
+async function* readPages(source, reader, pace) {
+  const { found } = reader;
+  const pending = [];
+  let isCounted = false;
+  for await (const { text, fraction } of readText(source)) {
+    pending.push(...reader.write(text));
+    await pace(fraction);
+    // Points vary in length, so a file that is heading anywhere near the limit gets counted.
+    if (!isCounted && !found.backup && found.pointCount > 0.8 * MAX_POINTS * fraction) {
+      await assertWithinLimit(source, () => pace(fraction));
+      isCounted = true;
+    }
+    if (pending.length >= POINTS_PER_PAGE) {
+      yield pending.splice(0, POINTS_PER_PAGE);
+      await pace(fraction);
+    }
+  }
+  reader.end();
+  yield pending;
+}
+
+/**
+ * Gives a function that stores one GPX file as one trace, whole or not at all. It resolves to
+ * `{ trace, untimedCount, inZoneCount }`, or to null if the phone already has the trace.
+ */
+export const createGpxToTrace = ({ auth, language, preferences, traces }) => {
+  const findCopy = async ({ id, contentHash }) =>
+    (id && (await traces.get(id))) || (contentHash && traces.findByContentHash(contentHash));
+
+  /** The phone's copy stays as it is, but learns of an upload made elsewhere. */
+  const learnOfUpload = async (copy, { remoteId, remoteStatus }, source, pace) => {
+    if (copy.remoteId !== null || remoteId === null) return;
+    // An archive's checksum is known only at its end.
+    for await (const { fraction } of source.readBytes()) await pace(fraction);
+    const uploaded = { uploadState: 'uploaded', remoteId, remoteStatus, lastError: null };
+    await traces.update(copy.id, uploaded, copy.ownerId);
+  };
+
+  /** An upload that was under way at backup time is not under way here. Retry is safe. */
+  const withSettledUpload = (fields) =>
+    fields.uploadState === 'uploading'
+      ? {
+          ...fields,
+          uploadState: 'failed',
+          lastError: language.i18n.t('upload.errors.interrupted'),
+        }
+      : fields;
+
+  const store = async (source, draft, { ownerId, pace }) => {
+    const { zones } = await preferences.load(ownerId);
+    const reader = createGpxReader();
+    const { found } = reader;
+    let intake = null;
+    for await (const page of readPages(source, reader, pace)) {
+      const copy = !intake && found.backup && (await findCopy(found.backup.trace));
+      if (copy) {
+        await learnOfUpload(copy, found.backup.trace, source, pace);
+        return null;
+      }
+      intake ??= createIntake(found, { zones, ownerId, fileName: source.name });
+      const kept = intake.admit(page);
+      if (kept.length > 0) await draft.append(kept);
+    }
+    const fields = intake.finish();
+    if (await findCopy(fields)) return null;
+    const trace = await draft.commit(withSettledUpload(fields));
+    const { pointCount, untimedCount } = found;
+    return { trace, untimedCount, inZoneCount: pointCount - untimedCount - trace.storedPointCount };
+  };
+
+  return async (source, { ownerId, pace }) => {
+    // Storage follows whoever is signed in, and the zones in hand are this owner's.
+    const assertSameOwner = () => {
+      if (auth.state.getState().ownerId !== ownerId) throw new AppError('files.accountChanged');
+    };
+    const paceAsOwner = (fraction) => pace(fraction).then(assertSameOwner);
+
+    assertSameOwner();
+    const draft = traces.beginImport();
+    let stored = null;
+    try {
+      stored = await store(source, draft, { ownerId, pace: paceAsOwner });
+      return stored;
+    } finally {
+      if (!stored) await draft.abort();
+    }
+  };
+};
