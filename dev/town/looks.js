@@ -48,7 +48,7 @@ export const LOOKS = {
     roadScale: 0.8,
     path: '#7c6f5b',
     railway: '#92988c',
-    relief: { contour: '#9a8a5e', contourOpacity: 0.55, shade: '#2d4a35', shadeOpacity: 0.035 },
+    relief: { contour: '#9a8a5e', contourOpacity: 0.55, shade: '#2d4a35', shadeOpacity: 0.025 },
     text: { font: SANS, street: '#4d5347', place: '#30362b', green: '#3d6b35', water: '#20618c' },
   },
   topoRaster: {
@@ -61,7 +61,7 @@ export const LOOKS = {
       wood: '#86b875',
     },
     water: '#6fb1d8',
-    building: ['#cfa988', '#b8916f'],
+    building: ['#dbb996', '#c4a07d'],
     roads: {
       primary: ['#f6b26b', '#a86a2c'],
       secondary: ['#fbe38a', '#a8903c'],
@@ -71,13 +71,13 @@ export const LOOKS = {
     roadScale: 0.9,
     path: '#7a4b2a',
     railway: '#55504a',
-    relief: { contour: '#96703f', contourOpacity: 0.5, shade: '#4a3418', shadeOpacity: 0.05 },
+    relief: { contour: '#96703f', contourOpacity: 0.5, shade: '#4a3418', shadeOpacity: 0.035 },
     text: { font: NARROW, street: '#3d3020', place: '#2b2114', green: '#2c5a24', water: '#174f78' },
   },
   osmRaster: {
     ground: '#f2efe9',
     land: {
-      centre: '#f2dad9',
+      centre: '#ece2de',
       housing: '#e0dfdf',
       park: '#c8facc',
       meadow: '#cdebb0',
@@ -102,7 +102,7 @@ export const LOOKS = {
     heightTints: [90, '#c9df92', 130, '#f0e68f', 180, '#eebc6c', 250, '#c9824a'],
     land: { park: '#a4dc84', wood: '#6fbb5c' },
     water: '#8fd8f2',
-    building: ['#4d4a45', '#38352f'],
+    building: ['#6f6a61', '#55514a'],
     roads: {
       primary: ['#ffa82e', '#1f1f1f'],
       secondary: ['#fff23d', '#1f1f1f'],
@@ -112,7 +112,7 @@ export const LOOKS = {
     roadScale: 0.8,
     path: '#1f1f1f',
     railway: '#1f1f1f',
-    relief: { contour: '#a5611a', contourOpacity: 0.8, shade: '#2b2010', shadeOpacity: 0.06 },
+    relief: { contour: '#a5611a', contourOpacity: 0.8, shade: '#2b2010', shadeOpacity: 0.045 },
     text: { font: WIDE, street: '#111111', place: '#111111', green: '#14501a', water: '#0a55b0' },
   },
   protomaps: {
@@ -145,7 +145,7 @@ export const LOOKS = {
     roadScale: 0.85,
     path: '#b4b9c6',
     railway: '#15151c',
-    bus: '#b0306a',
+    bus: '#8e3a9d',
     text: { font: NARROW, street: '#5d6270', place: '#23263a', green: '#557a52', water: '#40659c' },
   },
 };
