@@ -17,6 +17,7 @@ export const colors = {
   selectedFill: cream(0.12),
   trough: '#5a5856',
   backdrop: 'rgba(0, 0, 0, 0.7)',
+  statusBarShade: 'rgba(28, 28, 28, 0.7)',
   transparent: 'transparent',
   stop: '#ff5252',
   record: '#d92d20',

@@ -15,7 +15,7 @@ export const useTraceLine = (trace, ranges, view) => {
 
   const { data } = useAsyncRead(
     async () => traceId && { traceId, lines: await review.readLine(trace, ranges, snapped) },
-    [traceId, JSON.stringify(ranges), traceId && snapped?.key],
+    [traceId, trace?.trackKey, JSON.stringify(ranges), traceId && snapped?.key],
   );
 
   return data && data.traceId === traceId ? data.lines : NO_LINES;

@@ -1,7 +1,9 @@
 export default {
   title: 'Marker',
   drop: 'Marker',
-  savedAt: 'Saved at {{time}}. Say what is here, if you like.',
+  saved: 'Marker saved. Say what is here, if you like.',
+  savedAs: 'Marker saved: {{preset}}',
+  savedAt: 'Dropped at {{time}}',
   kind: 'What is here',
   note: 'Note',
   noteHint: 'Markers go into files you share, never into uploads.',

@@ -1,7 +1,9 @@
 export default {
   title: 'Marcador',
   drop: 'Marcar',
-  savedAt: 'Guardado a las {{time}}. Si quieres, indica qué hay aquí.',
+  saved: 'Marcador guardado. Si quieres, indica qué hay aquí.',
+  savedAs: 'Marcador guardado: {{preset}}',
+  savedAt: 'Hora: {{time}}',
   kind: 'Qué hay aquí',
   note: 'Nota',
   noteHint: 'Los marcadores van en los archivos que compartes, nunca en las subidas.',

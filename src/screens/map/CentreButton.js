@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import IconButton from '../../components/IconButton.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors } from '../../config/theme.js';
+import { useServices } from '../../context/ServicesContext.js';
+
+const CentreButton = ({ isFollowing, onFollow }) => {
+  const { t } = useTranslation();
+  const { position } = useServices();
+  const [handlePress, isLocating] = useBusyAction(() => {
+    onFollow();
+    return position.locate();
+  });
+  return (
+    <IconButton
+      variant="floating"
+      icon={isFollowing ? 'navigate' : 'navigate-outline'}
+      color={isFollowing ? colors.info : colors.cream}
+      label={t('map.tools.centre')}
+      accessibilityState={{ selected: isFollowing }}
+      isBusy={isLocating}
+      onPress={handlePress}
+    />
+  );
+};
+
+export default CentreButton;

@@ -1,0 +1,74 @@
+import { memo, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import AppText from '../../components/AppText.js';
+import Figure from '../../components/Figure.js';
+import { space } from '../../config/theme.js';
+import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { NO_VALUE } from '../../rules/format.js';
+import { createLiveStore } from '../../stores/live-store.js';
+import ProblemBanner from './ProblemBanner.js';
+import StatusBand from './StatusBand.js';
+
+const useLiveReading = () => {
+  const services = useServices();
+  const liveStore = useMemo(() => createLiveStore(services), [services]);
+  useEffect(() => liveStore.connect(), [liveStore]);
+  return useStore(liveStore.state);
+};
+
+const Reading = ({ name, value, isSmall }) => {
+  const { t } = useTranslation();
+  const label = t(`map.figures.${name}`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value === NO_VALUE ? t('map.noReading') : value}`}
+      testID={`figure-${name}`}
+      style={styles.reading}
+    >
+      <Figure value={value} isSmall={isSmall} />
+      <AppText variant="caption">{label}</AppText>
+    </View>
+  );
+};
+
+/** The state of the recording, why it stores nothing if it does not, and its six figures. */
+const Dashboard = ({ status, trace }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const live = useLiveReading();
+  return (
+    <View role="region" aria-label={t('map.dashboard')} style={styles.dashboard}>
+      <StatusBand status={status} />
+      <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white">
+        {live.problem && <ProblemBanner problem={live.problem} accuracyM={live.accuracyM} />}
+        <View style={styles.readings}>
+          <Reading name="distance" value={format.distance(trace.distanceM)} />
+          <Reading name="time" value={format.duration(live.durationS)} />
+          <Reading name="speed" value={format.speed(live.speedMs)} />
+          <Reading name="elevation" value={format.length(live.ele)} isSmall />
+          <Reading name="accuracy" value={format.length(live.accuracyM)} isSmall />
+          <Reading name="points" value={format.count(trace.pointCount)} isSmall />
+        </View>
+      </ScrollView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  dashboard: { flexShrink: 1 },
+  readings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: 8,
+    paddingTop: space.sm,
+    paddingHorizontal: 2,
+  },
+  reading: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: 2 },
+});
+
+export default memo(Dashboard);

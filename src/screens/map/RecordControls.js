@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
+import Dialog from '../../components/Dialog.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors, radii, space } from '../../config/theme.js';
+import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
+import DockButton from './DockButton.js';
+
+const BATTERY_NOTE = 'batteryNote';
+
+const PAUSE = { action: 'pause', icon: 'pause' };
+const MAIN_BUTTONS = {
+  idle: { action: 'record', icon: 'radio-button-on', iconColor: colors.record },
+  recording: PAUSE,
+  autoPaused: PAUSE,
+  paused: { action: 'resume', icon: 'play' },
+};
+
+const RecordControls = ({ onStarted, onMarkerDropped }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { recorder, preferences } = useServices();
+  const toast = useToast();
+  const status = useAppStore('recorder', (state) => state.status);
+  const isDenied = useAppStore('position', ({ access }) => access.permission === 'denied');
+  const [dialog, setDialog] = useState(null);
+  const { action, icon, iconColor } = MAIN_BUTTONS[status];
+  const closeDialog = () => setDialog(null);
+
+  const [handleMain, isSwitching] = useBusyAction(async () => {
+    await recorder[action]();
+    if (action !== 'record') return;
+    onStarted();
+    if (await preferences.hasSeen(BATTERY_NOTE)) return;
+    setDialog('battery');
+    await preferences.markSeen(BATTERY_NOTE);
+  });
+
+  const [handleMarker] = useBusyAction(async () => {
+    onMarkerDropped(await recorder.dropMarker());
+    toast.show(t('markers.saved'));
+  });
+
+  const [handleStop, isStopping] = useBusyAction(async () => {
+    const { trace, isDiscarded } = await recorder.stop().finally(closeDialog);
+    if (isDiscarded) toast.show(t('map.stop.discarded'));
+    if (trace) navigation.navigate('TraceDetail', { traceId: trace.id });
+  });
+
+  return (
+    <View style={styles.controls}>
+      {status !== 'idle' && (
+        <DockButton
+          icon="flag"
+          label={t('markers.drop')}
+          disabled={status === 'paused'}
+          onPress={handleMarker}
+          style={[styles.side, styles.marker]}
+        />
+      )}
+      <Button
+        label={t(`map.controls.${action}`)}
+        icon={icon}
+        iconColor={iconColor}
+        disabled={isDenied && action !== 'pause'}
+        isBusy={isSwitching}
+        onPress={handleMain}
+        style={styles.main}
+      />
+      {status !== 'idle' && (
+        <DockButton
+          icon="stop"
+          label={t('map.controls.stop')}
+          color={colors.onCream}
+          onPress={() => setDialog('stop')}
+          style={[styles.side, styles.stop]}
+        />
+      )}
+      <Dialog
+        visible={dialog === 'battery'}
+        icon="battery-half-outline"
+        title={t('map.battery.title')}
+        message={t('map.battery.message')}
+        onClose={closeDialog}
+        footer={<Button label={t('map.battery.confirm')} onPress={closeDialog} />}
+      />
+      <ConfirmDialog
+        visible={dialog === 'stop'}
+        title={t('map.stop.title')}
+        message={t('map.stop.message')}
+        confirmLabel={t('map.stop.confirm')}
+        isBusy={isStopping}
+        onConfirm={handleStop}
+        onClose={closeDialog}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', gap: space.sm, padding: space.sm },
+  main: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
+  side: { minWidth: 68, borderRadius: radii.card },
+  marker: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.screen },
+  stop: { backgroundColor: colors.stop },
+});
+
+export default RecordControls;
