@@ -1,10 +1,29 @@
 import { MAP_STYLE_IDS } from '@treadline/contract/settings.js';
 import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import cartoVector from '../../../assets/styles/cartoVector.png';
+import openTopo from '../../../assets/styles/openTopo.png';
+import osmRaster from '../../../assets/styles/osmRaster.png';
+import protomaps from '../../../assets/styles/protomaps.png';
+import topoRaster from '../../../assets/styles/topoRaster.png';
+import topoVector from '../../../assets/styles/topoVector.png';
+import transport from '../../../assets/styles/transport.png';
 import RadioList from '../../components/RadioList.js';
 import Sheet from '../../components/Sheet.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { radii } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
+
+const THUMBNAILS = {
+  cartoVector,
+  topoVector,
+  topoRaster,
+  osmRaster,
+  openTopo,
+  protomaps,
+  transport,
+};
 
 const StylePicker = ({ visible, onClose }) => {
   const { t } = useTranslation();
@@ -22,6 +41,7 @@ const StylePicker = ({ visible, onClose }) => {
     label: t(`map.styles.names.${id}`),
     detail: mapStyles[id].style ? t(`map.styles.details.${id}`) : t('map.styles.missingKey'),
     disabled: !mapStyles[id].style,
+    leading: <Image aria-hidden source={THUMBNAILS[id]} style={styles.thumbnail} />,
   }));
 
   return (
@@ -36,5 +56,9 @@ const StylePicker = ({ visible, onClose }) => {
     </Sheet>
   );
 };
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 64, height: 56, margin: -4, marginRight: 0, borderRadius: radii.chip },
+});
 
 export default StylePicker;
