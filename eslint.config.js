@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
@@ -29,7 +30,16 @@ const IMPORT_DIRECTIONS = [
 ];
 
 const NO_STAND_IN_SWITCH = 'An entry hands stand-ins in; shipped code never picks one.';
+
+// React Native's entry is written in Flow, which `import/named` cannot read. Each export is a getter.
+const REACT_NATIVE_ENTRY = readFileSync(new URL(import.meta.resolve('react-native')), 'utf8');
+const REACT_NATIVE_EXPORTS = REACT_NATIVE_ENTRY.match(/(?<=^ {2}get )\w+/gm).join('|');
+
 const SHIPPED_SYNTAX = [
+  {
+    selector: `ImportDeclaration[source.value="react-native"] > ImportSpecifier[imported.name!=/^(${REACT_NATIVE_EXPORTS})$/]`,
+    message: 'react-native does not export this name.',
+  },
   { selector: 'Identifier[name="__DEV__"]', message: NO_STAND_IN_SWITCH },
   { selector: 'BinaryExpression > Literal[value="web"]', message: NO_STAND_IN_SWITCH },
   { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Visible text goes through i18next.' },
@@ -44,9 +54,13 @@ export default [
   ...expo,
   {
     languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/ignore': ['node_modules[\\\\/]react-native[\\\\/]'] },
     rules: {
       eqeqeq: 'error',
       'prefer-const': 'error',
+      // A phone-only library never loads in a browser or in Node, so only lint sees a wrong name.
+      'import/default': 'error',
+      'import/named': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_DIRECTIONS }],
     },
   },

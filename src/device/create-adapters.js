@@ -8,7 +8,6 @@ import { Linking } from 'react-native';
 
 import { appState } from './app-state.js';
 import { createAuthorize } from './authorize.js';
-import { createClock } from './clock.js';
 import { createCrashReports } from './crash-reports.js';
 import { openDatabase } from './database.js';
 import { createFiles } from './files.js';
@@ -16,6 +15,13 @@ import { createLocation } from './location.js';
 import { secrets } from './secrets.js';
 
 const KEEP_AWAKE_TAG = 'recording';
+
+const clock = {
+  nowMs: () => Date.now(),
+  // On both platforms this stands still while the phone sleeps.
+  uptimeMs: () => performance.now(),
+  sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
+};
 
 // Comforts must not fail a recording: Android has no window to keep awake once the app is swiped
 // away, and not every device can vibrate.
@@ -37,7 +43,7 @@ export const createAdapters = () => {
     crashReports: createCrashReports(extra),
     appState,
     authorize: createAuthorize({ redirectUri: `${scheme}://auth` }),
-    clock: createClock(),
+    clock,
     deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
     fetch: (url, init) => fetch(url, init),
     files: createFiles({ appState }),

@@ -9,15 +9,16 @@ import { PermissionsAndroid, Platform } from 'react-native';
 
 const ANDROID_13 = 33;
 
-// Android 13 hides the recording notification without this, and expo-location never asks.
-const requestNotifications = async () => {
-  if (Platform.OS !== 'android' || Platform.Version < ANDROID_13) return;
-  await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-};
-
 export const createLocationAccess = () => {
   let wasRefused = false;
-  let hasAskedForNotifications = false;
+  let mayAskForNotifications = Platform.OS === 'android' && Platform.Version >= ANDROID_13;
+
+  // Android 13 hides the recording notification without this, and expo-location never asks.
+  const requestNotifications = async () => {
+    if (!mayAskForNotifications) return;
+    mayAskForNotifications = false;
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  };
 
   const readPermission = async (foreground) => {
     if (foreground.granted) {
@@ -45,12 +46,9 @@ export const createLocationAccess = () => {
 
     const background = await getBackgroundPermissionsAsync();
     if (background.status === 'undetermined') await requestBackgroundPermissionsAsync();
-    if (!hasAskedForNotifications) {
-      hasAskedForNotifications = true;
-      await requestNotifications();
-    }
+    await requestNotifications();
     return getAccess();
   };
 
-  return { getAccess, requestAccess };
+  return { getAccess, requestAccess, requestNotifications };
 };

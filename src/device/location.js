@@ -44,7 +44,7 @@ export const defineRecordingTask = (receiveFixes) =>
     await receiveFixes((data?.locations ?? []).map(toRecordedFix));
   });
 
-const startUpdates = ({ notificationTitle, notificationBody }) =>
+const startTask = ({ notificationTitle, notificationBody }) =>
   startLocationUpdatesAsync(RECORDING_TASK, {
     ...RECORDING_OPTIONS,
     foregroundService: { notificationTitle, notificationBody, killServiceOnDestroy: false },
@@ -61,10 +61,16 @@ const watchPosition = async (onFix) => {
   return () => watch.remove();
 };
 
-export const createLocation = () => ({
-  ...createLocationAccess(),
-  startUpdates,
-  stopUpdates,
-  watchPosition,
-  openSettings: () => Linking.openSettings(),
-});
+export const createLocation = () => {
+  const { getAccess, requestAccess, requestNotifications } = createLocationAccess();
+
+  const startUpdates = async (notification) => {
+    await startTask(notification);
+    // For a user who gave location access in the phone's settings. Recording does not wait for it.
+    requestNotifications().catch(() => {});
+  };
+
+  const openSettings = () => Linking.openSettings();
+
+  return { getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings };
+};

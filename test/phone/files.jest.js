@@ -1,0 +1,149 @@
+import { startAdapters } from './native/phone.js';
+import { onAndroid, onIos } from './native/platform.js';
+
+const GPX = { mimeType: 'application/gpx+xml' };
+
+let phone;
+let files;
+let disk;
+
+const filesUnder = (folder) =>
+  folder.list().flatMap((entry) => (entry instanceof disk.File ? entry : filesUnder(entry)));
+const cachedTexts = () => filesUnder(disk.Paths.cache).map((file) => file.textSync());
+
+const written = async (name, text) => {
+  const file = await files.createTemporary(name);
+  await file.append(text);
+  return file;
+};
+
+const offerToPicker = (text) => {
+  const copy = new disk.File(disk.Paths.cache, 'DocumentPicker', '7f3a.gpx');
+  copy.create({ intermediates: true });
+  copy.write(text);
+  const reply = { canceled: false, assets: [{ uri: copy.uri, name: 'Walk.GPX' }] };
+  phone.modules.ExpoDocumentPicker.getDocumentAsync.mockResolvedValue(reply);
+};
+
+beforeEach(async () => {
+  ({ phone, files } = await startAdapters());
+  disk = require('expo-file-system');
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+test('text and bytes are appended, and equal names do not collide', async () => {
+  const first = await written('a.gpx', 'año ');
+  await written('a.gpx', 'other');
+  await first.append(Uint8Array.of(0x32));
+  expect(cachedTexts()).toEqual(['año 2', 'other']);
+
+  await first.remove();
+  await first.remove();
+  expect(cachedTexts()).toEqual(['other']);
+});
+
+test('clearing removes what a killed process left, picked copies included', async () => {
+  await written('a.gpx', 'mine');
+  offerToPicker('picked');
+  await files.clearTemporary();
+  expect(cachedTexts()).toEqual([]);
+});
+
+test('a picked file is read in pieces, and its copy is released', async () => {
+  expect(await files.pick()).toBeNull();
+  offerToPicker('abcdef');
+
+  const picked = await files.pick();
+
+  expect(picked).toMatchObject({ name: 'Walk.GPX', sizeBytes: 6 });
+  expect(String.fromCharCode(...(await picked.read(4, 10)))).toBe('ef');
+  expect(String.fromCharCode(...(await picked.read(1, 2)))).toBe('bc');
+  await picked.release();
+  expect(cachedTexts()).toEqual([]);
+});
+
+test('a double tap opens one share sheet, on a readable file with its own name', async () => {
+  const shown = [];
+  phone.modules.ExpoSharing.shareAsync.mockImplementation(async (uri, { mimeType }) => {
+    const file = new disk.File(uri);
+    shown.push([uri.slice(0, 7), file.name, file.textSync(), mimeType]);
+  });
+  const file = await written('Año #2 100%.gpx', 'trace');
+
+  await Promise.all([files.share(file, GPX), files.share(file, GPX)]);
+
+  expect(shown).toEqual([['file://', 'Año #2 100%.gpx', 'trace', GPX.mimeType]]);
+});
+
+test('sharing works again after a failure', async () => {
+  const { shareAsync } = phone.modules.ExpoSharing;
+  shareAsync.mockRejectedValueOnce(new Error('No activity'));
+  await expect(files.share(await written('a.gpx', ''), GPX)).rejects.toThrow('No activity');
+  await files.share(await written('a.gpx', ''), GPX);
+  expect(shareAsync).toHaveBeenCalledTimes(2);
+});
+
+onIos('a shared file can go as soon as the sheet has closed', async () => {
+  const file = await written('a.gpx', 'trace');
+  await files.share(file, GPX);
+  await file.remove();
+  expect(cachedTexts()).toEqual([]);
+});
+
+onAndroid('a shared file stays an hour for its receiver, even across a launch', async () => {
+  const file = await written('a.gpx', 'trace');
+  await files.share(file, GPX);
+  await file.remove();
+  await files.clearTemporary();
+  phone.setAppState('background');
+  expect(cachedTexts()).toEqual(['trace']);
+
+  const laterMs = Date.now() + 61 * 60_000;
+  jest.spyOn(Date, 'now').mockReturnValue(laterMs);
+  phone.setAppState('active');
+  expect(cachedTexts()).toEqual([]);
+});
+
+describe('upload', () => {
+  const ADDRESS = 'https://backend.example/traces';
+  const nativeTask = () =>
+    require('expo').requireNativeModule('FileSystem').FileSystemUploadTask.prototype;
+
+  test('sends multipart in the foreground, with progress, and returns any status', async () => {
+    const start = jest.spyOn(nativeTask(), 'start').mockImplementation(async function () {
+      this.emit('progress', { bytesSent: 2, totalBytes: 5 });
+      return { status: 409, body: '{}', headers: {} };
+    });
+    const form = { ...GPX, fieldName: 'file', parameters: { tags: 'a' }, headers: { A: 'b' } };
+    const onProgress = jest.fn();
+
+    const reply = await files.upload(await written('a.gpx', 'trace'), ADDRESS, {
+      ...form,
+      onProgress,
+    });
+
+    const [url, file, options] = start.mock.lastCall;
+    expect([url, file.textSync()]).toEqual([ADDRESS, 'trace']);
+    expect(options).toEqual({
+      ...form,
+      httpMethod: 'POST',
+      uploadType: disk.UploadType.MULTIPART,
+      sessionType: 'foreground',
+    });
+    expect(onProgress).toHaveBeenNthCalledWith(1, { sentBytes: 2, totalBytes: 5 });
+    expect(reply).toEqual({ status: 409, body: '{}' });
+  });
+
+  test('its signal cancels the native request', async () => {
+    jest.spyOn(nativeTask(), 'start').mockImplementation(function () {
+      return new Promise((_, reject) => (this.cancel = () => reject(new Error('Cancelled'))));
+    });
+    const controller = new AbortController();
+    const sending = files.upload(await written('a.gpx', ''), ADDRESS, {
+      signal: controller.signal,
+    });
+    controller.abort();
+    await expect(sending).rejects.toMatchObject({ name: 'AbortError' });
+  });
+});

@@ -1,0 +1,179 @@
+import { nativeLocation } from './native/location.js';
+import { startAdapters } from './native/phone.js';
+import { isAndroid, onAndroid, onIos } from './native/platform.js';
+
+const NOTIFICATION = { notificationTitle: 'Recording', notificationBody: 'Tap to open' };
+const NOTIFICATION_DIALOG = 'android.permission.POST_NOTIFICATIONS';
+
+describe('access', () => {
+  test('asks for foreground, then background, then notifications, and only once', async () => {
+    const { phone, location } = await startAdapters();
+    expect((await location.getAccess()).permission).toBe('undetermined');
+
+    await location.requestAccess();
+
+    expect(await location.requestAccess()).toEqual({
+      permission: 'always',
+      isPrecise: true,
+      isEnabled: true,
+    });
+    expect(phone.gps.dialogs).toEqual([
+      'foreground',
+      'background',
+      ...(isAndroid ? [NOTIFICATION_DIALOG] : []),
+    ]);
+  });
+
+  test('a refusal is reported, and nothing more is asked', async () => {
+    const { phone, location } = await startAdapters();
+    phone.gps.answers.foreground = 'denied';
+
+    expect((await location.requestAccess()).permission).toBe('denied');
+    expect((await location.getAccess()).permission).toBe('denied');
+    expect(phone.gps.dialogs).toEqual(['foreground']);
+  });
+
+  test('tells while-using, approximate and switched-off location apart', async () => {
+    const { phone, location } = await startAdapters();
+    phone.gps.answers.background = 'denied';
+    await location.requestAccess();
+    Object.assign(phone.gps, { isPrecise: false, isEnabled: false });
+
+    expect(await location.getAccess()).toEqual({
+      permission: 'whileUsing',
+      isPrecise: false,
+      isEnabled: false,
+    });
+  });
+
+  onAndroid('a lapsed "Only this time" may be asked again, unlike a final refusal', async () => {
+    const { phone, location } = await startAdapters();
+    phone.gps.foreground = 'denied';
+    expect((await location.getAccess()).permission).toBe('undetermined');
+    phone.gps.canAskAgain = false;
+    expect((await location.getAccess()).permission).toBe('denied');
+  });
+
+  onAndroid('Android 12 has no notification permission to ask for', async () => {
+    const { phone, location } = await startAdapters({ androidVersion: 32 });
+    await location.requestAccess();
+    expect(phone.gps.dialogs).toEqual(['foreground', 'background']);
+  });
+
+  onAndroid('access given in the settings still leads to the notification question', async () => {
+    const { phone, location } = await startAdapters();
+    phone.gps.foreground = 'granted';
+    await location.startUpdates(NOTIFICATION);
+    expect(phone.gps.dialogs).toEqual([NOTIFICATION_DIALOG]);
+  });
+});
+
+describe('updates', () => {
+  test('asks for every fix, unpaused, with a notification that survives a swipe', async () => {
+    const { phone, location } = await startAdapters();
+    await location.requestAccess();
+    await location.startUpdates(NOTIFICATION);
+
+    const { Accuracy, ActivityType } = require('expo-location');
+    expect(phone.gps.tasks.get('treadline-recording')).toEqual({
+      accuracy: Accuracy.Highest,
+      activityType: ActivityType.Other,
+      distanceInterval: 0,
+      timeInterval: 1000,
+      deferredUpdatesInterval: isAndroid ? 5000 : undefined,
+      pausesUpdatesAutomatically: false,
+      showsBackgroundLocationIndicator: true,
+      foregroundService: { ...NOTIFICATION, killServiceOnDestroy: false },
+    });
+  });
+
+  test('stopping twice is harmless', async () => {
+    const { phone, location } = await startAdapters();
+    await location.requestAccess();
+    await location.startUpdates(NOTIFICATION);
+    await location.stopUpdates();
+    await location.stopUpdates();
+    expect(phone.gps.tasks.size).toBe(0);
+  });
+
+  test('the dot is watched without the task, until it is stopped', async () => {
+    const { phone, location } = await startAdapters();
+    const onFix = jest.fn();
+    const stop = await location.watchPosition(onFix);
+    phone.gps.moveDot(nativeLocation({}, 1000));
+    stop();
+
+    expect(onFix.mock.calls).toEqual([
+      [{ timeMs: 1000, lat: 51.5, lon: -0.12, ele: null, accuracyM: 5, speedMs: 1.4 }],
+    ]);
+    expect([phone.gps.watches.size, phone.gps.tasks.size]).toEqual([0, 0]);
+  });
+});
+
+describe('fixes from the task', () => {
+  let gps;
+  const received = jest.fn();
+
+  const convert = async (coords, timestamp) => {
+    received.mockClear();
+    await gps.deliver([nativeLocation(coords, timestamp)]);
+    return received.mock.lastCall[0][0];
+  };
+
+  beforeAll(async () => {
+    const { phone, location } = await startAdapters();
+    ({ gps } = phone);
+    require('../../src/device/location.js').defineRecordingTask(received);
+    await location.requestAccess();
+    await location.startUpdates(NOTIFICATION);
+  });
+
+  // The geoid lies above the ellipsoid in London, and furthest below it south of Sri Lanka.
+  test.each([
+    [51.5, -0.12, 54],
+    [4.75, 78.75, 207],
+    [0, 180, 79],
+    [0, -180, 79],
+    [-90, 0, 130],
+  ])(
+    '100 m above the ellipsoid at %d, %d is %d m above the sea',
+    async (latitude, longitude, ele) => {
+      expect((await convert({ latitude, longitude, altitude: 100 })).ele).toBeCloseTo(ele, 0);
+    },
+  );
+
+  test('times are whole milliseconds', async () => {
+    expect((await convert({}, 1_800_000_000_000.6)).timeMs).toBe(1_800_000_000_001);
+  });
+
+  test('unknown values become null', async () => {
+    const unknown = isAndroid ? 0 : -1;
+    const coords = { altitude: 0, altitudeAccuracy: unknown, accuracy: unknown, speed: unknown };
+    expect(await convert(coords)).toMatchObject({ ele: null, accuracyM: null, speedMs: null });
+  });
+
+  onIos('standing still is a speed, and an altitude with no accuracy is not one', async () => {
+    expect(await convert({ speed: 0, altitudeAccuracy: -1 })).toMatchObject({
+      speedMs: 0,
+      ele: null,
+    });
+  });
+
+  onAndroid('an altitude with no accuracy is kept', async () => {
+    expect((await convert({ altitudeAccuracy: 0 })).ele).toBeCloseTo(20, 0);
+  });
+
+  test('an impossible position costs the rest of its batch nothing', async () => {
+    await gps.deliver([{ latitude: 120 }, { latitude: NaN }, {}].map((at) => nativeLocation(at)));
+    expect(received.mock.lastCall[0].map(({ ele }) => ele)).toEqual([
+      null,
+      null,
+      expect.closeTo(20, 0),
+    ]);
+  });
+
+  test('an error event is an empty batch', async () => {
+    await gps.deliverError();
+    expect(received).toHaveBeenLastCalledWith([]);
+  });
+});
