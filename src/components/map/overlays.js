@@ -8,9 +8,10 @@ import { circleRing } from '../../rules/circle-ring.js';
 
 const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 
-// The variants differ in pattern and width as well as in colour.
+// The parts of one track differ in pattern as well as in colour.
 const TRACK_PAINTS = {
   track: { 'line-color': mapColors.track, 'line-width': 4 },
+  highlight: { 'line-color': mapColors.highlight, 'line-width': 4 },
   withheld: { 'line-color': mapColors.withheld, 'line-width': 4, 'line-dasharray': [0.1, 1.7] },
   trimmed: { 'line-color': mapColors.trimmed, 'line-width': 2, 'line-dasharray': [2, 2.5] },
 };
@@ -46,7 +47,7 @@ const discLayer = (color, radius, strokeWidth = 0, strokeColor = mapColors.casin
   },
 });
 
-/** Lines of [lon, lat], drawn as the red `track`, or as a `withheld` or `trimmed` part of it. */
+/** Lines of [lon, lat]. `variant` is a key of TRACK_PAINTS. */
 export const trackOverlay = (lines, { variant = 'track', id = variant } = {}) => {
   const paint = TRACK_PAINTS[variant];
   const drawable = lines.filter((line) => line.length > 1);
