@@ -16,9 +16,11 @@ const sendStatus = (response, { status = 503, message = STATUS_CODES[status], re
   sendRefusal(response, { status, message });
 };
 
-/** With a `status`, this is the CDN giving up on a server that goes on to finish the job. */
+/** With a `status`, this is the CDN giving up on a server that finishes the job: no Error header. */
 const loseReply = ({ request, response, next, fault }) => {
-  onReply(response, () => (fault.status ? sendStatus(response, fault) : request.socket.destroy()));
+  onReply(response, () =>
+    fault.status ? response.sendStatus(fault.status) : request.socket.destroy(),
+  );
   next();
 };
 

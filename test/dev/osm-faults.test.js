@@ -69,7 +69,8 @@ test('a lost reply, or a gateway error in its place, leaves the trace at OSM', a
   osm.fault('upload', 'loseReply', { times: 1 });
   osm.fault('upload', 'loseReply', { status: 503 });
   await assert.rejects(upload());
-  assert.equal((await upload()).status, 503);
+  const { status, headers } = await upload();
+  assert.deepEqual([status, headers.get('Error')], [503, null]);
   assert.equal((await listTraces()).length, 2);
 });
 

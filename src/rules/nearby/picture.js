@@ -28,10 +28,10 @@ export const isPartial = (picture) => picture.nextPages.length > 0;
 
 export const canGrow = (picture) => isPartial(picture) && picture.pointCount < MAX_PICTURE_POINTS;
 
-const appendPositions = (list, traces) => {
-  const lines = traces.flatMap((trace) => trace.lines);
-  return [list, ...lines.map((line) => JSON.stringify(line).slice(1, -1))].filter(Boolean).join();
-};
+export const listPositions = (traces) =>
+  traces.flatMap(({ lines }) => lines.map((line) => JSON.stringify(line).slice(1, -1))).join();
+
+const appendPositions = (list, traces) => [list, listPositions(traces)].filter(Boolean).join();
 
 /** Adds the reply to `nextPages[0]`. Boxes take turns, so a split area fills evenly. */
 export const addPage = (picture, reply) => {

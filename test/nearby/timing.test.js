@@ -1,0 +1,191 @@
+/** The order and timing of calls, against a backend whose replies the test gives by hand. */
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { setImmediate as settle } from 'node:timers/promises';
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '../../src/rules/app-error.js';
+import { createNearby } from '../../src/services/nearby/nearby.js';
+
+const MINUTE_MS = 60_000;
+const OFFLINE = new AppError('network.offline');
+
+const viewAt = (lon, size = 0.004) => [lon - size / 2, -size / 2, lon + size / 2, size / 2];
+
+const replyOf = (count, hasMore = false) => ({
+  points: Array(count).fill({ lat: 0, lon: 1 }),
+  hasMore,
+  traces: [{ kind: 'anonymous', segments: [{ start: 0, count }] }],
+});
+
+const setUp = (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
+  const calls = [];
+  const auth = { state: createStore(() => ({ ownerId: 1 })) };
+  const request = (method, path, { signal }) =>
+    new Promise((resolve, reject) => calls.push({ path, signal, resolve, reject }));
+  const nearby = createNearby({ auth, backend: { request } });
+
+  const pass = (elapsedMs = 1000) => t.mock.timers.tick(elapsedMs);
+  const look = (bounds) => {
+    nearby.show('map', bounds);
+    pass();
+  };
+  const answer = async (...replies) => {
+    for (const reply of replies) {
+      calls.at(-1)[reply instanceof Error ? 'reject' : 'resolve'](reply);
+      await settle();
+    }
+  };
+  const shown = () => [nearby.state.getState().status, nearby.state.getState().picture.pointCount];
+  return { nearby, auth, calls, pass, look, answer, shown };
+};
+
+test('a run of pans makes one call, for where it ends', (t) => {
+  const { nearby, calls, pass } = setUp(t);
+  for (const lon of [1, 2, 3]) {
+    nearby.show('map', viewAt(lon));
+    pass(300);
+  }
+  pass();
+  assert.deepEqual(
+    calls.map(({ path }) => path),
+    ['/nearby?bbox=2.99,-0.01,3.01,0.01&page=0'],
+  );
+});
+
+test('a camera that never rests still loads, once, and then causes no more renders', async (t) => {
+  const { nearby, calls, pass, answer } = setUp(t);
+  const follow = () => {
+    for (let step = 0; step < 20; step += 1) {
+      nearby.show('map', viewAt(1 + step / 10_000));
+      pass(100);
+    }
+  };
+  follow();
+  await answer(replyOf(4));
+  const loaded = nearby.state.getState();
+  follow();
+  assert.equal(calls.length, 1);
+  assert.equal(nearby.state.getState(), loaded);
+});
+
+test('a view over the limit makes no call and shows no points', async (t) => {
+  const { calls, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  await answer(replyOf(4));
+  look(viewAt(1, 0.26));
+  assert.deepEqual(shown(), ['tooLarge', 0]);
+  assert.equal(calls.length, 1);
+});
+
+test('panning away clears the points, and coming back is free for ten minutes', async (t) => {
+  const { calls, pass, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  await answer(replyOf(4));
+  look(viewAt(2));
+  assert.deepEqual(shown(), ['loading', 0]);
+
+  pass(10 * MINUTE_MS - 3000);
+  look(viewAt(1));
+  assert.deepEqual([shown(), calls.length], [['ready', 4], 2]);
+  look(viewAt(1));
+  assert.deepEqual([shown(), calls.length], [['loading', 4], 3]);
+  await answer(replyOf(5));
+  assert.deepEqual(shown(), ['ready', 5]);
+});
+
+test('zooming in makes a call only if the wider picture was partial', async (t) => {
+  const { calls, look, answer, shown } = setUp(t);
+  look(viewAt(1, 0.1));
+  await answer(replyOf(4));
+  look(viewAt(1.03));
+  assert.deepEqual([shown(), calls.length], [['ready', 4], 1]);
+
+  look(viewAt(2, 0.1));
+  await answer(...Array(3).fill(replyOf(2, true)));
+  look(viewAt(2.001, 0.1));
+  assert.deepEqual([shown(), calls.length], [['ready', 6], 4]);
+  look(viewAt(2.03));
+  assert.deepEqual([shown(), calls.length], [['loading', 6], 5]);
+});
+
+test('a late reply or failure never overwrites a newer view', async (t) => {
+  const { calls, look, answer, shown } = setUp(t);
+  for (const lon of [1, 2, 3]) look(viewAt(lon));
+  await answer(replyOf(3));
+  calls[0].resolve(replyOf(1, true));
+  calls[1].reject(OFFLINE);
+  await settle();
+  assert.deepEqual(shown(), ['ready', 3]);
+  assert.deepEqual(
+    calls.map(({ signal }) => signal.aborted),
+    [true, true, false],
+  );
+});
+
+test('three pages load at a time, up to 50,000 points, and a double tap loads no more', async (t) => {
+  const { nearby, calls, pass, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  for (const pointCount of [15_000, 30_000, 45_000, 50_000, 50_000]) {
+    await answer(...Array(3).fill(replyOf(5000, true)));
+    assert.deepEqual(shown(), ['ready', pointCount]);
+    nearby.loadMore();
+    nearby.loadMore();
+    pass();
+  }
+  assert.equal(calls.map(({ path }) => path.split('page=')[1]).join(''), '0123456789');
+});
+
+test('a failure shows cached points of any age, and is not retried at every move', async (t) => {
+  const { nearby, calls, pass, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  await answer(replyOf(4));
+  pass(60 * MINUTE_MS);
+  look(viewAt(1));
+  await answer(OFFLINE);
+  look(viewAt(1.001));
+  assert.deepEqual([shown(), calls.length], [['failed', 4], 2]);
+  assert.equal(nearby.state.getState().error, OFFLINE);
+
+  pass(MINUTE_MS);
+  look(viewAt(1.002));
+  assert.equal(calls.length, 3);
+});
+
+test('Retry carries on from the page that failed', async (t) => {
+  const { nearby, calls, pass, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  await answer(replyOf(4, true), OFFLINE);
+  assert.deepEqual(shown(), ['failed', 4]);
+  nearby.retry();
+  pass();
+  await answer(replyOf(1));
+  assert.match(calls[2].path, /page=1$/);
+  assert.deepEqual(shown(), ['ready', 5]);
+});
+
+test('a screen that hides stops its own load, and not that of the next screen', async (t) => {
+  const { nearby, calls, pass, answer, shown } = setUp(t);
+  nearby.show('map', viewAt(1));
+  nearby.hide('map');
+  pass();
+  assert.deepEqual([shown(), calls.length], [['idle', 0], 0]);
+
+  nearby.show('list', viewAt(1));
+  nearby.hide('map');
+  pass();
+  await answer(replyOf(4));
+  assert.deepEqual(shown(), ['ready', 4]);
+});
+
+test('nothing that one account loaded, or was loading, reaches the next', async (t) => {
+  const { auth, look, answer, shown } = setUp(t);
+  look(viewAt(1));
+  await answer(replyOf(4, true));
+  auth.state.setState({ ownerId: 2 });
+  await answer(replyOf(4));
+  assert.deepEqual(shown(), ['idle', 0]);
+  look(viewAt(1));
+  await answer(OFFLINE);
+  assert.deepEqual(shown(), ['failed', 0]);
+});
