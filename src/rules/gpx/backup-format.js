@@ -19,7 +19,7 @@ const count = z.int().nonnegative();
 const traceSchema = z.object({
   id: z.guid(),
   name: z.string(),
-  importedName: z.string().nullish(),
+  importedName: z.string().nullable(),
   startedAt: z.number(),
   endedAt: z.number(),
   recordedDurationS: z.number().nonnegative(),
@@ -48,6 +48,10 @@ const traceRecordSchema = z
 
 const markerRecordSchema = z.object({
   id: z.string().min(1),
+  // Markers are stored with more decimals than their `wpt` shows.
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  ele: z.number().nullable(),
   preset: z.enum(MARKER_PRESETS).nullable(),
   note: z.string(),
 });
@@ -69,7 +73,8 @@ export const readTraceRecord = (text) => readRecord(traceRecordSchema, text);
 export const readMarkerRecord = (text) => readRecord(markerRecordSchema, text);
 
 /** Fills in the fields of a point that GPX has no element for. */
-export const readFix = ({ accuracyM, speedMs }, point) => {
+export const readFix = ({ lon, accuracyM, speedMs }, point) => {
+  if (lon === '180' && point.lon === -180) point.lon = 180;
   if (accuracyM !== undefined) point.accuracyM = +accuracyM;
   if (speedMs !== undefined) point.speedMs = +speedMs;
   if (!Number.isFinite(point.accuracyM + point.speedMs)) throw damagedBackup();
@@ -77,8 +82,10 @@ export const readFix = ({ accuracyM, speedMs }, point) => {
 
 const extensions = (content) => `<extensions>${content}</extensions>`;
 
-const writeFix = ({ accuracyM, speedMs }) => {
+const writeFix = ({ lon, accuracyM, speedMs }) => {
   const attributes =
+    // The `trkpt` itself has to say -180.
+    (lon === 180 ? ' lon="180"' : '') +
     (accuracyM === null ? '' : ` accuracyM="${accuracyM}"`) +
     (speedMs === null ? '' : ` speedMs="${speedMs}"`);
   return attributes && extensions(`<${BACKUP_ELEMENTS.fix}${attributes}/>`);

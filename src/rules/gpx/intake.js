@@ -13,8 +13,8 @@ const FILE_EXTENSIONS = /(.)(\.gpx)?(\.gz)?$/i;
 const markersOutside = (zones, { waypoints, creator }) => {
   const { zoneAt } = createZoneFinder(zones);
   return waypoints
-    .filter((waypoint) => !zoneAt(waypoint))
-    .map((waypoint) => waypointToMarker(waypoint, creator));
+    .map((waypoint) => waypointToMarker(waypoint, creator))
+    .filter((marker) => !zoneAt(marker));
 };
 
 const whyNoTrace = ({ pointCount, untimedCount }) => {
