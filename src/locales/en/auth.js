@@ -1,4 +1,18 @@
 export default {
+  appName: 'Treadline',
+  purpose:
+    'Record your journeys as GPS traces and give them to OpenStreetMap in one tap. Private places stay private.',
+  batteryNote: 'Long background GPS use can drain the battery heavily.',
+  signIn: 'Sign in with map account',
+  ended: {
+    title: 'Your session has ended',
+    message: 'Nothing is lost. Sign in again to see and upload your traces.',
+  },
+  recording: {
+    figures_one: '{{distance}} · {{points}} point',
+    figures_other: '{{distance}} · {{points}} points',
+    saved: 'Trace saved. Sign in to review it.',
+  },
   cancelled: 'Sign-in was cancelled.',
   denied: 'Access was denied. Treadline needs your approval to upload traces for you.',
   failed: 'Sign-in did not finish. Try again.',

@@ -1,4 +1,19 @@
 export default {
+  appName: 'Treadline',
+  purpose:
+    'Graba tus recorridos como trazas GPS y súbelos a OpenStreetMap con un toque. Tus lugares privados siguen siéndolo.',
+  batteryNote: 'Usar el GPS en segundo plano mucho tiempo puede gastar mucha batería.',
+  signIn: 'Entrar con la cuenta del mapa',
+  ended: {
+    title: 'Tu sesión ha terminado',
+    message: 'No se ha perdido nada. Vuelve a entrar para ver y subir tus trazas.',
+  },
+  recording: {
+    figures_one: '{{distance}} · {{points}} punto',
+    figures_many: '{{distance}} · {{points}} puntos',
+    figures_other: '{{distance}} · {{points}} puntos',
+    saved: 'Traza guardada. Inicia sesión para revisarla.',
+  },
   cancelled: 'Se ha cancelado el inicio de sesión.',
   denied: 'Acceso denegado. Treadline necesita tu permiso para subir trazas en tu nombre.',
   failed: 'El inicio de sesión no se ha completado. Inténtalo de nuevo.',

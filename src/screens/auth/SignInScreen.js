@@ -1,3 +1,77 @@
-const SignInScreen = () => null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Banner from '../../components/Banner.js';
+import BrandMark from '../../components/BrandMark.js';
+import Button from '../../components/Button.js';
+import KeyboardScroll from '../../components/KeyboardScroll.js';
+import LanguagePill from '../../components/LanguagePill.js';
+import Screen from '../../components/Screen.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors, column, sizes, space } from '../../config/theme.js';
+import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import OngoingRecording from './OngoingRecording.js';
+
+const SHORT_SCREEN_HEIGHT = 650;
+
+const Welcome = () => {
+  const { t } = useTranslation();
+  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  return (
+    <View style={styles.welcome}>
+      <BrandMark size={isShort ? 64 : 132} />
+      <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.2}>
+        {t('auth.appName')}
+      </AppText>
+      <AppText color={colors.textSecondary} isCentered style={styles.purpose}>
+        {t('auth.purpose')}
+      </AppText>
+    </View>
+  );
+};
+
+const SignInScreen = () => {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const hasSessionEnded = useAppStore('auth', ({ ownerId }) => ownerId !== null);
+  const [handleSignIn, isSigningIn] = useBusyAction(auth.signIn);
+
+  return (
+    <Screen scrolls={false}>
+      <KeyboardScroll alwaysBounceVertical={false} contentStyle={styles.column}>
+        <LanguagePill style={styles.language} />
+        {hasSessionEnded && (
+          <Banner tone="warning" title={t('auth.ended.title')} message={t('auth.ended.message')} />
+        )}
+        <OngoingRecording />
+        <Welcome />
+        <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
+      </KeyboardScroll>
+      <View style={[styles.column, styles.actions]}>
+        <Button label={t('auth.signIn')} isBusy={isSigningIn} onPress={handleSignIn} />
+      </View>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  column: {
+    ...column,
+    maxWidth: sizes.dialog,
+    gap: space.sm,
+    paddingTop: space.sm,
+    paddingHorizontal: space.md,
+  },
+  language: { alignSelf: 'flex-end' },
+  welcome: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingBottom: space.lg,
+  },
+  purpose: { width: '100%', paddingHorizontal: space.sm },
+  actions: { paddingTop: space.md, paddingBottom: space.lg },
+});
 
 export default SignInScreen;

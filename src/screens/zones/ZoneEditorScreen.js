@@ -1,3 +1,140 @@
-const ZoneEditorScreen = () => null;
+import { usePreventRemove } from '@react-navigation/native';
+import {
+  MAX_ZONE_NAME_LENGTH,
+  ZONE_RADIUS_LIMITS_M,
+  zoneFieldsSchema,
+} from '@treadline/contract/zone.js';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
+import Button from '../../components/Button.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
+import KeyboardScroll from '../../components/KeyboardScroll.js';
+import NumberField from '../../components/NumberField.js';
+import Screen from '../../components/Screen.js';
+import SwitchRow from '../../components/SwitchRow.js';
+import TextField from '../../components/TextField.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors, column, space } from '../../config/theme.js';
+import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
+import { AppError } from '../../rules/app-error.js';
+import { useEraseOffer } from './use-erase-offer.js';
+import { isPlaced, useZoneDraft } from './use-zone-draft.js';
+import ZoneMap from './ZoneMap.js';
+
+const RADIUS_STEP_M = 10;
+
+const coversNewGround = (zone, before) =>
+  !before || zone.lat !== before.lat || zone.lon !== before.lon || zone.radiusM > before.radiusM;
+
+const firstFreeName = (t, zones) => {
+  for (let number = 1; ; number += 1) {
+    const name = t('zones.editor.defaultName', { number });
+    if (!zones.some((zone) => zone.name === name)) return name;
+  }
+};
+
+const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const toast = useToast();
+  const { preferences } = useServices();
+  const zones = useAppStore('preferences', (state) => state.zones);
+  const [original] = useState(() => zones.find(({ id }) => id === params.zoneId));
+  const [defaultName] = useState(() => original?.name || firstFreeName(t, zones));
+  const { draft, camera, isLocating, ...actions } = useZoneDraft(original, params);
+  const { offerErase, eraseDialog } = useEraseOffer();
+  const [isRadiusValid, setIsRadiusValid] = useState(true);
+  const [heldExit, setHeldExit] = useState(null);
+  const isSaved = useRef(false);
+  const isNameValid = zoneFieldsSchema.shape.name.safeParse(draft.name).success;
+
+  // A new circle looks protective even before it is touched, so leaving it is a question too.
+  const isUnsaved = original ? !shallow(draft, original) : isPlaced(draft) || draft.name !== '';
+  usePreventRemove(isUnsaved, ({ data: { action } }) => {
+    if (isSaved.current) navigation.dispatch(action);
+    else setHeldExit(action);
+  });
+
+  const [handleSave, isSaving] = useBusyAction(async () => {
+    if (!isPlaced(draft)) throw new AppError('zones.editor.placeHint');
+    if (!isNameValid) throw new AppError('zones.editor.checkName');
+    if (!isRadiusValid) throw new AppError('zones.editor.checkRadius');
+    Keyboard.dismiss();
+    const zone = await preferences.saveZone({ ...draft, name: draft.name.trim() || defaultName });
+    isSaved.current = true;
+    toast.show(t('zones.editor.saved'));
+    if (coversNewGround(zone, original)) await offerErase([zone]);
+    if (navigation.isFocused()) navigation.goBack();
+  });
+
+  const handleDiscard = () => {
+    setHeldExit(null);
+    navigation.dispatch(heldExit);
+  };
+
+  return (
+    <Screen
+      title={original ? t('zones.editor.editTitle') : t('zones.editor.newTitle')}
+      scrolls={false}
+      footer={<Button label={t('common.save')} isBusy={isSaving} onPress={handleSave} />}
+    >
+      <ZoneMap
+        draft={draft}
+        camera={camera}
+        isLocating={isLocating}
+        onMove={actions.moveTo}
+        onMoveToUser={actions.moveToUser}
+        style={styles.map}
+      />
+      <KeyboardScroll alwaysBounceVertical={false} style={styles.card} contentStyle={styles.fields}>
+        <TextField
+          label={t('zones.editor.name')}
+          placeholder={defaultName}
+          value={draft.name}
+          error={!isNameValid && t('zones.editor.nameTooLong', { limit: MAX_ZONE_NAME_LENGTH })}
+          returnKeyType="done"
+          onChangeText={(name) => actions.change({ name })}
+        />
+        <NumberField
+          label={t('zones.editor.radius')}
+          value={draft.radiusM}
+          {...ZONE_RADIUS_LIMITS_M}
+          step={RADIUS_STEP_M}
+          unit={format.lengthUnit}
+          isLive
+          onChange={actions.resize}
+          onValidityChange={setIsRadiusValid}
+        />
+        <SwitchRow
+          label={t('zones.editor.circle')}
+          hint={
+            draft.hasPublishingCircle ? t('zones.editor.circleOn') : t('zones.editor.circleOff')
+          }
+          value={draft.hasPublishingCircle}
+          onChange={(hasPublishingCircle) => actions.change({ hasPublishingCircle })}
+        />
+      </KeyboardScroll>
+      <ConfirmDialog
+        visible={heldExit !== null}
+        title={original ? t('zones.discard.changesTitle') : t('zones.discard.newTitle')}
+        message={original ? t('zones.discard.changesMessage') : t('zones.discard.newMessage')}
+        cancelLabel={t('zones.discard.stay')}
+        confirmLabel={t('zones.discard.confirm')}
+        isDestructive
+        onConfirm={handleDiscard}
+        onClose={() => setHeldExit(null)}
+      />
+      {eraseDialog}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  map: { flexGrow: 1, flexBasis: '45%' },
+  card: { flexGrow: 0, backgroundColor: colors.card },
+  fields: { ...column, padding: space.md, gap: space.md },
+});
 
 export default ZoneEditorScreen;

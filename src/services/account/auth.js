@@ -95,14 +95,18 @@ export const createAuth = (parts) => {
 
   const getToken = async () => (await readSession()).tokens?.accessToken ?? null;
 
-  const signOut = async () => {
+  const signOutLocally = async () => {
     await beforeOwnerChange(null);
-    const accessToken = await getToken().catch(() => null);
     await mutex.runExclusive(async () => {
       await storage.writeRecord({ account: null, ownerId: null });
       await storage.removeTokens();
       publish({ account: null, ownerId: null });
     });
+  };
+
+  const signOut = async () => {
+    const accessToken = await getToken().catch(() => null);
+    await signOutLocally();
     if (!accessToken) return;
     const headers = { Authorization: `Bearer ${accessToken}` };
     // Offline, the server's session is left to expire: its only token has just been destroyed.
@@ -120,6 +124,7 @@ export const createAuth = (parts) => {
       return signingIn;
     },
     signOut,
+    signOutLocally,
     getToken,
     withTokens,
   };

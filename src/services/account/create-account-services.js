@@ -24,7 +24,7 @@ export const createAccountServices = (parts) => {
 
   const deleteServerData = async () => {
     await sync.eraseServerCopy();
-    await auth.signOut();
+    await auth.signOutLocally();
   };
 
   return { auth: { ...auth, deleteServerData }, backend, preferences, sync };

@@ -93,7 +93,6 @@ export const createPreferences = ({ auth, replicas, keyValue, randomUUID, onEdit
   return {
     state,
     start: reload,
-    reload,
     load: async (ownerId) => viewOf(await replicas.read(ownerId)),
     changeSettings: async (patch) => {
       await edit(() => check(settingsPatchSchema, patch));

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
+import Card from '../../components/Card.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
+import Row from '../../components/Row.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
+import { useFinishRecording } from '../auth/use-finish-recording.js';
+import LocalOnlyBanner from './LocalOnlyBanner.js';
+import SyncStatus from './SyncStatus.js';
+
+const AccountSection = () => {
+  const { t } = useTranslation();
+  const { auth } = useServices();
+  const toast = useToast();
+  const finishRecording = useFinishRecording();
+  const displayName = useAppStore('auth', ({ account }) => account?.displayName);
+  const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
+  const [question, setQuestion] = useState(null);
+  const handleClose = () => setQuestion(null);
+
+  const [handleSignOut, isSigningOut] = useBusyAction(async () => {
+    if (isRecording) await finishRecording();
+    await auth.signOut();
+  });
+
+  const [handleErase, isErasing] = useBusyAction(async () => {
+    await auth.deleteServerData();
+    toast.show(t('settings.erase.done'));
+  });
+
+  const recordingWarning = isRecording && (
+    <Banner tone="warning" message={t('settings.account.endsRecording')} />
+  );
+
+  return (
+    <Card title={t('settings.account.title')}>
+      <Row isPlain icon="person-outline" title={displayName} detail={t('settings.account.kind')} />
+      <SyncStatus />
+      <LocalOnlyBanner />
+      <Button
+        variant="secondary"
+        icon="log-out-outline"
+        label={t('settings.signOut.action')}
+        onPress={() => setQuestion('signOut')}
+      />
+      <Button
+        variant="dangerOutline"
+        label={t('settings.erase.action')}
+        onPress={() => setQuestion('erase')}
+      />
+      <ConfirmDialog
+        visible={question === 'signOut'}
+        title={t('settings.signOut.title')}
+        message={t('settings.signOut.message')}
+        confirmLabel={t('settings.signOut.action')}
+        isBusy={isSigningOut}
+        onConfirm={handleSignOut}
+        onClose={handleClose}
+      >
+        {recordingWarning}
+      </ConfirmDialog>
+      <ConfirmDialog
+        visible={question === 'erase'}
+        title={t('settings.erase.title')}
+        message={t('settings.erase.message')}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        isBusy={isErasing}
+        onConfirm={handleErase}
+        onClose={handleClose}
+      >
+        <Banner message={t('settings.erase.kept')} />
+        {recordingWarning}
+      </ConfirmDialog>
+    </Card>
+  );
+};
+
+export default AccountSection;

@@ -1,0 +1,52 @@
+import { RECORD_MODES, SETTING_LIMITS } from '@treadline/contract/settings.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Card from '../../components/Card.js';
+import NumberField from '../../components/NumberField.js';
+import SegmentedChoice from '../../components/SegmentedChoice.js';
+import { space } from '../../config/theme.js';
+import { useFormat } from '../../context/ServicesContext.js';
+import { useSetting } from './use-setting.js';
+
+const NumberSetting = ({ name, unit }) => {
+  const { t } = useTranslation();
+  const setting = useSetting(name);
+  return (
+    <NumberField
+      // A half-typed number is saved as what it was typed for, not read again as something else.
+      key={`${name} ${unit.symbol ?? unit}`}
+      label={t(`settings.recording.labels.${name}`)}
+      hint={t(`settings.recording.hints.${name}`)}
+      unit={unit}
+      {...SETTING_LIMITS[name]}
+      {...setting}
+    />
+  );
+};
+
+const RecordingSection = () => {
+  const { t } = useTranslation();
+  const { lengthUnit } = useFormat();
+  const recordMode = useSetting('recordMode');
+  const modes = RECORD_MODES.map((value) => ({
+    value,
+    label: t(`settings.recording.modes.${value}`),
+  }));
+  return (
+    <Card title={t('settings.recording.title')} contentStyle={styles.fields}>
+      <SegmentedChoice label={t('settings.recording.method')} options={modes} {...recordMode} />
+      {recordMode.value === 'distance' ? (
+        <NumberSetting name="distanceM" unit={lengthUnit} />
+      ) : (
+        <NumberSetting name="intervalS" unit="s" />
+      )}
+      <NumberSetting name="maxAccuracyM" unit={lengthUnit} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md },
+});
+
+export default RecordingSection;

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../components/AppText.js';
+import Icon from '../../components/Icon.js';
+import IconButton from '../../components/IconButton.js';
+import Row from '../../components/Row.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors } from '../../config/theme.js';
+import { useAppStore, useFormat, useServices } from '../../context/ServicesContext.js';
+import { describeError } from '../../rules/app-error.js';
+
+const ICONS = {
+  synced: { name: 'cloud-done-outline', color: colors.success },
+  syncing: { name: 'cloud-outline', color: colors.info },
+  failed: { name: 'cloud-offline-outline', color: colors.error },
+};
+
+const SyncStatus = () => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { sync } = useServices();
+  const { isSyncing, lastSyncedAt, error, pendingCount } = useAppStore('sync');
+  const [handleSync] = useBusyAction(sync.syncNow);
+  const outcome = error ? 'failed' : 'synced';
+  const status = isSyncing ? 'syncing' : outcome;
+
+  return (
+    <Row
+      isPlain
+      testID="sync-status"
+      leading={<Icon {...ICONS[status]} />}
+      title={t(`settings.sync.states.${status}`)}
+      trailing={
+        <IconButton
+          variant="outlined"
+          icon="sync-outline"
+          label={t('settings.sync.now')}
+          isBusy={isSyncing}
+          onPress={handleSync}
+        />
+      }
+    >
+      {error && (
+        <AppText variant="secondary" color={colors.error}>
+          {describeError(t, error)}
+        </AppText>
+      )}
+      {error && pendingCount > 0 && (
+        <AppText variant="secondary">{t('settings.sync.waiting', { count: pendingCount })}</AppText>
+      )}
+      <AppText variant="secondary">
+        {lastSyncedAt === null
+          ? t('settings.sync.never')
+          : t('settings.sync.last', { time: format.dateTime(lastSyncedAt) })}
+      </AppText>
+    </Row>
+  );
+};
+
+export default SyncStatus;
