@@ -4,6 +4,7 @@ import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { createServerlessAccounts } from '../../dev/node/serverless-account.js';
 import { MARKER_PRESETS } from '../../src/rules/markers.js';
+import { roundDegrees } from '../../src/rules/track/stored-points.js';
 import { importContent, SAMPLE_GPX, zipOf } from '../helpers/gpx-files.js';
 import { fixAt, ORIGIN, secondsOf, walk } from '../helpers/journey.js';
 import { seededPoints } from '../helpers/seeded-points.js';
@@ -51,6 +52,8 @@ const timeMs = fc.integer({ min: 0, max: 4e12 });
 const place = { lat: decimal(90), lon: decimal(180), ele: fc.option(decimal(9000)) };
 const anyPoint = fc.record({
   ...place,
+  // Else a leap of exactly half the globe may count as eastward before rounding, westward after.
+  lon: place.lon.map(roundDegrees),
   timeMs,
   accuracyM: fc.option(between(0, 100)),
   speedMs: fc.option(between(0, 300)),

@@ -58,19 +58,26 @@ export default {
     failed: 'No se pudo importar',
     nothingNew: 'Ya se había importado',
     imported_one: 'Se importó 1 traza',
+    imported_many: 'Se importaron {{count, number}} de trazas',
     imported_other: 'Se importaron {{count, number}} trazas',
     oneTrace: '«{{name}}» ya está en tus trazas, con {{count, number}} puntos.',
     severalTraces: 'Ya están en tus trazas, con {{count, number}} puntos en total.',
     duplicates_one: '1 traza ya está en este teléfono, así que no se añadió de nuevo.',
+    duplicates_many:
+      '{{count, number}} de trazas ya están en este teléfono, así que no se añadieron de nuevo.',
     duplicates_other:
       '{{count, number}} trazas ya están en este teléfono, así que no se añadieron de nuevo.',
     untimed_one: 'Se omitió 1 punto sin hora. OpenStreetMap solo acepta puntos con hora.',
+    untimed_many:
+      'Se omitieron {{count, number}} de puntos sin hora. OpenStreetMap solo acepta puntos con hora.',
     untimed_other:
       'Se omitieron {{count, number}} puntos sin hora. OpenStreetMap solo acepta puntos con hora.',
     inZones_one: 'Se omitió 1 punto dentro de tus zonas de exclusión.',
+    inZones_many: 'Se omitieron {{count, number}} de puntos dentro de tus zonas de exclusión.',
     inZones_other: 'Se omitieron {{count, number}} puntos dentro de tus zonas de exclusión.',
     fileFailed: 'No se importó {{name}}',
     moreFailed_one: 'No se importó 1 archivo más.',
+    moreFailed_many: 'No se importaron {{count, number}} de archivos más.',
     moreFailed_other: 'No se importaron {{count, number}} archivos más.',
   },
   backup: {
@@ -85,6 +92,7 @@ export default {
     writing: 'Escribiendo la copia',
     nothing: 'Aún no hay trazas que copiar.',
     done_one: 'La copia contiene 1 traza. Guárdala fuera de este teléfono.',
+    done_many: 'La copia contiene {{count, number}} de trazas. Guárdala fuera de este teléfono.',
     done_other: 'La copia contiene {{count, number}} trazas. Guárdala fuera de este teléfono.',
   },
 };

@@ -4,7 +4,7 @@ import { createGpxToTrace } from './gpx-to-trace.js';
 import { createPacer } from './pacer.js';
 
 /** A full disk or a sign-out would fail every file that follows, too. */
-const isFaultOfFile = (error) => String(error?.code).startsWith('files.import');
+const isFaultOfFile = (error) => /^files\.import\./.test(error?.code);
 
 /** Brings GPX files, plain or packed, and backups into the current owner's traces. */
 export const createImporter = (parts) => {
