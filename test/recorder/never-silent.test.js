@@ -1,0 +1,124 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertNear } from '../helpers/assert-near.js';
+import { fixAt, segmentSizes, startJourney, walk } from '../helpers/journey.js';
+import { createTestApp } from '../helpers/test-app.js';
+
+const accessWith = (changes) => ({
+  permission: 'always',
+  isPrecise: true,
+  isEnabled: true,
+  ...changes,
+});
+
+test('the dashboard says why nothing is stored, and stale figures go blank', async () => {
+  const journey = await startJourney();
+  const { readLive } = journey.services.recorder;
+  assert.equal(readLive().problem, 'waitingForGps');
+  await journey.live([fixAt(1, 0, { accuracyM: 48 })]);
+  assert.deepEqual([readLive().problem, readLive().accuracyM], ['lowAccuracy', 48]);
+  await journey.live([fixAt(2, 0, { speedMs: 1.5 })]);
+  assert.deepEqual(readLive(), {
+    durationS: 2,
+    speedMs: 1.5,
+    ele: 500,
+    accuracyM: 5,
+    problem: null,
+  });
+  journey.waitUntilS(20);
+  assert.deepEqual(readLive(), {
+    durationS: 20,
+    speedMs: null,
+    ele: null,
+    accuracyM: null,
+    problem: 'waitingForGps',
+  });
+});
+
+test('with no speed in the fix, it is that between the last two points, until the user stops', async () => {
+  const journey = await startJourney();
+  await journey.live([fixAt(0, 0), fixAt(4, 6), fixAt(5, 7)]);
+  assertNear(journey.services.recorder.readLive().speedMs, 1.5, 0.01);
+  await journey.live([fixAt(44, 7)]);
+  assertNear(journey.services.recorder.readLive().speedMs, 0, 0.03);
+});
+
+for (const [problem, change] of Object.entries({
+  locationOff: { isEnabled: false },
+  permissionWithdrawn: { permission: 'denied' },
+  approximateOnly: { isPrecise: false },
+})) {
+  test(`${problem} shows after the task reports an error`, async () => {
+    const journey = await startJourney();
+    journey.phone.access = accessWith(change);
+    await journey.deliverAtS(1, []);
+    assert.equal(journey.services.recorder.readLive().problem, problem);
+  });
+}
+
+test('the GPS starts once location is switched on', async () => {
+  const journey = await startJourney({ access: accessWith({ isEnabled: false }) });
+  assert.equal(journey.phone.notification, null);
+  journey.phone.access = accessWith({});
+  journey.services.recorder.readLive();
+  await new Promise(setImmediate);
+  assert.equal(journey.phone.notification.notificationTitle, 'Treadline is recording');
+});
+
+test('the first Record asks for access, and a refusal starts nothing', async () => {
+  const access = accessWith({ permission: 'undetermined' });
+  const { services } = await createTestApp({ access, permissionAnswer: 'denied' });
+  await assert.rejects(services.recorder.record(), { code: 'recorder.permissionDenied' });
+  assert.equal(services.position.state.getState().access.permission, 'denied');
+  assert.equal(services.recorder.state.getState().status, 'idle');
+});
+
+test('a GPS that will not start leaves the trace paused, and says so', async () => {
+  const { services } = await createTestApp();
+  services.adapters.location.startUpdates = () => Promise.reject(new Error('not allowed'));
+  await assert.rejects(services.recorder.record(), { code: 'recorder.cannotStart' });
+  assert.equal(services.recorder.state.getState().trace.state, 'paused');
+});
+
+test('"while using" access stops the GPS in the background and goes on in a new segment', async () => {
+  const journey = await startJourney({ access: accessWith({ permission: 'whileUsing' }) });
+  assert.equal(journey.phone.isKeptAwake, true);
+  await journey.deliverAtS(3.5, walk(1, 3));
+  await journey.phone.setForeground(false);
+  assert.equal(journey.phone.notification, null);
+  await journey.deliverAtS(6.5, walk(4, 6));
+  await journey.phone.setForeground(true);
+  await journey.live(walk(7, 8));
+  assert.deepEqual(segmentSizes((await journey.finish()).points), [3, 2]);
+  assert.equal(journey.phone.isKeptAwake, false);
+});
+
+for (const [title, backgroundFixes, notice] of [
+  [
+    'silence that ends on return points to battery settings',
+    walk(4, 10),
+    { kind: 'backgroundGap', gapS: 291 },
+  ],
+  ['a tunnel passed in the background does not', [...walk(4, 10), ...walk(200, 300)], null],
+]) {
+  test(title, async () => {
+    const journey = await startJourney();
+    await journey.live(walk(1, 3));
+    await journey.phone.setForeground(false);
+    await journey.deliverAtS(300, backgroundFixes);
+    await journey.phone.setForeground(true);
+    await journey.live(walk(301, 302));
+    assert.deepEqual(journey.state().notice, notice);
+  });
+}
+
+test('the dot follows the user while idle, and none of it is stored', async () => {
+  const { services, phone } = await createTestApp();
+  const located = services.position.locate();
+  await new Promise(setImmediate);
+  phone.onWatchedFix(fixAt(0, 0));
+  assert.deepEqual(await located, fixAt(0, 0));
+  assert.deepEqual(await phone.database.getAllAsync('SELECT * FROM points'), []);
+  await phone.setForeground(false);
+  assert.equal(phone.onWatchedFix, null);
+});
