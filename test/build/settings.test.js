@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { MAP_STYLES } from '@treadline/contract/settings.js';
+import { MAP_STYLE_IDS } from '@treadline/contract/settings.js';
 
 import { readBuildSettings } from '../../src/config/build-settings.js';
 import { createMapStyles } from '../../src/config/map-styles.js';
@@ -38,7 +38,7 @@ test('.env.example lists exactly the variables that the app reads', async () => 
 
 test('each style that a user can choose has a provider, and credits OpenStreetMap', () => {
   const styles = createMapStyles({});
-  assert.deepEqual(Object.keys(styles), [...MAP_STYLES]);
+  assert.deepEqual(Object.keys(styles), [...MAP_STYLE_IDS]);
   for (const { credits } of Object.values(styles))
     assert.equal(credits[0].text, '© OpenStreetMap contributors');
 });
@@ -46,7 +46,7 @@ test('each style that a user can choose has a provider, and credits OpenStreetMa
 test('a style that lacks its key is unavailable, never another map', () => {
   const styles = createMapStyles({ transport: { key: '', url: '' } });
   assert.deepEqual(
-    MAP_STYLES.filter((id) => styles[id].style === null),
+    MAP_STYLE_IDS.filter((id) => styles[id].style === null),
     ['topoVector', 'topoRaster', 'protomaps', 'transport'],
   );
   assert.match(styles.cartoVector.style, /voyager-gl-style\/style\.json$/);

@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import App from './App.js';
+import { readBuildSettings } from './src/config/build-settings.js';
+import { mapStyles } from './src/config/map-styles.js';
+import { createAdapters } from './src/device/create-adapters.js';
+import { defineRecordingTask } from './src/device/location.js';
+import { prepareMapRequests } from './src/device/map/map-requests.js';
+import MapView from './src/device/map/MapView.js';
+import { createServices } from './src/services/create-services.js';
+
+const config = { ...readBuildSettings(), appVersion: Constants.expoConfig.version };
+const services = createServices({ config, adapters: createAdapters() });
+
+// The system may load this file only to deliver fixes, and never show a screen.
+defineRecordingTask((fixes) => services.recorder.receiveFixes(fixes));
+prepareMapRequests(config);
+
+const Treadline = () => <App services={services} MapView={MapView} mapStyles={mapStyles} />;
+
+registerRootComponent(Treadline);
