@@ -5,9 +5,10 @@ import { chromium } from '@playwright/test';
 const PROGRAM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const findChromium = () => {
-  const { CHROMIUM_PATH, PATH } = process.env;
-  const onPath = (name) => PATH.split(path.delimiter).map((folder) => path.join(folder, name));
-  const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : PROGRAM_NAMES.flatMap(onPath)).find(existsSync);
+  const chosen = process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH.split(path.delimiter);
+  const onPath = (name) => folders.map((folder) => path.join(folder, name));
+  const found = (chosen ? [chosen] : PROGRAM_NAMES.flatMap(onPath)).find(existsSync);
   if (!found) throw new Error('No Chromium found. Put it on PATH, or name it in CHROMIUM_PATH.');
   return found;
 };

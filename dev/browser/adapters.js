@@ -1,0 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAuthorize } from '../../src/device/authorize.js';
+import { openDatabase } from '../../src/device/database.js';
+import { createFiles } from './files.js';
+import { PATHS } from './paths.js';
+
+const secretKey = (key) => `treadline.secret.${key}`;
+
+const secrets = {
+  get: async (key) => localStorage.getItem(secretKey(key)),
+  set: async (key, value) => localStorage.setItem(secretKey(key), value),
+  remove: async (key) => localStorage.removeItem(secretKey(key)),
+};
+
+/** The database, the key-value store and the sign-in are the ones that the phone uses. */
+export const createBrowserAdapters = (simulator) => ({
+  ...simulator.adapters,
+  openDatabase,
+  keyValue: AsyncStorage,
+  authorize: createAuthorize({ redirectUri: window.location.origin + PATHS.authRedirect }),
+  secrets,
+  files: createFiles({ simulatorState: simulator.state }),
+  randomUUID: () => crypto.randomUUID(),
+  deviceLanguages: () => [...navigator.languages],
+});

@@ -1,0 +1,8 @@
+/** What the browser entry's server answers, beside the workbench at `/`. */
+export const PATHS = {
+  phone: '/phone',
+  authRedirect: '/auth',
+  servers: '/servers.json',
+  town: '/town.json',
+  mapWorker: '/maplibre-gl-worker.mjs',
+};

@@ -1,0 +1,80 @@
+import { isGranted } from '../../src/rules/recording/live-reading.js';
+
+const answered = (state) =>
+  new Promise((resolve) => {
+    const unsubscribe = state.subscribe(({ permission }) => {
+      if (permission === 'undetermined') return;
+      unsubscribe();
+      resolve(permission);
+    });
+  });
+
+const createLocation = ({ state, gps }) => {
+  const getAccess = async () => {
+    const { permission, isPrecise, isEnabled } = state.getState();
+    return { permission, isPrecise, isEnabled };
+  };
+
+  const requestAccess = async () => {
+    const { permission, promptAnswer } = state.getState();
+    if (permission === 'undetermined') {
+      state.setState({ isPromptOpen: true });
+      state.setState({ permission: promptAnswer ?? (await answered(state)), isPromptOpen: false });
+    }
+    return getAccess();
+  };
+
+  const startUpdates = async ({ notificationTitle: title, notificationBody: body }) => {
+    if (!isGranted(state.getState())) throw new Error('Not authorized to use location services');
+    if (!state.getState().isWalking) gps.skipToNow();
+    state.setState({ notification: { title, body }, isWalking: true });
+  };
+
+  // When the app gives up the GPS because it left the screen, its owner walks on.
+  const stopUpdates = async () =>
+    state.setState(({ isWalking, isBackground }) => ({
+      notification: null,
+      isWalking: isWalking && isBackground,
+    }));
+
+  return {
+    getAccess,
+    requestAccess,
+    startUpdates,
+    stopUpdates,
+    watchPosition: async (onFix) => gps.watch(onFix),
+    openSettings: async () => state.setState({ isBackground: true, isInSettings: true }),
+  };
+};
+
+/** The adapters that the simulator stands in for. */
+export const createSimulatedAdapters = ({ state, clock, gps }) => {
+  const note = (type, value) =>
+    state.setState(({ events }) => ({ events: [...events, { type, value }] }));
+
+  const requireConnection = () => {
+    if (state.getState().isOffline) throw new TypeError('Network request failed');
+  };
+
+  return {
+    clock: { nowMs: clock.nowMs, uptimeMs: clock.uptimeMs, sleep: clock.sleep },
+    location: createLocation({ state, gps }),
+    appState: {
+      isForeground: () => !state.getState().isBackground,
+      subscribe: (listener) =>
+        state.subscribe(({ isBackground }, before) => {
+          if (isBackground !== before.isBackground) listener(!isBackground);
+        }),
+    },
+    fetch: async (url, init) => {
+      requireConnection();
+      const response = await fetch(url, init);
+      requireConnection();
+      return response;
+    },
+    keepAwake: { set: (isKeptAwake) => state.setState({ isKeptAwake }) },
+    haptics: { tick: () => note('haptic') },
+    crashReports: { setUserId: (crashUserId) => state.setState({ crashUserId }) },
+    openUrl: async (url) => note('openUrl', url),
+  };
+};

@@ -1,0 +1,26 @@
+export const SAVED_STATE_KEY = 'treadline.simulator.v1';
+
+/** What the panel sets, and a restart of the app keeps. */
+export const DEFAULT_CONTROLS = {
+  paceMs: 1.4,
+  /** How fast the phone's clock runs during a walk. At 0, only commands move it. */
+  speedUp: 10,
+  accuracyM: 5,
+  permission: 'undetermined',
+  isPrecise: true,
+  isEnabled: true,
+  isOffline: false,
+  hasRealMaps: false,
+};
+
+export const loadSavedState = (storage) => JSON.parse(storage.getItem(SAVED_STATE_KEY)) ?? {};
+
+export const saveState = (storage, { state, clock, carrier }) => {
+  const controls = Object.fromEntries(
+    Object.keys(DEFAULT_CONTROLS).map((key) => [key, state[key]]),
+  );
+  storage.setItem(
+    SAVED_STATE_KEY,
+    JSON.stringify({ controls, clock: clock.save(), walker: carrier.save() }),
+  );
+};

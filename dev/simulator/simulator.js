@@ -1,0 +1,116 @@
+import { createStore } from 'zustand/vanilla';
+import { createSimulatedAdapters } from './adapters.js';
+import { createClock } from './clock.js';
+import { createGps } from './gps.js';
+import { createGpxPlayer } from './gpx-player.js';
+import { DEFAULT_CONTROLS, loadSavedState, saveState } from './saved-state.js';
+import { createWalker } from './walker.js';
+
+const TICK_MS = 250;
+const JUMP_BATCH_S = 20;
+const ACCESS_CONTROLS = ['permission', 'isPrecise', 'isEnabled'];
+
+const AT_LAUNCH = {
+  /** The reply to the permission prompt; null leaves the prompt open for a person to answer. */
+  promptAnswer: 'always',
+  isPromptOpen: false,
+  isBackground: false,
+  isInSettings: false,
+  isWalking: false,
+  isKeptAwake: false,
+  notification: null,
+  playingName: null,
+  crashUserId: null,
+  events: [],
+};
+
+/** A phone, and someone carrying it. `onFixes` stands where the location task would. */
+export const createSimulator = ({ storage, onFixes }) => {
+  const saved = loadSavedState(storage);
+  const state = createStore(() => ({ ...DEFAULT_CONTROLS, ...AT_LAUNCH, ...saved.controls }));
+  const clock = createClock(saved.clock);
+  let carrier = createWalker(saved.walker);
+
+  const save = () => saveState(storage, { state: state.getState(), clock, carrier });
+
+  const deliver = (fixes) => {
+    save();
+    return onFixes(fixes);
+  };
+
+  const gps = createGps({ state, clock, getCarrier: () => carrier, onFixes: deliver });
+
+  const followControls = () => {
+    const { isWalking, speedUp } = state.getState();
+    clock.setRate(isWalking ? speedUp : Math.min(1, speedUp));
+    save();
+  };
+  state.subscribe(followControls);
+  followControls();
+
+  const setBackground = (isBackground) =>
+    state.setState(({ notification }) => ({
+      isBackground,
+      isInSettings: false,
+      isWalking: notification !== null,
+    }));
+
+  const set = ({ isBackground, ...controls }) => {
+    const before = state.getState();
+    const changesAccess = ACCESS_CONTROLS.some((key) => key in controls);
+    // On a phone, access changes in the system's settings, while the app is out of sight.
+    if (changesAccess && !before.isPromptOpen && !before.isBackground) setBackground(true);
+    state.setState(controls);
+    const endsInBackground = isBackground ?? before.isBackground;
+    if (endsInBackground !== state.getState().isBackground) setBackground(endsInBackground);
+  };
+
+  const handTo = (nextCarrier, playingName = null) => {
+    carrier = nextCarrier;
+    state.setState({ playingName });
+    gps.showPresentPlace();
+  };
+
+  const jump = async (seconds, paceMs) => {
+    gps.skipToNow();
+    for (let leftS = seconds; leftS > 0; leftS -= JUMP_BATCH_S) {
+      clock.advanceTo(clock.nowMs() + Math.min(leftS, JUMP_BATCH_S) * 1000);
+      await gps.catchUp(paceMs);
+    }
+    await gps.flush();
+  };
+
+  const walk = async (lengthM) => {
+    const seconds = Math.ceil(lengthM / state.getState().paceMs);
+    await jump(1, 0);
+    await jump(seconds, lengthM / seconds);
+  };
+
+  const loseSignal = (seconds) => {
+    clock.advanceTo(clock.nowMs() + seconds * 1000);
+    gps.skipToNow();
+  };
+
+  const start = () => {
+    const timer = setInterval(() => {
+      const { isWalking, paceMs, speedUp } = state.getState();
+      if (speedUp > 0) gps.catchUp(isWalking ? paceMs : 0);
+    }, TICK_MS);
+    return () => clearInterval(timer);
+  };
+
+  return {
+    state,
+    adapters: createSimulatedAdapters({ state, clock, gps }),
+    start,
+    save,
+    read: () => ({ ...state.getState(), place: carrier.place(), nowMs: clock.nowMs() }),
+    set,
+    moveTo: (place) => handTo(createWalker({ origin: place })),
+    playGpx: (name, gpxText) => handTo(createGpxPlayer(gpxText), name),
+    walk,
+    stand: (seconds) => jump(seconds, 0),
+    loseSignal,
+    deliver,
+  };
+};

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { TOWN_CENTER } from '../town/town.js';
+import AccessControls from './AccessControls.js';
+import { Choice, Switch } from './controls.js';
+import { useSimulator } from './use-simulator.js';
+
+const PACES_MS = Object.entries({ Stand: 0, Walk: 1.4, Run: 3, Cycle: 5.5, Drive: 13 });
+const SPEED_UPS = [1, 5, 10, 30, 60].map((factor) => [`${factor}×`, factor]);
+const ACCURACIES_M = [3, 5, 15, 40, 120].map((accuracyM) => [`${accuracyM} m`, accuracyM]);
+
+const describeJourney = ({ isWalking, playingName, paceMs }) => {
+  if (!isWalking)
+    return `Tap Record in the app to ${playingName ? `play ${playingName}` : 'set off'}.`;
+  if (paceMs === 0) return 'Standing still.';
+  return playingName ? `Playing ${playingName} at its own pace.` : 'Following the town’s streets.';
+};
+
+const Panel = ({ simulator, services, onKill }) => {
+  const { bind, ...state } = useSimulator(simulator);
+  const [fileError, setFileError] = useState(null);
+
+  const handleFile = async ({ target }) => {
+    const [file] = target.files;
+    try {
+      simulator.playGpx(file.name, await file.text());
+      setFileError(null);
+    } catch (error) {
+      setFileError(`Cannot play ${file.name}: ${error.message}`);
+    }
+    target.value = '';
+  };
+
+  // The app is handed its style catalogue once, at launch.
+  const handleRealMaps = (hasRealMaps) => {
+    simulator.set({ hasRealMaps });
+    onKill();
+  };
+
+  return (
+    <div className="controls">
+      <section>
+        <h2>Journey</h2>
+        <p role="status">{describeJourney(state)}</p>
+        <Choice label="Pace" options={PACES_MS} {...bind('paceMs')} />
+        <Choice label="Time speed-up" options={SPEED_UPS} {...bind('speedUp')} />
+        <Choice label="GPS accuracy" options={ACCURACIES_M} {...bind('accuracyM')} />
+        <div className="actions">
+          <label className="button">
+            Play a GPX file
+            <input type="file" accept=".gpx" onChange={handleFile} />
+          </label>
+          <button onClick={() => simulator.moveTo(TOWN_CENTER)}>Back to town centre</button>
+        </div>
+        {fileError && <p role="alert">{fileError}</p>}
+      </section>
+      <section>
+        <h2>Phone</h2>
+        <AccessControls bind={bind} />
+        <Switch label="Offline" {...bind('isOffline')} />
+        <Switch label="App in background" {...bind('isBackground')} />
+        <Switch
+          label="Real maps (needs internet)"
+          value={state.hasRealMaps}
+          onChange={handleRealMaps}
+        />
+        <div className="actions">
+          <button onClick={onKill}>Kill and reopen app</button>
+          <a className="button" href={services.config.osmUrl} target="_blank" rel="noreferrer">
+            Stand-in OSM ↗
+          </a>
+        </div>
+      </section>
+    </div>
+  );
+};
+
+export default Panel;
