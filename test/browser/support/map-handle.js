@@ -1,0 +1,55 @@
+const LONG_PRESS_MS = 800;
+
+/** The map that is on screen. Each call waits until there is one. */
+export const createMapHandle = (page) => {
+  const inspect = async (read, argument) => {
+    const visible = await page.waitForFunction(() =>
+      [...window.treadline.openMaps].findLast(({ map }) => map.getCanvas().checkVisibility()),
+    );
+    return visible.evaluate(read, argument).finally(() => visible.dispose());
+  };
+
+  const read = () => inspect((visible) => visible.read());
+
+  const sources = async () =>
+    Object.fromEntries(
+      Object.entries((await read()).sources).map(([id, text]) => [id, JSON.parse(text)]),
+    );
+
+  /** Where a place is on the page. */
+  const pointAt = (place) =>
+    inspect(({ map }, { lat, lon }) => {
+      const { left, top } = map.getCanvas().getBoundingClientRect();
+      const { x, y } = map.project([lon, lat]);
+      return { x: left + x, y: top + y };
+    }, place);
+
+  const click = async (place, options) => {
+    const { x, y } = await pointAt(place);
+    await page.mouse.click(x, y, options);
+  };
+
+  return {
+    sources,
+    layers: async () => (await read()).layers,
+    /** `{ bounds, center, zoom }` */
+    view: async () => (await read()).view,
+    /** `{ updates, bytes }`: all the GeoJSON that this map has been handed. */
+    sent: () => inspect((visible) => visible.read().sent),
+    /** Undefined on the plain fallback. */
+    styleId: () => inspect(({ map }) => map.getStyle()?.name),
+    /** Goes to `{ center?, zoom? }`, and the app takes it for a gesture. */
+    panTo: (view) =>
+      inspect(({ map }, to) => void map.jumpTo(to, { originalEvent: new Event('wheel') }), view),
+    pointAt,
+    press: (place) => click(place),
+    longPress: (place) => click(place, { delay: LONG_PRESS_MS }),
+    /** Resolves once every map on screen is still and fully drawn. */
+    settle: () =>
+      page.waitForFunction(() =>
+        [...window.treadline.openMaps].every(
+          ({ map }) => !map.getCanvas().checkVisibility() || (map.loaded() && !map.isMoving()),
+        ),
+      ),
+  };
+};
