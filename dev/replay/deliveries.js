@@ -1,0 +1,52 @@
+import { readFile } from 'node:fs/promises';
+import { extname } from 'node:path';
+import { createGpxReader } from '../../src/rules/gpx/reader.js';
+import { readTime } from '../../src/rules/gpx/time.js';
+
+const DEFAULT_ACCURACY_M = 5;
+
+const fromGpx = (text) => {
+  const reader = createGpxReader();
+  const points = reader.write(text);
+  reader.end();
+  return points.map((point) => [{ ...point, accuracyM: point.accuracyM ?? DEFAULT_ACCURACY_M }]);
+};
+
+/** A quoted number counts, which is also the only way to write NaN in JSON. */
+const toNumber = (value) => (typeof value === 'string' && value.trim() ? Number(value) : value);
+
+/** Impossible values pass, since what the recorder does with them is what a replay is for. */
+const toFix = (entry) => {
+  const missing = ['time', 'lat', 'lon'].find((field) => entry?.[field] === undefined);
+  if (missing) throw new Error(`a fix has no "${missing}"`);
+  const { time, ...numbers } = { accuracyM: DEFAULT_ACCURACY_M, ...entry };
+  const timeMs = readTime(time);
+  if (Number.isNaN(timeMs)) throw new Error('"time" is not an ISO 8601 time');
+  return {
+    ...Object.fromEntries(Object.entries(numbers).map(([name, value]) => [name, toNumber(value)])),
+    timeMs,
+  };
+};
+
+const fromJsonLines = (text) =>
+  text.split('\n').flatMap((line, index) => {
+    try {
+      return line.trim() === '' ? [] : [[JSON.parse(line)].flat().map(toFix)];
+    } catch (error) {
+      throw new Error(
+        `Line ${index + 1}: ${error instanceof SyntaxError ? 'this is not JSON' : error.message}.`,
+      );
+    }
+  });
+
+const READERS = { '.gpx': fromGpx, '.jsonl': fromJsonLines };
+
+/** A file's fixes, in the groups in which they are delivered. */
+export const readDeliveries = async (path) => {
+  const read = READERS[extname(path).toLowerCase()];
+  if (!read) throw new Error('Give a .gpx or a .jsonl file.');
+  const deliveries = read(new TextDecoder().decode(await readFile(path)));
+  if (deliveries.every((fixes) => fixes.length === 0))
+    throw new Error('The file has no points with a time.');
+  return deliveries;
+};

@@ -1,0 +1,73 @@
+import { access, readFile, writeFile } from 'node:fs/promises';
+import { AppError, describeError } from '../../src/rules/app-error.js';
+import { figuresOf } from '../../src/rules/track/summary.js';
+import { pickedPath } from '../node/files.js';
+import { createNodePhone, launchSignedIn } from '../node/phone.js';
+import { readDeliveries } from './deliveries.js';
+import { readOptions } from './options.js';
+import { scheduleDeliveries } from './schedule.js';
+
+const NO_FIGURES = figuresOf(null, { recordedDurationS: 0 });
+
+const record = async ({ recorder }, phone, { path, startMs }) => {
+  const deliveries = await readDeliveries(path);
+  const { recordAtMs, waitsMs } = scheduleDeliveries(deliveries, startMs);
+  phone.nowMs = recordAtMs;
+  await recorder.record();
+  for (const [index, fixes] of deliveries.entries()) {
+    phone.passTime(waitsMs[index]);
+    await recorder.receiveFixes(fixes);
+  }
+  return recorder.stop();
+};
+
+const importFile = async ({ importer }, _phone, { path }) => {
+  const { traces, failures, untimedCount, inZoneCount } = await importer.importFile(
+    await pickedPath(path),
+  );
+  if (failures.length > 0) throw failures[0].error;
+  return { trace: traces[0], traceCount: traces.length, untimedCount, inZoneCount };
+};
+
+const describeTrace = async (services, trace) => ({
+  name: trace.name,
+  startedAt: new Date(trace.startedAt).toISOString(),
+  endedAt: new Date(trace.endedAt).toISOString(),
+  ...Object.fromEntries(Object.keys(NO_FIGURES).map((figure) => [figure, trace[figure]])),
+  markerCount: (await services.markers.list(trace.id)).length,
+  publishedPointCount: (await services.publishing.plan(trace)).pointCount,
+});
+
+const play = async (services, phone, options) => {
+  const { preferences, traces, exporter } = services;
+  await preferences.changeSettings(options.settings);
+  for (const zone of options.zones) await preferences.saveZone(zone);
+  const { trace: stored, ...outcome } = await (options.isImport ? importFile : record)(
+    services,
+    phone,
+    options,
+  );
+  if (!stored) return { ...NO_FIGURES, ...outcome };
+
+  for (const zone of options.laterZones) await preferences.saveZone(zone);
+  const trace = await traces.update(stored.id, { name: options.name });
+  if (options.outPath) {
+    const file = await exporter.writeForUpload(trace);
+    await writeFile(options.outPath, await readFile(file.path));
+  }
+  return { ...(await describeTrace(services, trace)), ...outcome };
+};
+
+/** Runs a file through the real services as a new user, and describes the stored trace. */
+export const runReplay = async (args) => {
+  const options = readOptions(args);
+  await access(options.path);
+  const phone = await createNodePhone();
+  const services = await launchSignedIn(phone);
+  try {
+    return await play(services, phone, options);
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    throw new Error(describeError(services.language.i18n.t, error), { cause: error });
+  }
+};
