@@ -121,7 +121,7 @@ test('the command prints JSON and writes GPX with ASCII numbers in any locale, o
   );
   assert.match(
     readFileSync(outPath, 'utf8'),
-    /<name>A &amp; &lt;b&gt; 🥾<\/name>[^]*lat="48\.000054"/,
+    /<name>A &amp; &lt;b&gt; 🥾<\/name>[^]*lat="48\.0000540"/,
   );
 
   const refused = run(saved('not JSON'));
