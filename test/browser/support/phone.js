@@ -7,7 +7,6 @@ import { createMapHandle } from './map-handle.js';
 import { townPoints } from './town-trace.js';
 
 const SCREENSHOT_FOLDER = path.join(import.meta.dirname, '../../../test-results/screenshots');
-const SIGN_IN_LABEL = /^(Sign in with map account|Inicia)/;
 const SIMULATOR_COMMANDS = [
   'read',
   'set',
@@ -50,10 +49,8 @@ const createHandle = (page) => {
   const signIn = async (login = 'alice') => {
     const status = (wanted) => window.treadline.services.auth.state.getState().status === wanted;
     await page.waitForFunction(status, 'signedOut');
-    await answerLoginPopup(
-      page.getByRole('button', { name: SIGN_IN_LABEL }),
-      `Continue as ${login}`,
-    );
+    const name = await run(({ language }) => language.i18n.t('auth.signIn'));
+    await answerLoginPopup(page.getByRole('button', { name }), `Continue as ${login}`);
     await page.waitForFunction(status, 'signedIn');
   };
 
@@ -61,7 +58,7 @@ const createHandle = (page) => {
   const seedTrace = ({ seed, lengthM, startMs, points, ...fields } = {}) =>
     run(
       async ({ traces }, trace) => {
-        const draft = await traces.beginImport();
+        const draft = traces.beginImport();
         await draft.append(JSON.parse(trace.points));
         return draft.commit({ name: 'Town walk', markers: [], ...trace.fields });
       },
