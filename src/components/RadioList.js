@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, iconSizes, radii, space } from '../config/theme.js';
+import { colors, iconSizes, opacities, radii, space } from '../config/theme.js';
 import AppText from './AppText.js';
 import FieldNote from './FieldNote.js';
 import Icon from './Icon.js';
 import StatusChip from './StatusChip.js';
 import Touchable from './Touchable.js';
 
+/** A disabled option dims all but its detail, which may say why. */
 const Option = ({ option, isChosen, disabled, onPress }) => (
   <Touchable
     role="radio"
@@ -14,10 +15,10 @@ const Option = ({ option, isChosen, disabled, onPress }) => (
     onPress={onPress}
     style={[styles.option, isChosen && styles.chosen]}
   >
-    {option.leading}
+    {option.leading && <View style={disabled && styles.dimmed}>{option.leading}</View>}
     <View style={styles.words}>
       <View style={styles.heading}>
-        <AppText variant="strong" style={styles.name}>
+        <AppText variant="strong" style={[styles.name, disabled && styles.dimmed]}>
           {option.label}
         </AppText>
         {option.badge && <StatusChip label={option.badge} tone="warning" />}
@@ -28,6 +29,7 @@ const Option = ({ option, isChosen, disabled, onPress }) => (
       name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
       size={iconSizes.bar}
       color={isChosen ? colors.cream : colors.textFaint}
+      style={disabled && styles.dimmed}
     />
   </Touchable>
 );
@@ -63,7 +65,9 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
+    opacity: 1,
   },
+  dimmed: { opacity: opacities.disabled },
   chosen: { borderColor: colors.cream },
   words: { flex: 1, gap: 2 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },

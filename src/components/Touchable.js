@@ -9,9 +9,9 @@ const Touchable = ({ role = 'button', disabled = false, onPress, style, ...press
     onPress={() => onPress?.()}
     style={({ pressed }) => [
       styles.target,
+      disabled && styles.disabled,
       style,
       pressed && styles.pressed,
-      disabled && styles.disabled,
     ]}
     {...pressableProps}
   />

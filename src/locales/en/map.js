@@ -20,9 +20,9 @@ export default {
     },
     details: {
       cartoVector: 'Calm streets, sharp at any zoom',
-      topoVector: 'Contours and trails, sharp at any zoom',
+      topoVector: 'Crisp contours and trails',
       topoRaster: 'Shaded relief and land cover',
-      osmRaster: 'The standard map, with the most detail',
+      osmRaster: 'The standard, detailed map',
       openTopo: 'A classic hiking map',
       protomaps: 'Light and uncluttered',
       transport: 'Railways, bus routes and stops',

@@ -20,10 +20,10 @@ export default {
       transport: 'Transporte',
     },
     details: {
-      cartoVector: 'Calles claras, nítido con cualquier zoom',
-      topoVector: 'Curvas de nivel y senderos, siempre nítido',
+      cartoVector: 'Calles claras y nítidas',
+      topoVector: 'Curvas de nivel y senderos',
       topoRaster: 'Relieve sombreado y cobertura del suelo',
-      osmRaster: 'El mapa estándar, con el máximo detalle',
+      osmRaster: 'El mapa estándar y detallado',
       openTopo: 'Un mapa clásico de senderismo',
       protomaps: 'Claro y despejado',
       transport: 'Trenes, líneas de autobús y paradas',

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
-import { space } from '../../config/theme.js';
 import { useAppStore, useFormat } from '../../context/ServicesContext.js';
 import { useOpenSettings } from './use-open-settings.js';
 
@@ -33,7 +32,7 @@ const ProblemBanner = ({ problem, accuracyM }) => {
 };
 
 const styles = StyleSheet.create({
-  banner: { margin: space.xs, marginBottom: 0 },
+  banner: { borderRadius: 0 },
 });
 
 export default ProblemBanner;

@@ -2,17 +2,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
-import { colors, iconSizes, radii, space } from '../../config/theme.js';
+import { colors, iconSizes, space } from '../../config/theme.js';
 
+const PAUSED = { fill: colors.warning, color: colors.onCream, iconColor: colors.onCream };
 const LOOKS = {
-  recording: { fill: colors.cream, icon: 'radio-button-on', iconColor: colors.record },
-  paused: { fill: colors.warning, icon: 'pause', iconColor: colors.onCream },
-  autoPaused: { fill: colors.warning, icon: 'shield-checkmark', iconColor: colors.onCream },
+  recording: {
+    fill: colors.screen,
+    color: colors.cream,
+    iconColor: colors.stop,
+    icon: 'radio-button-on',
+  },
+  paused: { ...PAUSED, icon: 'pause' },
+  autoPaused: { ...PAUSED, icon: 'shield-checkmark' },
 };
 
 const StatusBand = ({ status }) => {
   const { t } = useTranslation();
-  const { fill, icon, iconColor } = LOOKS[status];
+  const { fill, color, icon, iconColor } = LOOKS[status];
   return (
     <View style={[styles.band, { backgroundColor: fill }]}>
       <Icon name={icon} size={iconSizes.inline} color={iconColor} />
@@ -20,7 +26,7 @@ const StatusBand = ({ status }) => {
         role="status"
         testID="recording-status"
         variant="strong"
-        color={colors.onCream}
+        color={color}
         isCentered
         style={styles.words}
       >
@@ -37,11 +43,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    margin: space.xs,
-    marginBottom: 0,
     paddingHorizontal: space.sm,
     paddingVertical: 2,
-    borderRadius: radii.row,
   },
   words: { flexShrink: 1 },
 });
