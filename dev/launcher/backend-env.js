@@ -5,7 +5,7 @@ import { CLIENT } from '../osm/accounts.js';
 const devKey = (purpose) => createHash('sha256').update(`treadline dev ${purpose}`).digest('hex');
 
 /** The settings of a backend on loopback that talks to a stand-in OSM. */
-export const backendEnv = ({ port, databaseUrl, osm }) => ({
+export const backendEnv = ({ port, appPort = 8081, databaseUrl, osm }) => ({
   HOST: '127.0.0.1',
   PORT: String(port),
   DATABASE_URL: databaseUrl,
@@ -14,6 +14,6 @@ export const backendEnv = ({ port, databaseUrl, osm }) => ({
   OSM_URL: osm.url,
   OSM_API_URL: osm.apiUrl,
   OSM_CLIENT_ID: CLIENT.id,
-  OAUTH_REDIRECT_URIS: CLIENT.redirectUris.join(','),
-  CORS_ORIGINS: new URL(CLIENT.redirectUris[0]).origin,
+  OAUTH_REDIRECT_URIS: `http://127.0.0.1:${appPort}/auth,treadline://auth`,
+  CORS_ORIGINS: `http://127.0.0.1:${appPort}`,
 });

@@ -21,13 +21,20 @@ export const isListening = async (port) => {
   }
 };
 
-/** The port of `app`, `backend` or `osm`, once it is known to be free. */
-export const claimPort = async (name, env) => {
-  const { setting, usual, user } = PORTS[name];
+/** The port of `app`, `backend` or `osm`. */
+export const readPort = (name, env = process.env) => {
+  const { setting, usual } = PORTS[name];
   const port = Number(env[setting] || usual);
   if (!Number.isInteger(port) || port < 1 || port > 65_535) {
     throw new SetupProblem(`Set ${setting} to a port from 1 to 65535, or leave it unset.`);
   }
+  return port;
+};
+
+/** The same, once the port is known to be free. */
+export const claimPort = async (name) => {
+  const { setting, user } = PORTS[name];
+  const port = readPort(name);
   if (await isListening(port)) {
     throw new SetupProblem(
       `Port ${port}, which ${user} needs, is taken. Stop what uses it (see "lsof -i :${port}"), or set ${setting} to another.`,

@@ -4,6 +4,7 @@ import pg from 'pg';
 import { SetupProblem } from './setup-problem.js';
 
 const DEV_DATABASE = 'treadline_dev';
+const URL_SHAPE = 'postgresql://USER:PASSWORD@HOST:PORT/DATABASE';
 const CONNECT_TIMEOUT_MS = 10_000;
 // Where Linux distributions, and then Homebrew and Postgres.app, put the server's socket.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/run/postgresql', '/tmp'];
@@ -42,15 +43,25 @@ const explain = (error, { host, port, user, database }, env) => {
     [INVALID_AUTHORIZATION, INVALID_PASSWORD].includes(error.code) ||
     /SASL/.test(error.message)
   ) {
-    return `${server} refused the login of "${user}". Set DATABASE_URL to postgresql://USER:PASSWORD@HOST:PORT/DATABASE.`;
+    return `${server} refused the login of "${user}". Set DATABASE_URL to ${URL_SHAPE}.`;
   }
   return `Cannot reach ${server} (${error.code ?? error.message}). Start it, or set DATABASE_URL to a server that is running.`;
 };
 
+const createClient = (connectionString) => {
+  const misshapen = new SetupProblem(`DATABASE_URL cannot be read. Write it as ${URL_SHAPE}.`);
+  // pg would take any other text for a path on a host named "base".
+  if (!/^postgres(ql)?:\/\//.test(connectionString)) throw misshapen;
+  try {
+    return new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  } catch {
+    throw misshapen;
+  }
+};
+
 /** Does some work on the server that DATABASE_URL names, or else on the local one. */
 export const withPostgres = async (work, env = process.env) => {
-  const connectionString = env.DATABASE_URL || localDatabaseUrl('postgres', env);
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  const client = createClient(env.DATABASE_URL || localDatabaseUrl('postgres', env));
   const fail = (error) => Promise.reject(new SetupProblem(explain(error, client, env)));
   try {
     await client.connect().catch(fail);
@@ -63,7 +74,7 @@ export const withPostgres = async (work, env = process.env) => {
 };
 
 /** The address of a database that answers: DATABASE_URL, or else a local one, created if new. */
-export const prepareDevDatabase = (env) =>
+export const prepareDevDatabase = (env = process.env) =>
   withPostgres(async (client) => {
     if (env.DATABASE_URL) return env.DATABASE_URL;
     const found = await client.query('SELECT FROM pg_database WHERE datname = $1', [DEV_DATABASE]);
