@@ -13,6 +13,7 @@ export default {
     missing: 'This trace is no longer on this phone.',
     notReady: 'This trace cannot be uploaded just now.',
     interrupted: 'The upload was interrupted. Retry is safe: it never makes a second copy.',
+    sessionEnded: 'Your session had ended, so the trace was not uploaded.',
     zonesUnchecked:
       'Your exclusion zones could not be synced, so nothing was sent. Retry in a few minutes.',
     timeout: 'The upload timed out. Retry is safe: it never makes a second copy.',
@@ -34,25 +35,5 @@ export default {
     preparing: 'Preparing the file',
     sending: 'Sending',
     confirming: 'Waiting for OpenStreetMap',
-  },
-  visibility: {
-    retired: 'Retired',
-    retiredNote: 'OpenStreetMap no longer accepts these for new uploads.',
-    trackable: {
-      name: 'Trackable',
-      exposes: 'Anyone can see the route and its times, but not your name.',
-    },
-    identifiable: {
-      name: 'Identifiable',
-      exposes: 'Anyone can see the route, its times, your name and the file.',
-    },
-    public: {
-      name: 'Public',
-      exposes: 'Listed under your name, with the file. Map points have no order or times.',
-    },
-    private: {
-      name: 'Private',
-      exposes: 'Anyone can see the points, with no order, times or name.',
-    },
   },
 };

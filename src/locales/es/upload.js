@@ -2,6 +2,7 @@ export default {
   faults: {
     required: 'La descripción es obligatoria',
     tooLong_one: 'Sobra {{count}} carácter. OpenStreetMap admite {{max}}.',
+    tooLong_many: 'Sobran {{count}} caracteres. OpenStreetMap admite {{max}}.',
     tooLong_other: 'Sobran {{count}} caracteres. OpenStreetMap admite {{max}}.',
     hiddenCharacter:
       'OpenStreetMap rechaza un carácter invisible ({{character}}). Escribe el texto de nuevo.',
@@ -13,6 +14,7 @@ export default {
     missing: 'Esta traza ya no está en este teléfono.',
     notReady: 'Esta traza no se puede subir ahora.',
     interrupted: 'La subida se interrumpió. Reintentar es seguro: nunca crea una segunda copia.',
+    sessionEnded: 'Tu sesión había caducado, así que la traza no se subió.',
     zonesUnchecked:
       'No se pudieron sincronizar tus zonas de exclusión, así que no se envió nada. Reintenta en unos minutos.',
     timeout: 'La subida tardó demasiado. Reintentar es seguro: nunca crea una segunda copia.',
@@ -35,25 +37,5 @@ export default {
     preparing: 'Preparando el archivo',
     sending: 'Enviando',
     confirming: 'Esperando a OpenStreetMap',
-  },
-  visibility: {
-    retired: 'Retirada',
-    retiredNote: 'OpenStreetMap ya no las acepta en subidas nuevas.',
-    trackable: {
-      name: 'Rastreable',
-      exposes: 'Cualquiera puede ver la ruta y sus horas, pero no tu nombre.',
-    },
-    identifiable: {
-      name: 'Identificable',
-      exposes: 'Cualquiera puede ver la ruta, sus horas, tu nombre y el archivo.',
-    },
-    public: {
-      name: 'Pública',
-      exposes: 'Aparece con tu nombre y el archivo. Los puntos del mapa no llevan orden ni horas.',
-    },
-    private: {
-      name: 'Privada',
-      exposes: 'Cualquiera puede ver los puntos, sin orden, horas ni nombre.',
-    },
   },
 };

@@ -1,46 +1,38 @@
 import { joinTags } from '@treadline/contract/trace-details.js';
 import { AppError } from '../../rules/app-error.js';
+import { createFormat } from '../../rules/format.js';
 import { explainSendFailure, explainSyncFailure } from './upload-errors.js';
 
-const whenAborted = (signal) => new Promise((resolve) => signal.addEventListener('abort', resolve));
-
 /** One attempt at an upload: sync the zones, write the cut file, post it. Resolves to its id. */
-export const createTraceSender = ({ language, auth, backend, preferences, sync, exporter }) => {
-  const assertStillWanted = ({ ownerId, signal }) => {
-    if (signal.aborted || auth.state.getState().ownerId !== ownerId) {
-      throw new AppError('upload.errors.interrupted');
-    }
-  };
+export const createTraceSender = ({ language, backend, preferences, sync, traces, exporter }) => {
+  const currentFormat = () =>
+    createFormat({ ...preferences.state.getState().settings, ...language.state.getState() });
+
+  const readZones = async ({ ownerId }) => (await preferences.load(ownerId)).zones;
 
   // Another device may have added a zone that this one has not heard of.
-  const syncZones = async ({ signal, onProgress }) => {
+  const syncZones = async ({ onProgress }) => {
     onProgress('syncing');
-    try {
-      await Promise.race([sync.syncNow(), whenAborted(signal)]);
-    } catch (error) {
+    await sync.syncNow().catch((error) => {
       throw explainSyncFailure(error);
-    }
+    });
   };
 
-  const zonesSnapshot = async ({ ownerId }) =>
-    JSON.stringify((await preferences.load(ownerId)).zones);
-
-  const writeFile = (trace, attempt) => {
-    const onProgress = (fraction) => {
-      assertStillWanted(attempt);
-      attempt.onProgress('preparing', fraction);
-    };
-    onProgress(0);
-    return exporter.writeForUpload(trace, { onProgress });
+  const writeFile = async ({ traceId, onProgress }) => {
+    onProgress('preparing', 0);
+    const trace = await traces.get(traceId);
+    if (!trace) throw new AppError('upload.errors.missing');
+    return exporter.writeForUpload(trace, {
+      onProgress: (fraction) => onProgress('preparing', fraction),
+    });
   };
 
-  const postFile = async (trace, file, attempt) => {
-    const { details, signal, onProgress } = attempt;
-    assertStillWanted(attempt);
+  const postFile = async (file, { traceId, ownerId, details, signal, onProgress }) => {
     onProgress('sending', 0);
     const reply = await backend
       .sendFile('/traces', file, {
-        parameters: { ...details, tags: joinTags(details.tags), traceId: trace.id },
+        ownerId,
+        parameters: { ...details, tags: joinTags(details.tags), traceId },
         signal,
         onProgress: ({ sentBytes, totalBytes }) =>
           sentBytes < totalBytes
@@ -48,25 +40,24 @@ export const createTraceSender = ({ language, auth, backend, preferences, sync, 
             : onProgress('confirming'),
       })
       .catch((error) => {
-        throw explainSendFailure(error, language.state.getState().language);
+        throw explainSendFailure(error, currentFormat());
       });
-    if (!Number.isSafeInteger(reply?.remoteId)) {
-      throw new AppError('upload.errors.unexpectedReply', { status: 200 });
-    }
+    if (!Number.isSafeInteger(reply?.remoteId)) throw new AppError('network.garbled');
     return reply.remoteId;
   };
 
-  return async (trace, attempt) => {
-    assertStillWanted(attempt);
+  return async (attempt) => {
+    if (attempt.signal.aborted) throw new AppError('upload.errors.interrupted');
     await syncZones(attempt);
     // A long trace takes a while to write; if the zones change meanwhile, it is written again.
     for (;;) {
-      const zones = await zonesSnapshot(attempt);
-      const file = await writeFile(trace, attempt);
+      const zones = await readZones(attempt);
+      const file = await writeFile(attempt);
       try {
-        if (zones === (await zonesSnapshot(attempt))) return await postFile(trace, file, attempt);
+        if (zones === (await readZones(attempt))) return await postFile(file, attempt);
       } finally {
-        await file.remove();
+        // A file that will not go must not cost the trace its id. The next launch clears it.
+        await Promise.allSettled([file.remove()]);
       }
     }
   };

@@ -21,28 +21,27 @@ const MESSAGE_BY_STATUS = {
   504: 'upload.errors.timeout',
 };
 
-/** The message stays with the trace, so it names a time of day, which a wait would not outlive. */
-const retryTime = (retryAfterS, language) => {
-  const minutes = Math.ceil((Date.now() + retryAfterS * 1000) / MS_PER_MINUTE);
-  const format = new Intl.DateTimeFormat(language, { hour: 'numeric', minute: '2-digit' });
-  return format.format(minutes * MS_PER_MINUTE);
-};
+/** The message stays with the trace, so it names a time of day: "in 10 minutes" would go stale. */
+const retryTime = (retryAfterS, format) =>
+  format.time(Math.ceil((Date.now() + retryAfterS * 1000) / MS_PER_MINUTE) * MS_PER_MINUTE);
 
 /** Turns a fault from `checkTraceDetails` into the error that the form and the uploader show. */
 export const toFaultError = (fault) =>
   new AppError(`upload.faults.${fault.reason}`, { ...fault, count: fault.excess });
 
-export const explainSyncFailure = (error) =>
-  ['network.offline', 'network.unauthorized'].includes(error.code)
-    ? error
-    : new AppError('upload.errors.zonesUnchecked', {}, { cause: error });
+export const explainSyncFailure = (error) => {
+  if (['network.offline', 'network.garbled'].includes(error.code)) return error;
+  if (error.code === 'network.unauthorized') return new AppError('upload.errors.sessionEnded');
+  return new AppError('upload.errors.zonesUnchecked');
+};
 
-export const explainSendFailure = (error, language) => {
+export const explainSendFailure = (error, format) => {
   if (error.code === 'network.timeout') return new AppError('upload.errors.timeout');
+  if (error.code === 'network.unauthorized') return new AppError('upload.errors.sessionEnded');
   if (error.code !== 'network.refused') return error;
   const { status, code, message = status, retryAfterS = DEFAULT_RETRY_AFTER_S } = error.details;
   return new AppError(
     MESSAGE_BY_CODE[code] ?? MESSAGE_BY_STATUS[status] ?? 'upload.errors.unexpectedReply',
-    { status, message, time: retryTime(retryAfterS, language) },
+    { status, message, time: retryTime(retryAfterS, format) },
   );
 };

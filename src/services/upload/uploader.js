@@ -38,32 +38,35 @@ export const createUploader = (parts) => {
     if (finished) state.setState({ progress });
   };
 
-  const run = async (traceId, signal) => {
-    const { ownerId } = auth.state.getState();
-    const trace = await traces.get(traceId);
-    if (!trace) throw new AppError('upload.errors.missing');
-    if (trace.remoteId) return trace.remoteId;
-    const details = checkedDetails(trace);
-    if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');
-
-    const onProgress = (step, fraction) => showProgress(traceId, step, fraction);
+  const attempt = async ({ id, ownerId }, details, signal) => {
+    const onProgress = (step, fraction) => showProgress(id, step, fraction);
+    onProgress('waiting');
     try {
-      onProgress('waiting');
       const remoteId = await queue.runExclusive(() =>
-        send(trace, { details, ownerId, signal, onProgress }),
+        send({ traceId: id, ownerId, details, signal, onProgress }),
       );
-      const uploaded = { uploadState: 'uploaded', remoteStatus: 'processing', lastError: null };
-      await traces.update(traceId, { ...uploaded, remoteId });
-      return remoteId;
+      return { uploadState: 'uploaded', remoteId, remoteStatus: 'processing' };
     } catch (cause) {
       const error = signal.aborted ? new AppError('upload.errors.interrupted') : cause;
-      const lastError = describeError(i18n.t, error);
-      await traces.update(traceId, { uploadState: 'failed', lastError });
-      throw error;
+      return { uploadState: 'failed', lastError: describeError(i18n.t, error) };
     }
   };
 
-  /** Resolves to the trace's id at OpenStreetMap. A second call joins the one under way. */
+  const run = async (traceId, signal) => {
+    const trace = await traces.get(traceId);
+    if (!trace) throw new AppError('upload.errors.missing');
+    if (trace.remoteId !== null) return trace;
+    const details = checkedDetails(trace);
+    if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');
+    const outcome = await attempt(trace, details, signal);
+    await traces.update(traceId, outcome, trace.ownerId);
+    return { ...trace, lastError: null, ...outcome };
+  };
+
+  /**
+   * Resolves to the trace, now uploaded or failed. It rejects, leaving the trace as it was, if no
+   * attempt could begin, as with a missing description. A second call joins the one under way.
+   */
   const upload = (traceId) => {
     if (!jobs.has(traceId)) {
       const controller = new AbortController();
@@ -73,26 +76,31 @@ export const createUploader = (parts) => {
     return jobs.get(traceId).done;
   };
 
-  /** Tries every trace, whatever becomes of the others. Resolves to those that failed. */
-  const uploadSeveral = async (traceIds) => {
-    const outcomes = await Promise.allSettled(traceIds.map(upload));
-    return outcomes.flatMap(({ status, reason }, index) =>
-      status === 'rejected' ? [{ traceId: traceIds[index], error: reason }] : [],
+  /** Tries every trace, whatever becomes of the others. Resolves to `[{ trace, reason }]`: failures. */
+  const uploadSeveral = async (chosen) => {
+    const outcomes = await Promise.all(
+      chosen.map(async (trace) => ({
+        trace,
+        reason: await upload(trace.id).then(
+          ({ lastError }) => lastError,
+          (error) => describeError(i18n.t, error),
+        ),
+      })),
     );
+    return outcomes.filter(({ reason }) => reason);
   };
 
-  /** Ends the owner's uploads while their traces can still be marked as failed. */
-  const beforeOwnerChange = async (nextUserId) => {
+  /** Nothing goes on leaving the phone once its owner has signed out. */
+  const beforeOwnerChange = (nextUserId) => {
     if (nextUserId === auth.state.getState().ownerId) return;
-    const running = [...jobs.values()];
-    for (const { controller } of running) controller.abort();
-    await Promise.allSettled(running.map(({ done }) => done));
+    for (const { controller } of jobs.values()) controller.abort();
   };
 
   /** An id only means that OpenStreetMap took the file: it imports it later, or drops it. */
-  const refreshRemoteStatus = async ({ id, remoteId, remoteStatus }) => {
-    const { status } = await backend.request('GET', `/traces/${remoteId}`, { withOsmToken: true });
-    if (status !== remoteStatus) await traces.update(id, { remoteStatus: status });
+  const refreshRemoteStatus = async ({ id, ownerId, remoteId, remoteStatus }) => {
+    const options = { ownerId, withOsmToken: true };
+    const { status } = await backend.request('GET', `/traces/${remoteId}`, options);
+    if (status !== remoteStatus) await traces.update(id, { remoteStatus: status }, ownerId);
     return status;
   };
 
