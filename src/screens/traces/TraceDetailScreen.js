@@ -1,3 +1,115 @@
-const TraceDetailScreen = () => null;
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Banner from '../../components/Banner.js';
+import MarkerSheet from '../../components/MarkerSheet.js';
+import Screen from '../../components/Screen.js';
+import { useAsyncRead } from '../../components/use-async-read.js';
+import { column, space } from '../../config/theme.js';
+import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { describeError } from '../../rules/app-error.js';
+import DetailsForm from './detail/DetailsForm.js';
+import MarkersCard from './detail/MarkersCard.js';
+import RenameButton from './detail/RenameButton.js';
+import StatisticsCard from './detail/StatisticsCard.js';
+import TraceActions from './detail/TraceActions.js';
+import TraceOverview from './detail/TraceOverview.js';
+import UploadBar from './detail/UploadBar.js';
+import UploadedDetails from './detail/UploadedDetails.js';
+import { useIsCramped } from './detail/use-is-cramped.js';
+import WithheldNotice from './detail/WithheldNotice.js';
+import TraceGate from './TraceGate.js';
+import { useCut } from './use-cut.js';
+import { useEndProtection } from './use-end-protection.js';
+
+const TraceDetail = ({ trace }) => {
+  const { t } = useTranslation();
+  const services = useServices();
+  const format = useFormat();
+  const isFocused = useIsFocused();
+  const isCramped = useIsCramped();
+  const protection = useEndProtection();
+  const detailsForm = useRef(null);
+  const [editedMarker, setEditedMarker] = useState(null);
+  const cut = useCut(trace);
+  // Not on every change of the trace: each typed letter is one, and markers can number thousands.
+  const markers = useAsyncRead(
+    () => services.markers.list(trace.id),
+    [trace.trackKey, editedMarker, isFocused],
+  );
+
+  const isUploaded = trace.remoteId !== null;
+  const trimmedCount = trace.storedPointCount - trace.pointCount;
+  const failedRead = [cut, markers].find(({ error }) => error);
+
+  return (
+    <Screen
+      title={trace.name}
+      actions={<RenameButton trace={trace} />}
+      contentStyle={styles.content}
+      footer={
+        !isCramped && (
+          <UploadBar
+            trace={trace}
+            protection={protection}
+            submitDetails={() => detailsForm.current.submit()}
+          />
+        )
+      }
+    >
+      <TraceOverview
+        trace={trace}
+        cut={cut.data}
+        markers={markers.data}
+        onMarkerPress={setEditedMarker}
+      />
+      <View style={styles.cards}>
+        {failedRead && (
+          <Banner
+            tone="error"
+            message={describeError(t, failedRead.error)}
+            actionLabel={t('traces.detail.reload')}
+            onAction={failedRead.reload}
+          />
+        )}
+        {cut.data && <WithheldNotice plan={cut.data.plan} isUploaded={isUploaded} />}
+        {trimmedCount > 0 && (
+          <Banner
+            icon="cut-outline"
+            message={t('traces.trim.note', {
+              count: trimmedCount,
+              points: format.count(trimmedCount),
+            })}
+          />
+        )}
+        <TraceActions trace={trace} />
+        {isUploaded ? (
+          <UploadedDetails trace={trace} />
+        ) : (
+          <DetailsForm ref={detailsForm} trace={trace} />
+        )}
+        <StatisticsCard trace={trace} />
+        {markers.data?.length > 0 && (
+          <MarkersCard markers={markers.data} onMarkerPress={setEditedMarker} />
+        )}
+      </View>
+      <MarkerSheet traceId={trace.id} marker={editedMarker} onClose={() => setEditedMarker(null)} />
+      {protection.eraseDialog}
+    </Screen>
+  );
+};
+
+const TraceDetailScreen = ({ route }) => (
+  <TraceGate traceId={route.params.traceId}>
+    {(trace) => <TraceDetail key={trace.id} trace={trace} />}
+  </TraceGate>
+);
+
+const styles = StyleSheet.create({
+  // The map fills the width; only the cards keep to a column.
+  content: { maxWidth: '100%', padding: 0, gap: 0 },
+  cards: { ...column, padding: space.md, gap: space.md },
+});
 
 export default TraceDetailScreen;

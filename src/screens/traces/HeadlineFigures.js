@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import StatTile from '../../components/StatTile.js';
+import Wrap from '../../components/Wrap.js';
+import { colors } from '../../config/theme.js';
+import { useFormat } from '../../context/ServicesContext.js';
+
+const HeadlineFigures = ({ figures }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tiles = [
+    [t('traces.figures.distance'), format.distance(figures.distanceM)],
+    [t('traces.figures.duration'), format.duration(figures.durationS)],
+    [t('traces.figures.points'), format.count(figures.pointCount)],
+  ];
+  return (
+    <Wrap>
+      {tiles.map(([label, value]) => (
+        <StatTile key={label} label={label} value={value} isSmall style={styles.tile} />
+      ))}
+    </Wrap>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { minWidth: '28%', padding: 0, backgroundColor: colors.transparent },
+});
+
+export default HeadlineFigures;

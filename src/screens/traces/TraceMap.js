@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import IconButton from '../../components/IconButton.js';
+import BaseMap from '../../components/map/BaseMap.js';
+import { markerAt } from '../../components/map/marker-at.js';
+import {
+  dotOverlay,
+  endsOverlay,
+  markersOverlay,
+  trackOverlay,
+  zonesOverlay,
+} from '../../components/map/overlays.js';
+import { useTraceLine } from '../../components/map/use-trace-line.js';
+import { sizes, space } from '../../config/theme.js';
+import { useAppStore } from '../../context/ServicesContext.js';
+import { gapsBetween, keptRange, wholeRange } from '../../rules/track/ranges.js';
+import { framedBounds } from '../../rules/track/drawing.js';
+
+const NO_MARKERS = [];
+const FRAME_PADDING = { top: 24, right: 24, bottom: 40, left: 24 };
+const CHROME_INSET = { right: sizes.touch + space.md };
+const REFRAME_MS = 500;
+
+const cameraOn = (bounds, durationMs) => ({
+  bounds: framedBounds(bounds),
+  padding: FRAME_PADDING,
+  durationMs,
+});
+
+const useTrackOverlay = (variant, trace, ranges, view) => {
+  const lines = useTraceLine(trace, ranges, view);
+  return useMemo(() => trackOverlay(lines, { variant }), [lines, variant]);
+};
+
+/** A trace on the map, with the parts that its `cut` withholds or trims drawn differently. */
+const TraceMap = ({ bounds, cut, markers = NO_MARKERS, dot, onMarkerPress, style }) => {
+  const { t } = useTranslation();
+  const zones = useAppStore('preferences', (state) => state.zones);
+  const [camera, setCamera] = useState(() => cameraOn(bounds, 0));
+  const [view, setView] = useState(null);
+  const [hasMoved, setHasMoved] = useState(false);
+
+  const { trace, plan, ends } = cut ?? {};
+  const trimmedRanges = trace && gapsBetween([keptRange(trace)], wholeRange(trace));
+  const overlays = [
+    useMemo(() => zonesOverlay(zones), [zones]),
+    useTrackOverlay('trimmed', trace, trimmedRanges, view),
+    useTrackOverlay('withheld', trace, plan?.withheld.ranges, view),
+    useTrackOverlay('track', trace, plan?.ranges, view),
+    useMemo(() => endsOverlay(ends?.[0], ends?.[1]), [ends]),
+    useMemo(() => markersOverlay(markers), [markers]),
+    useMemo(() => dotOverlay(dot, { id: 'chart-dot' }), [dot]),
+  ];
+
+  const handlePress = (place) => {
+    const marker = view && markerAt(markers, place, view.zoom);
+    if (marker) onMarkerPress(marker);
+  };
+
+  const handleReframe = () => {
+    setCamera(cameraOn(bounds, REFRAME_MS));
+    setHasMoved(false);
+  };
+
+  return (
+    <View style={style}>
+      <BaseMap
+        accessibilityLabel={t('traces.map.label')}
+        overlays={overlays}
+        camera={camera}
+        inset={hasMoved && CHROME_INSET}
+        onViewChange={setView}
+        onUserPan={() => setHasMoved(true)}
+        onPress={handlePress}
+      />
+      {hasMoved && (
+        <IconButton
+          variant="floating"
+          icon="scan-outline"
+          label={t('traces.map.reframe')}
+          onPress={handleReframe}
+          style={styles.reframe}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  reframe: { position: 'absolute', right: space.sm, bottom: space.sm },
+});
+
+export default TraceMap;

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import AppText from '../../components/AppText.js';
+import Button from '../../components/Button.js';
+import ButtonRow from '../../components/ButtonRow.js';
+import Screen from '../../components/Screen.js';
+import { useAsyncRead } from '../../components/use-async-read.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { colors, column, space } from '../../config/theme.js';
+import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { keptRange, rangeLength, wholeRange } from '../../rules/track/ranges.js';
+import { withEndAt, withStartAt } from '../../rules/track/trim.js';
+import ElevationChart from './ElevationChart.js';
+import HeadlineFigures from './HeadlineFigures.js';
+import TraceGate from './TraceGate.js';
+import TraceMap from './TraceMap.js';
+import EndSlider from './trim/EndSlider.js';
+import { useCut } from './use-cut.js';
+
+const CHART_HEIGHT = 56;
+/** On a shorter window the map and the sliders need all the room. */
+const MIN_HEIGHT_FOR_CHART = 720;
+
+const TraceTrim = ({ trace }) => {
+  const { t } = useTranslation();
+  const { review, traces } = useServices();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { height, fontScale } = useWindowDimensions();
+  const [range, setRange] = useState(keptRange(trace));
+
+  const whole = wholeRange(trace);
+  const lastSeq = whole.toSeq;
+  const preview = { ...trace, trim: range };
+  const { data: cut } = useCut(preview);
+  const untrimmed = useAsyncRead(() => review.readFigures(trace, whole), [trace.trackKey]);
+
+  const [handleSave, isSaving] = useBusyAction(async () => {
+    await traces.setTrim(trace.id, range);
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('traces.trim.title')}
+      scrolls={false}
+      contentStyle={styles.content}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('traces.trim.reset')}
+            disabled={rangeLength(range) === trace.storedPointCount}
+            onPress={() => setRange(whole)}
+          />
+          <Button label={t('common.save')} isBusy={isSaving} onPress={handleSave} />
+        </ButtonRow>
+      }
+    >
+      {!untrimmed.isLoading && (
+        <TraceMap bounds={(untrimmed.data ?? trace).bounds} cut={cut} style={styles.map} />
+      )}
+      <ScrollView
+        alwaysBounceVertical={false}
+        indicatorStyle="white"
+        style={styles.panel}
+        contentContainerStyle={styles.controls}
+      >
+        {height / fontScale >= MIN_HEIGHT_FOR_CHART && (
+          <ElevationChart trace={preview} height={CHART_HEIGHT} />
+        )}
+        <EndSlider
+          label={t('traces.trim.start')}
+          valueText={format.time(cut?.ends[0].timeMs)}
+          seq={range.fromSeq}
+          lastSeq={lastSeq}
+          onChange={(seq) => setRange((now) => withStartAt(now, seq, lastSeq))}
+        />
+        <EndSlider
+          label={t('traces.trim.end')}
+          valueText={format.time(cut?.ends[1].timeMs)}
+          seq={range.toSeq}
+          lastSeq={lastSeq}
+          onChange={(seq) => setRange((now) => withEndAt(now, seq, lastSeq))}
+        />
+        <HeadlineFigures figures={cut?.figures ?? trace} />
+        <AppText variant="caption">
+          {trace.remoteId === null ? t('traces.trim.hint') : t('traces.trim.hintAfterUpload')}
+        </AppText>
+      </ScrollView>
+    </Screen>
+  );
+};
+
+const TraceTrimScreen = ({ route }) => (
+  <TraceGate traceId={route.params.traceId}>
+    {(trace) => <TraceTrim key={trace.trackKey} trace={trace} />}
+  </TraceGate>
+);
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'flex-end' },
+  map: { flex: 1 },
+  panel: { flexGrow: 0, maxHeight: '60%', backgroundColor: colors.card },
+  controls: { ...column, gap: space.sm, padding: space.md, paddingTop: 12 },
+});
+
+export default TraceTrimScreen;

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import StatusChip from '../../components/StatusChip.js';
+
+const LOOKS = {
+  local: { tone: 'waiting', icon: 'phone-portrait-outline' },
+  uploading: { tone: 'info', icon: 'cloud-upload-outline' },
+  uploaded: { tone: 'success', icon: 'cloud-done-outline' },
+  failed: { tone: 'error', icon: 'alert-circle-outline' },
+  gone: { tone: 'warning', icon: 'cloud-offline-outline' },
+};
+
+const UploadStatusChip = ({ trace, style }) => {
+  const { t } = useTranslation();
+  const status = trace.remoteStatus === 'gone' ? 'gone' : trace.uploadState;
+  return <StatusChip label={t(`traces.status.${status}`)} {...LOOKS[status]} style={style} />;
+};
+
+export default UploadStatusChip;

@@ -1,0 +1,113 @@
+import { splitTags } from '@treadline/contract/trace-details.js';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Card from '../../../components/Card.js';
+import FieldNote from '../../../components/FieldNote.js';
+import Row from '../../../components/Row.js';
+import Sheet from '../../../components/Sheet.js';
+import TextField from '../../../components/TextField.js';
+import VisibilityPicker from '../../../components/VisibilityPicker.js';
+import { colors, radii } from '../../../config/theme.js';
+import DescriptionField from '../DescriptionField.js';
+import Suggestions from '../Suggestions.js';
+import { useRecentDetails } from '../use-recent-details.js';
+import { useDetailsForm } from './use-details-form.js';
+
+/**
+ * What goes to OpenStreetMap beside the file. `ref.current.submit()` resolves to whether it is fit
+ * to go, and if not, takes the user to the field at fault.
+ */
+const DetailsForm = ({ trace, ref }) => {
+  const { t } = useTranslation();
+  const { fields, errors, change, submit } = useDetailsForm(trace);
+  const recent = useRecentDetails();
+  const descriptionInput = useRef(null);
+  const tagsInput = useRef(null);
+  const [isChoosingVisibility, setIsChoosingVisibility] = useState(false);
+  const tags = splitTags(fields.tags);
+  const isLocked = trace.uploadState === 'uploading';
+  const visibilityName = t(`common.visibility.names.${fields.visibility}`);
+
+  useImperativeHandle(ref, () => ({
+    submit: async () => {
+      const faultyField = await submit();
+      if (faultyField === 'description') descriptionInput.current?.focus();
+      if (faultyField === 'tags') tagsInput.current?.focus();
+      if (faultyField === 'visibility') setIsChoosingVisibility(true);
+      return faultyField === undefined;
+    },
+  }));
+
+  const handleVisibilityChange = (visibility) => {
+    change({ visibility });
+    setIsChoosingVisibility(false);
+  };
+
+  return (
+    <Card title={t('traces.form.title')}>
+      <DescriptionField
+        ref={descriptionInput}
+        value={fields.description}
+        recent={recent.descriptions}
+        error={errors.description}
+        readOnly={isLocked}
+        onChange={(description) => change({ description })}
+      />
+      <TextField
+        ref={tagsInput}
+        label={t('traces.form.tags')}
+        hint={t('traces.form.tagsHint')}
+        value={fields.tags}
+        error={errors.tags}
+        readOnly={isLocked}
+        autoCapitalize="none"
+        returnKeyType="done"
+        onChangeText={(text) => change({ tags: text })}
+      />
+      <Suggestions
+        label={t('traces.form.recentTags')}
+        icon="add"
+        values={isLocked ? [] : recent.tags.filter((tag) => !tags.includes(tag))}
+        onChoose={(tag) => change({ tags: [...tags, tag].join(', ') })}
+      />
+      <View style={styles.field}>
+        <AppText variant="label">{t('common.visibility.label')}</AppText>
+        <Row
+          aria-label={t('traces.form.visibilityIs', { visibility: visibilityName })}
+          title={visibilityName}
+          detail={t(`common.visibility.exposes.${fields.visibility}`)}
+          disabled={isLocked}
+          onPress={() => setIsChoosingVisibility(true)}
+          style={[styles.choice, errors.visibility && styles.invalid]}
+        />
+        <FieldNote error={errors.visibility} />
+      </View>
+      <Sheet
+        visible={isChoosingVisibility}
+        title={t('common.visibility.label')}
+        onClose={() => setIsChoosingVisibility(false)}
+      >
+        <VisibilityPicker
+          isLabelHidden
+          value={fields.visibility}
+          error={errors.visibility}
+          onChange={handleVisibilityChange}
+        />
+      </Sheet>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  choice: {
+    borderRadius: radii.field,
+    borderColor: colors.fieldBorder,
+    backgroundColor: colors.fieldFill,
+  },
+  invalid: { borderColor: colors.error },
+});
+
+export default DetailsForm;

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../../components/Banner.js';
+import Button from '../../../components/Button.js';
+import { useOpenUrl } from '../../../components/use-open-url.js';
+import { useServices } from '../../../context/ServicesContext.js';
+import FooterNotes from '../FooterNotes.js';
+
+const TONES = { processing: 'waiting', published: 'success', gone: 'warning' };
+const FIRST_WAIT_MS = 2_000;
+const LONGEST_WAIT_MS = 60_000;
+
+/** Asks once, and then again, ever less often, for as long as OpenStreetMap is processing. */
+const useStatusChecks = ({ id, ownerId, remoteId, remoteStatus }) => {
+  const { adapters, uploader } = useServices();
+
+  useEffect(() => {
+    let timer;
+    let isWatching = true;
+    const check = async (nextWaitMs) => {
+      if (adapters.appState.isForeground()) {
+        // Offline, the last known status is the best there is.
+        await uploader.refreshRemoteStatus({ id, ownerId, remoteId, remoteStatus }).catch(() => {});
+      }
+      if (!isWatching || remoteStatus !== 'processing') return;
+      timer = setTimeout(() => check(Math.min(LONGEST_WAIT_MS, nextWaitMs * 1.5)), nextWaitMs);
+    };
+    check(FIRST_WAIT_MS);
+    return () => {
+      isWatching = false;
+      clearTimeout(timer);
+    };
+  }, [adapters, uploader, id, ownerId, remoteId, remoteStatus]);
+};
+
+/** What has become of an uploaded trace. */
+const RemoteStatus = ({ trace }) => {
+  const { t } = useTranslation();
+  const { uploader } = useServices();
+  const openUrl = useOpenUrl();
+  const status = trace.remoteStatus ?? 'processing';
+  useStatusChecks(trace);
+
+  return (
+    <>
+      <FooterNotes>
+        <Banner
+          tone={TONES[status]}
+          title={t(`traces.remote.titles.${status}`, { id: trace.remoteId })}
+          message={status !== 'published' && t(`traces.remote.messages.${status}`)}
+        />
+      </FooterNotes>
+      {status === 'published' && (
+        <Button
+          role="link"
+          variant="secondary"
+          icon="open-outline"
+          label={t('traces.remote.view')}
+          onPress={() => openUrl(uploader.remotePageUrl(trace))}
+        />
+      )}
+    </>
+  );
+};
+
+export default RemoteStatus;

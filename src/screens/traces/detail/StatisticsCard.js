@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import Card from '../../../components/Card.js';
+import StatTile from '../../../components/StatTile.js';
+import Wrap from '../../../components/Wrap.js';
+import { useFormat } from '../../../context/ServicesContext.js';
+
+const StatisticsCard = ({ trace }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tiles = [
+    [t('traces.figures.ascent'), format.length(trace.ascentM)],
+    [t('traces.figures.descent'), format.length(trace.descentM)],
+    [t('traces.figures.averageSpeed'), format.speed(trace.averageSpeedMs)],
+    [t('traces.figures.topSpeed'), format.speed(trace.topSpeedMs)],
+    [t('traces.figures.movingTime'), format.duration(trace.movingS)],
+    [t('traces.figures.segments'), format.count(trace.segmentCount)],
+  ];
+  return (
+    <Card title={t('traces.figures.title')}>
+      <Wrap>
+        {tiles.map(([label, value]) => (
+          <StatTile key={label} label={label} value={value} isSmall />
+        ))}
+      </Wrap>
+    </Card>
+  );
+};
+
+export default StatisticsCard;

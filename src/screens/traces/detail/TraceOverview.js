@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import { colors, column, space } from '../../../config/theme.js';
+import { useFormat, useServices } from '../../../context/ServicesContext.js';
+import ElevationChart from '../ElevationChart.js';
+import HeadlineFigures from '../HeadlineFigures.js';
+import TraceMap from '../TraceMap.js';
+import UploadStatusChip from '../UploadStatusChip.js';
+import { usePacedRead } from '../use-paced-read.js';
+
+const MAP_SHARE_OF_WINDOW = 0.36;
+const CHART_HEIGHT = 72;
+
+/** The map, and right under it the chart that moves its dot, so that both are in view at once. */
+const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
+  const { review } = useServices();
+  const format = useFormat();
+  const { height } = useWindowDimensions();
+  const [pick, setPick] = useState(null);
+  // A new trim or zone may have cut the picked place away.
+  const picked = pick && pick.cut === cut ? pick.sample : null;
+  const dot = usePacedRead(async () => picked && review.readPoint(trace, picked.seq), [picked]);
+
+  return (
+    <View style={styles.overview}>
+      <TraceMap
+        bounds={trace.bounds}
+        cut={cut}
+        markers={markers}
+        dot={dot.data}
+        onMarkerPress={onMarkerPress}
+        style={{ height: Math.round(height * MAP_SHARE_OF_WINDOW) }}
+      />
+      <View style={styles.summary}>
+        <ElevationChart
+          trace={trace}
+          picked={picked}
+          height={CHART_HEIGHT}
+          onPick={(sample) => setPick({ sample, cut })}
+        />
+        <HeadlineFigures figures={trace} />
+        <View style={styles.byline}>
+          <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
+          <UploadStatusChip trace={trace} />
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  overview: {
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.cardBorder,
+  },
+  summary: { ...column, gap: 12, padding: space.md, paddingTop: 12 },
+  byline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+});
+
+export default TraceOverview;

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import AppText from '../../../components/AppText.js';
+import Banner from '../../../components/Banner.js';
+import { colors } from '../../../config/theme.js';
+import FooterNotes from '../FooterNotes.js';
+
+/** Names the traces of a batch that did not go, each with its reason. */
+const FailureReport = ({ failures, onDismiss }) => {
+  const { t } = useTranslation();
+  return (
+    <FooterNotes>
+      <Banner
+        tone="error"
+        title={t('traces.select.failed', { count: failures.length })}
+        onDismiss={onDismiss}
+      >
+        {failures.map(({ trace, reason }) => (
+          <AppText key={trace.id} variant="secondary" color={colors.text}>
+            {`${trace.name}: ${reason}`}
+          </AppText>
+        ))}
+      </Banner>
+    </FooterNotes>
+  );
+};
+
+export default FailureReport;

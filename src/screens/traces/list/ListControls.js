@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Chip from '../../../components/Chip.js';
+import IconButton from '../../../components/IconButton.js';
+import TextField from '../../../components/TextField.js';
+import Wrap from '../../../components/Wrap.js';
+import { colors, space } from '../../../config/theme.js';
+
+const ListControls = ({ query, isSelecting, onQueryChange, onStartSelecting }) => {
+  const { t } = useTranslation();
+  const change = (patch) => onQueryChange({ ...query, ...patch });
+
+  return (
+    <View style={styles.controls}>
+      <TextField
+        isLabelHidden
+        role="searchbox"
+        icon="search-outline"
+        label={t('traces.list.search')}
+        placeholder={t('traces.list.searchPlaceholder')}
+        value={query.search}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        onChangeText={(search) => change({ search })}
+        trailing={
+          query.search !== '' && (
+            <IconButton
+              icon="close-circle"
+              label={t('traces.list.clearSearch')}
+              color={colors.textSecondary}
+              onPress={() => change({ search: '' })}
+            />
+          )
+        }
+      />
+      {!isSelecting && (
+        <Wrap style={styles.chips}>
+          <Chip
+            icon="funnel-outline"
+            label={t('traces.status.local')}
+            isSelected={query.onlyNotUploaded}
+            onPress={() => change({ onlyNotUploaded: !query.onlyNotUploaded })}
+          />
+          <Chip
+            icon="checkbox-outline"
+            label={t('traces.select.action')}
+            accessibilityHint={t('traces.select.hint')}
+            onPress={onStartSelecting}
+          />
+        </Wrap>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  controls: { gap: space.sm, marginBottom: space.xs },
+  chips: { justifyContent: 'space-between' },
+});
+
+export default ListControls;

@@ -1,0 +1,86 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../../components/AppText.js';
+import Icon from '../../../components/Icon.js';
+import Touchable from '../../../components/Touchable.js';
+import { colors, iconSizes, radii, space } from '../../../config/theme.js';
+import { useFormat } from '../../../context/ServicesContext.js';
+import UploadProgress from '../UploadProgress.js';
+import UploadStatusChip from '../UploadStatusChip.js';
+import TrackOutline from './TrackOutline.js';
+
+/** A trace in the list. Given `isSelected`, it is a checkbox. */
+const TraceRow = ({ trace, isSelected, onPress }) => {
+  const format = useFormat();
+  const isCheckbox = isSelected !== undefined;
+  const isUploading = trace.uploadState === 'uploading';
+
+  return (
+    <Touchable
+      testID="trace-row"
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      disabled={isCheckbox && isUploading}
+      onPress={() => onPress(trace)}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <View style={styles.summary}>
+        <TrackOutline lines={trace.outline} />
+        <View style={styles.words}>
+          <View style={styles.heading}>
+            <View style={styles.words}>
+              <AppText variant="strong" numberOfLines={2}>
+                {trace.name}
+              </AppText>
+              <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
+            </View>
+            {isCheckbox && (
+              <Icon
+                name={isSelected ? 'checkbox' : 'square-outline'}
+                size={iconSizes.bar}
+                color={isSelected ? colors.cream : colors.textFaint}
+              />
+            )}
+          </View>
+          <View style={styles.facts}>
+            <AppText variant="secondary" color={colors.text} style={styles.figures}>
+              {`${format.distance(trace.distanceM)} · ${format.duration(trace.durationS)}`}
+            </AppText>
+            <UploadStatusChip trace={trace} />
+          </View>
+        </View>
+      </View>
+      {isUploading && <UploadProgress traceId={trace.id} />}
+      {trace.uploadState === 'failed' && (
+        <AppText variant="secondary" color={colors.error} numberOfLines={2}>
+          {trace.lastError}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    gap: space.sm,
+    padding: 12,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.cardBorder,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.cream },
+  summary: { flexDirection: 'row', gap: 12 },
+  heading: { flexDirection: 'row', gap: space.xs },
+  words: { flex: 1, gap: 2 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
+  },
+  figures: { flexShrink: 1 },
+});
+
+export default memo(TraceRow);
