@@ -29,35 +29,39 @@ const Banner = ({
 }) => {
   const { t } = useTranslation();
   const { text, fill } = tones[tone];
+  const messageText = message && (
+    <AppText variant="secondary" color={colors.text}>
+      {message}
+    </AppText>
+  );
   return (
-    <View style={[styles.banner, { backgroundColor: fill }, style]}>
-      <Icon name={icon} color={text} />
-      <View style={styles.body}>
-        <View role={tone === 'error' ? 'alert' : 'status'} style={styles.words}>
-          {title && <AppText variant="label">{title}</AppText>}
-          {message && (
-            <AppText variant="secondary" color={colors.text}>
-              {message}
-            </AppText>
-          )}
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      style={[styles.banner, { backgroundColor: fill }, style]}
+    >
+      <View style={styles.lead}>
+        <Icon name={icon} color={text} />
+        <View style={styles.leadWords}>
+          {title ? <AppText variant="label">{title}</AppText> : messageText}
         </View>
-        {children}
-        {actionLabel && (
-          <Touchable onPress={onAction} style={styles.action}>
-            <AppText variant="label" color={text} style={styles.actionLabel}>
-              {actionLabel}
-            </AppText>
-          </Touchable>
+        {onDismiss && (
+          <IconButton
+            icon="close"
+            label={t('common.dismiss')}
+            color={colors.textSecondary}
+            onPress={onDismiss}
+            style={styles.dismiss}
+          />
         )}
       </View>
-      {onDismiss && (
-        <IconButton
-          icon="close"
-          label={t('common.dismiss')}
-          color={colors.textSecondary}
-          onPress={onDismiss}
-          style={styles.dismiss}
-        />
+      {title && messageText}
+      {children}
+      {actionLabel && (
+        <Touchable onPress={onAction} style={styles.action}>
+          <AppText variant="label" color={text} style={styles.actionLabel}>
+            {actionLabel}
+          </AppText>
+        </Touchable>
       )}
     </View>
   );
@@ -66,19 +70,14 @@ const Banner = ({
 const PADDING = 12;
 
 const styles = StyleSheet.create({
-  banner: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.sm,
-    padding: PADDING,
-    borderRadius: radii.row,
-  },
-  body: { flex: 1 },
-  words: { gap: 2, paddingTop: 1 },
+  banner: { gap: 4, padding: PADDING, borderRadius: radii.row },
+  lead: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  leadWords: { flex: 1, alignSelf: 'center' },
   action: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
     justifyContent: 'center',
+    marginTop: -8,
     marginBottom: -PADDING,
     paddingVertical: space.sm,
   },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat, useServices, useToast } from '../context/ServicesContext.js';
 import { MARKER_PRESETS } from '../rules/markers.js';
 import AppText from './AppText.js';
@@ -66,7 +67,11 @@ const MarkerEditor = ({ traceId, marker, onClose }) => {
   return (
     <Sheet
       visible
-      title={t('markers.title')}
+      title={
+        marker.timeMs === null
+          ? t('markers.title')
+          : t('markers.titleWithTime', { time: format.time(marker.timeMs) })
+      }
       onClose={onClose}
       footer={
         <ButtonRow>
@@ -79,22 +84,6 @@ const MarkerEditor = ({ traceId, marker, onClose }) => {
         </ButtonRow>
       }
     >
-      {marker.timeMs !== null && (
-        <AppText variant="secondary">
-          {t('markers.savedAt', { time: format.time(marker.timeMs) })}
-        </AppText>
-      )}
-      <Wrap role="radiogroup" aria-label={t('markers.kind')}>
-        {MARKER_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={t(`markers.presets.${preset}`)}
-            isSelected={preset === details.preset}
-            onPress={() => handleChange({ preset: preset === details.preset ? null : preset })}
-          />
-        ))}
-      </Wrap>
       <TextField
         label={t('markers.note')}
         hint={t('markers.noteHint')}
@@ -103,6 +92,18 @@ const MarkerEditor = ({ traceId, marker, onClose }) => {
         onChangeText={(note) => handleChange({ note })}
         onSubmitEditing={handleDone}
       />
+      <Wrap role="radiogroup" aria-label={t('markers.kind')}>
+        {MARKER_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={t(`markers.presets.${preset}`)}
+            isSelected={preset === details.preset}
+            onPress={() => handleChange({ preset: preset === details.preset ? null : preset })}
+            style={styles.preset}
+          />
+        ))}
+      </Wrap>
     </Sheet>
   );
 };
@@ -115,5 +116,9 @@ const MarkerSheet = ({ traceId, marker, onClose }) =>
   marker ? (
     <MarkerEditor key={marker.id} traceId={traceId} marker={marker} onClose={onClose} />
   ) : null;
+
+const styles = StyleSheet.create({
+  preset: { flexGrow: 1 },
+});
 
 export default MarkerSheet;

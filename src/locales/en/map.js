@@ -71,7 +71,8 @@ export default {
   access: {
     deniedTitle: 'Location access is denied',
     denied: 'Treadline needs it to record.',
-    whileUsing: 'Background recording will stop: location is allowed only while using the app.',
+    whileUsingTitle: 'Background recording will stop',
+    whileUsing: 'Location is allowed only while you use the app.',
   },
   killed: {
     title: 'Recording was interrupted',

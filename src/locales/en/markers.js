@@ -3,7 +3,7 @@ export default {
   drop: 'Marker',
   saved: 'Marker saved. Say what is here, if you like.',
   savedAs: 'Marker saved: {{preset}}',
-  savedAt: 'Dropped at {{time}}',
+  titleWithTime: 'Marker at {{time}}',
   kind: 'What is here',
   note: 'Note',
   noteHint: 'Markers go into files you share, never into uploads.',

@@ -72,8 +72,8 @@ export default {
   access: {
     deniedTitle: 'Acceso a la ubicación denegado',
     denied: 'Treadline lo necesita para grabar.',
-    whileUsing:
-      'La grabación en segundo plano se detendrá: la ubicación solo se permite mientras usas la app.',
+    whileUsingTitle: 'No se grabará en segundo plano',
+    whileUsing: 'La ubicación solo se permite mientras usas la app.',
   },
   killed: {
     title: 'La grabación se interrumpió',

@@ -3,7 +3,7 @@ export default {
   drop: 'Marcar',
   saved: 'Marcador guardado. Si quieres, indica qué hay aquí.',
   savedAs: 'Marcador guardado: {{preset}}',
-  savedAt: 'Hora: {{time}}',
+  titleWithTime: 'Marcador ({{time}})',
   kind: 'Qué hay aquí',
   note: 'Nota',
   noteHint: 'Los marcadores van en los archivos que compartes, nunca en las subidas.',

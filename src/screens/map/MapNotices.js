@@ -26,10 +26,12 @@ const AccessNotice = () => {
       />
     );
   }
-  if (permission !== 'whileUsing' || dismissedTraceId === traceId) return null;
+  if (permission !== 'whileUsing' || status === 'paused' || dismissedTraceId === traceId)
+    return null;
   return (
     <Banner
       tone="warning"
+      title={t('map.access.whileUsingTitle')}
       message={t('map.access.whileUsing')}
       onDismiss={() => setDismissedTraceId(traceId)}
       {...openSettings}
