@@ -1,0 +1,88 @@
+import { createWalker, launchApp, loadEntry } from './native/app.js';
+import { createPhone } from './native/phone.js';
+
+let phone;
+let walk;
+
+const storedSegments = () => phone.storage.rows('SELECT segment FROM points ORDER BY seq').flat();
+const traceStates = () => phone.storage.rows('SELECT state FROM traces').flat();
+
+const startRecording = async () => {
+  const app = await launchApp(phone);
+  await app.tap('Sign in with map account');
+  await app.tap('Record');
+  return app;
+};
+
+/** As on Android after a swipe: the screens are gone, and the process and its task live on. */
+const recordWithNoScreens = async () => {
+  (await startRecording()).screen.unmount();
+  phone.setAppState('background');
+};
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  phone = await createPhone();
+  walk = createWalker();
+  jest.useFakeTimers();
+});
+
+test('with no screens and the phone locked, a batch is stored before its task ends', async () => {
+  await recordWithNoScreens();
+  phone.storage.isLocked = true;
+  const locations = await walk(2);
+
+  await phone.gps.deliver(locations);
+
+  const columns = 'time_ms, lat_e7, lon_e7, ele_cm / 100, accuracy_cm, speed_cm_s';
+  expect(phone.storage.rows(`SELECT ${columns} FROM points ORDER BY seq`)).toEqual([
+    [locations[0].timestamp, 515_000_600, -1_200_000, 20, 500, 140],
+    [locations[1].timestamp, 515_001_200, -1_200_000, 20, 500, 140],
+  ]);
+  expect(traceStates()).toEqual(['recording']);
+  expect(phone.storage.openedDatabases).toHaveLength(1);
+
+  const batch = await walk(4);
+  await Promise.all([
+    phone.gps.deliver(batch.slice(0, 3).reverse()),
+    phone.gps.deliverError(),
+    phone.gps.deliver(batch.slice(1)),
+  ]);
+  expect(storedSegments()).toEqual([0, 0, 0, 0, 0, 0]);
+});
+
+test('after a kill, a delivery pauses the trace and stops the GPS; Resume carries on', async () => {
+  await recordWithNoScreens();
+  await phone.gps.deliver(await walk(3));
+
+  loadEntry(phone, { state: 'background' });
+  await phone.gps.deliver(await walk(2));
+
+  expect(storedSegments()).toEqual([0, 0, 0]);
+  expect(traceStates()).toEqual(['paused']);
+  expect(phone.gps.tasks.size).toBe(0);
+
+  const { screen, tap, act } = await launchApp(phone);
+  expect(screen.getByText('Recording was interrupted')).toBeTruthy();
+  await tap('Resume');
+  await act(async () => phone.gps.deliver(await walk(2)));
+  expect(storedSegments()).toEqual([0, 0, 0, 1, 1]);
+  screen.unmount();
+});
+
+test('with "while using" access the screen stays on, and the GPS stops in the background', async () => {
+  phone.gps.answers.background = 'denied';
+  const { screen, act, settle } = await startRecording();
+  await act(async () => phone.gps.deliver(await walk(2)));
+  expect(phone.modules.ExpoKeepAwake.activate).toHaveBeenCalledWith('recording');
+
+  act(() => phone.setAppState('background'));
+  await settle();
+  expect([phone.gps.tasks.size, phone.gps.watches.size]).toEqual([0, 0]);
+
+  act(() => phone.setAppState('active'));
+  await settle();
+  await act(async () => phone.gps.deliver(await walk(2)));
+  expect(storedSegments()).toEqual([0, 0, 1, 1]);
+  screen.unmount();
+});
