@@ -10,6 +10,7 @@ import AboutScreen from '../screens/settings/AboutScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import TraceDetailScreen from '../screens/traces/TraceDetailScreen.js';
 import TracesScreen from '../screens/traces/TracesScreen.js';
+import TraceTrimScreen from '../screens/traces/TraceTrimScreen.js';
 import ZoneEditorScreen from '../screens/zones/ZoneEditorScreen.js';
 import ZonesScreen from '../screens/zones/ZonesScreen.js';
 
@@ -19,7 +20,12 @@ const THEME = {
   ...DarkTheme,
   colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.cream },
 };
-const SCREEN_OPTIONS = { headerShown: false, animation: 'slide_from_right' };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  animation: 'slide_from_right',
+  // From iOS 26, dragging a slider or the chart to the right would otherwise go back a screen.
+  fullScreenGestureEnabled: false,
+};
 
 const AppNavigator = () => {
   const status = useAppStore('auth', (auth) => auth.status);
@@ -33,6 +39,7 @@ const AppNavigator = () => {
             <Stack.Screen name="Map" component={MapScreen} />
             <Stack.Screen name="Traces" component={TracesScreen} />
             <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
+            <Stack.Screen name="TraceTrim" component={TraceTrimScreen} />
             <Stack.Screen name="Nearby" component={NearbyScreen} />
             <Stack.Screen name="Zones" component={ZonesScreen} />
             <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />
