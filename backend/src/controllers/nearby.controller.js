@@ -11,18 +11,18 @@ const ROUNDING_DEG = 1e-9;
 const BBOX_SHAPE = 'must be four numbers: left,bottom,right,top';
 const PAGE_RANGE = `must be a whole number from 0 to ${MAX_NEARBY_PAGE}`;
 
-const degreesWithin = (limitDeg) =>
-  z
-    .string(BBOX_SHAPE)
-    .trim()
-    .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)(e-\d+)?$/, BBOX_SHAPE)
-    .transform((text) => Number(Number(text).toFixed(7)))
-    .refine((degrees) => Math.abs(degrees) <= limitDeg, 'must lie within ±180 and ±90 degrees');
+const DECIMAL = /^\s*[-+]?(\d+(\.\d*)?|\.\d+)(e-\d+)?\s*$/;
+const LIMITS_DEG = [180, 90, 180, 90];
 
 const bboxSchema = z
   .string(BBOX_SHAPE)
   .transform((text) => text.split(','))
-  .pipe(z.tuple([180, 90, 180, 90].map(degreesWithin), BBOX_SHAPE))
+  .refine((parts) => parts.length === 4 && parts.every((part) => DECIMAL.test(part)), BBOX_SHAPE)
+  .transform((parts) => parts.map((part) => Number(Number(part).toFixed(7))))
+  .refine(
+    (bbox) => bbox.every((degrees, index) => Math.abs(degrees) <= LIMITS_DEG[index]),
+    'must lie within ±180 and ±90 degrees',
+  )
   .refine(
     ([left, bottom, right, top]) => left <= right && bottom <= top,
     'left must not exceed right, nor bottom top; split a box that crosses 180 degrees',

@@ -4,9 +4,9 @@ const BEARER = /^Bearer +(\S+)$/i;
 
 /** Sets `req.session`, the only source of a user id for the controllers. */
 export const requireSession =
-  ({ sessions }) =>
+  ({ sessions }, options) =>
   async (req, _res, next) => {
-    req.session = await sessions.find(BEARER.exec(req.headers.authorization)?.[1]);
+    req.session = await sessions.find(BEARER.exec(req.headers.authorization)?.[1], options);
     if (!req.session) throw new ApiError('unauthorized', 'Sign in to continue.');
     next();
   };

@@ -15,12 +15,23 @@ export const createSessionModel = ({ database }) => ({
     return id;
   },
 
-  findLive: async (id) => {
-    const row = await database.query(
-      'SELECT user_id, osm_token_hash FROM sessions WHERE id = $1 AND expires_at > now()',
-      [id],
-    );
-    return row && { id, userId: Number(row.user_id), osmTokenHash: row.osm_token_hash };
+  /** GET /sync is the busiest route; bringing its document along halves its queries. */
+  findLive: async (id, { withSyncDocument = false } = {}) => {
+    const row = await database.query({
+      name: 'find-live-session',
+      text: `SELECT user_id, osm_token_hash,
+               (SELECT sync_document FROM users WHERE $2 AND users.id = user_id)
+             FROM sessions WHERE id = $1 AND expires_at > now()`,
+      values: [id, withSyncDocument],
+    });
+    if (!row) return undefined;
+    const { user_id: userId, osm_token_hash: osmTokenHash, sync_document: sealedDocument } = row;
+    return {
+      id,
+      userId: Number(userId),
+      osmTokenHash,
+      ...(withSyncDocument && { sealedDocument }),
+    };
   },
 
   remove: (id) => database.query('DELETE FROM sessions WHERE id = $1', [id]),

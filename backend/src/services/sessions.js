@@ -24,9 +24,9 @@ export const createSessions = ({ config, sessionModel, vault }) => {
     },
 
     /** Resolves to the live session that the token names, if there is one. */
-    find: async (accessToken) => {
+    find: async (accessToken, options) => {
       const sessionId = readSessionId(accessToken);
-      return sessionId && sessionModel.findLive(sessionId);
+      return sessionId && sessionModel.findLive(sessionId, options);
     },
 
     ownsOsmToken: (session, osmToken) => session.osmTokenHash === vault.fingerprint(osmToken),

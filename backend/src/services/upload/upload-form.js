@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import multer from 'multer';
 import { MAX_UPLOAD_BYTES } from '../../config/limits.js';
 import { invalidField } from '../../utils/api-error.js';
@@ -28,6 +29,8 @@ const parseForm = (req, res, spool) =>
     };
     const parse = multer({ storage, limits: FORM_LIMITS }).single('file');
     parse(req, res, (error) => (error ? reject(describeFormFault(error)) : resolve()));
+    // Multer never calls back for a client that left before it began.
+    finished(req, (error) => error && reject(describeFormFault(error)));
   });
 
 /** Reads a multipart request, whose file goes into the spool. Resolves to `{ fields, file }`. */
