@@ -61,7 +61,7 @@ const NearbyScreen = ({ route }) => {
         />
         <IconButton
           variant="floating"
-          icon="locate-outline"
+          icon="navigate-outline"
           label={t('map.tools.centre')}
           isBusy={isLocating}
           onPress={handleCentre}
