@@ -26,7 +26,8 @@ const fetchSignInOnly = async (url) => {
 export const loadEntry = (phone, options) => {
   const nowMs = Date.now();
   phone.startProcess(options);
-  // Forgetting the modules also winds Jest's clock back.
+  // Forgetting the modules winds Jest's clock back, and so does loading this library.
+  require('@testing-library/react-native/pure');
   jest.setSystemTime(nowMs);
   const register = jest.spyOn(require('react-native').AppRegistry, 'registerComponent');
   require('../../../index.js');
@@ -39,14 +40,15 @@ export const launchApp = async (phone) => {
   const Root = loadEntry(phone);
   const library = require('@testing-library/react-native/pure');
   const screen = library.render(require('react').createElement(Root));
+  const root = screen.UNSAFE_root;
   const loadedMaps = new WeakMap();
 
   const waitMs = (ms) => library.act(() => jest.advanceTimersByTimeAsync(ms));
 
   const settle = async () => {
     await waitMs(500);
-    await library.act(async () => layOutMaps(screen.UNSAFE_root));
-    for (const map of findNativeViews(screen.UNSAFE_root, 'MapView')) {
+    await library.act(async () => layOutMaps(root));
+    for (const map of findNativeViews(root, 'MapView')) {
       if (loadedMaps.get(map) === map.props.mapStyle) continue;
       loadedMaps.set(map, map.props.mapStyle);
       await library.act(async () => map.props.onDidFinishLoadingStyle());
@@ -59,10 +61,10 @@ export const launchApp = async (phone) => {
     await settle();
   };
 
-  const safeArea = screen.UNSAFE_root.findByType('RNCSafeAreaProvider');
+  const safeArea = root.findByType('RNCSafeAreaProvider');
   library.act(() => safeArea.props.onInsetsChange({ nativeEvent: SAFE_AREA }));
   await settle();
-  return { ...library, screen, settle, tap };
+  return { ...library, screen, root, settle, tap };
 };
 
 /** Walks north, 6.7 m a step. Each call takes `count` steps and gives their locations. */
