@@ -1,12 +1,20 @@
 import { boundsOverlap, circleBounds, distanceM, distanceToLegM } from './geo.js';
 
-const NEIGHBOURHOOD_DEG = 0.01;
+const NEIGHBOURHOOD_DEG = 0.003;
 
 const isAround = (centre, place) =>
   Math.abs(place.lat - centre.lat) < NEIGHBOURHOOD_DEG &&
   Math.abs(place.lon - centre.lon) < NEIGHBOURHOOD_DEG;
 
 export const isInside = (circle, place) => distanceM(circle, place) <= circle.radiusM;
+
+/** One haversine settles nearly every leg, where the exact answer takes five. */
+const isCrossed = (circle, from, to, lengthM) => {
+  const clearanceM = distanceM(circle, to) - circle.radiusM;
+  return (
+    clearanceM <= 0 || (clearanceM <= lengthM && distanceToLegM(circle, from, to) <= circle.radiusM)
+  );
+};
 
 export const circlesWithin = (circles, bounds) =>
   circles.filter((circle) => boundsOverlap(circleBounds(circle), bounds));
@@ -16,6 +24,7 @@ export const circlesWithin = (circles, bounds) =>
  * zones are near the last place, so a journey costs the same with 100 zones as with one.
  */
 export const createZoneFinder = (zones) => {
+  const boundsOfZones = zones.map(circleBounds);
   let centre = null;
   let neighbours = [];
 
@@ -24,7 +33,8 @@ export const createZoneFinder = (zones) => {
       const { lat, lon } = place;
       const reach = 2 * NEIGHBOURHOOD_DEG;
       centre = place;
-      neighbours = circlesWithin(zones, [lon - reach, lat - reach, lon + reach, lat + reach]);
+      const bounds = [lon - reach, lat - reach, lon + reach, lat + reach];
+      neighbours = zones.filter((_, index) => boundsOverlap(boundsOfZones[index], bounds));
     }
     return neighbours;
   };
@@ -34,7 +44,9 @@ export const createZoneFinder = (zones) => {
     zoneBetween: (from, to) => {
       const nearEnd = zonesAround(to);
       const candidates = isAround(centre, from) ? nearEnd : zones;
-      return candidates.find((zone) => distanceToLegM(zone, from, to) <= zone.radiusM);
+      if (candidates.length === 0) return undefined;
+      const lengthM = distanceM(from, to);
+      return candidates.find((zone) => isCrossed(zone, from, to, lengthM));
     },
   };
 };

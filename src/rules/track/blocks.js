@@ -11,7 +11,7 @@ export const BLOCK_LEVELS = [
   { pointCount: 4096, maxVertices: 256, profileShares: 64 },
   { pointCount: 65_536, maxVertices: 384, profileShares: 96 },
 ];
-export const TOP_LEVEL = BLOCK_LEVELS.length - 1;
+const TOP_LEVEL = BLOCK_LEVELS.length - 1;
 /** Below the smallest blocks lie the points themselves. */
 export const POINT_LEVEL = -1;
 
@@ -42,6 +42,13 @@ export const coverRange = ({ fromSeq, toSeq }, level = TOP_LEVEL) => {
     ...coverRange({ fromSeq: end, toSeq }, level - 1),
   ];
 };
+
+/** The run of smaller pieces that make up a block. */
+export const runInside = ({ level, summary }) => ({
+  level: level - 1,
+  fromSeq: summary.first.seq,
+  toSeq: summary.last.seq,
+});
 
 const toBlock = (level, summary, line, profile) => ({
   summary,

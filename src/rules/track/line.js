@@ -31,8 +31,9 @@ const bySegment = (vertices, convert) => {
 
 /** Keeps both ends and evenly spaced vertices between them, with no regard for shape. */
 export const thinVertices = (vertices, maxCount) => {
-  const stride = Math.ceil(vertices.length / (maxCount - 1));
-  return vertices.filter((_, index) => index % stride === 0 || index === vertices.length - 1);
+  if (vertices.length <= maxCount) return vertices;
+  const stride = (vertices.length - 1) / (maxCount - 1);
+  return Array.from({ length: maxCount }, (_, index) => vertices[Math.round(index * stride)]);
 };
 
 /** The closest line to the given one that has at most `maxCount` vertices. */

@@ -19,7 +19,7 @@ const OUTLINE_VERTICES = 48;
 
 /** Stores what the list shows of a trace, so that listing reads no points. */
 export const refreshOverview = async (sql, trace) => {
-  const pieces = await selectPieces(sql, trace.trackKey, keptRange(trace), { parts: ['line'] });
+  const pieces = await selectPieces(sql, trace.trackKey, keptRange(trace), ['line']);
   const summary = summaryOfPieces(pieces);
   const line = joinLines(pieces.map((piece) => piece.line));
   return updateTrace(sql, trace, {

@@ -41,25 +41,18 @@ const selectLoosePoints = async (sql, trackKey, run, parts) => {
 };
 
 /**
- * Covers a range with as few pieces as possible. Each has its `level`, its `summary` and the
- * `parts` asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too.
+ * The pieces of one run from `coverRange`. Each has its `level`, its `summary` and the `parts`
+ * asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too.
  */
-export const selectPieces = async (sql, trackKey, range, { parts = [], maxLevel } = {}) => {
+export const selectRun = (sql, trackKey, run, parts = []) =>
+  (run.level === POINT_LEVEL ? selectLoosePoints : selectBlocks)(sql, trackKey, run, parts);
+
+/** Covers a range with as few pieces as possible. */
+export const selectPieces = async (sql, trackKey, range, parts) => {
   const pieces = [];
-  for (const run of coverRange(range, maxLevel)) {
-    const select = run.level === POINT_LEVEL ? selectLoosePoints : selectBlocks;
-    pieces.push(...(await select(sql, trackKey, run, parts)));
-  }
+  for (const run of coverRange(range)) pieces.push(...(await selectRun(sql, trackKey, run, parts)));
   return pieces;
 };
-
-export const selectSubpieces = (sql, trackKey, { level, summary }, parts) =>
-  selectPieces(
-    sql,
-    trackKey,
-    { fromSeq: summary.first.seq, toSeq: summary.last.seq },
-    { parts, maxLevel: level - 1 },
-  );
 
 const buildBlock = async (sql, trackKey, { level, range, newPoints }) => {
   if (level > 0) {

@@ -1,6 +1,7 @@
+import { runInside } from '../../rules/track/blocks.js';
 import { legLengthM } from '../../rules/track/summary.js';
 import { circlesWithin, createZoneFinder, isInside } from '../../rules/zones.js';
-import { selectPieces, selectSubpieces } from '../storage/track-table.js';
+import { selectPieces, selectRun } from '../storage/track-table.js';
 
 /** Wider bounds occur near a pole, where their corners no longer enclose them. */
 const MAX_FLAT_WIDTH_DEG = 1;
@@ -52,7 +53,8 @@ export const cutByCircles = async (storage, trace, range, circles) => {
       const around = nearby.find((circle) => encloses(circle, summary.bounds));
       if (nearby.length === 0 || around) cut.addStretch(summary, around);
       else if (points) points.forEach(cut.addPoint);
-      else await visit(await storage.read((sql) => selectSubpieces(sql, trace.trackKey, piece)));
+      else
+        await visit(await storage.read((sql) => selectRun(sql, trace.trackKey, runInside(piece))));
     }
   };
 
