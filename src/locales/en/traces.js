@@ -30,7 +30,6 @@ export default {
     undescribed_other:
       '{{count}} selected traces have no description, and OpenStreetMap needs one. They will all get this one.',
     saveAndUpload: 'Save and upload',
-    partlyDone: 'Uploaded {{done}} of {{total}}',
     failed_one: '{{count}} trace was not uploaded',
     failed_other: '{{count}} traces were not uploaded',
   },
@@ -83,17 +82,17 @@ export default {
     },
     messages: {
       processing: 'OpenStreetMap is processing it. You need not wait here.',
+      published: 'View on OpenStreetMap',
       gone: 'It was deleted there, or OpenStreetMap could not import it. To send it again, share the file and upload it on the site.',
     },
-    view: 'View on OpenStreetMap',
   },
   ends: {
     exposed_one: 'This trace’s start and end will be published.',
     exposed_other: 'Each trace’s start and end will be published.',
     protect: 'Protect',
     protectHint: 'Adds an exclusion zone at each end',
-    startZone: 'Start, {{date}}',
-    endZone: 'End, {{date}}',
+    startZone: 'Start ({{date}})',
+    endZone: 'End ({{date}})',
     protected_one: 'Start and end are now hidden by an exclusion zone',
     protected_other: 'Start and end are now hidden by {{count}} exclusion zones',
   },

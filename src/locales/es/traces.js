@@ -34,7 +34,6 @@ export default {
     undescribed_other:
       '{{count}} trazas seleccionadas no tienen descripción, y OpenStreetMap la exige. Todas recibirán esta.',
     saveAndUpload: 'Guardar y subir',
-    partlyDone: 'Subidas: {{done}} de {{total}}',
     failed_one: 'No se subió {{count}} traza',
     failed_many: 'No se subieron {{count}} trazas',
     failed_other: 'No se subieron {{count}} trazas',
@@ -89,9 +88,9 @@ export default {
     },
     messages: {
       processing: 'OpenStreetMap la está procesando. No hace falta esperar aquí.',
+      published: 'Ver en OpenStreetMap',
       gone: 'Se eliminó allí u OpenStreetMap no pudo importarla. Para enviarla de nuevo, comparte el archivo y súbelo en el sitio.',
     },
-    view: 'Ver en OpenStreetMap',
   },
   ends: {
     exposed_one: 'Se publicarán el inicio y el final de esta traza.',
@@ -99,8 +98,8 @@ export default {
     exposed_other: 'Se publicarán el inicio y el final de cada traza.',
     protect: 'Proteger',
     protectHint: 'Añade una zona de exclusión en cada extremo',
-    startZone: 'Inicio, {{date}}',
-    endZone: 'Final, {{date}}',
+    startZone: 'Inicio ({{date}})',
+    endZone: 'Final ({{date}})',
     protected_one: 'Una zona de exclusión oculta ahora el inicio y el final',
     protected_many: '{{count}} zonas de exclusión ocultan ahora el inicio y el final',
     protected_other: '{{count}} zonas de exclusión ocultan ahora el inicio y el final',

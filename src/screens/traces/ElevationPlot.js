@@ -79,7 +79,7 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
 };
 
 const styles = StyleSheet.create({
-  plot: { pointerEvents: 'box-only', userSelect: 'none' },
+  plot: { marginHorizontal: -MARGIN, pointerEvents: 'box-only', userSelect: 'none' },
 });
 
 export default ElevationPlot;

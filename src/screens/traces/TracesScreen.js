@@ -51,13 +51,10 @@ const TracesScreen = ({ navigation }) => {
     setSelected(null);
     setFailures([]);
     const failed = await uploader.uploadSeveral(selected);
-    const count = selected.length - failed.length;
     setFailures(failed);
-    toast.show(
-      failed.length > 0
-        ? t('traces.select.partlyDone', { done: count, total: selected.length })
-        : t('traces.upload.done', { count }),
-    );
+    if (failed.length === 0) toast.show(t('traces.upload.done', { count: selected.length }));
+    else if (!navigation.isFocused())
+      toast.show(t('traces.select.failed', { count: failed.length }));
   };
 
   const footer = isSelecting ? (

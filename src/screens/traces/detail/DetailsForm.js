@@ -15,6 +15,12 @@ import Suggestions from '../Suggestions.js';
 import { useRecentDetails } from '../use-recent-details.js';
 import { useDetailsForm } from './use-details-form.js';
 
+// A field is scrolled into view as it gains focus, so one that has it must lose it first.
+const refocus = (input) => {
+  input?.blur();
+  input?.focus();
+};
+
 /**
  * What goes to OpenStreetMap beside the file. `ref.current.submit()` resolves to whether it is fit
  * to go, and if not, takes the user to the field at fault.
@@ -33,8 +39,8 @@ const DetailsForm = ({ trace, ref }) => {
   useImperativeHandle(ref, () => ({
     submit: async () => {
       const faultyField = await submit();
-      if (faultyField === 'description') descriptionInput.current?.focus();
-      if (faultyField === 'tags') tagsInput.current?.focus();
+      if (faultyField === 'description') refocus(descriptionInput.current);
+      if (faultyField === 'tags') refocus(tagsInput.current);
       if (faultyField === 'visibility') setIsChoosingVisibility(true);
       return faultyField === undefined;
     },

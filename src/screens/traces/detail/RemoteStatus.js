@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../../components/Banner.js';
-import Button from '../../../components/Button.js';
+import Icon from '../../../components/Icon.js';
+import Row from '../../../components/Row.js';
 import { useOpenUrl } from '../../../components/use-open-url.js';
+import { colors, iconSizes } from '../../../config/theme.js';
 import { useServices } from '../../../context/ServicesContext.js';
 import FooterNotes from '../FooterNotes.js';
 
-const TONES = { processing: 'waiting', published: 'success', gone: 'warning' };
+const TONES = { processing: 'waiting', gone: 'warning' };
 const FIRST_WAIT_MS = 2_000;
 const LONGEST_WAIT_MS = 60_000;
 
@@ -41,25 +43,24 @@ const RemoteStatus = ({ trace }) => {
   const status = trace.remoteStatus ?? 'processing';
   useStatusChecks(trace);
 
-  return (
-    <>
+  const title = t(`traces.remote.titles.${status}`, { id: trace.remoteId });
+  const message = t(`traces.remote.messages.${status}`);
+  if (status !== 'published') {
+    return (
       <FooterNotes>
-        <Banner
-          tone={TONES[status]}
-          title={t(`traces.remote.titles.${status}`, { id: trace.remoteId })}
-          message={status !== 'published' && t(`traces.remote.messages.${status}`)}
-        />
+        <Banner tone={TONES[status]} title={title} message={message} />
       </FooterNotes>
-      {status === 'published' && (
-        <Button
-          role="link"
-          variant="secondary"
-          icon="open-outline"
-          label={t('traces.remote.view')}
-          onPress={() => openUrl(uploader.remotePageUrl(trace))}
-        />
-      )}
-    </>
+    );
+  }
+  return (
+    <Row
+      isPlain
+      role="link"
+      leading={<Icon name="checkmark-circle" size={iconSizes.bar} color={colors.success} />}
+      title={title}
+      detail={message}
+      onPress={() => openUrl(uploader.remotePageUrl(trace))}
+    />
   );
 };
 

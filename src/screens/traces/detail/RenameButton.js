@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import ConfirmDialog from '../../../components/ConfirmDialog.js';
+import Button from '../../../components/Button.js';
+import ButtonRow from '../../../components/ButtonRow.js';
+import Dialog from '../../../components/Dialog.js';
 import IconButton from '../../../components/IconButton.js';
 import TextField from '../../../components/TextField.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
@@ -8,11 +10,12 @@ import { useServices } from '../../../context/ServicesContext.js';
 
 const MAX_NAME_LENGTH = 100;
 
+/** A stray tap beside the dialog closes it but keeps what was typed; only Cancel discards that. */
 const RenameButton = ({ trace }) => {
   const { t } = useTranslation();
   const { traces } = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useState(trace.name);
   const [error, setError] = useState(null);
 
   const handleChange = (text) => {
@@ -20,9 +23,9 @@ const RenameButton = ({ trace }) => {
     setError(null);
   };
 
-  const handleOpen = () => {
+  const handleCancel = () => {
     handleChange(trace.name);
-    setIsOpen(true);
+    setIsOpen(false);
   };
 
   const [handleSave, isSaving] = useBusyAction(async () => {
@@ -37,13 +40,20 @@ const RenameButton = ({ trace }) => {
 
   return (
     <>
-      <IconButton icon="pencil-outline" label={t('traces.rename.action')} onPress={handleOpen} />
-      <ConfirmDialog
+      <IconButton
+        icon="create-outline"
+        label={t('traces.rename.action')}
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog
         visible={isOpen}
         title={t('traces.rename.title')}
-        confirmLabel={t('common.save')}
-        isBusy={isSaving}
-        onConfirm={handleSave}
+        footer={
+          <ButtonRow>
+            <Button variant="secondary" label={t('common.cancel')} onPress={handleCancel} />
+            <Button label={t('common.save')} isBusy={isSaving} onPress={handleSave} />
+          </ButtonRow>
+        }
         onClose={() => setIsOpen(false)}
       >
         <TextField
@@ -57,7 +67,7 @@ const RenameButton = ({ trace }) => {
           onChangeText={handleChange}
           onSubmitEditing={handleSave}
         />
-      </ConfirmDialog>
+      </Dialog>
     </>
   );
 };

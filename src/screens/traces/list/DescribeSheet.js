@@ -10,7 +10,7 @@ import { fieldErrors } from '../field-errors.js';
 import { useRecentDetails } from '../use-recent-details.js';
 
 /** Asks once for a description, and gives it to every one of the `undescribed` traces. */
-const DescribeSheet = ({ undescribed, onDescribed, onClose }) => {
+const DescribeSheet = ({ visible, undescribed, onDescribed, onClose }) => {
   const { t } = useTranslation();
   const { traces } = useServices();
   const recent = useRecentDetails();
@@ -27,7 +27,7 @@ const DescribeSheet = ({ undescribed, onDescribed, onClose }) => {
 
   return (
     <Sheet
-      visible
+      visible={visible}
       title={t('upload.faults.required')}
       onClose={onClose}
       footer={

@@ -25,13 +25,12 @@ const SelectionBar = ({ selected, protection, onUpload }) => {
         disabled={count === 0 || protection.isProtecting}
         onPress={undescribed.length > 0 ? () => setIsDescribing(true) : onUpload}
       />
-      {isDescribing && (
-        <DescribeSheet
-          undescribed={undescribed}
-          onDescribed={onUpload}
-          onClose={() => setIsDescribing(false)}
-        />
-      )}
+      <DescribeSheet
+        visible={isDescribing}
+        undescribed={undescribed}
+        onDescribed={onUpload}
+        onClose={() => setIsDescribing(false)}
+      />
     </>
   );
 };

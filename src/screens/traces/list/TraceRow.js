@@ -32,6 +32,11 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
               <AppText variant="strong" numberOfLines={2}>
                 {trace.name}
               </AppText>
+              {trace.description.trim() !== '' && (
+                <AppText variant="secondary" color={colors.text} numberOfLines={1}>
+                  {trace.description}
+                </AppText>
+              )}
               <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
             </View>
             {isCheckbox && (
