@@ -9,7 +9,7 @@ import { createPublishing } from '../../src/services/traces/publishing.js';
 const USER_COUNT = 500;
 const TRACKS_PER_USER = 20;
 const STEP_M = 20;
-const TRACK_LENGTH_M = 460;
+const TRACK_LENGTH_M = 480;
 const FOUND_WITHIN_M = 50;
 
 /** Kåsa's least-squares circle fit. Returns how far its centre lies from the home. */
@@ -27,10 +27,10 @@ const fittingErrorM = (home, ends) => {
   return Math.hypot(meanX + (xr * yy - yr * xy) / divisor, meanY + (yr * xx - xr * xy) / divisor);
 };
 
-/** As the recorder stores them: from the zone's edge outward. */
+/** From just inside the zone's edge, outward. */
 const walksFrom = (home, random) =>
   Array.from({ length: TRACKS_PER_USER }, (_, segment) => {
-    const [headingRad, firstM] = [random() * 2 * Math.PI, home.radiusM + random() * STEP_M];
+    const [headingRad, firstM] = [random() * 2 * Math.PI, home.radiusM - random() * STEP_M];
     return Array.from({ length: TRACK_LENGTH_M / STEP_M }, (_unused, step) => ({
       ...destination(home, headingRad, firstM + step * STEP_M),
       timeMs: step * 7000,
