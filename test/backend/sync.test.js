@@ -67,10 +67,12 @@ test('a zone past the limit is refused, with the rest of its request', async () 
   assert.equal((await alice.putSync({ zones: newZones(MAX_ZONES) })).status, 200);
   const before = await read(alice);
 
-  for (const zones of [newZones(1), Array(400_000).fill(0)]) {
-    const reply = await alice.putSync({ settings: { units: 'imperial' }, zones });
-    assertRefused(reply, 413, 'too_many_zones', 'zones');
-  }
+  const oneMore = await alice.putSync({ settings: { units: 'imperial' }, zones: newZones(1) });
+  assertRefused(oneMore, 413, 'too_many_zones', 'zones');
+  const flood = Array(50_000).fill(0);
+  assertRefused(await alice.putSync({ zones: flood }), 413, 'too_large', 'zones');
+  const origin = { edits: { ...flood } };
+  assertRefused(await alice.putSync({ origin }), 413, 'too_large', 'origin.edits');
   assert.deepEqual(await read(alice), before);
 });
 

@@ -1,3 +1,4 @@
+import { SETTING_NAMES } from '@treadline/contract/settings.js';
 import { syncChangesSchema } from '@treadline/contract/sync-schema.js';
 import {
   exceedsZoneLimit,
@@ -9,22 +10,24 @@ import { MAX_ZONES } from '@treadline/contract/zone.js';
 import { ApiError } from '../utils/api-error.js';
 import { parseInput } from '../utils/parse-input.js';
 
-const tooManyZones = (field) => {
-  const message = `${field}: at most ${MAX_ZONES} zones, and ${MAX_ZONES_EVER} with deleted ones`;
-  return new ApiError('too_many_zones', message, { field });
-};
+const MAX_ENTRIES = MAX_ZONES_EVER + SETTING_NAMES.length;
 
-/** A list that can never fit is refused before its entries are checked one by one. */
+const countEntries = (value) => (Array.isArray(value) ? value : Object.keys(value ?? {})).length;
+
+/** A collection that can never fit is refused before its entries are checked one by one. */
 const readChanges = (body) => {
-  const overlong = ['zones', 'deletedZones'].find((field) => body[field]?.length > MAX_ZONES_EVER);
-  if (overlong) throw tooManyZones(overlong);
+  const { settings, settingTimes, zones, deletedZones, origin } = body;
+  const fields = { settings, settingTimes, zones, deletedZones, 'origin.edits': origin?.edits };
+  const field = Object.keys(fields).find((name) => countEntries(fields[name]) > MAX_ENTRIES);
+  if (field) throw new ApiError('too_large', `${field}: has too many entries`, { field });
   return parseInput(syncChangesSchema, body);
 };
 
 const mergeWithinLimits = (document, changes) => {
   const merged = mergeChanges(document, changes, Date.now());
-  if (exceedsZoneLimit(merged)) throw tooManyZones('zones');
-  return merged;
+  if (!exceedsZoneLimit(merged)) return merged;
+  const message = `zones: at most ${MAX_ZONES}, and ${MAX_ZONES_EVER} counting deleted ones`;
+  throw new ApiError('too_many_zones', message, { field: 'zones' });
 };
 
 export const createSyncController = ({ syncModel, vault }) => {
