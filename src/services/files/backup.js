@@ -7,9 +7,10 @@ import { createPacer } from './pacer.js';
 
 const ZIP_MIME_TYPE = 'application/zip';
 const TRACES_PER_PAGE = 100;
-const DEFLATE_BYTES = 32 * 1024;
-// On GPX this takes half the time of the default level, for a file 4% larger.
-const DEFLATE_LEVEL = 1;
+const DEFLATE_BYTES = 16 * 1024;
+// On GPX this takes half the time of the default level, for a file 4% larger. Left to choose
+// `mem`, fflate would set up a table of 2 MB for every trace.
+const DEFLATE_OPTIONS = { level: 1, mem: 4 };
 
 /** Writes a zip through `append`, one entry after another, holding only the piece in hand. */
 const createZipWriter = (append, pause) => {
@@ -24,7 +25,7 @@ const createZipWriter = (append, pause) => {
   };
 
   const addEntry = async (name, fill) => {
-    const entry = new ZipDeflate(name, { level: DEFLATE_LEVEL });
+    const entry = new ZipDeflate(name, DEFLATE_OPTIONS);
     zip.add(entry);
     await fill(async (text) => {
       const bytes = strToU8(text);
