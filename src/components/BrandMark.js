@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from 'react-native-svg';
 
 import { MARK } from '../config/brand.js';
 import { colors } from '../config/theme.js';
