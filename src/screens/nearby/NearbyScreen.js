@@ -15,12 +15,14 @@ import { useNearby } from './use-nearby.js';
 
 const NEIGHBOURHOOD_ZOOM = 14;
 const FLIGHT_MS = 1000;
-const WHOLE_WORLD = { center: [0, 20], zoom: 1 };
+const WHOLE_WORLD = { center: [0, 20], zoom: 1, durationMs: 0 };
 const CLEAR_OF_BUTTON = { right: sizes.button + space.sm };
 
+/** Where the Map was, but from far enough out to show more than a street's worth of traces. */
 const openingCamera = ({ center, zoom = NEIGHBOURHOOD_ZOOM } = {}, fix) => {
   const start = center ?? (fix && [fix.lon, fix.lat]);
-  return { ...(start ? { center: start, zoom } : WHOLE_WORLD), durationMs: 0 };
+  if (!start) return WHOLE_WORLD;
+  return { center: start, zoom: Math.min(zoom, NEIGHBOURHOOD_ZOOM), durationMs: 0 };
 };
 
 const NearbyScreen = ({ route }) => {

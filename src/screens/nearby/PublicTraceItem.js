@@ -72,7 +72,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selectedItem: { borderColor: colors.cream },
-  badge: { padding: 8, borderRadius: radii.round, backgroundColor: colors.screen },
+  badge: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.screen,
+  },
   selectedBadge: { backgroundColor: mapColors.highlight },
 });
 
