@@ -91,18 +91,20 @@ export const createSimulator = ({ storage, onFixes }) => {
     gps.skipToNow();
   };
 
-  const start = () => {
-    const timer = setInterval(() => {
-      const { isWalking, paceMs, speedUp } = state.getState();
-      if (speedUp > 0) gps.catchUp(isWalking ? paceMs : 0);
-    }, TICK_MS);
-    return () => clearInterval(timer);
+  // Each tick waits for the last, so a slow computer gets larger batches and never a backlog.
+  const tick = async () => {
+    const { isWalking, paceMs, speedUp } = state.getState();
+    try {
+      if (speedUp > 0) await gps.catchUp(isWalking ? paceMs : 0);
+    } finally {
+      setTimeout(tick, TICK_MS);
+    }
   };
 
   return {
     state,
     adapters: createSimulatedAdapters({ state, clock, gps }),
-    start,
+    start: tick,
     save,
     read: () => ({ ...state.getState(), place: carrier.place(), nowMs: clock.nowMs() }),
     set,

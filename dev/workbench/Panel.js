@@ -24,8 +24,8 @@ const Panel = ({ simulator, services, onKill }) => {
     try {
       simulator.playGpx(file.name, await file.text());
       setFileError(null);
-    } catch (error) {
-      setFileError(`Cannot play ${file.name}: ${error.message}`);
+    } catch {
+      setFileError(`${file.name} is not a whole GPX file with timed track points.`);
     }
     target.value = '';
   };
