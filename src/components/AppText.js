@@ -1,12 +1,17 @@
 import { StyleSheet, Text } from 'react-native';
-import { type } from '../config/theme.js';
-
-const LARGEST_TEXT_SCALE = 2;
+import { textScales, type } from '../config/theme.js';
 
 /** All text. `variant` is a key of the theme's `type`. */
-const AppText = ({ variant = 'body', color, isCentered = false, style, ...textProps }) => (
+const AppText = ({
+  variant = 'body',
+  color,
+  isCentered = false,
+  maxFontSizeMultiplier = textScales.full,
+  style,
+  ...textProps
+}) => (
   <Text
-    maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+    maxFontSizeMultiplier={maxFontSizeMultiplier}
     style={[styles[variant], color && { color }, isCentered && styles.centered, style]}
     {...textProps}
   />

@@ -20,6 +20,7 @@ const Button = ({
   icon,
   iconColor,
   isBusy = false,
+  maxTextScale,
   style,
   ...touchableProps
 }) => {
@@ -34,7 +35,13 @@ const Button = ({
     >
       <View style={[styles.content, isBusy && styles.hidden]}>
         {icon && <Icon name={icon} color={iconColor ?? color} />}
-        <AppText variant="strong" color={color} isCentered style={styles.label}>
+        <AppText
+          variant="strong"
+          color={color}
+          isCentered
+          maxFontSizeMultiplier={maxTextScale}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -59,8 +66,14 @@ const styles = StyleSheet.create({
   danger: { backgroundColor: colors.stop },
   dangerOutline: { borderColor: colors.error },
   quiet: { minHeight: sizes.touch },
-  content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
-  label: { flexShrink: 1 },
+  content: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 8,
+  },
+  label: { maxWidth: '100%' },
   hidden: { opacity: 0 },
 });
 

@@ -43,8 +43,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
     overflow: 'hidden',
   },
-  content: { padding: space.lg, gap: 12 },
-  footer: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.sm },
+  content: { padding: space.lg, paddingBottom: space.sm, gap: 12 },
+  footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
 });
 
 export default Dialog;

@@ -1,9 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { colors } from '../config/theme.js';
+import { colors, textScales } from '../config/theme.js';
 import AppText from './AppText.js';
-
-// Figures start out large, so they need less enlarging than text does.
-const LARGEST_FIGURE_SCALE = 1.5;
 
 /** A formatted value, such as "0.10 km", with its number large and its unit small. */
 const Figure = ({ value, isSmall = false }) => {
@@ -11,12 +8,12 @@ const Figure = ({ value, isSmall = false }) => {
   return (
     <AppText
       variant="figure"
-      maxFontSizeMultiplier={LARGEST_FIGURE_SCALE}
+      maxFontSizeMultiplier={textScales.figure}
       style={isSmall && styles.small}
     >
       {number}
       {unit.length > 0 && (
-        <AppText variant="label" maxFontSizeMultiplier={LARGEST_FIGURE_SCALE} style={styles.unit}>
+        <AppText variant="label" maxFontSizeMultiplier={textScales.figure} style={styles.unit}>
           {` ${unit.join(' ')}`}
         </AppText>
       )}

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, space, type } from '../config/theme.js';
+import { colors, radii, sizes, space, textScales, type } from '../config/theme.js';
 import AppText from './AppText.js';
 import FieldNote from './FieldNote.js';
 import Icon from './Icon.js';
@@ -50,7 +50,7 @@ const TextField = ({
           aria-invalid={Boolean(error)}
           accessibilityHint={error || hint}
           multiline={multiline}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={textScales.full}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textFaint}
           cursorColor={colors.cream}

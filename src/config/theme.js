@@ -78,6 +78,9 @@ export const type = {
   display: { fontSize: 45, fontWeight: '700', color: colors.cream },
 };
 
+/** How far text grows with the phone's setting. Figures start out large, and bars have no room. */
+export const textScales = { full: 2, figure: 1.5, bar: 1.4 };
+
 export const opacities = { pressed: 0.6, disabled: 0.5 };
 
 export const shadows = { floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.3)' } };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, mapColors, radii } from '../../config/theme.js';
+import { colors, mapColors, radii, textScales } from '../../config/theme.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
@@ -21,7 +21,7 @@ const MapCredit = ({ credits }) => {
     <>
       <Touchable role="link" onPress={handlePress} style={styles.target}>
         <View style={styles.strip}>
-          <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.words}>
+          <AppText variant="caption" maxFontSizeMultiplier={textScales.bar} style={styles.words}>
             {credits.map(({ text }) => text).join(' · ')}
           </AppText>
         </View>

@@ -1,7 +1,7 @@
 export default {
   title: 'Marker',
   drop: 'Marker',
-  saved: 'Marker saved. Say what is here, if you like.',
+  saved: 'Marker saved',
   savedAs: 'Marker saved: {{preset}}',
   titleWithTime: 'Marker at {{time}}',
   kind: 'What is here',

@@ -1,7 +1,7 @@
 export default {
   title: 'Marcador',
   drop: 'Marcar',
-  saved: 'Marcador guardado. Si quieres, indica qué hay aquí.',
+  saved: 'Marcador guardado',
   savedAs: 'Marcador guardado: {{preset}}',
   titleWithTime: 'Marcador ({{time}})',
   kind: 'Qué hay aquí',

@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     rowGap: 8,
+    padding: 2,
     paddingTop: space.sm,
-    paddingHorizontal: 2,
   },
   reading: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: 2 },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Touchable from '../../components/Touchable.js';
-import { colors, space } from '../../config/theme.js';
+import { colors, space, textScales } from '../../config/theme.js';
 
 /**
  * An icon over its name. As in a system tab bar, the name grows only as far as the bar has room,
@@ -21,7 +21,7 @@ const DockButton = ({ icon, label, color = colors.cream, style, ...touchableProp
       variant="caption"
       color={color}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={textScales.bar}
       style={styles.label}
     >
       {label}

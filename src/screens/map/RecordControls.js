@@ -6,7 +6,7 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Dialog from '../../components/Dialog.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors, radii, space } from '../../config/theme.js';
+import { colors, radii, space, textScales } from '../../config/theme.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
 import DockButton from './DockButton.js';
 
@@ -68,6 +68,7 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
         iconColor={iconColor}
         disabled={isDenied && action !== 'pause'}
         isBusy={isSwitching}
+        maxTextScale={textScales.bar}
         onPress={handleMain}
         style={styles.main}
       />
