@@ -47,14 +47,14 @@ export default {
     confirm: 'Discard',
   },
   erase: {
-    title: 'Erase what is stored inside “{{name}}”?',
+    title: 'Erase what this zone covers?',
     points_one: '{{number}} point',
     points_other: '{{number}} points',
     markers_one: '{{number}} marker',
     markers_other: '{{number}} markers',
     both: '{{points}} and {{markers}}',
-    found_one: 'The zone covers {{things}} of {{number}} trace on this phone.',
-    found_other: 'The zone covers {{things}} of {{number}} traces on this phone.',
+    found_one: '“{{name}}” is saved. It covers {{things}} of {{number}} trace on this phone.',
+    found_other: '“{{name}}” is saved. It covers {{things}} of {{number}} traces on this phone.',
     consequence:
       'Either way, new uploads and shared files leave them out. Erasing cannot be undone, and deletes a trace that lies wholly inside.',
     uploaded_one: '{{count}} uploaded trace crosses this zone',

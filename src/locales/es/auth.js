@@ -3,7 +3,7 @@ export default {
   purpose:
     'Graba tus recorridos como trazas GPS y súbelos a OpenStreetMap con un toque. Tus lugares privados siguen siéndolo.',
   batteryNote: 'Usar el GPS en segundo plano mucho tiempo puede gastar mucha batería.',
-  signIn: 'Entrar con la cuenta del mapa',
+  signIn: 'Iniciar sesión con cuenta del mapa',
   ended: {
     title: 'Tu sesión ha terminado',
     message: 'No se ha perdido nada. Vuelve a entrar para ver y subir tus trazas.',

@@ -48,7 +48,7 @@ export default {
     confirm: 'Descartar',
   },
   erase: {
-    title: '¿Borrar lo guardado dentro de «{{name}}»?',
+    title: '¿Borrar lo que cubre esta zona?',
     points_one: '{{number}} punto',
     points_many: '{{number}} puntos',
     points_other: '{{number}} puntos',
@@ -56,9 +56,11 @@ export default {
     markers_many: '{{number}} marcadores',
     markers_other: '{{number}} marcadores',
     both: '{{points}} y {{markers}}',
-    found_one: 'La zona cubre {{things}} de {{number}} traza de este teléfono.',
-    found_many: 'La zona cubre {{things}} de {{number}} trazas de este teléfono.',
-    found_other: 'La zona cubre {{things}} de {{number}} trazas de este teléfono.',
+    found_one: 'Se ha guardado «{{name}}». Cubre {{things}} de {{number}} traza de este teléfono.',
+    found_many:
+      'Se ha guardado «{{name}}». Cubre {{things}} de {{number}} trazas de este teléfono.',
+    found_other:
+      'Se ha guardado «{{name}}». Cubre {{things}} de {{number}} trazas de este teléfono.',
     consequence:
       'En cualquier caso, se omiten de lo que subas o compartas desde ahora. Borrar no se puede deshacer y elimina las trazas que estén enteras dentro.',
     uploaded_one: '{{count}} traza subida cruza esta zona',

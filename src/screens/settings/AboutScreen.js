@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import BrandMark from '../../components/BrandMark.js';
-import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import Screen from '../../components/Screen.js';
 import { useOpenUrl } from '../../components/use-open-url.js';
 import { space } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
 import { useServices } from '../../context/ServicesContext.js';
+import Section from './Section.js';
 
 const PRIVACY_ICONS = {
   phone: 'phone-portrait-outline',
@@ -53,7 +53,7 @@ const AboutScreen = () => {
       <AppText variant="secondary" isCentered>
         {t('settings.about.independence')}
       </AppText>
-      <Card title={t('settings.about.privacy')} contentStyle={styles.topics}>
+      <Section title={t('settings.about.privacy')}>
         {Object.entries(PRIVACY_ICONS).map(([topic, icon]) => (
           <Row
             key={topic}
@@ -63,8 +63,8 @@ const AboutScreen = () => {
             detail={t(`settings.about.facts.${topic}`)}
           />
         ))}
-      </Card>
-      <Card title={t('map.credits')}>
+      </Section>
+      <Section title={t('map.credits')}>
         {listCredits(mapStyles).map(({ text, url, styleIds }) => (
           <Row
             key={text}
@@ -75,14 +75,13 @@ const AboutScreen = () => {
             onPress={() => openUrl(url)}
           />
         ))}
-      </Card>
+      </Section>
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: space.xs, paddingTop: space.sm },
-  topics: { gap: space.md },
 });
 
 export default AboutScreen;

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import Card from '../../components/Card.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Row from '../../components/Row.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
 import { useFinishRecording } from '../auth/use-finish-recording.js';
 import LocalOnlyBanner from './LocalOnlyBanner.js';
+import Section from './Section.js';
 import SyncStatus from './SyncStatus.js';
 
 const AccountSection = () => {
@@ -36,7 +36,7 @@ const AccountSection = () => {
   );
 
   return (
-    <Card title={t('settings.account.title')}>
+    <Section title={t('settings.account.title')}>
       <Row isPlain icon="person-outline" title={displayName} detail={t('settings.account.kind')} />
       <SyncStatus />
       <LocalOnlyBanner />
@@ -75,7 +75,7 @@ const AccountSection = () => {
         <Banner message={t('settings.erase.kept')} />
         {recordingWarning}
       </ConfirmDialog>
-    </Card>
+    </Section>
   );
 };
 

@@ -1,13 +1,13 @@
 import { UNITS } from '@treadline/contract/settings.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
 import LanguagePill from '../../components/LanguagePill.js';
 import Row from '../../components/Row.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
 import SwitchRow from '../../components/SwitchRow.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import StylePicker from '../map/StylePicker.js';
+import Section from './Section.js';
 import { useSetting } from './use-setting.js';
 
 const DisplaySection = () => {
@@ -18,7 +18,7 @@ const DisplaySection = () => {
   const language = useAppStore('language', (state) => state.language);
   const [isPickingStyle, setIsPickingStyle] = useState(false);
   return (
-    <Card title={t('settings.display.title')}>
+    <Section title={t('settings.display.title')}>
       <SegmentedChoice
         label={t('settings.display.units')}
         options={UNITS.map((value) => ({ value, label: t(`settings.display.systems.${value}`) }))}
@@ -26,23 +26,26 @@ const DisplaySection = () => {
       />
       <Row
         isPlain
+        icon="language-outline"
         title={t('common.language')}
         detail={t(`common.languages.${language}`)}
         trailing={<LanguagePill />}
       />
       <Row
         isPlain
+        icon="layers-outline"
         title={t('map.styles.title')}
         detail={t(`map.styles.names.${mapStyle}`)}
         onPress={() => setIsPickingStyle(true)}
       />
       <SwitchRow
+        icon="people-outline"
         label={t('map.tools.nearby')}
         hint={t('settings.display.nearbyHint')}
         {...showNearby}
       />
       <StylePicker visible={isPickingStyle} onClose={() => setIsPickingStyle(false)} />
-    </Card>
+    </Section>
   );
 };
 

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { UPLOADABLE_VISIBILITIES } from '@treadline/contract/trace-details.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Card from '../../components/Card.js';
 import Row from '../../components/Row.js';
 import Sheet from '../../components/Sheet.js';
 import StatusChip from '../../components/StatusChip.js';
 import VisibilityPicker from '../../components/VisibilityPicker.js';
 import { useAppStore } from '../../context/ServicesContext.js';
+import Section from './Section.js';
 import { useSetting } from './use-setting.js';
 
 const PrivacySection = () => {
@@ -24,15 +24,17 @@ const PrivacySection = () => {
   };
 
   return (
-    <Card title={t('settings.privacy.title')}>
+    <Section title={t('settings.privacy.title')}>
       <Row
         isPlain
+        icon="shield-outline"
         title={t('zones.title')}
         detail={count > 0 ? t('settings.privacy.zones', { count }) : t('settings.privacy.noZones')}
         onPress={() => navigation.navigate('Zones')}
       />
       <Row
         isPlain
+        icon="eye-outline"
         title={label}
         detail={t(`common.visibility.names.${visibility}`)}
         onPress={() => setIsPicking(true)}
@@ -50,7 +52,7 @@ const PrivacySection = () => {
           onChange={handlePick}
         />
       </Sheet>
-    </Card>
+    </Section>
   );
 };
 

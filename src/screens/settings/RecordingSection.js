@@ -1,11 +1,9 @@
 import { RECORD_MODES, SETTING_LIMITS } from '@treadline/contract/settings.js';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import Card from '../../components/Card.js';
 import NumberField from '../../components/NumberField.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
-import { space } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
+import Section from './Section.js';
 import { useSetting } from './use-setting.js';
 
 const NumberSetting = ({ name, unit }) => {
@@ -33,7 +31,7 @@ const RecordingSection = () => {
     label: t(`settings.recording.modes.${value}`),
   }));
   return (
-    <Card title={t('settings.recording.title')} contentStyle={styles.fields}>
+    <Section title={t('settings.recording.title')}>
       <SegmentedChoice label={t('settings.recording.method')} options={modes} {...recordMode} />
       {recordMode.value === 'distance' ? (
         <NumberSetting name="distanceM" unit={lengthUnit} />
@@ -41,12 +39,8 @@ const RecordingSection = () => {
         <NumberSetting name="intervalS" unit="s" />
       )}
       <NumberSetting name="maxAccuracyM" unit={lengthUnit} />
-    </Card>
+    </Section>
   );
 };
-
-const styles = StyleSheet.create({
-  fields: { gap: space.md },
-});
 
 export default RecordingSection;

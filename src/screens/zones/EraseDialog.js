@@ -1,10 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { space } from '../../config/theme.js';
 import { useFormat, useServices, useToast } from '../../context/ServicesContext.js';
 
 const MAX_NAMED_TRACES = 100;
@@ -24,8 +26,12 @@ const UploadedTraces = ({ traces }) => {
     <Banner
       tone="warning"
       title={t('zones.erase.uploaded', { count: online.length })}
-      message={[...lines, t('zones.erase.removeOnline')].join('\n')}
-    />
+      message={lines.join('\n')}
+    >
+      <AppText variant="secondary" style={styles.advice}>
+        {t('zones.erase.removeOnline')}
+      </AppText>
+    </Banner>
   );
 };
 
@@ -42,7 +48,7 @@ const EraseDialog = ({ zone, survey, onAnswered }) => {
     setFraction(0);
     await zoneCleanup.erase(zone, { onProgress: setFraction });
     toast.show(t('zones.erase.done', { name: zone.name }));
-    onAnswered();
+    onAnswered(true);
   });
 
   const points = survey.pointCount > 0 && t('zones.erase.points', counted(survey.pointCount));
@@ -52,14 +58,18 @@ const EraseDialog = ({ zone, survey, onAnswered }) => {
   return (
     <ConfirmDialog
       visible
-      title={t('zones.erase.title', { name: zone.name })}
-      message={t('zones.erase.found', { ...counted(survey.traces.length), things })}
+      title={t('zones.erase.title')}
+      message={t('zones.erase.found', {
+        ...counted(survey.traces.length),
+        name: zone.name,
+        things,
+      })}
       cancelLabel={t('zones.erase.keep')}
       confirmLabel={t('zones.erase.confirm')}
       isDestructive
       isBusy={isErasing}
       onConfirm={handleErase}
-      onClose={onAnswered}
+      onClose={() => onAnswered(false)}
     >
       {isErasing ? (
         <ProgressBar label={t('zones.erase.progress')} fraction={fraction} />
@@ -70,5 +80,9 @@ const EraseDialog = ({ zone, survey, onAnswered }) => {
     </ConfirmDialog>
   );
 };
+
+const styles = StyleSheet.create({
+  advice: { marginTop: space.xs },
+});
 
 export default EraseDialog;

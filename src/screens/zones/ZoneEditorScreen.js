@@ -64,8 +64,8 @@ const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
     Keyboard.dismiss();
     const zone = await preferences.saveZone({ ...draft, name: draft.name.trim() || defaultName });
     isSaved.current = true;
-    toast.show(t('zones.editor.saved'));
-    if (coversNewGround(zone, original)) await offerErase([zone]);
+    const hasErased = coversNewGround(zone, original) && (await offerErase([zone]));
+    if (!hasErased) toast.show(t('zones.editor.saved'));
     if (navigation.isFocused()) navigation.goBack();
   });
 

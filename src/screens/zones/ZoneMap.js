@@ -12,6 +12,12 @@ import { isPlaced } from './use-zone-draft.js';
 
 const BUTTONS_WIDTH = 60;
 
+// A dot's halo is as large as a small zone, and would be mistaken for one.
+const withoutHalo = ({ sources, layers }) => ({
+  sources,
+  layers: layers.filter(({ id }) => !id.endsWith('halo')),
+});
+
 const useOverlays = (draft) => {
   const { zones, publishingSecret } = useAppStore('preferences');
   const fix = useAppStore('position', (position) => position.fix);
@@ -33,7 +39,7 @@ const useOverlays = (draft) => {
     ];
   }, [draft, publishingSecret]);
 
-  return [others, outer, inner, user, centre];
+  return [others, outer, inner, withoutHalo(user), withoutHalo(centre)];
 };
 
 const ZoneMap = ({ draft, camera, isLocating, onMove, onMoveToUser, style }) => {
@@ -71,7 +77,7 @@ const ZoneMap = ({ draft, camera, isLocating, onMove, onMoveToUser, style }) => 
       <View style={styles.buttons}>
         <IconButton
           variant="floating"
-          icon="pin-outline"
+          icon="location-outline"
           label={t('zones.editor.useCentre')}
           onPress={() => viewCentre.current && onMove(viewCentre.current)}
         />

@@ -23,6 +23,17 @@ const Introduction = () => {
   );
 };
 
+const NoZones = () => {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="shield-outline"
+      title={t('zones.empty.title')}
+      message={t('zones.empty.message')}
+    />
+  );
+};
+
 const ZonesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { preferences } = useServices();
@@ -74,13 +85,7 @@ const ZonesScreen = ({ navigation }) => {
         indicatorStyle="white"
         contentContainerStyle={styles.list}
         ListHeaderComponent={zones.length > 0 ? Introduction : null}
-        ListEmptyComponent={
-          <EmptyState
-            icon="shield-outline"
-            title={t('zones.empty.title')}
-            message={t('zones.empty.message')}
-          />
-        }
+        ListEmptyComponent={NoZones}
       />
       <ConfirmDialog
         visible={deletion.isAsking}

@@ -2,9 +2,9 @@ import { DEFAULT_ZONE_RADIUS_M } from '@treadline/contract/zone.js';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { space } from '../../config/theme.js';
-import { useServices } from '../../context/ServicesContext.js';
+import { useAppStore, useServices } from '../../context/ServicesContext.js';
 import { circleBounds, wrapLon } from '../../rules/geo.js';
-import { PUBLISHING_MARGIN_M } from '../../rules/publishing-circle.js';
+import { publishingCircle } from '../../rules/publishing-circle.js';
 
 const NEW_ZONE = { name: '', radiusM: DEFAULT_ZONE_RADIUS_M, hasPublishingCircle: true };
 const PADDING = { top: space.sm, right: space.sm, bottom: space.sm, left: space.sm };
@@ -13,12 +13,6 @@ const GLIDE_MS = 500;
 /** The map zooms in a few steps. If it followed the slider, the circle would not seem to grow. */
 const FRAMED_RADII_M = [300, 900, 2000];
 const framedRadiusM = (radiusM) => FRAMED_RADII_M.find((framedM) => radiusM <= framedM);
-
-const frame = ({ lat, lon, radiusM }, durationMs) => ({
-  bounds: circleBounds({ lat, lon, radiusM: framedRadiusM(radiusM) + 2 * PUBLISHING_MARGIN_M }),
-  padding: PADDING,
-  durationMs,
-});
 
 const centreAt = ({ lat, lon }) => ({ lat, lon: wrapLon(lon) });
 
@@ -30,6 +24,13 @@ export const isPlaced = (draft) => draft.lat !== undefined;
  */
 export const useZoneDraft = (zone, place) => {
   const { position } = useServices();
+  const secret = useAppStore('preferences', (state) => state.publishingSecret);
+  const frame = ({ lat, lon, radiusM }, durationMs) => ({
+    bounds: circleBounds(publishingCircle({ lat, lon, radiusM: framedRadiusM(radiusM) }, secret)),
+    padding: PADDING,
+    durationMs,
+  });
+
   const [draft, setDraft] = useState(
     zone ?? { ...NEW_ZONE, ...(isPlaced(place) && centreAt(place)) },
   );

@@ -1,0 +1,80 @@
+import { expect, test } from './support/fixtures.js';
+import { answerLoginPopup } from './support/phone.js';
+
+const NO_TRACES = 'No traces yet; tap Record on the map';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const signInButton = (page) => button(page, 'Sign in with map account');
+
+test('acceptance check 1: Sign in', async ({ phone, page }) => {
+  await expect(page.getByText(/drain the battery heavily/)).toBeVisible();
+  await expect(button(page, 'Record')).toHaveCount(0);
+  expect(await phone.accessibilityFaults()).toEqual([]);
+
+  await answerLoginPopup(signInButton(page), 'Continue as alice');
+  await expect(button(page, 'Record')).toBeVisible();
+  await button(page, 'Traces').click();
+  await expect(page.getByText(NO_TRACES)).toBeVisible();
+});
+
+test('each way that signing in fails leaves the user there with a toast', async ({ page }) => {
+  const expectToast = async (text) => {
+    await expect(page.getByTestId('toast')).toContainText(text);
+    await expect(signInButton(page)).toHaveAttribute('aria-busy', 'false');
+  };
+
+  const [popup] = await Promise.all([page.waitForEvent('popup'), signInButton(page).click()]);
+  await popup.close();
+  await expectToast('cancelled');
+
+  await answerLoginPopup(signInButton(page), 'Deny');
+  await expectToast('denied');
+
+  const BACKENDS = {
+    'did not accept': (route) => route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
+    'No connection': (route) => route.abort('connectionrefused'),
+    'took too long': () => {},
+  };
+  for (const [text, answer] of Object.entries(BACKENDS)) {
+    await page.route('**/auth/callback', answer, { times: 1 });
+    await answerLoginPopup(signInButton(page), 'Continue as alice');
+    await expectToast(text);
+  }
+});
+
+test("the language starts as the phone's, and a choice is remembered", async ({ newPhone }) => {
+  const { page, kill } = await newPhone({ locale: 'es-MX' });
+  await expect(page.getByRole('button', { name: /^Iniciar sesión/ })).toBeVisible();
+  await page.getByRole('radio', { name: 'English' }).click();
+  await expect(signInButton(page)).toBeVisible();
+  await kill();
+  await expect(signInButton(page)).toBeVisible();
+});
+
+test('a rejected token leads to Sign-in while the recording goes on, for its owner only', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  await phone.signIn();
+  await phone.run(({ recorder }) => recorder.record());
+  await phone.walk(50);
+  const headers = { Authorization: `Bearer ${await phone.run(({ auth }) => auth.getToken())}` };
+  await fetch(`${servers.backendUrl}/auth/signout`, { method: 'POST', headers });
+  await page.getByRole('switch', { name: 'Show nearby traces' }).click();
+
+  await expect(page.getByText('Your session has ended', { exact: true })).toBeVisible();
+  await phone.walk(150);
+  await expect(page.getByText(/^0\.(19|20).km · \d+ points$/)).toBeVisible();
+  expect(await phone.accessibilityFaults()).toEqual([]);
+  await button(page, 'Stop').click();
+  await button(page, 'Stop and save').click();
+  await expect(page.getByTestId('toast')).toContainText('Trace saved');
+
+  await phone.signIn('bob');
+  expect(await phone.run(({ traces }) => traces.list())).toEqual([]);
+  await phone.run(({ auth }) => auth.signOut());
+  await phone.signIn('alice');
+  const [trace] = await phone.run(({ traces }) => traces.list());
+  expect(trace.distanceM).toBeGreaterThan(185);
+});
