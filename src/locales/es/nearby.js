@@ -41,7 +41,7 @@ export default {
     },
   },
   errors: {
-    failed: 'No se han podido cargar las trazas cercanas',
+    failed: 'Error al cargar las trazas',
     notUpdated: 'Se muestran las trazas cargadas antes',
     busy: 'El servidor está ocupado. Inténtalo dentro de un minuto.',
     osmDown: 'OpenStreetMap no responde. Inténtalo más tarde.',

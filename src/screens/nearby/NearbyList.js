@@ -1,3 +1,4 @@
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
@@ -11,7 +12,9 @@ import PublicTraceItem from './PublicTraceItem.js';
 
 const ROWS_PER_BATCH = 5;
 
-const NoTraces = ({ status, picture, error, onZoomIn }) => {
+const stayPut = () => {};
+
+const NoTraces = ({ status, error, onZoomIn }) => {
   const { t } = useTranslation();
   const { nearby } = useServices();
 
@@ -29,8 +32,6 @@ const NoTraces = ({ status, picture, error, onZoomIn }) => {
     return <ErrorState title={t('nearby.errors.failed')} error={error} onRetry={nearby.retry} />;
   }
   if (status !== 'ready') return <LoadingState message={t('nearby.loading')} />;
-  // What has loaded so far passes the view by, which does not make the view empty.
-  if (isPartial(picture)) return <NearbySummary status={status} picture={picture} />;
   return (
     <EmptyState
       icon="footsteps-outline"
@@ -40,24 +41,48 @@ const NoTraces = ({ status, picture, error, onZoomIn }) => {
   );
 };
 
-const NearbyList = ({ progress, traces, selectedKey, onSelect, onZoomIn, style }) => (
-  <FlatList
-    data={traces}
-    extraData={selectedKey}
-    renderItem={({ item }) => (
-      <PublicTraceItem trace={item} isSelected={item.key === selectedKey} onSelect={onSelect} />
-    )}
-    ListHeaderComponent={traces.length > 0 ? <NearbySummary {...progress} /> : null}
-    ListEmptyComponent={<NoTraces {...progress} onZoomIn={onZoomIn} />}
-    initialNumToRender={ROWS_PER_BATCH}
-    maxToRenderPerBatch={ROWS_PER_BATCH}
-    style={style}
-    contentContainerStyle={styles.content}
-  />
-);
+const NearbyList = ({ progress, traces, selectedKey, onSelect, onZoomIn, style }) => {
+  const list = useRef(null);
+  // If what has loaded so far passes the view by, that does not make the view empty.
+  const hasSummary =
+    traces.length > 0 || (progress.status === 'ready' && isPartial(progress.picture));
+
+  const handleSelect = useCallback(
+    (trace) => {
+      onSelect(trace?.key ?? null);
+      // The row is about to grow, and its link must not land below the fold.
+      if (trace)
+        requestAnimationFrame(() => list.current?.scrollToItem({ item: trace, viewPosition: 0.5 }));
+    },
+    [onSelect],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      data={traces}
+      extraData={selectedKey}
+      renderItem={({ item }) => (
+        <PublicTraceItem
+          trace={item}
+          isSelected={item.key === selectedKey}
+          onSelect={handleSelect}
+        />
+      )}
+      ListHeaderComponent={hasSummary ? <NearbySummary {...progress} /> : null}
+      ListEmptyComponent={hasSummary ? null : <NoTraces {...progress} onZoomIn={onZoomIn} />}
+      initialNumToRender={ROWS_PER_BATCH}
+      maxToRenderPerBatch={ROWS_PER_BATCH}
+      onScrollToIndexFailed={stayPut}
+      style={style}
+      contentContainerStyle={hasSummary ? styles.rows : styles.message}
+    />
+  );
+};
 
 const styles = StyleSheet.create({
-  content: { ...column, flexGrow: 1, gap: space.sm, padding: space.md, paddingTop: space.sm },
+  rows: { ...column, gap: space.sm, padding: space.md, paddingTop: space.sm },
+  message: { flexGrow: 1 },
 });
 
 export default NearbyList;

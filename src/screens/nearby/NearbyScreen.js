@@ -85,7 +85,7 @@ const NearbyScreen = ({ route }) => {
 const styles = StyleSheet.create({
   map: { flex: 1 },
   centre: { position: 'absolute', right: space.sm, bottom: space.sm },
-  list: { flex: 1 },
+  list: { flex: 1, maxHeight: 420 },
 });
 
 export default NearbyScreen;

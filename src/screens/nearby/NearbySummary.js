@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     gap: space.sm,
   },
   words: { flexGrow: 1, flexBasis: '45%' },

@@ -15,13 +15,15 @@ const ICONS = {
   anonymous: 'ellipsis-horizontal',
 };
 
+const keepOnOneLine = (text) => text.replaceAll(' ', '\u00a0');
+
 const PublicTraceItem = ({ trace, isSelected, onSelect }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const openUrl = useOpenUrl();
   const { kind, user, url, pointCount } = trace;
 
-  const date = trace.startedAt && format.date(trace.startedAt);
+  const date = trace.startedAt && keepOnOneLine(format.date(trace.startedAt));
   const extent =
     kind === 'anonymous'
       ? t('nearby.trace.points', { count: pointCount, points: format.count(pointCount) })
@@ -42,7 +44,7 @@ const PublicTraceItem = ({ trace, isSelected, onSelect }) => {
         trailing={
           <Icon name={isSelected ? 'chevron-up' : 'chevron-down'} color={colors.textFaint} />
         }
-        onPress={() => onSelect(isSelected ? null : trace.key)}
+        onPress={() => onSelect(isSelected ? null : trace)}
       >
         <AppText variant="secondary">{extent}</AppText>
       </Row>

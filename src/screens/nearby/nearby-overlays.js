@@ -10,9 +10,9 @@ const radiusByZoom = (extra) => [
   ['linear'],
   ['zoom'],
   11,
-  1 + extra,
+  1.4 + extra,
   15,
-  2 + extra,
+  2.2 + extra,
   18,
   4 + extra,
 ];
