@@ -102,17 +102,15 @@ test('Export all, then Restore on a new phone, brings everything', async ({
   newPhone,
 }) => {
   const readTraces = ({ traces, markers }) =>
-    traces
-      .list()
-      .then((all) =>
-        Promise.all(
-          all.map(async (trace) => ({
-            ...trace,
-            trackKey: 0,
-            markers: await markers.list(trace.id),
-          })),
-        ),
-      );
+    traces.list().then((all) =>
+      Promise.all(
+        all.map(async (trace) => ({
+          ...trace,
+          trackKey: 0,
+          markers: await markers.list(trace.id),
+        })),
+      ),
+    );
   await phone.signIn();
   await phone.seedTrace({ seed: 2, uploadState: 'uploaded', remoteId: 4711 });
   await phone.seedTrace({

@@ -5,8 +5,8 @@ import { strFromU8, unzipSync } from 'fflate';
 import { createServerlessAccounts } from '../../dev/node/serverless-account.js';
 import { MARKER_PRESETS } from '../../src/rules/markers.js';
 import { roundDegrees } from '../../src/rules/track/stored-points.js';
-import { importContent, SAMPLE_GPX, zipOf } from '../helpers/gpx-files.js';
-import { fixAt, ORIGIN, secondsOf, walk } from '../helpers/journey.js';
+import { gpxOf, importContent, SAMPLE_GPX, zipOf } from '../helpers/gpx-files.js';
+import { fixAt, ORIGIN, secondsOf, startJourney, walk } from '../helpers/journey.js';
 import { seededPoints } from '../helpers/seeded-points.js';
 import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
 
@@ -27,6 +27,7 @@ const everythingOn = async ({ services }) =>
     (await services.traces.list({ limit: 1000 })).map(async (trace) => ({
       ...trace,
       trackKey: 'particular to one phone',
+      recordedUntilMs: 'used only while recording',
       // Sums are worked out afresh, and their last digits depend on the size of the pages.
       distanceM: trace.distanceM.toPrecision(9),
       averageSpeedMs: trace.averageSpeedMs?.toPrecision(9),
@@ -107,6 +108,22 @@ test('backup and restore lose nothing', async () => {
     numRuns: 50,
     endOnFailure: true,
   });
+});
+
+test('a real recording, and an import whose times run backwards, come back the same', async () => {
+  const [oldPhone, newPhone] = await Promise.all([startJourney(), createTestApp()]);
+  const { recorder } = oldPhone.services;
+  await oldPhone.live(walk(0, 20));
+  await recorder.dropMarker();
+  await recorder.pause();
+  oldPhone.waitUntilS(99);
+  await recorder.resume();
+  await oldPhone.live(walk(100, 120));
+  await oldPhone.finish();
+  await importContent(oldPhone.services, gpxOf(WALK.toReversed()));
+
+  assert.equal((await importContent(newPhone.services, await backUp(oldPhone))).traces.length, 2);
+  assert.deepEqual(await everythingOn(newPhone), await everythingOn(oldPhone));
 });
 
 test('many traces of one name, and a long one, all come back, once', async () => {

@@ -20,7 +20,7 @@ test('writes a whole document, within what the schema allows', () => {
     { lat: 1, lon: 180, ele: null, timeMs: null, name: '' },
   ];
   assert.equal(
-    gpxOf(points, { name: 'R&D <]]> \u0000\u001b\ud83d\uffff🥾 ۱۲', waypoints }),
+    gpxOf(points, { name: 'R&D <]]> \u0000\u001b\ud83d\uffff🥾\udc00 ۱۲', waypoints }),
     `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Treadline" xmlns="http://www.topografix.com/GPX/1/1">
 <wpt lat="1.0000000" lon="2.0000000"><ele>3.00</ele><time>2026-06-01T09:00:00Z</time><name>Gate</name><desc>a&lt;b</desc><type>gate</type></wpt>

@@ -22,7 +22,7 @@ const traceSchema = z.object({
   importedName: z.string().nullable(),
   startedAt: z.number(),
   endedAt: z.number(),
-  recordedDurationS: z.number().nonnegative(),
+  recordedDurationS: z.number(),
   trim: z.object({ fromSeq: count, toSeq: count }).nullable(),
   description: z.string(),
   tags: z.array(z.string()),

@@ -27,6 +27,11 @@ const BackupSection = () => {
   const exporting = useFileJob(backup.exportAll);
   const restoring = useFileJob(importer.pickAndImport);
 
+  const handleRestore = () => {
+    exporting.close();
+    restoring.start();
+  };
+
   return (
     <Card title={t('files.backup.title')}>
       <AppText variant="secondary">{t('files.backup.purpose')}</AppText>
@@ -50,7 +55,7 @@ const BackupSection = () => {
             icon="download-outline"
             label={t('files.backup.restore')}
             isBusy={restoring.status === 'running'}
-            onPress={restoring.start}
+            onPress={handleRestore}
           />
         </ButtonRow>
       )}
