@@ -94,6 +94,12 @@ describe('launching', () => {
     assert.equal(statusOf(device), 'signedIn');
   });
 
+  test('with a damaged account record asks for a new sign-in', async () => {
+    const device = await launchDevice(servers, 'alice');
+    device.values.set('treadline.account', '{');
+    assert.equal(statusOf(await device.launch()), 'signedOut');
+  });
+
   test('after a reinstall drops the tokens that the keychain kept', async () => {
     const device = await launchDevice(servers, 'alice');
     device.values.clear();

@@ -122,6 +122,20 @@ describe('on one phone', () => {
     assert.deepEqual([zoneNames(device), shown(device).settings.units], [['Home'], 'imperial']);
   });
 
+  test('a late reply from an earlier session is not taken for the server’s state', async () => {
+    const device = await alice();
+    const held = holdNextReply(device);
+    const stale = device.sync.syncNow();
+    const release = await held;
+    await device.signInAs('alice');
+    await device.preferences.saveZone(HOME);
+    await device.sync.syncNow();
+    release();
+    await assert.rejects(stale, { code: 'network.cancelled' });
+    const { hasLocalOnly, error } = device.sync.state.getState();
+    assert.deepEqual([hasLocalOnly, error], [false, null]);
+  });
+
   test('the background task gets the zones without starting anything', async () => {
     const device = await alice();
     const ownerId = ownerOf(device);

@@ -33,8 +33,9 @@ test('each way that signing in fails leaves the user there with a toast', async 
   const BACKENDS = {
     'did not accept': (route) => route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
     'No connection': (route) => route.abort('connectionrefused'),
-    'took too long': () => {},
+    'took too long': () => page.clock.fastForward(15_000),
   };
+  await page.clock.install();
   for (const [text, answer] of Object.entries(BACKENDS)) {
     await page.route('**/auth/callback', answer, { times: 1 });
     await answerLoginPopup(signInButton(page), 'Continue as alice');

@@ -7,7 +7,7 @@ import { circleBounds, wrapLon } from '../../rules/geo.js';
 import { publishingCircle } from '../../rules/publishing-circle.js';
 
 const NEW_ZONE = { name: '', radiusM: DEFAULT_ZONE_RADIUS_M, hasPublishingCircle: true };
-const PADDING = { top: space.sm, right: space.sm, bottom: space.sm, left: space.sm };
+const PADDING = { top: space.xl, right: space.sm, bottom: space.sm, left: space.sm };
 const GLIDE_MS = 500;
 
 /** The map zooms in a few steps. If it followed the slider, the circle would not seem to grow. */

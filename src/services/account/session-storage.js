@@ -13,6 +13,15 @@ const recordSchema = z.object({
     .nullable(),
 });
 
+/** A missing or damaged record means signing in again, which finds the user's data as it was. */
+const parseRecord = (text) => {
+  try {
+    return recordSchema.parse(JSON.parse(text));
+  } catch {
+    return { ownerId: null, account: null };
+  }
+};
+
 const failingAs =
   (code, work) =>
   async (...args) => {
@@ -28,10 +37,9 @@ const failingAs =
  * record is also the install marker: iOS keeps tokens when the app is removed, but not the record.
  */
 export const createSessionStorage = ({ keyValue, secrets }) => ({
-  readRecord: failingAs('auth.unreadable', async () => {
-    const text = await keyValue.getItem(RECORD_KEY);
-    return text === null ? { ownerId: null, account: null } : recordSchema.parse(JSON.parse(text));
-  }),
+  readRecord: failingAs('auth.unreadable', async () =>
+    parseRecord(await keyValue.getItem(RECORD_KEY)),
+  ),
   writeRecord: failingAs('settings.saveFailed', ({ ownerId, account }) =>
     keyValue.setItem(RECORD_KEY, JSON.stringify({ version: 1, ownerId, account })),
   ),

@@ -41,9 +41,12 @@ export const createSync = ({ auth, backend, replicas, appState }) => {
     return data;
   };
 
-  const roundTrip = async (ownerId) => {
+  const roundTrip = async (ownLane) => {
+    const { ownerId } = ownLane;
     const sent = await replicas.read(ownerId);
     const reply = await exchange(ownerId, pendingChanges(sent, Date.now()));
+    // A later sign-in may have a newer reply already. Sending these edits again does no harm.
+    if (ownLane !== lane) throw new AppError('network.cancelled');
     await replicas.update(ownerId, (now) => acceptReply(now, reply, sent.serial, Date.now()));
   };
 
@@ -52,7 +55,7 @@ export const createSync = ({ auth, backend, replicas, appState }) => {
     ownLane.waiting = null;
     report({ isSyncing: true });
     try {
-      await roundTrip(ownLane.ownerId);
+      await roundTrip(ownLane);
       report({ isSyncing: false, error: null });
     } catch (cause) {
       const error = explainRefusal(cause);

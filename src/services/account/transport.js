@@ -1,10 +1,10 @@
 import { AppError } from '../../rules/app-error.js';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
-export const UPLOAD_STALL_MS = 60_000;
+const REQUEST_TIMEOUT_MS = 15_000;
+const UPLOAD_STALL_MS = 60_000;
 
 /** After the last byte, the backend still has to check the file and pass it to OpenStreetMap. */
-export const UPLOAD_REPLY_TIMEOUT_MS = 15 * 60_000;
+const UPLOAD_REPLY_TIMEOUT_MS = 10 * 60_000;
 
 const parseJson = (text) => {
   try {
