@@ -3,14 +3,17 @@ import IconButton from '../../components/IconButton.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { colors } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { unlessDenied } from './unless-denied.js';
 
 const CentreButton = ({ isFollowing, onFollow }) => {
   const { t } = useTranslation();
   const { position } = useServices();
-  const [handlePress, isLocating] = useBusyAction(() => {
-    onFollow();
-    return position.locate();
-  });
+  const [handlePress, isLocating] = useBusyAction(
+    unlessDenied(() => {
+      onFollow();
+      return position.locate();
+    }),
+  );
   return (
     <IconButton
       variant="floating"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
+import { useAnnouncement } from '../../components/use-announcement.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useFormat, useServices } from '../../context/ServicesContext.js';
 import { useOpenSettings } from './use-open-settings.js';
@@ -15,7 +16,10 @@ const AccessNotice = () => {
   const [dismissedTraceId, setDismissedTraceId] = useState();
 
   // While the GPS should be running, the dashboard reports a withdrawn permission.
-  if (permission === 'denied' && ['idle', 'paused'].includes(status)) {
+  const isDenied = permission === 'denied' && ['idle', 'paused'].includes(status);
+  useAnnouncement(isDenied && t('map.access.deniedTitle'));
+
+  if (isDenied) {
     return (
       <Banner
         tone="error"

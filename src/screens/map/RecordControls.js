@@ -9,6 +9,7 @@ import { useBusyAction } from '../../components/use-busy-action.js';
 import { colors, radii, space, textScales } from '../../config/theme.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
 import DockButton from './DockButton.js';
+import { unlessDenied } from './unless-denied.js';
 
 const BATTERY_NOTE = 'batteryNote';
 
@@ -31,14 +32,15 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
   const { action, icon, iconColor } = MAIN_BUTTONS[status];
   const closeDialog = () => setDialog(null);
 
-  const [handleMain, isSwitching] = useBusyAction(async () => {
+  const switchState = async () => {
     await recorder[action]();
     if (action !== 'record') return;
     onStarted();
     if (await preferences.hasSeen(BATTERY_NOTE)) return;
     setDialog('battery');
     await preferences.markSeen(BATTERY_NOTE);
-  });
+  };
+  const [handleMain, isSwitching] = useBusyAction(unlessDenied(switchState));
 
   const [handleMarker] = useBusyAction(async () => {
     onMarkerDropped(await recorder.dropMarker());
