@@ -29,6 +29,7 @@ const highlighted = (phone) =>
 
 const openNearby = async (phone, view) => {
   await phone.signIn();
+  await phone.map.settle();
   await phone.map.panTo(view);
   await phone.page.getByRole('button', { name: 'Nearby', exact: true }).click();
   await expect(
@@ -40,6 +41,7 @@ test('acceptance check 9: Nearby traces', async ({ phone, page, servers }) => {
   const toggle = page.getByRole('switch', { name: 'Show nearby traces' });
   const zoomIn = page.getByText('Zoom in to load traces', { exact: true });
   await phone.signIn();
+  await phone.map.settle();
   await phone.map.panTo({ center: TOWN, zoom: 8 });
   await toggle.click();
   await expect(zoomIn).toBeVisible();

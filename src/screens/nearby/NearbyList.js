@@ -1,4 +1,4 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
@@ -46,6 +46,11 @@ const NearbyList = ({ progress, traces, selectedKey, onSelect, onZoomIn, style }
   // If what has loaded so far passes the view by, that does not make the view empty.
   const hasSummary =
     traces.length > 0 || (progress.status === 'ready' && isPartial(progress.picture));
+
+  const areaKey = progress.picture.area?.key;
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [areaKey]);
 
   const handleSelect = useCallback(
     (trace) => {
