@@ -64,7 +64,7 @@ export default {
     tags: 'Tags',
     tagsHint: 'Optional. Separate them with commas.',
     recentTags: 'Recent tags',
-    visibilityIs: 'Visibility: {{visibility}}',
+    visibilityHint: 'Changes the visibility',
     sentTitle: 'Sent to OpenStreetMap',
     sentHint: 'To change these, edit the trace on the OpenStreetMap site.',
   },

@@ -69,7 +69,7 @@ export default {
     tags: 'Etiquetas',
     tagsHint: 'Opcionales. Sepáralas con comas.',
     recentTags: 'Etiquetas recientes',
-    visibilityIs: 'Visibilidad: {{visibility}}',
+    visibilityHint: 'Cambia la visibilidad',
     sentTitle: 'Enviado a OpenStreetMap',
     sentHint: 'Para cambiar estos datos, edita la traza en el sitio de OpenStreetMap.',
   },

@@ -34,7 +34,6 @@ const DetailsForm = ({ trace, ref }) => {
   const [isChoosingVisibility, setIsChoosingVisibility] = useState(false);
   const tags = splitTags(fields.tags);
   const isLocked = trace.uploadState === 'uploading';
-  const visibilityName = t(`common.visibility.names.${fields.visibility}`);
 
   useImperativeHandle(ref, () => ({
     submit: async () => {
@@ -81,8 +80,8 @@ const DetailsForm = ({ trace, ref }) => {
       <View style={styles.field}>
         <AppText variant="label">{t('common.visibility.label')}</AppText>
         <Row
-          aria-label={t('traces.form.visibilityIs', { visibility: visibilityName })}
-          title={visibilityName}
+          accessibilityHint={t('traces.form.visibilityHint')}
+          title={t(`common.visibility.names.${fields.visibility}`)}
           detail={t(`common.visibility.exposes.${fields.visibility}`)}
           disabled={isLocked}
           onPress={() => setIsChoosingVisibility(true)}

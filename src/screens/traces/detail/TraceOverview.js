@@ -18,8 +18,9 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
   const format = useFormat();
   const { height } = useWindowDimensions();
   const [pick, setPick] = useState(null);
-  // A new trim or zone may have cut the picked place away.
-  const picked = pick && pick.cut === cut ? pick.sample : null;
+  // A new trim, or an erasure under a zone, may cut the picked place away.
+  const shape = JSON.stringify([trace.trackKey, trace.trim]);
+  const picked = pick?.shape === shape ? pick.sample : null;
   const dot = usePacedRead(async () => picked && review.readPoint(trace, picked.seq), [picked]);
 
   return (
@@ -37,7 +38,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
           trace={trace}
           picked={picked}
           height={CHART_HEIGHT}
-          onPick={(sample) => setPick({ sample, cut })}
+          onPick={(sample) => setPick({ sample, shape })}
         />
         <HeadlineFigures figures={trace} />
         <View style={styles.byline}>

@@ -1,0 +1,186 @@
+import { distanceM } from '../../src/rules/geo.js';
+import { seededPoints } from '../helpers/seeded-points.js';
+import { expect, test } from './support/fixtures.js';
+import { townPoints } from './support/town-trace.js';
+import {
+  button,
+  chart,
+  drawn,
+  expectAccessible,
+  field,
+  onlyUpload,
+  openDetail,
+  sharedGpx,
+  shown,
+  storedTrace,
+  timesOf,
+  traceRows,
+} from './support/traces.js';
+
+const figure = (page, text) => page.getByRole('group', { name: text, exact: true });
+
+const metresFrom =
+  (place) =>
+  ([lon, lat]) =>
+    distanceM(place, { lat, lon });
+
+test('acceptance check 11: Delete', async ({ phone, page, servers }) => {
+  await openDetail(phone, { description: 'Towpath' }, { seed: 2, name: 'Another walk' });
+  await button(page, 'Upload').click();
+  await onlyUpload(page, servers.osm);
+  const dialog = page.getByRole('dialog');
+
+  await button(page, 'Delete').click();
+  await expect(dialog).toContainText('online copy');
+  await expect(dialog).toContainText('Uploaded copies must be removed on the OpenStreetMap site');
+  await expectAccessible(phone);
+  await button(dialog, 'Delete').click();
+
+  await expect(traceRows(page)).toHaveText([/Another walk/]);
+  expect(servers.osm.uploads[0].status).toBe('imported');
+});
+
+test('a new name, and details typed or taken from chips, outlive a kill', async ({
+  phone,
+  page,
+}) => {
+  const earlier = { seed: 0, name: 'Earlier', description: 'Park paths', tags: ['Lake District'] };
+  await openDetail(phone, {}, earlier);
+
+  await button(page, 'Rename').click();
+  await field(page, 'Name').fill(' ');
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Enter a name.')).toBeVisible();
+  await expectAccessible(phone);
+  await field(page, 'Name').fill('Mill <Lane> & weir');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Mill <Lane> & weir' })).toBeVisible();
+
+  await button(page, 'Park paths').click();
+  await field(page, 'Tags').pressSequentially(' a, ,b,a ');
+  await expect(field(page, 'Tags')).toHaveValue(' a, ,b,a ');
+  await button(page, 'Lake District').click();
+  await phone.run(({ traces }) => traces.list());
+
+  await phone.kill();
+  await button(page, 'Traces').click();
+  await traceRows(page).filter({ hasText: 'Mill <Lane> & weir' }).click();
+  await expect(field(page, 'Description')).toHaveValue('Park paths');
+  await expect(field(page, 'Tags')).toHaveValue('a, b, Lake District');
+});
+
+test('on a small phone, dragging along the chart moves a dot on the map above it', async ({
+  newPhone,
+}) => {
+  const phone = await newPhone({ viewport: { width: 320, height: 568 } });
+  const { page } = phone;
+  const points = townPoints({});
+  await openDetail(phone, { points });
+  await expect(chart(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByLabel('Map of the trace')).toBeInViewport({ ratio: 1 });
+  const { x, y, width, height } = await chart(page).boundingBox();
+  const dotFromM = async (place) =>
+    (await drawn(phone, 'chart-dot')).map(metresFrom(place))[0] ?? Infinity;
+
+  await page.mouse.move(x + width / 2, y + height - 20);
+  await page.mouse.down();
+  await expect(chart(page)).toHaveAttribute('aria-valuetext', /^\d+ m at 0\.7\d km$/);
+  await page.mouse.move(1, y + height - 20, { steps: 5 });
+  await expect.poll(() => dotFromM(points[0])).toBeLessThan(1);
+  await page.mouse.move(x + width, y + height - 20, { steps: 5 });
+  await page.mouse.up();
+  await expect.poll(() => dotFromM(points.at(-1))).toBeLessThan(1);
+  await expectAccessible(phone);
+});
+
+test('a long trace keeps its peak in the chart, and its detail when zoomed in', async ({
+  phone,
+  page,
+}) => {
+  const points = [...seededPoints(20_000)];
+  const detour = Object.assign(points[12_345], { ele: 2500, lat: points[12_345].lat + 0.0001 });
+  await openDetail(phone, { points });
+  await expect(chart(page)).toHaveAccessibleName(/highest 2,500 m/);
+  await expect.poll(() => drawn(phone, 'track')).not.toEqual([]);
+  expect((await drawn(phone, 'track')).length).toBeLessThan(points.length / 4);
+  const overview = await phone.map.view();
+
+  await phone.map.panTo({ center: [detour.lon, detour.lat], zoom: 19 });
+  await expect
+    .poll(async () => Math.min(...(await drawn(phone, 'track')).map(metresFrom(detour))))
+    .toBeLessThan(0.2);
+
+  await button(page, 'Show the whole trace').click();
+  await expect.poll(async () => (await phone.map.view()).zoom).toBeCloseTo(overview.zoom, 1);
+});
+
+test('a trim shows as it is made, cuts what is sent, and can be undone', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  const points = townPoints({});
+  const trace = await openDetail(phone, { points, description: 'Towpath' });
+  const wholeCount = figure(page, `Points: ${points.length}`);
+
+  await button(page, 'Trim').click();
+  await page.getByRole('slider', { name: 'Start' }).click({ position: { x: 80, y: 22 } });
+  await button(page, 'End: a little earlier').dblclick();
+  await expect.poll(() => drawn(phone, 'trimmed')).not.toEqual([]);
+  await expect(wholeCount).toBeHidden();
+  expect((await storedTrace(phone, trace)).trim).toBeNull();
+  await expectAccessible(phone);
+  await button(page, 'Save').click();
+
+  await expect(shown(page, /points are trimmed off/)).toBeVisible();
+  const { fromSeq } = (await storedTrace(phone, trace)).trim;
+  const kept = points.slice(fromSeq, -2);
+  expect(fromSeq).toBeGreaterThan(points.length / 10);
+  await expect(figure(page, `Points: ${kept.length}`)).toBeVisible();
+  expect((await sharedGpx(page)).match(/<trkpt/g)).toHaveLength(kept.length);
+  await button(page, 'Upload').click();
+  expect(timesOf((await onlyUpload(page, servers.osm)).points)).toEqual(timesOf(kept));
+
+  await button(page, 'Trim').click();
+  await button(page, 'Reset').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Share')).toBeVisible();
+  await expect(wholeCount).toBeVisible();
+});
+
+test('markers are edited from the map or the list, and go into a shared file', async ({
+  phone,
+  page,
+}) => {
+  const points = townPoints({});
+  const gate = { ...points[30], preset: 'gate', note: '' };
+  const bench = { ...points[100], preset: 'bench', note: '' };
+  await openDetail(phone, { points, markers: [gate, bench] });
+  await expect.poll(() => drawn(phone, 'markers')).toHaveLength(2);
+  await phone.map.settle();
+
+  await phone.map.press(gate);
+  await field(page, 'Note').fill('Locked');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('button', { name: /^Gate.*Locked/ })).toBeVisible();
+
+  await page.getByRole('button', { name: /^Bench/ }).click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await button(page, 'Delete marker').click();
+  await expect.poll(() => drawn(phone, 'markers')).toHaveLength(1);
+  await expectAccessible(phone);
+
+  const gpx = await sharedGpx(page);
+  expect(gpx.match(/<wpt/g)).toHaveLength(1);
+  expect(gpx).toContain('Locked');
+});
+
+test('a trace with no elevation says so, and still has its statistics', async ({ phone, page }) => {
+  await openDetail(phone, { points: townPoints({}).map((point) => ({ ...point, ele: null })) });
+  await expect(shown(page, 'This trace has no elevation data.')).toBeVisible();
+  await expect(figure(page, /^Distance: 1\.5\d km$/)).toBeVisible();
+  await expect(figure(page, 'Top speed: 5.0 km/h')).toBeVisible();
+
+  await phone.run(({ preferences }) => preferences.changeSettings({ units: 'imperial' }));
+  await expect(figure(page, 'Top speed: 3.1 mph')).toBeVisible();
+});

@@ -1,0 +1,182 @@
+import { distanceM } from '../../src/rules/geo.js';
+import { expect, test } from './support/fixtures.js';
+import { townPoints } from './support/town-trace.js';
+import {
+  button,
+  drawn,
+  expectAccessible,
+  field,
+  onlyUpload,
+  openDetail,
+  shown,
+  storedTrace,
+  traceRows,
+} from './support/traces.js';
+
+const EXPOSED_ENDS = 'This trace’s start and end will be published.';
+
+test('acceptance check 7: Upload blocked', async ({ phone, page, servers }) => {
+  const trace = await openDetail(phone);
+  await expect(shown(page, 'Description required')).toBeHidden();
+
+  await button(page, 'Upload').click();
+
+  await expect(shown(page, 'Description required')).toBeInViewport();
+  await expect(field(page, 'Description')).toBeFocused();
+  expect((await storedTrace(phone, trace)).uploadState).toBe('local');
+  expect(servers.osm.count('upload')).toBe(0);
+  await expectAccessible(phone);
+});
+
+test('acceptance check 8: Offline upload', async ({ phone, page, servers }) => {
+  await phone.signIn();
+  await button(page, 'Record').click();
+  await page.getByRole('dialog').getByRole('button').last().click();
+  await phone.walk(200);
+  await button(page, 'Stop').click();
+  await page.getByRole('dialog').getByRole('button', { name: /^Stop/ }).click();
+  await field(page, 'Description').fill('High Street');
+
+  await phone.set({ isOffline: true });
+  await button(page, 'Upload').click();
+  await expect(shown(page, 'Failed')).toBeVisible();
+  await expect(shown(page, 'No connection')).toBeInViewport();
+  await expectAccessible(phone);
+
+  await phone.set({ isOffline: false });
+  await button(page, 'Retry').dblclick();
+  const upload = await onlyUpload(page, servers.osm);
+
+  const { trace, points } = await phone.run(async ({ traces }) => {
+    const [newest] = await traces.list();
+    return { trace: newest, points: (await traces.readPages(newest).next()).value };
+  });
+  const essentials = ({ lat, lon, timeMs }) => ({ lat, lon, timeMs });
+  expect(trace).toMatchObject({ uploadState: 'uploaded', remoteId: upload.id });
+  expect(points.length).toBeGreaterThan(20);
+  expect(upload.points.map(essentials)).toEqual(points.map(essentials));
+  expect(await upload.text()).toMatch(/<gpx [^>]*version="1\.1"/);
+  expect(await upload.text()).toContain('xmlns="http://www.topografix.com/GPX/1/1"');
+});
+
+test('a refused tag or a retired visibility sends nothing, and asks', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  await openDetail(phone, { description: 'Fell path', visibility: 'private' });
+  await field(page, 'Tags').fill('St. Ives');
+  await expect(shown(page, 'OpenStreetMap does not allow “.” in a tag.')).toBeVisible();
+  await button(page, 'Upload').click();
+  await expect(field(page, 'Tags')).toBeFocused();
+
+  await field(page, 'Tags').fill('Lake District');
+  await button(page, 'Upload').click();
+  await expect(page.getByRole('dialog')).toContainText('Choose Trackable or Identifiable');
+  await expect(page.getByRole('radio', { name: /^Private/ })).toBeChecked();
+  await expectAccessible(phone);
+  await page.getByRole('radio', { name: /^Identifiable/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(servers.osm.count('upload')).toBe(0);
+
+  await button(page, 'Upload').click();
+  const { tags, visibility } = await onlyUpload(page, servers.osm);
+  expect([tags, visibility]).toEqual([['Lake District'], 'identifiable']);
+});
+
+test('an upload shows progress, then processing, published and gone', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  const { osm } = servers;
+  await openDetail(phone, { description: 'Towpath' });
+  const slowReply = osm.fault('upload', 'holdReply');
+  await button(page, 'Upload').click();
+  await slowReply.held(1);
+  await expect(page.getByRole('progressbar', { name: 'Waiting for OpenStreetMap' })).toBeVisible();
+  await expect(button(page, 'Delete')).toBeDisabled();
+  await expectAccessible(phone);
+
+  slowReply.release();
+  const [{ id }] = osm.uploads;
+  await expect(shown(page, `Uploaded as trace ${id}`)).toBeVisible();
+
+  await osm.finishImports();
+  await page.getByRole('link', { name: `Published as trace ${id}` }).click();
+  expect((await phone.read()).events.at(-1)).toMatchObject({
+    type: 'openUrl',
+    value: `${servers.osmUrl}/user/alice/traces/${id}`,
+  });
+  await expectAccessible(phone);
+
+  osm.deleteTrace(id);
+  await button(page, 'Back').click();
+  await traceRows(page).click();
+  await expect(shown(page, `Trace ${id} is no longer on OpenStreetMap`)).toBeVisible();
+  await expect(button(page, 'Upload')).toBeHidden();
+});
+
+test('one tap protects the ends of a trace for a user with no zones', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  const points = townPoints({ seed: 9, lengthM: 3200 });
+  await openDetail(phone, { points, description: 'Commute' });
+  await expect(shown(page, EXPOSED_ENDS)).toBeInViewport();
+
+  await button(page, 'Protect').click();
+  for (const end of ['Start', 'End']) {
+    await button(page.getByRole('dialog', { name: `inside “${end}` }), 'Keep').click();
+  }
+
+  await expect(shown(page, EXPOSED_ENDS)).toBeHidden();
+  await expect(shown(page, /^[\d.]+ km withheld \(\d+ points\)$/)).toBeVisible();
+  await expect(shown(page, /your zones “Start .*”, “End /)).toBeVisible();
+  await expect.poll(() => drawn(phone, 'withheld')).not.toEqual([]);
+  await expectAccessible(phone);
+
+  await button(page, 'Upload').click();
+  const upload = await onlyUpload(page, servers.osm);
+  const nearestM = (end) => Math.min(...upload.points.map((point) => distanceM(point, end)));
+  expect(Math.min(nearestM(points[0]), nearestM(points.at(-1)))).toBeGreaterThan(200);
+  await expect(page.getByText(`(${points.length - upload.points.length} points)`)).toBeVisible();
+});
+
+test('a trace that a zone withholds whole says so, and names the zone', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  const points = townPoints({ lengthM: 300 });
+  await openDetail(phone, { points, description: 'Round the block' });
+  const zone = { name: 'Home', lat: points[0].lat, lon: points[0].lon, radiusM: 500 };
+  await phone.run(({ preferences }, home) => preferences.saveZone(home), zone);
+  await expect(shown(page, 'The whole trace is withheld')).toBeVisible();
+
+  await button(page, 'Upload').click();
+  await expect(shown(page, /^Nothing is left to publish.*“Home”/)).toBeInViewport();
+  expect(servers.osm.count('upload')).toBe(0);
+
+  await button(page, 'Edit the zone').click();
+  await expect(field(page, 'Name')).toHaveValue('Home');
+});
+
+test('a rejected token leads to Sign-in, and the draft is kept', async ({
+  phone,
+  page,
+  servers,
+}) => {
+  phone.allowConsole(/401/);
+  await openDetail(phone);
+  await field(page, 'Description').fill('Typed before the token ran out');
+  servers.osm.revokeTokens('alice');
+  await button(page, 'Upload').click();
+
+  await phone.signIn();
+  await button(page, 'Traces').click();
+  await traceRows(page).click();
+  await button(page, 'Retry').click();
+  expect((await onlyUpload(page, servers.osm)).description).toBe('Typed before the token ran out');
+});
