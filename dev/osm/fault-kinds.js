@@ -11,7 +11,7 @@ const onReply = (response, replace) => {
   };
 };
 
-const sendStatus = (response, { status = 503, message = STATUS_CODES[status], retryAfterS }) => {
+const sendStatus = (response, { status, message = STATUS_CODES[status], retryAfterS }) => {
   if (retryAfterS !== undefined) response.set('Retry-After', String(retryAfterS));
   sendRefusal(response, { status, message });
 };
@@ -31,6 +31,7 @@ const answerAfterWait = ({ request, next, wait }) =>
 export const FAULT_KINDS = {
   status: {
     label: 'Answer with a status',
+    defaults: { status: 503 },
     apply: ({ request, response, fault }) =>
       request.resume().once('end', () => sendStatus(response, fault)),
   },

@@ -7,6 +7,7 @@ import { tmpdir, userInfo } from 'node:os';
 import path from 'node:path';
 import { after, describe, test } from 'node:test';
 import pg from 'pg';
+import { startMetro } from '../../dev/launcher/metro.js';
 import { isListening } from '../../dev/launcher/ports.js';
 import { localDatabaseUrl } from '../../dev/launcher/postgres.js';
 import { authorizeAt } from '../helpers/authorize.js';
@@ -112,6 +113,32 @@ describe('the launcher', { timeout: 240_000 }, () => {
     await assertRefuses(t, { DATABASE_URL: 'me:hunter2@127.0.0.1' }, /Write it as postgresql:/);
     const missing = database.url.replace('treadline_test_', 'treadline_missing_');
     await assertRefuses(t, { DATABASE_URL: missing }, /"createdb treadline_missing_\w+"/);
+  });
+});
+
+// A script plays Metro, because the real one would rewrite the files of a running `npm run dev`.
+describe('the bundler', () => {
+  const startScript = async (script) => {
+    const [port] = await findFreePorts(1);
+    const command = { command: process.execPath, args: ['-e', script, port], options: { env: {} } };
+    return { ...startMetro(command, port), port };
+  };
+
+  test('answers on 127.0.0.1 once ready, and is ended even if it ignores SIGTERM', async () => {
+    const metro = await startScript(`
+      process.on('SIGTERM', () => {});
+      http
+        .createServer((request, response) => response.end('<script src="/index.bundle">'))
+        .listen(process.argv[1], 'localhost');`);
+    await metro.whenReady();
+    assert.equal(await isListening(metro.port), true);
+    await metro.close();
+    assert.equal(await isListening(metro.port), false);
+  });
+
+  test('has its last words shown if it dies while starting', async () => {
+    const metro = await startScript('throw new Error("No watchers left")');
+    await assert.rejects(metro.whenReady(), /No watchers left.*did not start/s);
   });
 });
 

@@ -13,7 +13,7 @@ const uploadRow = (upload) => [
   html`${upload.login}<small>${upload.visibility}</small>`,
   upload.tags.join(', '),
   html`<span class="${upload.status}">${upload.status}</span>
-    ${upload.status === 'imported' && html`<small>${upload.pointCount} points</small>`}
+    ${upload.status === 'imported' && html`<small>Points: ${upload.pointCount}</small>`}
     ${upload.status === 'failed' && html`<small>${upload.importError}</small>`}`,
   html`<a href="/control/uploads/${upload.id}">GPX</a>`,
 ];

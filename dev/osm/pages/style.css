@@ -81,8 +81,13 @@ td {
 thead th {
   border: 0;
 }
+details {
+  margin-bottom: 12px;
+}
 td small {
   display: block;
+}
+td:first-child {
   overflow-wrap: anywhere;
 }
 th:last-child,
