@@ -41,6 +41,7 @@ const KeyboardScroll = ({ children, contentStyle, ...scrollProps }) => {
       contentContainerStyle={styles.fill}
       onLayout={handleLayout}
       onScroll={handleScroll}
+      onContentSizeChange={() => keepInView(focusedField.current)}
       {...scrollProps}
     >
       <View ref={content} collapsable={false} style={[styles.fill, contentStyle]}>

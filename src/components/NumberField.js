@@ -94,7 +94,7 @@ const NumberField = ({
         <TextField
           label={label}
           isLabelHidden
-          aria-invalid={Boolean(typed.error)}
+          isInvalid={Boolean(typed.error)}
           value={text ?? String(shown)}
           inputMode="decimal"
           returnKeyType="done"

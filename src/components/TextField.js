@@ -12,6 +12,7 @@ const TextField = ({
   isLabelHidden = false,
   hint,
   error,
+  isInvalid = Boolean(error),
   icon,
   trailing,
   multiline = false,
@@ -43,11 +44,11 @@ const TextField = ({
   return (
     <View ref={field} collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
         {icon && <Icon name={icon} color={colors.textSecondary} style={styles.icon} />}
         <TextInput
           aria-label={label}
-          aria-invalid={Boolean(error)}
+          aria-invalid={isInvalid}
           accessibilityHint={error || hint}
           multiline={multiline}
           maxFontSizeMultiplier={textScales.full}

@@ -53,8 +53,8 @@ test('a field and its error stay in view when a keyboard takes the room', async 
   await field.focus();
   await page.setViewportSize({ width: 320, height: 300 });
   await expect(field).toBeInViewport({ ratio: 1 });
-  await page.keyboard.type('500');
-  await expect(page.getByText('Enter a number from 5 to 100 m.')).toBeInViewport({ ratio: 1 });
+  await page.keyboard.type('1,500');
+  await expect(page.getByText('could be thousands or a decimal')).toBeInViewport({ ratio: 1 });
   await expect(field).toBeInViewport({ ratio: 1 });
   await phone.screenshot('field-above-keyboard');
 });

@@ -41,7 +41,8 @@ export const useBaseStyle = () => {
   const problem = ['failed', 'missingKey'].includes(status) ? status : null;
   return {
     styleId,
-    credits,
+    // The first credit is OpenStreetMap's, whose public points may still be drawn.
+    credits: problem ? credits.slice(0, 1) : credits,
     problem,
     mapStyle: problem ? PLAIN_STYLE : style,
     onLoad: () => settle('loaded'),

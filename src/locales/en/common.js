@@ -39,7 +39,7 @@ export default {
   crash: {
     title: 'Something went wrong',
     message: 'This screen could not be shown.',
-    stillRecording: 'Recording is still going, and every point is being saved.',
+    stillRecording: 'Recording is still going, and your trace is safe.',
     dataKept: 'Your traces are safe on this phone.',
     recover: 'Back to the map',
   },

@@ -8,7 +8,7 @@ export default {
   },
   styles: {
     title: 'Map style',
-    missingKey: 'Not available: this build has no key for it.',
+    missingKey: 'This build has no key for it',
     names: {
       cartoVector: 'Carto Vector',
       topoVector: 'Topo Vector',

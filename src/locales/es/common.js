@@ -41,7 +41,7 @@ export default {
   crash: {
     title: 'Algo ha salido mal',
     message: 'No se ha podido mostrar esta pantalla.',
-    stillRecording: 'La grabación continúa y se están guardando todos los puntos.',
+    stillRecording: 'La grabación continúa y tu traza está a salvo.',
     dataKept: 'Tus trazas están a salvo en este teléfono.',
     recover: 'Volver al mapa',
   },

@@ -9,7 +9,7 @@ export default {
   },
   styles: {
     title: 'Estilo del mapa',
-    missingKey: 'No disponible: esta versión no tiene su clave.',
+    missingKey: 'Esta versión no tiene su clave',
     names: {
       cartoVector: 'Carto Vector',
       topoVector: 'Topo Vector',
