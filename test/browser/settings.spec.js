@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
+import { button } from './support/traces.js';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const radio = (page, name) => page.getByRole('radio', { name });
 
 const readServer = async (servers) => {

@@ -1,9 +1,9 @@
 import { expect, test } from './support/fixtures.js';
 import { answerLoginPopup } from './support/phone.js';
+import { button } from './support/traces.js';
 
 const NO_TRACES = 'No traces yet; tap Record on the map';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const signInButton = (page) => button(page, 'Sign in with map account');
 
 test('acceptance check 1: Sign in', async ({ phone, page }) => {

@@ -1,10 +1,10 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { destination, distanceM } from '../../src/rules/geo.js';
 import { expect, test } from './support/fixtures.js';
+import { button } from './support/traces.js';
 
 const UP_THE_ROAD = destination(TOWN_CENTER, 0, 60);
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name });
 const savedZones = (phone) => phone.run(({ preferences }) => preferences.state.getState().zones);
 
