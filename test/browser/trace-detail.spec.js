@@ -82,9 +82,9 @@ test('on a small phone, dragging along the chart moves a dot on the map above it
   const dotFromM = async (place) =>
     (await drawn(phone, 'chart-dot')).map(metresFrom(place))[0] ?? Infinity;
 
-  await page.mouse.move(x + width / 2, y + height - 20);
-  await page.mouse.down();
+  await page.mouse.click(x + width / 2, y + height - 20);
   await expect(chart(page)).toHaveAttribute('aria-valuetext', /^\d+ m at 0\.7\d km$/);
+  await page.mouse.down();
   await page.mouse.move(1, y + height - 20, { steps: 5 });
   await expect.poll(() => dotFromM(points[0])).toBeLessThan(1);
   await page.mouse.move(x + width, y + height - 20, { steps: 5 });

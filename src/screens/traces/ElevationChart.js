@@ -74,7 +74,13 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
       {...sliderProps}
       style={styles.chart}
     >
-      <AppText variant="secondary" color={picked && colors.cream} style={styles.caption}>
+      <AppText
+        variant="secondary"
+        color={picked && colors.cream}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.caption}
+      >
         {picked ? reading : t('traces.chart.range', heights)}
       </AppText>
       <ElevationPlot

@@ -1,8 +1,9 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Path, Svg } from 'react-native-svg';
 import { colors, mapColors } from '../../config/theme.js';
 import { createChartLayout } from '../../rules/track/drawing.js';
+import Scrubber from './Scrubber.js';
 
 const DOT_RADIUS = 5;
 const MARGIN = DOT_RADIUS + 2;
@@ -11,7 +12,6 @@ const ROUND_LINE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'roun
 /** The whole `profile` as a faint line, with its `kept` samples filled in. A drag picks one. */
 const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
   const [width, setWidth] = useState(0);
-  const leftEdgeX = useRef(0);
 
   const layout = useMemo(
     () => createChartLayout(profile, { width, height, margin: MARGIN }),
@@ -38,48 +38,37 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
   );
   const [x, y] = picked ? layout.placeOf(picked) : [];
 
-  const handleMove = ({ nativeEvent }) => {
-    onPick(layout.nearestTo(nativeEvent.pageX - leftEdgeX.current, kept));
-  };
-
-  // Once the finger leaves the plot, Android gives locationX within whatever view lies under it.
-  const handleGrant = (event) => {
-    leftEdgeX.current = event.nativeEvent.pageX - event.nativeEvent.locationX;
-    handleMove(event);
-  };
-
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => Boolean(onPick)}
-      onResponderGrant={handleGrant}
-      onResponderMove={handleMove}
       style={[styles.plot, { height }]}
     >
       {width > 0 && (
-        <Svg aria-hidden width={width} height={height}>
-          {terrain}
-          {picked && (
-            <>
-              <Line x1={x} x2={x} y1={0} y2={height} stroke={colors.fieldBorder} />
-              <Circle
-                cx={x}
-                cy={y}
-                r={DOT_RADIUS}
-                fill={mapColors.position}
-                stroke={mapColors.casing}
-                strokeWidth={2}
-              />
-            </>
-          )}
-        </Svg>
+        <Scrubber onScrub={(atX) => onPick?.(layout.nearestTo(atX, kept))}>
+          <Svg aria-hidden width={width} height={height}>
+            {terrain}
+            {picked && (
+              <>
+                <Line x1={x} x2={x} y1={0} y2={height} stroke={colors.fieldBorder} />
+                <Circle
+                  cx={x}
+                  cy={y}
+                  r={DOT_RADIUS}
+                  fill={mapColors.position}
+                  stroke={mapColors.casing}
+                  strokeWidth={2}
+                />
+              </>
+            )}
+          </Svg>
+        </Scrubber>
       )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  plot: { marginHorizontal: -MARGIN, pointerEvents: 'box-only', userSelect: 'none' },
+  plot: { marginHorizontal: -MARGIN },
 });
 
 export default ElevationPlot;

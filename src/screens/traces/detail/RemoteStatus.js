@@ -45,22 +45,21 @@ const RemoteStatus = ({ trace }) => {
 
   const title = t(`traces.remote.titles.${status}`, { id: trace.remoteId });
   const message = t(`traces.remote.messages.${status}`);
-  if (status !== 'published') {
-    return (
-      <FooterNotes>
-        <Banner tone={TONES[status]} title={title} message={message} />
-      </FooterNotes>
-    );
-  }
   return (
-    <Row
-      isPlain
-      role="link"
-      leading={<Icon name="checkmark-circle" size={iconSizes.bar} color={colors.success} />}
-      title={title}
-      detail={message}
-      onPress={() => openUrl(uploader.remotePageUrl(trace))}
-    />
+    <FooterNotes>
+      {status === 'published' ? (
+        <Row
+          isPlain
+          role="link"
+          leading={<Icon name="checkmark-circle" size={iconSizes.bar} color={colors.success} />}
+          title={title}
+          detail={message}
+          onPress={() => openUrl(uploader.remotePageUrl(trace))}
+        />
+      ) : (
+        <Banner tone={TONES[status]} title={title} message={message} />
+      )}
+    </FooterNotes>
   );
 };
 

@@ -16,7 +16,9 @@ const CHART_HEIGHT = 72;
 const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
   const { review } = useServices();
   const format = useFormat();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  // Large text makes the header and footer taller, and the map gives way to keep the chart in view.
+  const mapHeight = Math.round((height * MAP_SHARE_OF_WINDOW) / Math.sqrt(fontScale));
   const [pick, setPick] = useState(null);
   // A new trim, or an erasure under a zone, may cut the picked place away.
   const shape = JSON.stringify([trace.trackKey, trace.trim]);
@@ -31,7 +33,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
         markers={markers}
         dot={dot.data}
         onMarkerPress={onMarkerPress}
-        style={{ height: Math.round(height * MAP_SHARE_OF_WINDOW) }}
+        style={{ height: mapHeight }}
       />
       <View style={styles.summary}>
         <ElevationChart
