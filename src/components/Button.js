@@ -9,7 +9,6 @@ const LABEL_COLORS = {
   secondary: colors.cream,
   danger: colors.onCream,
   dangerOutline: colors.error,
-  quiet: colors.cream,
 };
 
 /** While busy it keeps its size and its name, shows a spinner and ignores taps. */
@@ -65,7 +64,6 @@ const styles = StyleSheet.create({
   secondary: { backgroundColor: colors.card, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.stop },
   dangerOutline: { borderColor: colors.error },
-  quiet: { minHeight: sizes.touch },
   content: {
     flexDirection: 'row',
     flexWrap: 'wrap',

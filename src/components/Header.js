@@ -6,17 +6,13 @@ import { colors, sizes, space } from '../config/theme.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
-const Header = ({ title, actions, onBack }) => {
+const Header = ({ title, actions }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + space.xs }]}>
-      <IconButton
-        icon="arrow-back"
-        label={t('common.back')}
-        onPress={onBack ?? navigation.goBack}
-      />
+      <IconButton icon="arrow-back" label={t('common.back')} onPress={navigation.goBack} />
       <AppText role="heading" variant="title" isCentered numberOfLines={2} style={styles.title}>
         {title}
       </AppText>

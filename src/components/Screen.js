@@ -12,7 +12,6 @@ import KeyboardScroll from './KeyboardScroll.js';
 const Screen = ({
   title,
   actions,
-  onBack,
   footer,
   scrolls = true,
   contentStyle,
@@ -31,7 +30,7 @@ const Screen = ({
       {title === undefined ? (
         <View style={{ height: insets.top }} />
       ) : (
-        <Header title={title} actions={actions} onBack={onBack} />
+        <Header title={title} actions={actions} />
       )}
       {scrolls ? (
         <KeyboardScroll contentStyle={[styles.content, contentStyle]} {...scrollProps}>

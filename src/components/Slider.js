@@ -4,7 +4,18 @@ import { StyleSheet } from 'react-native';
 import { colors, sizes } from '../config/theme.js';
 
 /** `onSlide` follows the thumb; `onChange` comes once, when it is let go. */
-const Slider = ({ label, valueText, value, min, max, step = 1, onSlide, onChange, style }) => {
+const Slider = ({
+  label,
+  valueText,
+  value,
+  min,
+  max,
+  step = 1,
+  fillsFromEnd = false,
+  onSlide,
+  onChange,
+  style,
+}) => {
   const isHeld = useRef(false);
 
   const handleGrab = () => {
@@ -35,8 +46,8 @@ const Slider = ({ label, valueText, value, min, max, step = 1, onSlide, onChange
       maximumValue={max}
       step={step}
       tapToSeek
-      minimumTrackTintColor={colors.cream}
-      maximumTrackTintColor={colors.trough}
+      minimumTrackTintColor={fillsFromEnd ? colors.trough : colors.cream}
+      maximumTrackTintColor={fillsFromEnd ? colors.cream : colors.trough}
       thumbTintColor={colors.cream}
       onSlidingStart={handleGrab}
       onValueChange={handleMove}

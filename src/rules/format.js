@@ -1,6 +1,5 @@
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { unitOf } from './units.js';
@@ -51,6 +50,5 @@ export const createFormat = ({ units, language }) => {
     date: dateWriter('PP'),
     time: dateWriter('p'),
     dateTime: dateWriter('PPp'),
-    ago: orNoValue((date) => formatDistanceToNow(date, { locale, addSuffix: true })),
   };
 };

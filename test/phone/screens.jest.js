@@ -64,7 +64,7 @@ describe('the whole app, through the phone entry', () => {
     );
     expect(phone.map.headers['User-Agent']).toMatch(/^Treadline\/1\.2\.3 /);
 
-    await open('Map style', /this build has no key/);
+    await open('Map style', /This build has no key/);
     await app.tap(/OpenTopoMap/, 'radio');
     expectShown(/© OpenTopoMap/);
   });
