@@ -55,6 +55,9 @@ const prebuild = async (testContext, { files = {}, env } = {}) => {
   return {
     read,
     linkedLibraries,
+    appConfig: JSON.parse(
+      await runExpoTool(['expo', 'config', '--type', 'public', '--json'], { cwd }),
+    ),
     manifest: parseXml(await read('android/app/src/main/AndroidManifest.xml')),
     plist: parseXml(await read('ios/Treadline/Info.plist')),
   };
@@ -130,7 +133,8 @@ const checkIos = async (t, { plist, read }) => {
   });
 };
 
-const assertLinkedFirebase = async ({ linkedLibraries }, expected) => {
+const assertLinkedFirebase = async ({ linkedLibraries, appConfig }, expected) => {
+  assert.equal(appConfig.extra.hasFirebase, expected.length > 0);
   for (const platform of ['android', 'ios']) {
     const libraries = await linkedLibraries(platform);
     assert.ok(libraries.includes('@maplibre/maplibre-react-native'));
