@@ -76,3 +76,11 @@ test('an override names tiles or a style, and may bring its own credit', () => {
   assert.equal(styles.osmRaster.style, 'https://tiles.example/style.json');
   assert.equal(styles.protomaps.style, null);
 });
+
+test("a changed setting is not read from Metro's cache", async () => {
+  const cacheVersionWith = async (key) => {
+    process.env.EXPO_PUBLIC_CARTO_KEY = key;
+    return (await import(`../../metro.config.js?${key}`)).default.cacheVersion;
+  };
+  assert.notEqual(await cacheVersionWith('old'), await cacheVersionWith('new'));
+});
