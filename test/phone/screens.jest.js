@@ -124,7 +124,7 @@ describe('the whole app, through the phone entry', () => {
     await open('Zones', 'No exclusion zones yet');
     await app.act(async () => phone.gps.moveDot(nativeLocation()));
     await open('Add zone at my location', 'Tap the map to move the zone');
-    await open('Save', /Erase what is stored inside/);
+    await open('Save', /Erase what this zone covers/);
     await open('Keep', 'Zone 1');
     await app.tap('Back');
   });
