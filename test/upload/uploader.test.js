@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describeError } from '../../src/rules/app-error.js';
-import { UPLOAD_REPLY_TIMEOUT_MS } from '../../src/services/account/transport.js';
 import { WALK, intercept, setUpUploadRig } from '../helpers/upload-rig.js';
 
 const rig = setUpUploadRig();
@@ -110,8 +109,11 @@ for (const [status, body, message] of [
 test('an upload that gets no answer times out', async (context) => {
   const app = await rig.phoneWithTrace();
   const timers = context.mock.method(globalThis, 'setTimeout');
-  const letTheWaitRunOut = () =>
-    timers.mock.calls.find((call) => call.arguments[1] === UPLOAD_REPLY_TIMEOUT_MS).arguments[0]();
+  const letTheWaitRunOut = () => {
+    const waits = timers.mock.calls.map((call) => call.arguments);
+    const [giveUp] = waits.findLast(([, delayMs]) => delayMs >= 60_000);
+    giveUp();
+  };
   intercept(app.phone, '/traces', () => new Promise(letTheWaitRunOut));
 
   assert.match(await failureOf(app), /upload timed out/);

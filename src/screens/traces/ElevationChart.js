@@ -18,7 +18,10 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
   const { t } = useTranslation();
   const { review } = useServices();
   const format = useFormat();
-  const { data: profile, error } = useAsyncRead(() => review.readProfile(trace), [trace.trackKey]);
+  const { data: profile, error } = useAsyncRead(
+    () => review.readProfile(trace),
+    [trace.trackKey, trace.storedPointCount],
+  );
   const { fromSeq, toSeq } = keptRange(trace);
   const kept = useMemo(
     () => samplesWithin(profile ?? [], { fromSeq, toSeq }),

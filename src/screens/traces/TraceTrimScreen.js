@@ -72,6 +72,7 @@ const TraceTrim = ({ trace }) => {
           <ElevationChart trace={preview} height={CHART_HEIGHT} />
         )}
         <EndSlider
+          fillsFromEnd
           label={t('traces.trim.start')}
           valueText={format.time(cut?.ends[0].timeMs)}
           seq={range.fromSeq}

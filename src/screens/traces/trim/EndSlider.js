@@ -9,7 +9,7 @@ const MAX_NOTCHES = 1000;
 const MAX_NUDGE_POINTS = 10;
 
 /** Moves one end of a trim among points 0 to `lastSeq`: roughly by slider, finely by arrows. */
-const EndSlider = ({ label, valueText, seq, lastSeq, onChange }) => {
+const EndSlider = ({ label, valueText, seq, lastSeq, fillsFromEnd, onChange }) => {
   const { t } = useTranslation();
   const notchCount = Math.min(MAX_NOTCHES, lastSeq);
   const pointsPerNotch = lastSeq / notchCount;
@@ -33,6 +33,7 @@ const EndSlider = ({ label, valueText, seq, lastSeq, onChange }) => {
           label={label}
           valueText={valueText}
           value={Math.round(seq / pointsPerNotch)}
+          fillsFromEnd={fillsFromEnd}
           min={0}
           max={notchCount}
           onSlide={handleSlide}
