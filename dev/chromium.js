@@ -13,10 +13,24 @@ const findChromium = () => {
   return found;
 };
 
+// The address bar's popups, never shown here, cost over a second of work for each window. Chromium
+// reads only the last such list, so this one repeats what Playwright's own does for page loads.
+const UNWANTED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const chromiumOptions = () => ({
   executablePath: findChromium(),
-  // Nothing that is scripted may depend on the internet, or reach it.
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+  args: [
+    // Nothing that is scripted may depend on the internet, or reach it.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    '--no-proxy-server',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ],
 });
 
 export const launchChromium = () => chromium.launch(chromiumOptions());

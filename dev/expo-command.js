@@ -1,12 +1,11 @@
 // How to run Expo on the browser entry. Each function resolves to the arguments of `spawn`.
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { PATHS } from './browser/paths.js';
-import { drawTown } from './town/features.js';
+import { fillPublicFolder, PUBLIC_FOLDER } from './public-folder.js';
 
 const { resolve } = createRequire(import.meta.url);
-const PUBLIC_FOLDER = path.join(import.meta.dirname, 'public');
 
 const EXPO_SETTINGS = {
   BROWSER: 'none',
@@ -16,17 +15,8 @@ const EXPO_SETTINGS = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
-const publish = async (urlPath, content) => {
-  await mkdir(PUBLIC_FOLDER, { recursive: true });
-  await writeFile(path.join(PUBLIC_FOLDER, urlPath), content);
-};
-
 const expo = async (...args) => {
-  await publish(
-    PATHS.mapWorker,
-    await readFile(resolve('maplibre-gl/dist/maplibre-gl-worker.mjs')),
-  );
-  await publish(PATHS.town, JSON.stringify(drawTown()));
+  await fillPublicFolder();
   return {
     command: process.execPath,
     args: [resolve('expo/bin/cli'), ...args],
@@ -35,8 +25,9 @@ const expo = async (...args) => {
 };
 
 export const prepareExpoStart = async ({ port, backendUrl, osmUrl }) => {
-  await publish(PATHS.servers, JSON.stringify({ backendUrl, osmUrl }));
-  return expo('start', '--web', '--localhost', '--port', String(port));
+  const command = await expo('start', '--web', '--localhost', '--port', String(port));
+  await writeFile(path.join(PUBLIC_FOLDER, PATHS.servers), JSON.stringify({ backendUrl, osmUrl }));
+  return command;
 };
 
 /** Whatever serves the export must answer `PATHS.servers` itself. */

@@ -36,6 +36,8 @@ const createMap = (container) => {
     zoom: FIRST_ZOOM,
     maxZoom: MAX_ZOOM,
     maxPitch: 0,
+    // Fading labels would redraw the map many times for each fix.
+    fadeDuration: 0,
     dragRotate: false,
     attributionControl: false,
   });

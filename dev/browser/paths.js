@@ -3,6 +3,6 @@ export const PATHS = {
   phone: '/phone',
   authRedirect: '/auth',
   servers: '/servers.json',
-  town: '/town.json',
+  town: '/town',
   mapWorker: '/maplibre-gl-worker.mjs',
 };

@@ -24,7 +24,7 @@ export const startPhone = async () => {
   });
   const mapStyles = simulator.read().hasRealMaps
     ? providerStyles
-    : createTownStyles({ dataUrl: window.location.origin + PATHS.town, creditUrl: osmUrl });
+    : createTownStyles({ tilesUrl: window.location.origin + PATHS.town, creditUrl: osmUrl });
 
   simulator.start();
   window.addEventListener('pagehide', simulator.save);

@@ -7,7 +7,7 @@ import { DEFAULT_CONTROLS, loadSavedState, saveState } from './saved-state.js';
 import { createWalker } from './walker.js';
 
 const TICK_MS = 250;
-const JUMP_BATCH_S = 20;
+const JUMP_BATCH_S = 180;
 const ACCESS_CONTROLS = ['permission', 'isPrecise', 'isEnabled'];
 
 const AT_LAUNCH = {

@@ -63,11 +63,12 @@ const valleyFeatures = () => {
 
 const isOverRiver = ([x, y]) => Math.abs(y - riverY(x)) < riverHalfWidthM(x) + BRIDGE_OVERHANG_M;
 
-const wayFeatures = ({ line, kind, name, bus }) => {
+const wayFeatures = ({ line, ...way }) => {
+  const { kind, bus } = way;
   const span = densify(line, 2).filter(isOverRiver);
   const stops = bus ? densify(line, BUS_STOP_SPACING_M).filter((at) => remoteness(at) < 1) : [];
   return [
-    stroke(line, { layer: 'way', kind, name, bus }),
+    stroke(line, { layer: 'way', ...way }),
     ...(span.length > 1 ? [stroke([span[0], span.at(-1)], { layer: 'bridge', kind })] : []),
     ...stops.map((at) => spot(at, { kind: 'busStop' })),
   ];

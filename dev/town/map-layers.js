@@ -23,6 +23,7 @@ const layer = (type, id, filter, paint, rest) => ({
   id: `${TOWN_SOURCE}-${id}`,
   type,
   source: TOWN_SOURCE,
+  'source-layer': TOWN_SOURCE,
   filter,
   paint,
   ...rest,

@@ -9,11 +9,11 @@ export const createMapHandle = (page) => {
     return visible.evaluate(read, argument).finally(() => visible.dispose());
   };
 
-  const read = () => inspect((visible) => visible.read());
+  const read = (part) => inspect((visible, name) => visible.read()[name], part);
 
   const sources = async () =>
     Object.fromEntries(
-      Object.entries((await read()).sources).map(([id, text]) => [id, JSON.parse(text)]),
+      Object.entries(await read('sources')).map(([id, text]) => [id, JSON.parse(text)]),
     );
 
   /** Where a place is on the page. */
@@ -24,32 +24,45 @@ export const createMapHandle = (page) => {
       return { x: left + x, y: top + y };
     }, place);
 
+  /** Resolves once every map on screen is still and fully drawn. */
+  const settle = () =>
+    page.waitForFunction(() =>
+      [...window.treadline.openMaps].every(
+        ({ map }) => !map.getCanvas().checkVisibility() || (map.loaded() && !map.isMoving()),
+      ),
+    );
+
+  // The app may be about to move the camera of a map that has only just appeared.
+  const whenReadyForGesture = () => inspect(() => {}).then(settle);
+
+  /** Goes to `{ center?, zoom? }`, and the app takes it for a gesture. */
+  const panTo = async (view) => {
+    await whenReadyForGesture();
+    await inspect(
+      ({ map }, to) => void map.jumpTo(to, { originalEvent: new Event('wheel') }),
+      view,
+    );
+  };
+
   const click = async (place, options) => {
+    await whenReadyForGesture();
     const { x, y } = await pointAt(place);
     await page.mouse.click(x, y, options);
   };
 
   return {
     sources,
-    layers: async () => (await read()).layers,
+    layers: () => read('layers'),
     /** `{ bounds, center, zoom }` */
-    view: async () => (await read()).view,
+    view: () => read('view'),
     /** `{ updates, bytes }`: all the GeoJSON that this map has been handed. */
-    sent: () => inspect((visible) => visible.read().sent),
+    sent: () => read('sent'),
     /** Undefined on the plain fallback. */
     styleId: () => inspect(({ map }) => map.getStyle()?.name),
-    /** Goes to `{ center?, zoom? }`, and the app takes it for a gesture. */
-    panTo: (view) =>
-      inspect(({ map }, to) => void map.jumpTo(to, { originalEvent: new Event('wheel') }), view),
+    panTo,
     pointAt,
     press: (place) => click(place),
     longPress: (place) => click(place, { delay: LONG_PRESS_MS }),
-    /** Resolves once every map on screen is still and fully drawn. */
-    settle: () =>
-      page.waitForFunction(() =>
-        [...window.treadline.openMaps].every(
-          ({ map }) => !map.getCanvas().checkVisibility() || (map.loaded() && !map.isMoving()),
-        ),
-      ),
+    settle,
   };
 };
