@@ -26,17 +26,20 @@ export const watchGestures = (map, { emit, onRelease }) => {
     press = setTimeout(() => pressLong(event), LONG_PRESS_MS);
   };
 
+  const pan = () => {
+    clearTimeout(press);
+    press = null;
+    emit('onUserPan');
+  };
+
   ['mousedown', 'touchstart'].forEach((type) => map.on(type, hold));
   ['mouseup', 'touchend', 'touchcancel'].forEach((type) => map.on(type, release));
   map.on('remove', () => clearTimeout(press));
   map.on('contextmenu', pressLong);
   map.on('click', (event) => wasLongPress || emit('onPress', placeOf(event)));
-  map.on('movestart', ({ originalEvent }) => {
-    if (!originalEvent) return;
-    clearTimeout(press);
-    press = null;
-    emit('onUserPan');
-  });
+  map.on('movestart', ({ originalEvent }) => originalEvent && pan());
+  // A wheel's zoom starts a moment later, and a camera that is still following would cancel it.
+  map.on('wheel', pan);
 
   return { isHeld: () => press !== null };
 };

@@ -5,8 +5,10 @@ const STOPPED_SLEEP_RATE = 50;
 export const createClock = ({ bootMs = Date.now(), lastMs = 0 } = {}) => {
   let anchor = { phoneMs: Math.max(Date.now(), lastMs + 1), realMs: performance.now() };
   let rate = 0;
+  let limitMs = Infinity;
 
-  const nowMs = () => Math.floor(anchor.phoneMs + (performance.now() - anchor.realMs) * rate);
+  const runningMs = () => Math.floor(anchor.phoneMs + (performance.now() - anchor.realMs) * rate);
+  const nowMs = () => Math.max(anchor.phoneMs, Math.min(runningMs(), limitMs));
 
   const advanceTo = (timeMs) => {
     anchor = { phoneMs: Math.max(nowMs(), timeMs), realMs: performance.now() };
@@ -16,6 +18,11 @@ export const createClock = ({ bootMs = Date.now(), lastMs = 0 } = {}) => {
     if (nextRate === rate) return;
     advanceTo(nowMs());
     rate = nextRate;
+  };
+
+  /** The clock shows at most this much more, until the next call lets it catch up. */
+  const runFor = (durationMs) => {
+    limitMs = runningMs() + durationMs;
   };
 
   const sleep = async (durationMs) => {
@@ -30,6 +37,7 @@ export const createClock = ({ bootMs = Date.now(), lastMs = 0 } = {}) => {
     sleep,
     advanceTo,
     setRate,
+    runFor,
     save: () => ({ bootMs, lastMs: nowMs() }),
   };
 };

@@ -7,6 +7,8 @@ import { DEFAULT_CONTROLS, loadSavedState, saveState } from './saved-state.js';
 import { createWalker } from './walker.js';
 
 const TICK_MS = 250;
+// A sped-up clock that ran further ahead of the last fix would look like a lost signal.
+const LONGEST_LEAD_MS = 6000;
 const JUMP_BATCH_S = 180;
 const ACCESS_CONTROLS = ['permission', 'isPrecise', 'isEnabled'];
 
@@ -94,6 +96,7 @@ export const createSimulator = ({ storage, onFixes }) => {
   // Each tick waits for the last, so a slow computer gets larger batches and never a backlog.
   const tick = async () => {
     const { isWalking, paceMs, speedUp } = state.getState();
+    clock.runFor(LONGEST_LEAD_MS);
     try {
       if (speedUp > 0) await gps.catchUp(isWalking ? paceMs : 0);
     } finally {

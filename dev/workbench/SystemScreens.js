@@ -18,7 +18,7 @@ const SystemScreens = ({ simulator }) => {
       <div className="cover dimmed">
         <section role="alertdialog" aria-label={QUESTION}>
           <h2>{QUESTION}</h2>
-          <p>The location is simulated. Yours is never read.</p>
+          <p>It is simulated. Yours is never read.</p>
           {ANSWERS.map(([label, permission], index) => (
             <button
               key={label}

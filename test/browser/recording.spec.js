@@ -1,26 +1,21 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { distanceM } from '../../src/rules/geo.js';
 import { expect, test } from './support/fixtures.js';
+import { mapScreen } from './support/map-screen.js';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const status = (page) => page.getByTestId('recording-status');
-const figure = (page, name) => page.getByTestId(`figure-${name}`);
+const expectFigure = (phone, name, label) =>
+  expect(mapScreen(phone).figure(name)).toHaveAccessibleName(label);
 
-const expectFigure = (page, name, label) => expect(figure(page, name)).toHaveAccessibleName(label);
-
-const startFirstRecording = async (page) => {
-  await button(page, 'Record').click();
-  await button(page, 'Got it').click();
-};
-
-const inSettings = async (page, change) => {
-  await button(page, 'Settings').click();
+const inSettings = async (phone, change) => {
+  const { tap } = mapScreen(phone);
+  await tap('Settings');
   await change();
-  await button(page, 'Back').click();
+  await tap('Back');
 };
 
-const typeSetting = async ({ page, run }, { label, name, value }) => {
-  await inSettings(page, () => page.getByRole('textbox', { name: label }).fill(String(value)));
+const typeSetting = async (phone, { label, name, value }) => {
+  const { page, run } = phone;
+  await inSettings(phone, () => page.getByRole('textbox', { name: label }).fill(String(value)));
   await expect
     .poll(() => run(({ preferences }) => preferences.state.getState().settings))
     .toMatchObject({ [name]: value });
@@ -37,50 +32,51 @@ const segmentsOf = (points) => [...new Set(points.map(({ segment }) => segment))
 
 test.beforeEach(({ phone }) => phone.signIn());
 
-test('acceptance check 2: Distance mode', async ({ phone, page }) => {
+test('acceptance check 2: Distance mode', async ({ phone }) => {
   await typeSetting(phone, { label: 'Distance between points', name: 'distanceM', value: 10 });
-  await startFirstRecording(page);
+  await mapScreen(phone).recordFirstTrace();
   await phone.walk(100);
 
-  await expectFigure(page, 'points', 'Points: 10');
-  await expectFigure(page, 'distance', 'Distance: 0.10 km');
+  await expectFigure(phone, 'points', 'Points: 10');
+  await expectFigure(phone, 'distance', 'Distance: 0.10 km');
   const points = await storedPoints(phone);
   const stepsM = points.slice(1).map((point, index) => distanceM(points[index], point));
   expect(Math.min(...stepsM)).toBeGreaterThanOrEqual(10);
 });
 
 test('acceptance check 3: Imperial units', async ({ phone, page }) => {
-  await startFirstRecording(page);
+  await mapScreen(phone).recordFirstTrace();
   await phone.walk(490);
-  await expectFigure(page, 'distance', /^Distance: 0\.4[89] km$/);
+  await expectFigure(phone, 'distance', /^Distance: 0\.4[89] km$/);
   const storedBefore = await storedPoints(phone);
 
-  await inSettings(page, () => page.getByRole('radio', { name: 'Imperial' }).click());
+  await inSettings(phone, () => page.getByRole('radio', { name: 'Imperial' }).click());
 
   const elevationFt = Math.round((await phone.read()).place.ele * 3.28084);
-  await expectFigure(page, 'distance', 'Distance: 0.30 mi');
-  await expectFigure(page, 'speed', 'Speed: 3.1 mph');
-  await expectFigure(page, 'accuracy', 'Accuracy: 16 ft');
-  await expectFigure(page, 'elevation', `Elevation: ${elevationFt} ft`);
+  await expectFigure(phone, 'distance', 'Distance: 0.30 mi');
+  await expectFigure(phone, 'speed', 'Speed: 3.1 mph');
+  await expectFigure(phone, 'accuracy', 'Accuracy: 16 ft');
+  await expectFigure(phone, 'elevation', `Elevation: ${elevationFt} ft`);
   expect(await storedPoints(phone)).toEqual(storedBefore);
 });
 
 test('acceptance check 4: Exclusion zone', async ({ phone, page }) => {
-  await button(page, 'Zones').click();
-  await button(page, 'Add zone at my location').click();
+  const { tap, status, recordFirstTrace } = mapScreen(phone);
+  await tap('Zones');
+  await tap('Add zone at my location');
   await expect(page.getByText('Tap the map to move the zone')).toBeVisible();
   await page.getByRole('textbox', { name: 'Radius' }).fill('200');
-  await button(page, 'Save').click();
+  await tap('Save');
   await expect(page.getByText('200 m radius')).toBeVisible();
-  await button(page, 'Back').click();
+  await tap('Back');
 
-  await startFirstRecording(page);
+  await recordFirstTrace();
   await phone.walk(150);
-  await expect(status(page)).toContainText('Paused: exclusion zone');
+  await expect(status).toContainText('Paused: exclusion zone');
   expect(await storedPoints(phone)).toEqual([]);
 
   await phone.walk(250);
-  await expect(status(page)).toContainText('Recording');
+  await expect(status).toContainText('Recording');
   const [firstSegment, ...others] = segmentsOf(await storedPoints(phone));
   expect(others).toEqual([]);
 
@@ -93,8 +89,8 @@ test('acceptance check 4: Exclusion zone', async ({ phone, page }) => {
   expect(Math.min(...points.map((point) => distanceM(point, TOWN_CENTER)))).toBeGreaterThan(200);
 });
 
-test('acceptance check 5: Background recording', async ({ phone, page }) => {
-  await startFirstRecording(page);
+test('acceptance check 5: Background recording', async ({ phone }) => {
+  await mapScreen(phone).recordFirstTrace();
   await phone.walk(28);
   await phone.set({ isBackground: true });
   const leftAtMs = (await phone.read()).nowMs;
@@ -109,13 +105,13 @@ test('acceptance check 5: Background recording', async ({ phone, page }) => {
   const waitsMs = points.slice(1).map(({ timeMs }, index) => timeMs - points[index].timeMs);
   expect(Math.max(...waitsMs, nowMs - points.at(-1).timeMs)).toBeLessThan(10_000);
   expect(segmentsOf(points)).toHaveLength(1);
-  await expectFigure(page, 'points', `Points: ${points.length}`);
-  await expectFigure(page, 'distance', /^Distance: 0\.4[45] km$/);
+  await expectFigure(phone, 'points', `Points: ${points.length}`);
+  await expectFigure(phone, 'distance', /^Distance: 0\.4[45] km$/);
 });
 
 test('acceptance check 6: Accuracy filter', async ({ phone, page }) => {
   await typeSetting(phone, { label: 'Accuracy filter', name: 'maxAccuracyM', value: 10 });
-  await startFirstRecording(page);
+  await mapScreen(phone).recordFirstTrace();
 
   // The default filter would drop 40 m as well, but not 15 m.
   for (const accuracyM of [40, 15]) {
@@ -127,21 +123,22 @@ test('acceptance check 6: Accuracy filter', async ({ phone, page }) => {
 
   await phone.set({ accuracyM: 10 });
   await phone.walk(28);
-  await expectFigure(page, 'points', 'Points: 6');
+  await expectFigure(phone, 'points', 'Points: 6');
 });
 
 test('a killed app reopens its trace as paused, with every point', async ({ phone, page }) => {
-  await startFirstRecording(page);
+  const { tap, status, recordFirstTrace } = mapScreen(phone);
+  await recordFirstTrace();
   await phone.walk(100);
   const beforeKill = await storedPoints(phone);
 
   await phone.kill();
   await expect(page.getByText('Recording was interrupted')).toBeVisible();
-  await expect(status(page)).toContainText('Paused');
+  await expect(status).toContainText('Paused');
   expect(await storedPoints(phone)).toEqual(beforeKill);
 
-  await button(page, 'Resume').click();
-  await expect(status(page)).toContainText('Recording');
+  await tap('Resume');
+  await expect(status).toContainText('Recording');
   await phone.walk(100);
   const points = await storedPoints(phone);
   expect(points.slice(0, beforeKill.length)).toEqual(beforeKill);
@@ -150,7 +147,7 @@ test('a killed app reopens its trace as paused, with every point', async ({ phon
 
 test('with "while using" access, only the foreground is recorded', async ({ phone, page }) => {
   await phone.set({ promptAnswer: 'whileUsing' });
-  await startFirstRecording(page);
+  await mapScreen(phone).recordFirstTrace();
   await expect(page.getByText('Background recording will stop')).toBeVisible();
   await phone.walk(50);
   const inForeground = await storedPoints(phone);

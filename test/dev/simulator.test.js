@@ -4,6 +4,7 @@ import { createSimulator } from '../../dev/simulator/simulator.js';
 import { legsOf } from '../../dev/town/plane.js';
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { distanceM } from '../../src/rules/geo.js';
+import { FIX_LIFETIME_MS } from '../../src/rules/recording/live-reading.js';
 
 const NOTIFICATION = { notificationTitle: 'Recording', notificationBody: 'Under way' };
 const TICK_MS = 250;
@@ -33,8 +34,8 @@ const controlTime = ({ mock }) => {
   mock.method(performance, 'now', () => Date.now());
   return async (seconds) => {
     for (let passedMs = 0; passedMs < seconds * 1000; passedMs += TICK_MS) {
-      await new Promise(setImmediate);
       mock.timers.tick(TICK_MS);
+      await new Promise(setImmediate);
     }
   };
 };
@@ -69,6 +70,15 @@ test('fixes come one by one in the foreground, and in batches in the background'
     batches.map(({ length }) => length),
     [1, 1, 5, 5, 2, 1],
   );
+});
+
+test('a computer that stalls does not make the last fix look stale', async (t) => {
+  const pass = controlTime(t);
+  const { simulator, clock, batches } = await launchRecording({ speedUp: 60 });
+  simulator.start();
+  await pass(1);
+  t.mock.timers.setTime(Date.now() + 3000);
+  assert.ok(clock.nowMs() - batches.flat().at(-1).timeMs < FIX_LIFETIME_MS / 2);
 });
 
 test('a relaunch keeps the place and the controls, and its clock has not gone back', async () => {

@@ -18,7 +18,8 @@ test('routes keep to the streets that the map draws', () => {
     .features.filter(({ properties }) => properties.layer === 'way')
     .flatMap(({ geometry }) => legsOf(geometry.coordinates.map(([lon, lat]) => ({ lat, lon }))));
   for (const place of [1, 2, 3].flatMap((seed) => routeThroughTown(seed, 1000))) {
-    assert.ok(streets.some((leg) => distanceToLegM(place, ...leg) < 1));
+    const nearby = streets.filter(([from]) => Math.abs(from.lat - place.lat) < 0.001);
+    assert.ok(nearby.some((leg) => distanceToLegM(place, ...leg) < 1));
   }
 });
 
