@@ -80,6 +80,15 @@ describe('segments', () => {
     });
   }
 
+  test('so does a jump between sparse fixes', async () => {
+    const pace = { speedMs: 1.4, everyS: 10 };
+    const { points } = await record([
+      ...walk(0, 40, pace),
+      ...walk(50, 90, { ...pace, eastM: 300 }),
+    ]);
+    assert.deepEqual(segmentSizes(points), [5, 5]);
+  });
+
   test('over 60 s with no usable fix, and over 100 m, starts one with no distance across', async () => {
     const fixes = [
       ...walk(0, 4),

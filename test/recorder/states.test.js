@@ -48,12 +48,14 @@ describe('states', () => {
     assert.deepEqual(seen(), ['recording', 'recording', true]);
     await journey.live(walk(1, 10));
     await recorder.pause();
+    await new Promise(setImmediate);
     assert.deepEqual(seen(), ['paused', 'paused', false]);
     journey.waitUntilS(20);
     await recorder.resume();
     assert.deepEqual(seen(), ['recording', 'recording', true]);
     await journey.live(walk(21, 25));
     const { trace, points } = await journey.finish();
+    await new Promise(setImmediate);
     assert.deepEqual(seen(), ['idle', undefined, false]);
 
     assert.deepEqual(segmentSizes(points), [10, 5]);
@@ -94,6 +96,20 @@ describe('states', () => {
       [3, 3],
     );
     assert.equal(await countRows(phone, 'traces'), 1);
+  });
+
+  test('the location task outlives Stop by a moment, to hand over its last fixes', async () => {
+    const journey = await startJourney();
+    let wake;
+    journey.phone.onSleep = () => new Promise((resolve) => (wake = resolve));
+    await journey.deliverAtS(5, walk(1, 3));
+    const { trace } = await journey.finish();
+    await journey.deliverAtS(5.5, walk(4, 5));
+    assert.notEqual(journey.phone.notification, null);
+    wake();
+    await new Promise(setImmediate);
+    assert.equal(journey.phone.notification, null);
+    assert.equal((await journey.services.traces.get(trace.id)).pointCount, 5);
   });
 
   test('Stop racing batches keeps them all', async () => {

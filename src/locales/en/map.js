@@ -58,7 +58,7 @@ export default {
     zonesUnreadable: 'Your zones cannot be read',
   },
   remedies: {
-    waitingForGps: 'No points are saved yet. Open sky helps.',
+    waitingForGps: 'New points need a signal. Open sky helps.',
     lowAccuracy: '{{accuracy}} now; points need {{limit}} or better.',
     approximateOnly: 'Allow precise location to save points.',
     locationOff: 'Switch it on to save points.',

@@ -59,7 +59,7 @@ export default {
     zonesUnreadable: 'No se pueden leer tus zonas',
   },
   remedies: {
-    waitingForGps: 'Aún no se guardan puntos. Busca cielo abierto.',
+    waitingForGps: 'Sin señal no hay puntos nuevos. Busca cielo abierto.',
     lowAccuracy: 'Ahora es de {{accuracy}}; hace falta {{limit}} o mejor.',
     approximateOnly: 'Permite la ubicación precisa para guardar puntos.',
     locationOff: 'Actívala para guardar puntos.',

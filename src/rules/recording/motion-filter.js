@@ -6,7 +6,7 @@ const TRUSTED_STEP_M = 50;
 /** Nor is one that a runner could make. */
 const TRUSTED_SPEED_MS = 4.5;
 /** Below this speed a sudden step is a vehicle between two sparse fixes, not a jump. */
-const MIN_JUMP_SPEED_MS = 45;
+const MIN_JUMP_SPEED_MS = 25;
 const MAX_SPEED_CHANGE_FACTOR = 2;
 const MIN_SPIKE_DETOUR_FACTOR = 3;
 

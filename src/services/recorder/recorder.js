@@ -14,7 +14,8 @@ const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: nu
 const NO_READING = { durationS: 0, speedMs: null, ele: null, accuracyM: null, problem: null };
 /** Android hands fixes over as jobs, which may run minutes after Stop. */
 const LATE_FIX_WINDOW_MS = 5 * 60_000;
-const WAIT_BEFORE_DISCARD_MS = 1000;
+/** Stopping the location task drops the fixes that it has yet to hand over. */
+const HANDOVER_MS = 1500;
 
 /**
  * The recording states. Taps, fixes and changes of access all wait in one queue, each stamped with
@@ -32,6 +33,7 @@ export const createRecorder = (parts) => {
   let isRunning = false;
   let justStopped = null;
   let stopping = null;
+  let handover = null;
   let notice = null;
   let absence = { fromMs: Infinity, toMs: Infinity };
 
@@ -93,12 +95,25 @@ export const createRecorder = (parts) => {
     await (isListening ? gps.turnOn() : gps.turnOff());
   };
 
-  const setRunning = async (shouldRun, atMs) => {
-    isRunning = shouldRun;
+  const releaseGps = () => !handover && !recording?.isListening() && gps.turnOff();
+
+  const halt = async (atMs) => {
+    isRunning = false;
+    recording.stopListening(atMs);
+    const waiting = clock.sleep(HANDOVER_MS).then(() => {
+      if (handover === waiting) handover = null;
+      return queue.runExclusive(releaseGps);
+    });
+    handover = waiting;
+    await save();
+  };
+
+  const setOff = async (atMs) => {
+    isRunning = true;
     try {
-      await setListening(isRunning && mayListen(), atMs);
+      await setListening(mayListen(), atMs);
     } catch (error) {
-      await setRunning(false, atMs);
+      await halt(atMs);
       throw error;
     }
     await save();
@@ -129,7 +144,7 @@ export const createRecorder = (parts) => {
         isRestored = true;
       }
       notice = null;
-      await setRunning(true, atMs);
+      await setOff(atMs);
     });
   };
 
@@ -152,12 +167,12 @@ export const createRecorder = (parts) => {
     return { trace, isDiscarded };
   };
 
-  const pause = () => enqueue((atMs) => isRunning && setRunning(false, atMs));
+  const pause = () => enqueue((atMs) => isRunning && halt(atMs));
 
   const stop = () => {
     stopping ??= pause()
       // The fix that makes it long enough may be on its way.
-      .then(() => recording && isTooShort() && clock.sleep(WAIT_BEFORE_DISCARD_MS))
+      .then(() => recording && isTooShort() && handover)
       .then(() => enqueue(finish))
       .finally(() => (stopping = null));
     return stopping;
@@ -169,8 +184,8 @@ export const createRecorder = (parts) => {
     await justStopped?.recording.save(() => ({})).catch(() => {});
     recording?.receive(fixes, arrivedAtMs);
     if (recording) await save();
-    if (!recording?.isListening()) await gps.turnOff();
-    else if (recording.freshFix()) position.show(recording.freshFix());
+    await releaseGps();
+    if (recording?.freshFix()) position.show(recording.freshFix());
   };
 
   return {
