@@ -1,3 +1,5 @@
+import { mapColors } from './theme.js';
+
 const OSM_CREDIT = {
   text: '© OpenStreetMap contributors',
   url: 'https://www.openstreetmap.org/copyright',
@@ -86,7 +88,11 @@ const DEFAULT_MAX_ZOOM = 19;
 const rasterStyle = (tileUrl, maxzoom = DEFAULT_MAX_ZOOM) => ({
   version: 8,
   sources: { tiles: { type: 'raster', tiles: [tileUrl], tileSize: TILE_SIZE, maxzoom } },
-  layers: [{ id: 'tiles', type: 'raster', source: 'tiles' }],
+  layers: [
+    // Shows wherever a tile cannot load.
+    { id: 'plain', type: 'background', paint: { 'background-color': mapColors.plain } },
+    { id: 'tiles', type: 'raster', source: 'tiles' },
+  ],
 });
 
 const resolveStyle = (provider, { key, url }) => {

@@ -53,6 +53,14 @@ test('a style that lacks its key is unavailable, never another map', () => {
   assert.equal(tileUrl(styles.osmRaster), 'https://tile.openstreetmap.org/{z}/{x}/{y}.png');
 });
 
+test('raster tiles lie on a plain background, for when they cannot load', () => {
+  const { layers } = createMapStyles({}).osmRaster.style;
+  assert.deepEqual(
+    layers.map(({ type }) => type),
+    ['background', 'raster'],
+  );
+});
+
 test('a key goes to its own provider alone', () => {
   const styles = createMapStyles({ cartoVector: { key: 'a&b' }, topoRaster: { key: 'k2' } });
   assert.match(styles.cartoVector.style, /^https:\/\/basemaps\.cartocdn\.com\/.*\?key=a%26b$/);
