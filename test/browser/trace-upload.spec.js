@@ -128,7 +128,7 @@ test('one tap protects the ends of a trace for a user with no zones', async ({
 
   await button(page, 'Protect').click();
   for (const end of ['Start', 'End']) {
-    await button(page.getByRole('dialog', { name: `inside “${end}` }), 'Keep').click();
+    await button(page.getByRole('dialog').filter({ hasText: `“${end} (` }), 'Keep').click();
   }
 
   await expect(shown(page, EXPOSED_ENDS)).toBeHidden();
