@@ -87,6 +87,7 @@ describe('the whole app, through the phone entry', () => {
   test('Stop leads to Trace Detail, with Trim, Rename and Delete', async () => {
     await open('Stop', 'Stop recording?');
     await open('Stop and save', 'Statistics');
+    await app.settle();
     expect(phone.gps.tasks.size).toBe(0);
 
     await open('Upload', 'Description required');
