@@ -61,22 +61,22 @@ test('a caller that gives up is not told that it is offline', async () => {
   await assert.rejects(get(offline, { signal: controller.signal }), { code: 'network.cancelled' });
 });
 
-test('an upload may advance for an hour, and then wait nine minutes for its reply', async () => {
+test('an upload may advance for an hour, and then wait for its reply', async () => {
   const upload = beginUpload();
   for (let sentBytes = 1; sentBytes <= 120; sentBytes += 1) {
     mock.timers.tick(MINUTE_MS / 2);
     upload.onProgress({ sentBytes, totalBytes: 120 });
   }
-  mock.timers.tick(9 * MINUTE_MS);
+  mock.timers.tick(50_000);
   upload.answer({ status: 200, body: '{"remoteId":7}' });
   assert.deepEqual(await upload.result, { remoteId: 7 });
   assert.equal(upload.progress.length, 120);
 });
 
-test('an upload that stands still for a minute is aborted', async () => {
+test('an upload that stands still times out before the phone calls it a lost connection', async () => {
   const upload = beginUpload();
   upload.onProgress({ sentBytes: 1, totalBytes: 2 });
-  mock.timers.tick(MINUTE_MS);
+  mock.timers.tick(MINUTE_MS - 1000);
   await assert.rejects(upload.result, { code: 'network.timeout' });
   assert.equal(upload.signal.aborted, true);
 });

@@ -1,10 +1,8 @@
 import { AppError } from '../../rules/app-error.js';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const UPLOAD_STALL_MS = 60_000;
-
-/** After the last byte, the backend still has to check the file and pass it to OpenStreetMap. */
-const UPLOAD_REPLY_TIMEOUT_MS = 10 * 60_000;
+/** Both phone systems give up after 60 s of silence, with an error that reads as being offline. */
+const UPLOAD_SILENCE_MS = 55_000;
 
 const parseJson = (text) => {
   try {
@@ -72,7 +70,7 @@ export const createTransport = ({ config, fetch, files }) => ({
   },
 
   sendFile: async (path, file, { parameters, headers, onProgress, signal } = {}) => {
-    const deadline = { timeoutMs: UPLOAD_STALL_MS, signal };
+    const deadline = { timeoutMs: UPLOAD_SILENCE_MS, signal };
     const reply = await withDeadline(deadline, async (ownSignal, allowMs) =>
       files.upload(file, `${config.backendUrl}${path}`, {
         fieldName: 'file',
@@ -81,8 +79,7 @@ export const createTransport = ({ config, fetch, files }) => ({
         headers,
         signal: ownSignal,
         onProgress: (progress) => {
-          const isSent = progress.sentBytes >= progress.totalBytes;
-          allowMs(isSent ? UPLOAD_REPLY_TIMEOUT_MS : UPLOAD_STALL_MS);
+          allowMs(UPLOAD_SILENCE_MS);
           onProgress?.(progress);
         },
       }),
