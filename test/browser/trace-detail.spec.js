@@ -55,6 +55,8 @@ test('a new name, and details typed or taken from chips, outlive a kill', async 
   await field(page, 'Name').fill('Mill <Lane> & weir');
   await button(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Mill <Lane> & weir' })).toBeVisible();
+  // A dialog holds the focus until it has faded out.
+  await expect(field(page, 'Name')).toBeHidden();
 
   await button(page, 'Park paths').click();
   await field(page, 'Tags').pressSequentially(' a, ,b,a ');
