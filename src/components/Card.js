@@ -3,8 +3,8 @@ import { colors, radii, space } from '../config/theme.js';
 import AppText from './AppText.js';
 
 /** `title` heads the card from inside; `band` puts its heading on a cream strip across the top. */
-const Card = ({ title, band, children, style, contentStyle, ...viewProps }) => (
-  <View style={[styles.card, style]} {...viewProps}>
+const Card = ({ title, band, children, contentStyle }) => (
+  <View style={styles.card}>
     {band && (
       <View style={styles.band}>
         <AppText role="heading" aria-level={2} variant="strong" color={colors.onCream} isCentered>

@@ -35,7 +35,7 @@ const Option = ({ option, isChosen, disabled, onPress }) => (
 );
 
 /** One of several `options`, each `{ value, label, detail?, badge?, leading?, disabled? }`. */
-const RadioList = ({ label, isLabelHidden, hint, error, options, value, onChange, disabled }) => (
+const RadioList = ({ label, isLabelHidden, hint, error, options, value, onChange }) => (
   <View style={styles.list}>
     {!isLabelHidden && <AppText variant="label">{label}</AppText>}
     <FieldNote hint={hint} error={error} />
@@ -45,7 +45,7 @@ const RadioList = ({ label, isLabelHidden, hint, error, options, value, onChange
           key={option.value}
           option={option}
           isChosen={option.value === value}
-          disabled={disabled || option.disabled}
+          disabled={option.disabled}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -9,15 +9,7 @@ import KeyboardScroll from './KeyboardScroll.js';
  * the keyboard. Content scrolls in a padded column; with `scrolls={false}`, for a list or a map,
  * it gets the bare space.
  */
-const Screen = ({
-  title,
-  actions,
-  footer,
-  scrolls = true,
-  contentStyle,
-  children,
-  ...scrollProps
-}) => {
+const Screen = ({ title, actions, footer, scrolls = true, contentStyle, children }) => {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -33,9 +25,7 @@ const Screen = ({
         <Header title={title} actions={actions} />
       )}
       {scrolls ? (
-        <KeyboardScroll contentStyle={[styles.content, contentStyle]} {...scrollProps}>
-          {children}
-        </KeyboardScroll>
+        <KeyboardScroll contentStyle={[styles.content, contentStyle]}>{children}</KeyboardScroll>
       ) : (
         <View style={[styles.bare, contentStyle]}>{children}</View>
       )}

@@ -4,9 +4,9 @@ import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** One of a few short `options`, each `{ value, label }`. */
-const SegmentedChoice = ({ label, isLabelHidden = false, options, value, onChange }) => (
+const SegmentedChoice = ({ label, options, value, onChange }) => (
   <View style={styles.field}>
-    {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+    <AppText variant="label">{label}</AppText>
     <View role="radiogroup" aria-label={label} style={styles.segments}>
       {options.map((option) => {
         const isChosen = option.value === value;

@@ -15,8 +15,6 @@ const TextField = ({
   isInvalid = Boolean(error),
   icon,
   trailing,
-  multiline = false,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -30,11 +28,6 @@ const TextField = ({
     keepInView(field.current);
     return () => keepInView(null);
   }, [isFocused, error, keepInView]);
-
-  const handleFocus = (event) => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
 
   const handleBlur = (event) => {
     setIsFocused(false);
@@ -50,14 +43,13 @@ const TextField = ({
           aria-label={label}
           aria-invalid={isInvalid}
           accessibilityHint={error || hint}
-          multiline={multiline}
           maxFontSizeMultiplier={textScales.full}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textFaint}
           cursorColor={colors.cream}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, multiline && styles.multiline]}
+          style={styles.input}
           {...inputProps}
         />
         {trailing}
@@ -91,7 +83,6 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
 });
 
 export default TextField;

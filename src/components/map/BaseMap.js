@@ -26,7 +26,6 @@ const BaseMap = ({
   onUserPan = ignore,
   onPress = ignore,
   onLongPress = ignore,
-  style,
 }) => {
   const { t } = useTranslation();
   const { MapView } = useMapKit();
@@ -41,7 +40,7 @@ const BaseMap = ({
   const credit = <MapCredit credits={baseStyle.credits} />;
 
   return (
-    <View style={[styles.map, style]}>
+    <View style={styles.map}>
       <View style={StyleSheet.absoluteFill}>
         <MapView
           accessibilityLabel={accessibilityLabel ?? t('map.label')}

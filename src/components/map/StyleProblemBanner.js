@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../Banner.js';
 
 /** Says why the map is plain. `baseStyle` comes from useBaseStyle. */
-const StyleProblemBanner = ({ baseStyle: { problem, styleId, retry }, style }) => {
+const StyleProblemBanner = ({ baseStyle: { problem, styleId, retry } }) => {
   const { t } = useTranslation();
   if (!problem) return null;
   return (
@@ -11,7 +11,6 @@ const StyleProblemBanner = ({ baseStyle: { problem, styleId, retry }, style }) =
       message={t(`map.styleProblems.${problem}`, { name: t(`map.styles.names.${styleId}`) })}
       actionLabel={problem === 'failed' && t('map.reloadStyle')}
       onAction={retry}
-      style={style}
     />
   );
 };
