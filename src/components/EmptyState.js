@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, iconSizes, sizes, space } from '../config/theme.js';
 import AppText from './AppText.js';
 import Button from './Button.js';
+import Centred from './Centred.js';
 import Icon from './Icon.js';
 
 /** Fills the place of missing content, and says what to do next. */
@@ -14,7 +15,7 @@ const EmptyState = ({
   onAction,
   ...viewProps
 }) => (
-  <View style={styles.state} {...viewProps}>
+  <Centred {...viewProps}>
     {icon && <Icon name={icon} size={iconSizes.state} color={iconColor} />}
     {title && (
       <AppText role="heading" aria-level={2} variant="section" isCentered style={styles.words}>
@@ -29,17 +30,10 @@ const EmptyState = ({
     {actionLabel && (
       <Button variant="secondary" label={actionLabel} onPress={onAction} style={styles.action} />
     )}
-  </View>
+  </Centred>
 );
 
 const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.xl,
-  },
   words: { width: '100%', maxWidth: sizes.dialog },
   action: { marginTop: space.sm, paddingHorizontal: space.xl },
 });

@@ -1,28 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, space } from '../config/theme.js';
+import { ActivityIndicator } from 'react-native';
+import { colors } from '../config/theme.js';
 import AppText from './AppText.js';
+import Centred from './Centred.js';
 
 const LoadingState = ({ message }) => {
   const { t } = useTranslation();
   return (
-    <View role="status" style={styles.state}>
+    <Centred role="status">
       <ActivityIndicator aria-hidden size="large" color={colors.cream} />
       <AppText variant="secondary" isCentered>
         {message ?? t('common.loading')}
       </AppText>
-    </View>
+    </Centred>
   );
 };
-
-const styles = StyleSheet.create({
-  state: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    padding: space.xl,
-  },
-});
 
 export default LoadingState;

@@ -4,6 +4,7 @@ import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import BrandMark from '../../components/BrandMark.js';
 import Button from '../../components/Button.js';
+import Centred from '../../components/Centred.js';
 import KeyboardScroll from '../../components/KeyboardScroll.js';
 import LanguagePill from '../../components/LanguagePill.js';
 import Screen from '../../components/Screen.js';
@@ -18,7 +19,7 @@ const Welcome = () => {
   const { t } = useTranslation();
   const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
-    <View style={styles.welcome}>
+    <Centred style={styles.welcome}>
       <BrandMark size={isShort ? 64 : 132} />
       <AppText role="heading" variant="display" isCentered maxFontSizeMultiplier={1.2}>
         {t('auth.appName')}
@@ -26,7 +27,7 @@ const Welcome = () => {
       <AppText color={colors.textSecondary} isCentered style={styles.purpose}>
         {t('auth.purpose')}
       </AppText>
-    </View>
+    </Centred>
   );
 };
 
@@ -63,13 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   language: { alignSelf: 'flex-end' },
-  welcome: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.sm,
-    paddingBottom: space.lg,
-  },
+  welcome: { padding: 0, paddingBottom: space.lg },
   purpose: { width: '100%', paddingHorizontal: space.sm },
   actions: { paddingTop: space.md, paddingBottom: space.lg },
 });

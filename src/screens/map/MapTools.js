@@ -1,18 +1,13 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
-import { useBusyAction } from '../../components/use-busy-action.js';
-import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { useSetting } from '../settings/use-setting.js';
 import StylePicker from './StylePicker.js';
 
 const MapTools = () => {
   const { t } = useTranslation();
-  const { preferences } = useServices();
-  const showNearby = useAppStore('preferences', ({ settings }) => settings.showNearby);
+  const showNearby = useSetting('showNearby');
   const [isPickingStyle, setIsPickingStyle] = useState(false);
-  const [handleToggleNearby] = useBusyAction(() =>
-    preferences.changeSettings({ showNearby: !showNearby }),
-  );
   return (
     <>
       <IconButton
@@ -23,10 +18,10 @@ const MapTools = () => {
       />
       <IconButton
         variant="floating"
-        icon={showNearby ? 'people' : 'people-outline'}
+        icon={showNearby.value ? 'people' : 'people-outline'}
         label={t('map.tools.nearby')}
-        isOn={showNearby}
-        onPress={handleToggleNearby}
+        isOn={showNearby.value}
+        onPress={() => showNearby.onChange(!showNearby.value)}
       />
       <StylePicker visible={isPickingStyle} onClose={() => setIsPickingStyle(false)} />
     </>

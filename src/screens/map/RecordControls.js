@@ -3,12 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
-import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Dialog from '../../components/Dialog.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { colors, radii, space, textScales } from '../../config/theme.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
 import DockButton from './DockButton.js';
+import StopDialog from './StopDialog.js';
 import { unlessDenied } from './unless-denied.js';
 
 const BATTERY_NOTE = 'batteryNote';
@@ -45,12 +45,6 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
   const [handleMarker] = useBusyAction(async () => {
     onMarkerDropped(await recorder.dropMarker());
     toast.show(t('markers.saved'));
-  });
-
-  const [handleStop, isStopping] = useBusyAction(async () => {
-    const { trace, isDiscarded } = await recorder.stop().finally(closeDialog);
-    if (isDiscarded) toast.show(t('map.stop.discarded'));
-    if (trace) navigation.navigate('TraceDetail', { traceId: trace.id });
   });
 
   return (
@@ -91,13 +85,9 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
         onClose={closeDialog}
         footer={<Button label={t('map.battery.confirm')} onPress={closeDialog} />}
       />
-      <ConfirmDialog
+      <StopDialog
         visible={dialog === 'stop'}
-        title={t('map.stop.title')}
-        message={t('map.stop.message')}
-        confirmLabel={t('map.stop.confirm')}
-        isBusy={isStopping}
-        onConfirm={handleStop}
+        onSaved={({ id }) => navigation.navigate('TraceDetail', { traceId: id })}
         onClose={closeDialog}
       />
     </View>

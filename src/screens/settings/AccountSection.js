@@ -6,7 +6,7 @@ import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Row from '../../components/Row.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
-import { useFinishRecording } from '../auth/use-finish-recording.js';
+import { useFinishRecording } from '../map/use-finish-recording.js';
 import LocalOnlyBanner from './LocalOnlyBanner.js';
 import Section from './Section.js';
 import SyncStatus from './SyncStatus.js';

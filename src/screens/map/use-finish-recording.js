@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { useServices, useToast } from '../../context/ServicesContext.js';
 
-/** Stops the recording where Trace Detail cannot follow, and says what became of the trace. */
-export const useFinishRecording = () => {
+/** Stops the recording. A saved trace goes to `onSaved` or, without that, is told of in a toast. */
+export const useFinishRecording = (onSaved) => {
   const { t } = useTranslation();
   const { recorder } = useServices();
   const toast = useToast();
+  const handleSaved = onSaved ?? (() => toast.show(t('auth.recording.saved')));
   return async () => {
     const { trace, isDiscarded } = await recorder.stop();
     if (isDiscarded) toast.show(t('map.stop.discarded'));
-    if (trace) toast.show(t('auth.recording.saved'));
+    if (trace) handleSaved(trace);
   };
 };
