@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
+import { outlastDoubleTap } from '../../components/outlast-double-tap.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { colors, radii, space, textScales } from '../../config/theme.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
@@ -32,20 +33,22 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
   const { action, icon, iconColor } = MAIN_BUTTONS[status];
   const closeDialog = () => setDialog(null);
 
-  const switchState = async () => {
-    await recorder[action]();
-    if (action !== 'record') return;
-    onStarted();
+  const startTrace = async () => {
+    await outlastDoubleTap(recorder.record().then(onStarted));
     if (await preferences.hasSeen(BATTERY_NOTE)) return;
     setDialog('battery');
     await preferences.markSeen(BATTERY_NOTE);
   };
-  const [handleMain, isSwitching] = useBusyAction(unlessDenied(switchState));
 
-  const [handleMarker] = useBusyAction(async () => {
+  const [handleMain, isSwitching] = useBusyAction(
+    unlessDenied(action === 'record' ? startTrace : () => outlastDoubleTap(recorder[action]())),
+  );
+
+  const dropMarker = async () => {
     onMarkerDropped(await recorder.dropMarker());
     toast.show(t('markers.saved'));
-  });
+  };
+  const [handleMarker, isDropping] = useBusyAction(() => outlastDoubleTap(dropMarker()));
 
   return (
     <View style={styles.controls}>
@@ -53,7 +56,8 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
         <DockButton
           icon="flag"
           label={t('markers.drop')}
-          disabled={status === 'paused'}
+          aria-busy={isDropping}
+          disabled={status === 'paused' || isSwitching}
           onPress={handleMarker}
           style={[styles.side, styles.marker]}
         />
@@ -73,6 +77,7 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
           icon="stop"
           label={t('map.controls.stop')}
           color={colors.onCream}
+          disabled={isSwitching}
           onPress={() => setDialog('stop')}
           style={[styles.side, styles.stop]}
         />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import { outlastDoubleTap } from '../../components/outlast-double-tap.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { space } from '../../config/theme.js';
@@ -46,7 +47,8 @@ const EraseDialog = ({ zone, survey, onAnswered }) => {
 
   const [handleErase, isErasing] = useBusyAction(async () => {
     setFraction(0);
-    await zoneCleanup.erase(zone, { onProgress: setFraction });
+    // The next zone's question takes the place of this one.
+    await outlastDoubleTap(zoneCleanup.erase(zone, { onProgress: setFraction }));
     toast.show(t('zones.erase.done', { name: zone.name }));
     onAnswered(true);
   });

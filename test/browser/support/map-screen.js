@@ -1,7 +1,8 @@
 /** The Map screen's controls, in English. */
 export const mapScreen = ({ page, map }) => {
   const button = (name) => page.getByRole('button', { name, exact: true });
-  const tap = (name) => button(name).click();
+  // A busy button ignores taps.
+  const tap = (name) => button(name).and(page.locator(':not([aria-busy=true])')).click();
   return {
     button,
     tap,
