@@ -12,6 +12,34 @@ import TextField from './TextField.js';
 import { useBusyAction } from './use-busy-action.js';
 import Wrap from './Wrap.js';
 
+const MarkerFields = ({ details, onChange, onSubmit }) => {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        label={t('markers.note')}
+        hint={t('markers.noteHint')}
+        value={details.note}
+        returnKeyType="done"
+        onChangeText={(note) => onChange({ note })}
+        onSubmitEditing={onSubmit}
+      />
+      <Wrap role="radiogroup" aria-label={t('markers.kind')}>
+        {MARKER_PRESETS.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={t(`markers.presets.${preset}`)}
+            isSelected={preset === details.preset}
+            onPress={() => onChange({ preset: preset === details.preset ? null : preset })}
+            style={styles.preset}
+          />
+        ))}
+      </Wrap>
+    </>
+  );
+};
+
 const MarkerEditor = ({ traceId, marker, onClose }) => {
   const { t } = useTranslation();
   const { markers } = useServices();
@@ -37,73 +65,47 @@ const MarkerEditor = ({ traceId, marker, onClose }) => {
     onClose();
   });
 
-  if (isConfirmingDelete) {
-    return (
-      <Sheet
-        visible
-        title={t('markers.remove.title')}
-        onClose={onClose}
-        footer={
-          <ButtonRow>
-            <Button
-              variant="secondary"
-              label={t('common.cancel')}
-              onPress={() => setIsConfirmingDelete(false)}
-            />
-            <Button
-              variant="danger"
-              label={t('markers.remove.confirm')}
-              isBusy={isDeleting}
-              onPress={handleDelete}
-            />
-          </ButtonRow>
-        }
-      >
-        <AppText>{t('markers.remove.message')}</AppText>
-      </Sheet>
-    );
-  }
+  const editTitle =
+    marker.timeMs === null
+      ? t('markers.title')
+      : t('markers.titleWithTime', { time: format.time(marker.timeMs) });
+  const buttons = isConfirmingDelete ? (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        label={t('common.cancel')}
+        onPress={() => setIsConfirmingDelete(false)}
+      />
+      <Button
+        variant="danger"
+        label={t('markers.remove.confirm')}
+        isBusy={isDeleting}
+        onPress={handleDelete}
+      />
+    </ButtonRow>
+  ) : (
+    <ButtonRow>
+      <Button
+        variant="dangerOutline"
+        label={t('common.delete')}
+        onPress={() => setIsConfirmingDelete(true)}
+      />
+      <Button label={t('common.done')} isBusy={isSaving} onPress={handleDone} />
+    </ButtonRow>
+  );
 
   return (
     <Sheet
       visible
-      title={
-        marker.timeMs === null
-          ? t('markers.title')
-          : t('markers.titleWithTime', { time: format.time(marker.timeMs) })
-      }
+      title={isConfirmingDelete ? t('markers.remove.title') : editTitle}
+      footer={buttons}
       onClose={onClose}
-      footer={
-        <ButtonRow>
-          <Button
-            variant="dangerOutline"
-            label={t('common.delete')}
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-          <Button label={t('common.done')} isBusy={isSaving} onPress={handleDone} />
-        </ButtonRow>
-      }
     >
-      <TextField
-        label={t('markers.note')}
-        hint={t('markers.noteHint')}
-        value={details.note}
-        returnKeyType="done"
-        onChangeText={(note) => handleChange({ note })}
-        onSubmitEditing={handleDone}
-      />
-      <Wrap role="radiogroup" aria-label={t('markers.kind')}>
-        {MARKER_PRESETS.map((preset) => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={t(`markers.presets.${preset}`)}
-            isSelected={preset === details.preset}
-            onPress={() => handleChange({ preset: preset === details.preset ? null : preset })}
-            style={styles.preset}
-          />
-        ))}
-      </Wrap>
+      {isConfirmingDelete ? (
+        <AppText>{t('markers.remove.message')}</AppText>
+      ) : (
+        <MarkerFields details={details} onChange={handleChange} onSubmit={handleDone} />
+      )}
     </Sheet>
   );
 };

@@ -4,9 +4,9 @@ import AppText from './AppText.js';
 import Figure from './Figure.js';
 
 /** A figure over its label. In a `Wrap`, tiles form two columns, or one when text is large. */
-const StatTile = ({ label, value, isSmall, style }) => (
+const StatTile = ({ label, value, style }) => (
   <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
-    <Figure value={value} isSmall={isSmall} />
+    <Figure value={value} isSmall />
     <AppText variant="secondary">{label}</AppText>
   </View>
 );

@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { UPLOADABLE_VISIBILITIES } from '@treadline/contract/trace-details.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Row from '../../components/Row.js';
-import Sheet from '../../components/Sheet.js';
 import StatusChip from '../../components/StatusChip.js';
-import VisibilityPicker from '../../components/VisibilityPicker.js';
+import VisibilitySheet, { isRetired } from '../../components/VisibilitySheet.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import Section from './Section.js';
 import { useSetting } from './use-setting.js';
@@ -17,11 +15,6 @@ const PrivacySection = () => {
   const { value: visibility, onChange } = useSetting('defaultVisibility');
   const [isPicking, setIsPicking] = useState(false);
   const label = t('settings.privacy.defaultVisibility');
-
-  const handlePick = async (picked) => {
-    await onChange(picked);
-    setIsPicking(false);
-  };
 
   return (
     <Section title={t('settings.privacy.title')}>
@@ -39,19 +32,18 @@ const PrivacySection = () => {
         detail={t(`common.visibility.names.${visibility}`)}
         onPress={() => setIsPicking(true)}
       >
-        {!UPLOADABLE_VISIBILITIES.includes(visibility) && (
+        {isRetired(visibility) && (
           <StatusChip tone="warning" label={t('common.visibility.retired')} />
         )}
       </Row>
-      <Sheet visible={isPicking} title={label} onClose={() => setIsPicking(false)}>
-        <VisibilityPicker
-          label={label}
-          isLabelHidden
-          hint={t('settings.privacy.visibilityHint')}
-          value={visibility}
-          onChange={handlePick}
-        />
-      </Sheet>
+      <VisibilitySheet
+        visible={isPicking}
+        title={label}
+        hint={t('settings.privacy.visibilityHint')}
+        value={visibility}
+        onChange={onChange}
+        onClose={() => setIsPicking(false)}
+      />
     </Section>
   );
 };

@@ -16,7 +16,7 @@ const HeadlineFigures = ({ figures }) => {
   return (
     <Wrap>
       {tiles.map(([label, value]) => (
-        <StatTile key={label} label={label} value={value} isSmall style={styles.tile} />
+        <StatTile key={label} label={label} value={value} style={styles.tile} />
       ))}
     </Wrap>
   );

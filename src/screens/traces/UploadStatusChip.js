@@ -9,10 +9,10 @@ const LOOKS = {
   gone: { tone: 'warning', icon: 'cloud-offline-outline' },
 };
 
-const UploadStatusChip = ({ trace, style }) => {
+const UploadStatusChip = ({ trace }) => {
   const { t } = useTranslation();
   const status = trace.remoteStatus === 'gone' ? 'gone' : trace.uploadState;
-  return <StatusChip label={t(`traces.status.${status}`)} {...LOOKS[status]} style={style} />;
+  return <StatusChip label={t(`traces.status.${status}`)} {...LOOKS[status]} />;
 };
 
 export default UploadStatusChip;

@@ -6,9 +6,8 @@ import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import FieldNote from '../../../components/FieldNote.js';
 import Row from '../../../components/Row.js';
-import Sheet from '../../../components/Sheet.js';
 import TextField from '../../../components/TextField.js';
-import VisibilityPicker from '../../../components/VisibilityPicker.js';
+import VisibilitySheet from '../../../components/VisibilitySheet.js';
 import { colors, radii } from '../../../config/theme.js';
 import DescriptionField from '../DescriptionField.js';
 import Suggestions from '../Suggestions.js';
@@ -44,11 +43,6 @@ const DetailsForm = ({ trace, ref }) => {
       return faultyField === undefined;
     },
   }));
-
-  const handleVisibilityChange = (visibility) => {
-    change({ visibility });
-    setIsChoosingVisibility(false);
-  };
 
   return (
     <Card title={t('traces.form.title')}>
@@ -89,18 +83,14 @@ const DetailsForm = ({ trace, ref }) => {
         />
         <FieldNote error={errors.visibility} />
       </View>
-      <Sheet
+      <VisibilitySheet
         visible={isChoosingVisibility}
         title={t('common.visibility.label')}
+        value={fields.visibility}
+        error={errors.visibility}
+        onChange={(visibility) => change({ visibility })}
         onClose={() => setIsChoosingVisibility(false)}
-      >
-        <VisibilityPicker
-          isLabelHidden
-          value={fields.visibility}
-          error={errors.visibility}
-          onChange={handleVisibilityChange}
-        />
-      </Sheet>
+      />
     </Card>
   );
 };

@@ -7,8 +7,7 @@ import IconButton from '../../../components/IconButton.js';
 import TextField from '../../../components/TextField.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import { useServices } from '../../../context/ServicesContext.js';
-
-const MAX_NAME_LENGTH = 100;
+import { MAX_NAME_LENGTH } from '../../../rules/gpx/limits.js';
 
 /** A stray tap beside the dialog closes it but keeps what was typed; only Cancel discards that. */
 const RenameButton = ({ trace }) => {

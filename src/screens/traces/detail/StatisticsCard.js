@@ -19,7 +19,7 @@ const StatisticsCard = ({ trace }) => {
     <Card title={t('traces.figures.title')}>
       <Wrap>
         {tiles.map(([label, value]) => (
-          <StatTile key={label} label={label} value={value} isSmall />
+          <StatTile key={label} label={label} value={value} />
         ))}
       </Wrap>
     </Card>
