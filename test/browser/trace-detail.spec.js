@@ -132,6 +132,9 @@ test('a trim shows as it is made, cuts what is sent, and can be undone', async (
   await expect(wholeCount).toBeHidden();
   expect((await storedTrace(phone, trace)).trim).toBeNull();
   await expectAccessible(phone);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('dialog')).toContainText('This trim is not saved');
+  await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
 
   await expect(shown(page, /points are trimmed off/)).toBeVisible();

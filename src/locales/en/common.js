@@ -11,6 +11,7 @@ export default {
   percent: '{{percent}}%',
   language: 'Language',
   languages: { en: 'English', es: 'Español' },
+  discard: { title: 'Discard your changes?', stay: 'Keep editing', confirm: 'Discard' },
   number: {
     invalid: 'Enter a number, such as 25.',
     ambiguous: '“{{text}}” could be thousands or a decimal. Type {{whole}}, or use fewer decimals.',

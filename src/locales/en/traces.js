@@ -118,6 +118,7 @@ export default {
     reset: 'Reset',
     hint: 'Nothing is deleted. You can undo a trim at any time.',
     hintAfterUpload: 'Nothing is deleted, and the copy on OpenStreetMap does not change.',
+    unsaved: 'This trim is not saved, so uploads and shared files will not follow it.',
     note_one: '{{points}} point is trimmed off. It stays on this phone, drawn dashed.',
     note_other: '{{points}} points are trimmed off. They stay on this phone, drawn dashed.',
   },

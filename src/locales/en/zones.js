@@ -41,10 +41,7 @@ export default {
   discard: {
     newTitle: 'Discard this zone?',
     newMessage: 'It is not saved, so it does not protect this place yet.',
-    changesTitle: 'Discard your changes?',
     changesMessage: 'The zone will stay as it was.',
-    stay: 'Keep editing',
-    confirm: 'Discard',
   },
   erase: {
     title: 'Erase what this zone covers?',

@@ -11,6 +11,7 @@ export default {
   percent: '{{percent}} %',
   language: 'Idioma',
   languages: { en: 'English', es: 'Español' },
+  discard: { title: '¿Descartar los cambios?', stay: 'Seguir editando', confirm: 'Descartar' },
   number: {
     invalid: 'Escribe un número, por ejemplo 25.',
     ambiguous:

@@ -129,6 +129,7 @@ export default {
     reset: 'Restablecer',
     hint: 'No se borra nada. Puedes deshacer el recorte cuando quieras.',
     hintAfterUpload: 'No se borra nada, y la copia de OpenStreetMap no cambia.',
+    unsaved: 'Este recorte no está guardado, así que no se aplicará al subir ni al compartir.',
     note_one: '{{points}} punto recortado. Sigue en este teléfono, con línea discontinua.',
     note_many: '{{points}} puntos recortados. Siguen en este teléfono, con línea discontinua.',
     note_other: '{{points}} puntos recortados. Siguen en este teléfono, con línea discontinua.',

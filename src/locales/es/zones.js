@@ -42,10 +42,7 @@ export default {
   discard: {
     newTitle: '¿Descartar esta zona?',
     newMessage: 'No está guardada, así que aún no protege este lugar.',
-    changesTitle: '¿Descartar los cambios?',
     changesMessage: 'La zona se quedará como estaba.',
-    stay: 'Seguir editando',
-    confirm: 'Descartar',
   },
   erase: {
     title: '¿Borrar lo que cubre esta zona?',

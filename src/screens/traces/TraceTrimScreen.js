@@ -1,13 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
 import { useAsyncRead } from '../../components/use-async-read.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { useDiscardQuestion } from '../../components/use-discard-question.js';
 import { colors, column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { keptRange, rangeLength, wholeRange } from '../../rules/track/ranges.js';
@@ -27,7 +28,6 @@ const TraceTrim = ({ trace }) => {
   const { t } = useTranslation();
   const { review, traces } = useServices();
   const format = useFormat();
-  const navigation = useNavigation();
   const { height, fontScale } = useWindowDimensions();
   const [range, setRange] = useState(keptRange(trace));
 
@@ -37,9 +37,12 @@ const TraceTrim = ({ trace }) => {
   const { data: cut } = useCut(preview);
   const untrimmed = useAsyncRead(() => review.readFigures(trace, whole), [trace.trackKey]);
 
+  const { discardDialog, leave } = useDiscardQuestion(!shallow(range, keptRange(trace)), {
+    message: t('traces.trim.unsaved'),
+  });
   const [handleSave, isSaving] = useBusyAction(async () => {
     await traces.setTrim(trace.id, range);
-    navigation.goBack();
+    leave();
   });
 
   return (
@@ -91,6 +94,7 @@ const TraceTrim = ({ trace }) => {
           {trace.remoteId === null ? t('traces.trim.hint') : t('traces.trim.hintAfterUpload')}
         </AppText>
       </ScrollView>
+      {discardDialog}
     </Screen>
   );
 };

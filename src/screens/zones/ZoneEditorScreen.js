@@ -1,21 +1,20 @@
-import { usePreventRemove } from '@react-navigation/native';
 import {
   MAX_ZONE_NAME_LENGTH,
   ZONE_RADIUS_LIMITS_M,
   zoneFieldsSchema,
 } from '@treadline/contract/zone.js';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import Button from '../../components/Button.js';
-import ConfirmDialog from '../../components/ConfirmDialog.js';
 import KeyboardScroll from '../../components/KeyboardScroll.js';
 import NumberField from '../../components/NumberField.js';
 import Screen from '../../components/Screen.js';
 import SwitchRow from '../../components/SwitchRow.js';
 import TextField from '../../components/TextField.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { useDiscardQuestion } from '../../components/use-discard-question.js';
 import { colors, column, space } from '../../config/theme.js';
 import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
 import { AppError } from '../../rules/app-error.js';
@@ -35,7 +34,7 @@ const firstFreeName = (t, zones) => {
   }
 };
 
-const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
+const ZoneEditorScreen = ({ route: { params = {} } }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
@@ -46,16 +45,17 @@ const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
   const { draft, camera, isLocating, ...actions } = useZoneDraft(original, params);
   const { offerErase, eraseDialog } = useEraseOffer();
   const [isRadiusValid, setIsRadiusValid] = useState(true);
-  const [heldExit, setHeldExit] = useState(null);
-  const isSaved = useRef(false);
+  const [isSaved, setIsSaved] = useState(false);
   const isNameValid = zoneFieldsSchema.shape.name.safeParse(draft.name).success;
 
   // A new circle looks protective even before it is touched, so leaving it is a question too.
-  const isUnsaved = original ? !shallow(draft, original) : isPlaced(draft) || draft.name !== '';
-  usePreventRemove(isUnsaved, ({ data: { action } }) => {
-    if (isSaved.current) navigation.dispatch(action);
-    else setHeldExit(action);
-  });
+  const isChanged = original ? !shallow(draft, original) : isPlaced(draft) || draft.name !== '';
+  const { discardDialog, leave } = useDiscardQuestion(
+    isChanged && !isSaved,
+    original
+      ? { message: t('zones.discard.changesMessage') }
+      : { title: t('zones.discard.newTitle'), message: t('zones.discard.newMessage') },
+  );
 
   const [handleSave, isSaving] = useBusyAction(async () => {
     if (!isPlaced(draft)) throw new AppError('zones.editor.placeHint');
@@ -63,16 +63,11 @@ const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
     if (!isRadiusValid) throw new AppError('zones.editor.checkRadius');
     Keyboard.dismiss();
     const zone = await preferences.saveZone({ ...draft, name: draft.name.trim() || defaultName });
-    isSaved.current = true;
+    setIsSaved(true);
     const hasErased = coversNewGround(zone, original) && (await offerErase([zone]));
     if (!hasErased) toast.show(t('zones.editor.saved'));
-    if (navigation.isFocused()) navigation.goBack();
+    leave();
   });
-
-  const handleDiscard = () => {
-    setHeldExit(null);
-    navigation.dispatch(heldExit);
-  };
 
   return (
     <Screen
@@ -116,16 +111,7 @@ const ZoneEditorScreen = ({ navigation, route: { params = {} } }) => {
           onChange={(hasPublishingCircle) => actions.change({ hasPublishingCircle })}
         />
       </KeyboardScroll>
-      <ConfirmDialog
-        visible={heldExit !== null}
-        title={original ? t('zones.discard.changesTitle') : t('zones.discard.newTitle')}
-        message={original ? t('zones.discard.changesMessage') : t('zones.discard.newMessage')}
-        cancelLabel={t('zones.discard.stay')}
-        confirmLabel={t('zones.discard.confirm')}
-        isDestructive
-        onConfirm={handleDiscard}
-        onClose={() => setHeldExit(null)}
-      />
+      {discardDialog}
       {eraseDialog}
     </Screen>
   );
