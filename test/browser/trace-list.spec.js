@@ -103,6 +103,12 @@ test('several traces upload at once, and one failure does not stop the rest', as
     'Weekend survey',
   ]);
   await expectAccessible(phone);
+
+  await traceRows(page).first().click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog'), 'Delete').click();
+  await expect(traceRows(page)).toHaveCount(3);
+  await expect(shown(page, '1 trace was not uploaded')).toBeHidden();
 });
 
 test('going back ends a selection before it leaves the list', async ({ phone, page }) => {

@@ -42,7 +42,11 @@ const TracesScreen = ({ navigation }) => {
   usePreventRemove(isSelecting, () => setSelected(null));
 
   const handleOpen = useCallback(
-    ({ id }) => navigation.navigate('TraceDetail', { traceId: id }),
+    ({ id }) => {
+      // There it can be mended, uploaded or deleted, which would leave the report wrong.
+      setFailures((now) => now.filter(({ trace }) => trace.id !== id));
+      navigation.navigate('TraceDetail', { traceId: id });
+    },
     [navigation],
   );
   const handleToggle = useCallback((trace) => setSelected((now) => toggled(now, trace)), []);
