@@ -1,5 +1,6 @@
 // Draws the README's strip of screenshots, by using the app in the demo town.
 import path from 'node:path';
+import { tap } from '../../test/browser/support/controls.js';
 import { exportApp } from '../../test/browser/support/export-app.js';
 import { mapScreen } from '../../test/browser/support/map-screen.js';
 import { openPhone } from '../../test/browser/support/phone.js';
@@ -17,7 +18,7 @@ const TRACES = [
 ];
 
 const takeScreenshots = async (phone) => {
-  const { tap, recordFirstTrace } = mapScreen(phone);
+  const { recordFirstTrace } = mapScreen(phone);
   const shots = [];
   const shoot = async (name, landmark) => {
     await phone.page.getByText(landmark).filter({ visible: true }).first().waitFor();
@@ -30,11 +31,12 @@ const takeScreenshots = async (phone) => {
   await recordFirstTrace();
   await phone.walk(420);
   await shoot('map', 'Recording');
-  await tap('Traces');
+  await tap(phone.page, 'Traces');
   await shoot('traces', TRACES[0].name);
   await phone.page.getByText(TRACES[0].name).click();
   await shoot('trace-detail', /^Elevation .* to /);
-  for (const name of ['Back', 'Back', 'Zones', 'Add zone at my location']) await tap(name);
+  for (const name of ['Back', 'Back', 'Zones', 'Add zone at my location'])
+    await tap(phone.page, name);
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Home');
   await shoot('zone-editor', 'Tap the map to move the zone');
   return shots;

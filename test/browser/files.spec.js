@@ -1,10 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { gzipSync } from 'node:zlib';
 import { distanceM } from '../../src/rules/geo.js';
 import { gpxOf, readGpx, zipOf } from '../helpers/gpx-files.js';
 import { fixAt, ORIGIN, walk } from '../helpers/journey.js';
 import { seededPoints } from '../helpers/seeded-points.js';
-import { expect, test } from './support/fixtures.js';
+import { tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { receiveShared } from './support/traces.js';
 
 const HOME = { name: 'Home', ...ORIGIN, radiusM: 100 };
 const WALK_FROM_HOME = walk(0, 200, { segment: 0 });
@@ -12,8 +13,6 @@ const MARKERS = [
   fixAt(0, 0, { note: 'Front door' }),
   fixAt(150, 900, { preset: 'gate', note: 'Locked' }),
 ];
-
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 const addHome = (phone) =>
   phone.run(async ({ preferences, sync }, zone) => {
@@ -28,11 +27,6 @@ const pick = async (page, buttonName, name, content) => {
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
   });
-};
-
-const receiveShared = async (page, buttonName) => {
-  const [download] = await Promise.all([page.waitForEvent('download'), tap(page, buttonName)]);
-  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 };
 
 test('an import says what it added, left out or refused', async ({ phone, page }) => {
@@ -54,7 +48,7 @@ test('an import says what it added, left out or refused', async ({ phone, page }
   await expect(dialog).toContainText('1 point with no time was left out');
   await expect(dialog).toContainText('notes.gpx was not imported');
   await phone.screenshot('import-result');
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
   await tap(page, 'Close');
 
   await pick(page, 'Import GPX', 'ridge.gpx.gz', gzipSync(text));

@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures.js';
+import { button, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { mapScreen } from './support/map-screen.js';
 
 test.use({ phoneOptions: { viewport: { width: 320, height: 568 } } });
@@ -8,28 +9,28 @@ test('denied access disables Record, and "while using" is warned about', async (
   phone,
   page,
 }) => {
-  const { tap, button, status, recordFirstTrace } = mapScreen(phone);
-  await expect(button('Record')).toBeEnabled();
+  const { status, recordFirstTrace } = mapScreen(phone);
+  await expect(button(page, 'Record')).toBeEnabled();
   expect((await phone.read()).permission).toBe('undetermined');
   await phone.set({ promptAnswer: 'denied' });
-  await tap('Record');
+  await tap(page, 'Record');
   await expect(page.getByText('Location access is denied')).toBeVisible();
-  await expect(button('Record')).toBeDisabled();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expect(button(page, 'Record')).toBeDisabled();
+  await expectAccessible(phone);
 
-  await tap('Open settings');
+  await tap(page, 'Open settings');
   expect((await phone.read()).isInSettings).toBe(true);
   await phone.set({ permission: 'whileUsing', isBackground: false });
   const warning = page.getByText('Background recording will stop');
   await expect(warning).toBeVisible();
-  await tap('Dismiss');
+  await tap(page, 'Dismiss');
   await expect(warning).toBeHidden();
 
   await recordFirstTrace();
   await expect(status).toHaveText('Recording');
   await expect(warning).toBeVisible();
-  await expect(button('Stop')).toBeInViewport({ ratio: 1 });
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expect(button(page, 'Stop')).toBeInViewport({ ratio: 1 });
+  await expectAccessible(phone);
 });
 
 test('while nothing is being stored, the dashboard says why', async ({ phone }) => {
@@ -57,7 +58,7 @@ test('while nothing is being stored, the dashboard says why', async ({ phone }) 
     await phone.stand(2);
     await expect(dashboard).toContainText(reason);
   }
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
   // A browser's disk cannot be filled on demand; the recorder's own tests cause these for real.
   const faults = {
@@ -75,7 +76,7 @@ test('while nothing is being stored, the dashboard says why', async ({ phone }) 
 });
 
 test('a kill and a gap in the background are both explained', async ({ phone, page }) => {
-  const { tap, status, figure, recordFirstTrace } = mapScreen(phone);
+  const { status, figure, recordFirstTrace } = mapScreen(phone);
   await recordFirstTrace();
   await phone.walk(50);
   await phone.kill();
@@ -83,9 +84,9 @@ test('a kill and a gap in the background are both explained', async ({ phone, pa
   await expect(killedNotice).toBeVisible();
   await expect(status).toHaveText('Paused');
   await expect(figure('distance')).toContainText('0.05 km');
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
-  await tap('Resume');
+  await tap(page, 'Resume');
   await expect(killedNotice).toBeHidden();
   await phone.walk(50);
   await expect(figure('distance')).toContainText(/0\.(09|10) km/);
@@ -96,6 +97,6 @@ test('a kill and a gap in the background are both explained', async ({ phone, pa
   await phone.stand(3);
   await expect(page.getByText('No GPS for 5 minutes in the background')).toBeVisible();
   await expect(page.getByText(/battery settings/)).toBeVisible();
-  await tap('Dismiss');
+  await tap(page, 'Dismiss');
   await expect(page.getByText(/battery settings/)).toBeHidden();
 });

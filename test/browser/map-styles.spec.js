@@ -1,4 +1,5 @@
-import { expect, test } from './support/fixtures.js';
+import { radio, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { mapScreen } from './support/map-screen.js';
 
 const PROVIDER_STYLE = { version: 8, name: 'provider', sources: {}, layers: [] };
@@ -10,7 +11,7 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
   phone,
   page,
 }) => {
-  const { tap, drawn, recordFirstTrace } = mapScreen(phone);
+  const { recordFirstTrace } = mapScreen(phone);
   let answer = (route) => route.abort();
   await page.context().route(
     ({ hostname }) => hostname !== '127.0.0.1',
@@ -20,45 +21,45 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
   const expectPlainMap = async (reason) => {
     await expect(page.getByText(reason)).toBeVisible();
     await expect.poll(phone.map.styleId).toBe('plain');
-    await expect.poll(() => drawn('track-tail')).toHaveLength(1);
-    expect(await drawn('position')).toHaveLength(1);
+    await expect.poll(() => phone.map.drawn('track-tail')).toHaveLength(1);
+    expect(await phone.map.drawn('position')).toHaveLength(1);
   };
 
   await phone.signIn();
   await recordFirstTrace();
   await phone.walk(50);
-  await expect.poll(() => drawn('track-tail')).toHaveLength(1);
+  await expect.poll(() => phone.map.drawn('track-tail')).toHaveLength(1);
   await page.getByRole('link', { name: '© OpenStreetMap contributors' }).click();
   expect((await phone.read()).events).toEqual([
     { type: 'openUrl', value: 'https://www.openstreetmap.org/copyright' },
   ]);
 
-  await tap('Map style');
+  await tap(page, 'Map style');
   await expect(page.getByRole('radio')).toHaveCount(7);
-  await expect(page.getByRole('radio', { name: /OSM Raster/ })).toBeChecked();
-  await expect(page.getByRole('radio', { name: /Transport.*no key/ })).toBeDisabled();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expect(radio(page, /OSM Raster/)).toBeChecked();
+  await expect(radio(page, /Transport.*no key/)).toBeDisabled();
+  await expectAccessible(phone);
   await phone.screenshot('map-style-sheet');
-  await page.getByRole('radio', { name: /Carto Vector/ }).click();
+  await radio(page, /Carto Vector/).click();
   await expectPlainMap('Carto Vector did not load');
   await phone.screenshot('map-plain');
 
   answer = () => {};
-  await tap('Load it again');
+  await tap(page, 'Load it again');
   await expect(page.getByText('did not load')).toBeHidden();
   await expectPlainMap('Carto Vector did not load');
 
   answer = (route) => route.fulfill({ json: PROVIDER_STYLE });
-  await tap('Load it again');
+  await tap(page, 'Load it again');
   await expect.poll(phone.map.styleId).toBe('provider');
   await page.getByRole('link', { name: '© OpenStreetMap contributors · © CARTO' }).click();
   await page.getByRole('link', { name: '© CARTO', exact: true }).click();
   expect((await phone.read()).events.at(-1).value).toBe('https://carto.com/attributions');
-  await tap('Close');
+  await tap(page, 'Close');
 
   // Another device, whose build has the key, may choose this style.
   await phone.run(({ preferences }) => preferences.changeSettings({ mapStyle: 'topoRaster' }));
   await expectPlainMap('This build has no key for Topo Raster');
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
   await phone.screenshot('map-missing-key');
 });

@@ -1,7 +1,8 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { mapColors } from '../../src/config/theme.js';
 import { addSurveys } from '../helpers/busy-town.js';
-import { expect, test } from './support/fixtures.js';
+import { button, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const TOWN = [TOWN_CENTER.lon, TOWN_CENTER.lat];
 const WHOLE_TOWN = { center: TOWN, zoom: 13 };
@@ -10,7 +11,7 @@ const OPEN_COUNTRY = { center: [TOWN[0] + 1, TOWN[1]], zoom: 14 };
 test.use({ phoneOptions: { controls: { permission: 'always' } } });
 
 /** The geometries that layers of one type draw in one colour. */
-const drawn = async ({ map }, type, color) => {
+const drawnIn = async ({ map }, type, color) => {
   const [layers, sources] = [await map.layers(), await map.sources()];
   return layers
     .filter(({ paint }) => paint[`${type}-color`] === color)
@@ -19,19 +20,19 @@ const drawn = async ({ map }, type, color) => {
 };
 
 const greyPointCount = (phone) =>
-  expect.poll(async () => (await drawn(phone, 'circle', mapColors.publicPoint)).length);
+  expect.poll(async () => (await drawnIn(phone, 'circle', mapColors.publicPoint)).length);
 
 const highlighted = (phone) =>
   expect.poll(async () => ({
-    hasLine: (await drawn(phone, 'line', mapColors.highlight)).length > 0,
-    hasDots: (await drawn(phone, 'circle', mapColors.highlight)).length > 0,
+    hasLine: (await drawnIn(phone, 'line', mapColors.highlight)).length > 0,
+    hasDots: (await drawnIn(phone, 'circle', mapColors.highlight)).length > 0,
   }));
 
 const openNearby = async (phone, view) => {
   await phone.signIn();
   await phone.map.settle();
   await phone.map.panTo(view);
-  await phone.page.getByRole('button', { name: 'Nearby', exact: true }).click();
+  await tap(phone.page, 'Nearby');
   await expect(
     phone.page.getByRole('heading', { name: 'Nearby traces', exact: true }),
   ).toBeVisible();
@@ -79,7 +80,7 @@ test('a row highlights its trace and offers its page; anonymous points are never
   await expect(shops).toContainText(/1\.[89]\d km in this area/);
   await shops.click();
   await highlighted(phone).toEqual({ hasLine: true, hasDots: false });
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
   await page.getByRole('link', { name: 'View on OpenStreetMap' }).click();
   const { value: url } = (await phone.read()).events.findLast(({ type }) => type === 'openUrl');
@@ -99,15 +100,15 @@ test('a partial picture says so, and Load more completes it', async ({ phone, pa
   expect(servers.osm.count('trackpoints')).toBe(3);
 
   await phone.set({ isOffline: true });
-  await page.getByRole('button', { name: 'Load more' }).click();
+  await tap(page, 'Load more');
   await expect(page.getByText('No connection')).toBeVisible();
   await greyPointCount(phone).toBe(15_000);
 
   await phone.set({ isOffline: false });
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await tap(page, 'Retry');
   await expect(page.getByText(/^All [\d,]+ points loaded$/)).toBeVisible();
   await greyPointCount(phone).toBeGreaterThan(15_000);
-  await expect(page.getByRole('button', { name: 'Load more' })).toBeHidden();
+  await expect(button(page, 'Load more')).toBeHidden();
 });
 
 test('too wide, loading, failed and empty each say what to do', async ({
@@ -119,19 +120,19 @@ test('too wide, loading, failed and empty each say what to do', async ({
   await expect(page.getByRole('heading', { name: 'Zoom in to load traces' })).toBeVisible();
 
   const outage = servers.osm.fault('trackpoints', 'status', { status: 500 });
-  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await tap(page, 'Zoom in');
   await expect(page.getByText('OpenStreetMap is not answering.')).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
   outage.release();
 
   const queue = servers.osm.fault('trackpoints', 'hold');
-  await page.getByRole('button', { name: 'Retry' }).click();
+  await tap(page, 'Retry');
   await expect(page.getByText('Loading nearby traces…')).toBeVisible();
   queue.release();
   await expect(page.getByText('Cycle lanes and one-way streets')).toBeVisible();
 
   await phone.map.panTo(OPEN_COUNTRY);
   await expect(page.getByRole('heading', { name: 'No public traces here' })).toBeVisible();
-  await page.getByRole('button', { name: 'Centre on me' }).click();
+  await tap(page, 'Centre on me');
   await expect(page.getByText('Cycle lanes and one-way streets')).toBeVisible();
 });

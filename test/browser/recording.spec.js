@@ -1,21 +1,21 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { distanceM } from '../../src/rules/geo.js';
+import { field, radio, tap } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { mapScreen } from './support/map-screen.js';
 
 const expectFigure = (phone, name, label) =>
   expect(mapScreen(phone).figure(name)).toHaveAccessibleName(label);
 
-const inSettings = async (phone, change) => {
-  const { tap } = mapScreen(phone);
-  await tap('Settings');
+const inSettings = async ({ page }, change) => {
+  await tap(page, 'Settings');
   await change();
-  await tap('Back');
+  await tap(page, 'Back');
 };
 
 const typeSetting = async (phone, { label, name, value }) => {
   const { page, run } = phone;
-  await inSettings(phone, () => page.getByRole('textbox', { name: label }).fill(String(value)));
+  await inSettings(phone, () => field(page, label).fill(String(value)));
   await expect
     .poll(() => run(({ preferences }) => preferences.state.getState().settings))
     .toMatchObject({ [name]: value });
@@ -50,7 +50,7 @@ test('acceptance check 3: Imperial units', async ({ phone, page }) => {
   await expectFigure(phone, 'distance', /^Distance: 0\.4[89] km$/);
   const storedBefore = await storedPoints(phone);
 
-  await inSettings(phone, () => page.getByRole('radio', { name: 'Imperial' }).click());
+  await inSettings(phone, () => radio(page, 'Imperial').click());
 
   const elevationFt = Math.round((await phone.read()).place.ele * 3.28084);
   await expectFigure(phone, 'distance', 'Distance: 0.30 mi');
@@ -61,14 +61,14 @@ test('acceptance check 3: Imperial units', async ({ phone, page }) => {
 });
 
 test('acceptance check 4: Exclusion zone', async ({ phone, page }) => {
-  const { tap, status, recordFirstTrace } = mapScreen(phone);
-  await tap('Zones');
-  await tap('Add zone at my location');
+  const { status, recordFirstTrace } = mapScreen(phone);
+  await tap(page, 'Zones');
+  await tap(page, 'Add zone at my location');
   await expect(page.getByText('Tap the map to move the zone')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Radius' }).fill('200');
-  await tap('Save');
+  await field(page, 'Radius').fill('200');
+  await tap(page, 'Save');
   await expect(page.getByText('200 m radius')).toBeVisible();
-  await tap('Back');
+  await tap(page, 'Back');
 
   await recordFirstTrace();
   await phone.walk(150);
@@ -127,7 +127,7 @@ test('acceptance check 6: Accuracy filter', async ({ phone, page }) => {
 });
 
 test('a killed app reopens its trace as paused, with every point', async ({ phone, page }) => {
-  const { tap, status, recordFirstTrace } = mapScreen(phone);
+  const { status, recordFirstTrace } = mapScreen(phone);
   await recordFirstTrace();
   await phone.walk(100);
   const beforeKill = await storedPoints(phone);
@@ -137,7 +137,7 @@ test('a killed app reopens its trace as paused, with every point', async ({ phon
   await expect(status).toContainText('Paused');
   expect(await storedPoints(phone)).toEqual(beforeKill);
 
-  await tap('Resume');
+  await tap(page, 'Resume');
   await expect(status).toContainText('Recording');
   await phone.walk(100);
   const points = await storedPoints(phone);

@@ -1,16 +1,14 @@
-import { expect, test } from './support/fixtures.js';
-import { button } from './support/traces.js';
-
-const radio = (page, name) => page.getByRole('radio', { name });
+import { field, radio, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const readServer = async (servers) => {
   const headers = { Authorization: `Bearer ${(await servers.signIn('alice')).accessToken}` };
   return (await fetch(`${servers.backendUrl}/sync`, { headers })).json();
 };
 
-const type = async (field, text) => {
-  await field.fill(text);
-  await field.blur();
+const type = async (input, text) => {
+  await input.fill(text);
+  await input.blur();
 };
 
 test('acceptance check 10: Settings sync', async ({ newPhone, servers }) => {
@@ -19,7 +17,7 @@ test('acceptance check 10: Settings sync', async ({ newPhone, servers }) => {
   await expect.poll(second.map.styleId).toBe('osmRaster');
 
   await first.signIn();
-  await button(first.page, 'Map style').click();
+  await tap(first.page, 'Map style');
   await radio(first.page, /OpenTopoMap/).click();
   await expect.poll(async () => (await readServer(servers)).settings.mapStyle).toBe('openTopo');
 
@@ -33,22 +31,21 @@ test('every setting is kept within its limits, in the user’s units, and synced
   servers,
 }) => {
   await phone.signIn();
-  await button(page, 'Settings').click();
-  const field = (name) => page.getByRole('textbox', { name });
+  await tap(page, 'Settings');
 
-  await type(field('Distance between points'), '101');
+  await type(field(page, 'Distance between points'), '101');
   await expect(page.getByText(/Enter a number from 1 to 100.m/)).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
-  await type(field('Distance between points'), '10,2');
+  await expectAccessible(phone);
+  await type(field(page, 'Distance between points'), '10,2');
   await radio(page, /Imperial/).click();
-  await expect(field('Distance between points')).toHaveValue('33');
-  await type(field('Accuracy filter'), '66');
+  await expect(field(page, 'Distance between points')).toHaveValue('33');
+  await type(field(page, 'Accuracy filter'), '66');
   await radio(page, 'Time').click();
-  await type(field('Time between points'), '60');
+  await type(field(page, 'Time between points'), '60');
   await page.getByRole('switch', { name: /Public points/ }).click();
-  await button(page, /Default visibility/).click();
+  await tap(page, /Default visibility/);
   await expect(radio(page, /Identifiable/)).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
   await radio(page, /Identifiable/).click();
 
   await expect
@@ -64,9 +61,9 @@ test('every setting is kept within its limits, in the user’s units, and synced
     });
 
   await radio(page, 'Español').click();
-  await button(page, /Acerca de/).click();
+  await tap(page, /Acerca de/);
   await expect(page.getByText(/No está afiliada a la Fundación OpenStreetMap/)).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 });
 
 test('offline, the app launches, keeps a change and says why it is not synced', async ({
@@ -75,7 +72,7 @@ test('offline, the app launches, keeps a change and says why it is not synced', 
   servers,
 }) => {
   await phone.signIn();
-  await button(page, 'Settings').click();
+  await tap(page, 'Settings');
   const status = page.getByTestId('sync-status');
   await expect(status).toContainText('Last synced');
   await phone.set({ isOffline: true });
@@ -83,12 +80,12 @@ test('offline, the app launches, keeps a change and says why it is not synced', 
   await expect(status).toContainText('No connection');
 
   await phone.kill();
-  await button(page, 'Settings').click();
+  await tap(page, 'Settings');
   await expect(radio(page, /Imperial/)).toBeChecked();
   await expect(status).toContainText(/Not synced.*No connection.*1 change is waiting.*Last synced/);
 
   await phone.set({ isOffline: false });
-  await button(page, 'Sync now').click();
+  await tap(page, 'Sync now');
   await expect(status).toContainText('Settings and zones synced');
   expect((await readServer(servers)).settings.units).toBe('imperial');
 });
@@ -107,25 +104,25 @@ test('signing out and deleting server data both keep what is on the phone', asyn
   });
   await phone.walk(50);
 
-  await button(page, 'Settings').click();
-  await button(page, 'Sign out').click();
+  await tap(page, 'Settings');
+  await tap(page, 'Sign out');
   await expect(dialog).toContainText('stops the trace that you are recording');
-  expect(await phone.accessibilityFaults()).toEqual([]);
-  await button(dialog, 'Sign out').click();
+  await expectAccessible(phone);
+  await tap(dialog, 'Sign out');
 
   await phone.signIn();
   expect(await serverZones()).toHaveLength(1);
-  await button(page, 'Settings').click();
-  await button(page, 'Delete my server data').click();
+  await tap(page, 'Settings');
+  await tap(page, 'Delete my server data');
   await expect(dialog).toContainText('signs you out on every device');
-  expect(await phone.accessibilityFaults()).toEqual([]);
-  await button(dialog, 'Delete').click();
+  await expectAccessible(phone);
+  await tap(dialog, 'Delete');
 
   await phone.signIn();
-  await button(page, 'Zones').click();
+  await tap(page, 'Zones');
   await expect(page.getByText(/only on this phone/)).toBeVisible();
   expect(await serverZones()).toEqual([]);
   expect(await phone.run(({ traces }) => traces.list())).toHaveLength(1);
-  await button(page, 'Sync them again').click();
+  await tap(page, 'Sync them again');
   await expect.poll(serverZones).toHaveLength(1);
 });

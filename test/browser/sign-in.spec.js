@@ -1,6 +1,6 @@
-import { expect, test } from './support/fixtures.js';
+import { button, radio, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { answerLoginPopup } from './support/phone.js';
-import { button } from './support/traces.js';
 
 const NO_TRACES = 'No traces yet; tap Record on the map';
 
@@ -9,11 +9,11 @@ const signInButton = (page) => button(page, 'Sign in with map account');
 test('acceptance check 1: Sign in', async ({ phone, page }) => {
   await expect(page.getByText(/drain the battery heavily/)).toBeVisible();
   await expect(button(page, 'Record')).toHaveCount(0);
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
   await answerLoginPopup(signInButton(page), 'Continue as alice');
   await expect(button(page, 'Record')).toBeVisible();
-  await button(page, 'Traces').click();
+  await tap(page, 'Traces');
   await expect(page.getByText(NO_TRACES)).toBeVisible();
 });
 
@@ -46,7 +46,7 @@ test('each way that signing in fails leaves the user there with a toast', async 
 test("the language starts as the phone's, and a choice is remembered", async ({ newPhone }) => {
   const { page, kill } = await newPhone({ locale: 'es-MX' });
   await expect(page.getByRole('button', { name: /^Iniciar sesión/ })).toBeVisible();
-  await page.getByRole('radio', { name: 'English' }).click();
+  await radio(page, 'English').click();
   await expect(signInButton(page)).toBeVisible();
   await kill();
   await expect(signInButton(page)).toBeVisible();
@@ -67,9 +67,9 @@ test('a rejected token leads to Sign-in while the recording goes on, for its own
   await expect(page.getByText('Your session has ended', { exact: true })).toBeVisible();
   await phone.walk(150);
   await expect(page.getByText(/^0\.(19|20).km · \d+ points$/)).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
-  await button(page, 'Stop').click();
-  await button(page, 'Stop and save').click();
+  await expectAccessible(phone);
+  await tap(page, 'Stop');
+  await tap(page, 'Stop and save');
   await expect(page.getByTestId('toast')).toContainText('Trace saved');
 
   await phone.signIn('bob');

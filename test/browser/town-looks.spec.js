@@ -1,6 +1,7 @@
 import { MAP_STYLE_IDS } from '@treadline/contract/settings.js';
 import { LOOKS } from '../../dev/town/looks.js';
 import english from '../../src/locales/en/map.js';
+import { radio, tap } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 
 const MAP_AREA = { x: 0, y: 150, width: 320, height: 420 };
@@ -30,8 +31,8 @@ test('the seven looks draw the town offline, and differ', async ({ phone, page }
   const drawn = [];
 
   for (const id of MAP_STYLE_IDS) {
-    await page.getByRole('button', { name: 'Map style' }).click();
-    await page.getByRole('radio', { name: english.styles.names[id] }).click();
+    await tap(page, 'Map style');
+    await radio(page, english.styles.names[id]).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect.poll(phone.map.styleId).toBe(id);
     await phone.map.settle();

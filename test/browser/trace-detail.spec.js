@@ -1,17 +1,13 @@
 import { distanceM } from '../../src/rules/geo.js';
 import { seededPoints } from '../helpers/seeded-points.js';
-import { expect, test } from './support/fixtures.js';
+import { button, field, shown, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { townPoints } from './support/town-trace.js';
 import {
-  button,
   chart,
-  drawn,
-  expectAccessible,
-  field,
   onlyUpload,
   openDetail,
   sharedGpx,
-  shown,
   storedTrace,
   timesOf,
   traceRows,
@@ -26,15 +22,15 @@ const metresFrom =
 
 test('acceptance check 11: Delete', async ({ phone, page, servers }) => {
   await openDetail(phone, { description: 'Towpath' }, { seed: 2, name: 'Another walk' });
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await onlyUpload(page, servers.osm);
   const dialog = page.getByRole('dialog');
 
-  await button(page, 'Delete').click();
+  await tap(page, 'Delete');
   await expect(dialog).toContainText('online copy');
   await expect(dialog).toContainText('Uploaded copies must be removed on the OpenStreetMap site');
   await expectAccessible(phone);
-  await button(dialog, 'Delete').click();
+  await tap(dialog, 'Delete');
 
   await expect(traceRows(page)).toHaveText([/Another walk/]);
   expect(servers.osm.uploads[0].status).toBe('imported');
@@ -47,25 +43,25 @@ test('a new name, and details typed or taken from chips, outlive a kill', async 
   const earlier = { seed: 0, name: 'Earlier', description: 'Park paths', tags: ['Lake District'] };
   await openDetail(phone, {}, earlier);
 
-  await button(page, 'Rename').click();
+  await tap(page, 'Rename');
   await field(page, 'Name').fill(' ');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(shown(page, 'Enter a name.')).toBeVisible();
   await expectAccessible(phone);
   await field(page, 'Name').fill('Mill <Lane> & weir');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByRole('heading', { name: 'Mill <Lane> & weir' })).toBeVisible();
   // A dialog holds the focus until it has faded out.
   await expect(field(page, 'Name')).toBeHidden();
 
-  await button(page, 'Park paths').click();
+  await tap(page, 'Park paths');
   await field(page, 'Tags').pressSequentially(' a, ,b,a ');
   await expect(field(page, 'Tags')).toHaveValue(' a, ,b,a ');
-  await button(page, 'Lake District').click();
+  await tap(page, 'Lake District');
   await phone.run(({ traces }) => traces.list());
 
   await phone.kill();
-  await button(page, 'Traces').click();
+  await tap(page, 'Traces');
   await traceRows(page).filter({ hasText: 'Mill <Lane> & weir' }).click();
   await expect(field(page, 'Description')).toHaveValue('Park paths');
   await expect(field(page, 'Tags')).toHaveValue('a, b, Lake District');
@@ -82,7 +78,7 @@ test('on a small phone, dragging along the chart moves a dot on the map above it
   await expect(page.getByLabel('Map of the trace')).toBeInViewport({ ratio: 1 });
   const { x, y, width, height } = await chart(page).boundingBox();
   const dotFromM = async (place) =>
-    (await drawn(phone, 'chart-dot')).map(metresFrom(place))[0] ?? Infinity;
+    (await phone.map.drawn('chart-dot')).map(metresFrom(place))[0] ?? Infinity;
 
   await page.mouse.click(x + width / 2, y + height - 20);
   await expect(chart(page)).toHaveAttribute('aria-valuetext', /^\d+ m at 0\.7\d km$/);
@@ -102,17 +98,18 @@ test('a long trace keeps its peak in the chart, and its detail when zoomed in', 
   const points = [...seededPoints(20_000)];
   const detour = Object.assign(points[12_345], { ele: 2500, lat: points[12_345].lat + 0.0001 });
   await openDetail(phone, { points });
+  const trackPositions = async () => (await phone.map.drawn('track')).flat(2);
   await expect(chart(page)).toHaveAccessibleName(/highest 2,500 m/);
-  await expect.poll(() => drawn(phone, 'track')).not.toEqual([]);
-  expect((await drawn(phone, 'track')).length).toBeLessThan(points.length / 4);
+  await expect.poll(() => trackPositions()).not.toEqual([]);
+  expect((await trackPositions()).length).toBeLessThan(points.length / 4);
   const overview = await phone.map.view();
 
   await phone.map.panTo({ center: [detour.lon, detour.lat], zoom: 19 });
   await expect
-    .poll(async () => Math.min(...(await drawn(phone, 'track')).map(metresFrom(detour))))
+    .poll(async () => Math.min(...(await trackPositions()).map(metresFrom(detour))))
     .toBeLessThan(0.2);
 
-  await button(page, 'Show the whole trace').click();
+  await tap(page, 'Show the whole trace');
   await expect.poll(async () => (await phone.map.view()).zoom).toBeCloseTo(overview.zoom, 1);
 });
 
@@ -125,17 +122,17 @@ test('a trim shows as it is made, cuts what is sent, and can be undone', async (
   const trace = await openDetail(phone, { points, description: 'Towpath' });
   const wholeCount = figure(page, `Points: ${points.length}`);
 
-  await button(page, 'Trim').click();
+  await tap(page, 'Trim');
   await page.getByRole('slider', { name: 'Start' }).click({ position: { x: 80, y: 22 } });
   await button(page, 'End: a little earlier').dblclick();
-  await expect.poll(() => drawn(phone, 'trimmed')).not.toEqual([]);
+  await expect.poll(() => phone.map.drawn('trimmed')).not.toEqual([]);
   await expect(wholeCount).toBeHidden();
   expect((await storedTrace(phone, trace)).trim).toBeNull();
   await expectAccessible(phone);
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await expect(page.getByRole('dialog')).toContainText('This trim is not saved');
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save');
 
   await expect(shown(page, /points are trimmed off/)).toBeVisible();
   const { fromSeq } = (await storedTrace(phone, trace)).trim;
@@ -143,12 +140,12 @@ test('a trim shows as it is made, cuts what is sent, and can be undone', async (
   expect(fromSeq).toBeGreaterThan(points.length / 10);
   await expect(figure(page, `Points: ${kept.length}`)).toBeVisible();
   expect((await sharedGpx(page)).match(/<trkpt/g)).toHaveLength(kept.length);
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   expect(timesOf((await onlyUpload(page, servers.osm)).points)).toEqual(timesOf(kept));
 
-  await button(page, 'Trim').click();
-  await button(page, 'Reset').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Trim');
+  await tap(page, 'Reset');
+  await tap(page, 'Save');
   await expect(button(page, 'Share')).toBeVisible();
   await expect(wholeCount).toBeVisible();
 });
@@ -161,18 +158,18 @@ test('markers are edited from the map or the list, and go into a shared file', a
   const gate = { ...points[30], preset: 'gate', note: '' };
   const bench = { ...points[100], preset: 'bench', note: '' };
   await openDetail(phone, { points, markers: [gate, bench] });
-  await expect.poll(() => drawn(phone, 'markers')).toHaveLength(2);
+  await expect.poll(() => phone.map.drawn('markers')).toHaveLength(2);
   await phone.map.settle();
 
   await phone.map.press(gate);
   await field(page, 'Note').fill('Locked');
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect(page.getByRole('button', { name: /^Gate.*Locked/ })).toBeVisible();
 
   await page.getByRole('button', { name: /^Bench/ }).click();
-  await button(page.getByRole('dialog'), 'Delete').click();
-  await button(page, 'Delete marker').click();
-  await expect.poll(() => drawn(phone, 'markers')).toHaveLength(1);
+  await tap(page.getByRole('dialog'), 'Delete');
+  await tap(page, 'Delete marker');
+  await expect.poll(() => phone.map.drawn('markers')).toHaveLength(1);
   await expectAccessible(phone);
 
   const gpx = await sharedGpx(page);

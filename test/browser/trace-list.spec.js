@@ -1,5 +1,6 @@
-import { expect, test } from './support/fixtures.js';
-import { button, expectAccessible, field, openList, shown, traceRows } from './support/traces.js';
+import { button, field, shown, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { openList, traceRows } from './support/traces.js';
 
 const CANAL = {
   seed: 1,
@@ -23,7 +24,7 @@ test('the empty list says what to do, and leads to the map', async ({ phone, pag
   await expect(page.getByRole('button', { name: /^Import/ })).toBeVisible();
   await expectAccessible(phone);
 
-  await button(page, 'Open the map').click();
+  await tap(page, 'Open the map');
   await expect(button(page, 'Record')).toBeVisible();
 });
 
@@ -53,7 +54,7 @@ test('traces are listed newest first, and can be searched and filtered', async (
   await expect(shown(page, 'No traces match')).toBeVisible();
   await expect(search).toBeFocused();
 
-  await button(page, 'Clear search').click();
+  await tap(page, 'Clear search');
   await page.getByRole('checkbox', { name: 'Not uploaded' }).click();
   await expect(traceRows(page)).toHaveText([/Quarry/, /Ávila/]);
 });
@@ -81,7 +82,7 @@ test('several traces upload at once, and one failure does not stop the rest', as
   servers,
 }) => {
   await openList(phone, CANAL, AVILA, QUARRY, { seed: 4, name: 'Orchard', visibility: 'private' });
-  await button(page, 'Select').click();
+  await tap(page, 'Select');
   await expect(traceRows(page)).toHaveText([/Orchard/, /Quarry/, /Ávila/]);
   await expect(button(page, 'Upload')).toBeDisabled();
   for (const row of await traceRows(page).all()) await row.check();
@@ -89,11 +90,11 @@ test('several traces upload at once, and one failure does not stop the rest', as
   await expect(button(page, 'Protect')).toBeVisible();
   await expectAccessible(phone);
 
-  await button(page, 'Upload 3 traces').click();
+  await tap(page, 'Upload 3 traces');
   await expect(page.getByRole('dialog')).toContainText('2 selected traces have no description');
   await expectAccessible(phone);
   await field(page, 'Description').fill('Weekend survey');
-  await button(page, 'Save and upload').click();
+  await tap(page, 'Save and upload');
 
   await expect(shown(page, '1 trace was not uploaded')).toBeVisible();
   await expect(shown(page, /^Orchard: OpenStreetMap has retired this visibility/)).toBeVisible();
@@ -105,19 +106,19 @@ test('several traces upload at once, and one failure does not stop the rest', as
   await expectAccessible(phone);
 
   await traceRows(page).first().click();
-  await button(page, 'Delete').click();
-  await button(page.getByRole('dialog'), 'Delete').click();
+  await tap(page, 'Delete');
+  await tap(page.getByRole('dialog'), 'Delete');
   await expect(traceRows(page)).toHaveCount(3);
   await expect(shown(page, '1 trace was not uploaded')).toBeHidden();
 });
 
 test('going back ends a selection before it leaves the list', async ({ phone, page }) => {
   await openList(phone, CANAL);
-  await button(page, 'Select').click();
+  await tap(page, 'Select');
   await expect(shown(page, 'Every trace is uploaded')).toBeVisible();
 
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await expect(traceRows(page)).toBeVisible();
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await expect(button(page, 'Record')).toBeVisible();
 });

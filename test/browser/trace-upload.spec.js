@@ -1,17 +1,9 @@
 import { distanceM } from '../../src/rules/geo.js';
-import { expect, test } from './support/fixtures.js';
+import { button, field, radio, shown, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
+import { mapScreen } from './support/map-screen.js';
 import { townPoints } from './support/town-trace.js';
-import {
-  button,
-  drawn,
-  expectAccessible,
-  field,
-  onlyUpload,
-  openDetail,
-  shown,
-  storedTrace,
-  traceRows,
-} from './support/traces.js';
+import { onlyUpload, openDetail, storedTrace, traceRows } from './support/traces.js';
 
 const EXPOSED_ENDS = 'This trace’s start and end will be published.';
 
@@ -19,7 +11,7 @@ test('acceptance check 7: Upload blocked', async ({ phone, page, servers }) => {
   const trace = await openDetail(phone);
   await expect(shown(page, 'Description required')).toBeHidden();
 
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
 
   await expect(shown(page, 'Description required')).toBeInViewport();
   await expect(field(page, 'Description')).toBeFocused();
@@ -30,15 +22,14 @@ test('acceptance check 7: Upload blocked', async ({ phone, page, servers }) => {
 
 test('acceptance check 8: Offline upload', async ({ phone, page, servers }) => {
   await phone.signIn();
-  await button(page, 'Record').click();
-  await page.getByRole('dialog').getByRole('button').last().click();
+  await mapScreen(phone).recordFirstTrace();
   await phone.walk(200);
-  await button(page, 'Stop').click();
-  await page.getByRole('dialog').getByRole('button', { name: /^Stop/ }).click();
+  await tap(page, 'Stop');
+  await tap(page, 'Stop and save');
   await field(page, 'Description').fill('High Street');
 
   await phone.set({ isOffline: true });
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await expect(shown(page, 'Failed')).toBeVisible();
   await expect(shown(page, 'No connection')).toBeInViewport();
   await expectAccessible(phone);
@@ -67,19 +58,19 @@ test('a refused tag or a retired visibility sends nothing, and asks', async ({
   await openDetail(phone, { description: 'Fell path', visibility: 'private' });
   await field(page, 'Tags').fill('St. Ives');
   await expect(shown(page, 'OpenStreetMap does not allow “.” in a tag.')).toBeVisible();
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await expect(field(page, 'Tags')).toBeFocused();
 
   await field(page, 'Tags').fill('Lake District');
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await expect(page.getByRole('dialog')).toContainText('Choose Trackable or Identifiable');
-  await expect(page.getByRole('radio', { name: /^Private/ })).toBeChecked();
+  await expect(radio(page, /^Private/)).toBeChecked();
   await expectAccessible(phone);
-  await page.getByRole('radio', { name: /^Identifiable/ }).click();
+  await radio(page, /^Identifiable/).click();
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(servers.osm.count('upload')).toBe(0);
 
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   const { tags, visibility } = await onlyUpload(page, servers.osm);
   expect([tags, visibility]).toEqual([['Lake District'], 'identifiable']);
 });
@@ -92,7 +83,7 @@ test('an upload shows progress, then processing, published and gone', async ({
   const { osm } = servers;
   await openDetail(phone, { description: 'Towpath' });
   const slowReply = osm.fault('upload', 'holdReply');
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await slowReply.held(1);
   await expect(page.getByRole('progressbar', { name: 'Waiting for OpenStreetMap' })).toBeVisible();
   await expect(button(page, 'Delete')).toBeDisabled();
@@ -111,7 +102,7 @@ test('an upload shows progress, then processing, published and gone', async ({
   await expectAccessible(phone);
 
   osm.deleteTrace(id);
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await traceRows(page).click();
   await expect(shown(page, `Trace ${id} is no longer on OpenStreetMap`)).toBeVisible();
   await expect(button(page, 'Upload')).toBeHidden();
@@ -126,18 +117,18 @@ test('one tap protects the ends of a trace for a user with no zones', async ({
   await openDetail(phone, { points, description: 'Commute' });
   await expect(shown(page, EXPOSED_ENDS)).toBeInViewport();
 
-  await button(page, 'Protect').click();
+  await tap(page, 'Protect');
   for (const end of ['Start', 'End']) {
-    await button(page.getByRole('dialog').filter({ hasText: `“${end} (` }), 'Keep').click();
+    await tap(page.getByRole('dialog').filter({ hasText: `“${end} (` }), 'Keep');
   }
 
   await expect(shown(page, EXPOSED_ENDS)).toBeHidden();
   await expect(shown(page, /^[\d.]+ km withheld \(\d+ points\)$/)).toBeVisible();
   await expect(shown(page, /your zones “Start .*”, “End /)).toBeVisible();
-  await expect.poll(() => drawn(phone, 'withheld')).not.toEqual([]);
+  await expect.poll(() => phone.map.drawn('withheld')).not.toEqual([]);
   await expectAccessible(phone);
 
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   const upload = await onlyUpload(page, servers.osm);
   const nearestM = (end) => Math.min(...upload.points.map((point) => distanceM(point, end)));
   expect(Math.min(nearestM(points[0]), nearestM(points.at(-1)))).toBeGreaterThan(200);
@@ -155,11 +146,11 @@ test('a trace that a zone withholds whole says so, and names the zone', async ({
   await phone.run(({ preferences }, home) => preferences.saveZone(home), zone);
   await expect(shown(page, 'The whole trace is withheld')).toBeVisible();
 
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
   await expect(shown(page, /^Nothing is left to publish.*“Home”/)).toBeInViewport();
   expect(servers.osm.count('upload')).toBe(0);
 
-  await button(page, 'Edit the zone').click();
+  await tap(page, 'Edit the zone');
   await expect(field(page, 'Name')).toHaveValue('Home');
 });
 
@@ -172,11 +163,11 @@ test('a rejected token leads to Sign-in, and the draft is kept', async ({
   await openDetail(phone);
   await field(page, 'Description').fill('Typed before the token ran out');
   servers.osm.revokeTokens('alice');
-  await button(page, 'Upload').click();
+  await tap(page, 'Upload');
 
   await phone.signIn();
-  await button(page, 'Traces').click();
+  await tap(page, 'Traces');
   await traceRows(page).click();
-  await button(page, 'Retry').click();
+  await tap(page, 'Retry');
   expect((await onlyUpload(page, servers.osm)).description).toBe('Typed before the token ran out');
 });

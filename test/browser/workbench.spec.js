@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 import { answerLoginPopup } from './support/phone.js';
 
 const lisbonPoint = (second) => `
@@ -34,7 +34,7 @@ test.describe('in a wide window', () => {
   }) => {
     const { app, record, panel } = await openWorkbench(page, servers);
     expect(await page.locator('iframe').boundingBox()).toMatchObject({ width: 390, height: 844 });
-    expect(await phone.accessibilityFaults()).toEqual([]);
+    await expectAccessible(phone);
     await expect(panel.getByRole('link', { name: 'Stand-in OSM' })).toHaveAttribute(
       'href',
       servers.osmUrl,

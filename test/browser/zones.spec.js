@@ -1,23 +1,22 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { destination, distanceM } from '../../src/rules/geo.js';
-import { expect, test } from './support/fixtures.js';
-import { button } from './support/traces.js';
+import { button, field, tap } from './support/controls.js';
+import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const UP_THE_ROAD = destination(TOWN_CENTER, 0, 60);
 
-const field = (page, name) => page.getByRole('textbox', { name });
 const savedZones = (phone) => phone.run(({ preferences }) => preferences.state.getState().zones);
 
 const drawnRadiusM = async (phone) => {
-  const sources = await phone.map.sources();
-  const [lon, lat] = sources['draft-centre'].features[0].geometry.coordinates;
-  const [edgeLon, edgeLat] = sources.draft.features[0].geometry.coordinates[0][7];
+  const [[lon, lat]] = await phone.map.drawn('draft-centre');
+  const [[ring]] = await phone.map.drawn('draft');
+  const [edgeLon, edgeLat] = ring[7];
   return Math.round(distanceM({ lat, lon }, { lat: edgeLat, lon: edgeLon }));
 };
 
 const expectDialog = async (phone, text) => {
   await expect(phone.page.getByRole('dialog')).toContainText(text);
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 };
 
 test.use({ phoneOptions: { controls: { permission: 'always' } } });
@@ -31,41 +30,41 @@ test('a zone is added by a long press, edited in the user’s units, and deleted
   await phone.map.longPress(UP_THE_ROAD);
   await field(page, 'Name').fill('x'.repeat(41));
   await field(page, 'Radius').fill('49');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText('Use at most 40 characters.')).toBeVisible();
   await expect(page.getByText(/Enter a number from 50 to 2,?000.m/)).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
   await field(page, 'Name').fill('Home');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByTestId('toast')).toContainText('Correct the radius');
   await field(page, 'Radius').fill('500');
   await expect.poll(() => drawnRadiusM(phone)).toBe(500);
-  await button(page, 'Back').click();
+  await tap(page, 'Back');
   await expectDialog(phone, 'Discard this zone?');
-  await button(page, 'Keep editing').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save');
 
-  await button(page, 'Zones').click();
+  await tap(page, 'Zones');
   expect(distanceM((await savedZones(phone))[0], UP_THE_ROAD)).toBeLessThan(5);
   await phone.run(({ preferences }) => preferences.changeSettings({ units: 'imperial' }));
-  await button(page, /Home 1,640.ft radius/).click();
+  await tap(page, /Home 1,640.ft radius/);
   await field(page, 'Radius').fill('328');
   await page.getByRole('switch', { name: /Publishing circle/ }).click();
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expect(page.getByText('No publishing circle')).toBeVisible();
-  expect(await phone.accessibilityFaults()).toEqual([]);
+  await expectAccessible(phone);
 
-  await button(page, /^Home/).click();
+  await tap(page, /^Home/);
   await field(page, 'Name').fill('Second thoughts');
-  await button(page, 'Back').click();
-  await button(page, 'Discard').click();
-  await button(page, 'Delete Home').click();
+  await tap(page, 'Back');
+  await tap(page, 'Discard');
+  await tap(page, 'Delete Home');
   expect(await savedZones(phone)).toMatchObject([
     { name: 'Home', radiusM: 100, hasPublishingCircle: false },
   ]);
   await expectDialog(phone, 'Delete “Home”?');
-  await button(page, 'Delete').click();
+  await tap(page, 'Delete');
   await expect(page.getByText('No exclusion zones yet')).toBeVisible();
 });
 
@@ -74,21 +73,21 @@ test('a zone at the current location offers to erase what it covers', async ({ p
   const storedCount = () =>
     phone.run(async ({ traces }, id) => (await traces.get(id)).storedPointCount, trace.id);
 
-  await button(page, 'Zones').click();
-  await button(page, 'Add zone at my location').click();
+  await tap(page, 'Zones');
+  await tap(page, 'Add zone at my location');
   await expect(page.getByText('Tap the map to move the zone')).toBeVisible();
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   await expectDialog(phone, /1 uploaded trace crosses this zone.*From home/);
-  await button(page, 'Keep').click();
+  await tap(page, 'Keep');
   expect(await savedZones(phone)).toMatchObject([{ name: 'Zone 1', radiusM: 200 }]);
   expect(distanceM((await savedZones(phone))[0], TOWN_CENTER)).toBeLessThan(10);
   expect(await storedCount()).toBe(trace.storedPointCount);
 
-  await button(page, /^Zone 1/).click();
+  await tap(page, /^Zone 1/);
   await field(page, 'Radius').fill('250');
-  await button(page, 'Save').click();
+  await tap(page, 'Save');
   const [, count] = (await page.getByText(/It covers/).textContent()).match(/(\d+) points/);
-  await button(page, 'Erase').click();
+  await tap(page, 'Erase');
   await expect(button(page, /^Zone 1/)).toBeVisible();
   expect(await storedCount()).toBe(trace.storedPointCount - Number(count));
 });
@@ -98,13 +97,13 @@ test('without location a zone is placed by hand, and damaged zones are not shown
   page,
 }) => {
   await phone.set({ permission: 'denied', promptAnswer: 'denied' });
-  await button(page, 'Zones').click();
-  await button(page, 'Add zone at my location').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Zones');
+  await tap(page, 'Add zone at my location');
+  await tap(page, 'Save');
   await expect(page.getByTestId('toast')).toHaveText('Tap the map to place the zone');
   await phone.map.panTo({ center: [UP_THE_ROAD.lon, UP_THE_ROAD.lat], zoom: 15 });
-  await button(page, 'Move to the middle of the map').click();
-  await button(page, 'Save').click();
+  await tap(page, 'Move to the middle of the map');
+  await tap(page, 'Save');
   await expect(button(page, /^Zone 1/)).toBeVisible();
   expect(distanceM((await savedZones(phone))[0], UP_THE_ROAD)).toBeLessThan(5);
 
@@ -113,10 +112,10 @@ test('without location a zone is placed by hand, and damaged zones are not shown
     await adapters.keyValue.setItem(`treadline.preferences.${auth.state.getState().ownerId}`, '{');
   });
   await phone.kill();
-  await button(page, 'Zones').click();
+  await tap(page, 'Zones');
   await expect(page.getByText(/could not be read/)).toBeVisible();
-  await button(page, 'Use the server’s copy').click();
+  await tap(page, 'Use the server’s copy');
   await expectDialog(phone, 'never synced will be missing');
-  await button(page, 'Restore').click();
+  await tap(page, 'Restore');
   await expect(button(page, /^Zone 1/)).toBeVisible();
 });

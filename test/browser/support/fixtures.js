@@ -4,6 +4,9 @@ import { startStage } from './stage.js';
 
 export { expect };
 
+export const expectAccessible = async (phone) =>
+  expect(await phone.accessibilityFaults()).toEqual([]);
+
 /** Each test gets servers, a database and phones of its own. */
 export const test = base.extend({
   serverOptions: [{}, { option: true }],

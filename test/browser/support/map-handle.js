@@ -16,6 +16,10 @@ export const createMapHandle = (page) => {
       Object.entries(await read('sources')).map(([id, text]) => [id, JSON.parse(text)]),
     );
 
+  /** The coordinates of each feature in one source. */
+  const drawn = async (sourceId) =>
+    (await sources())[sourceId]?.features.map(({ geometry }) => geometry.coordinates) ?? [];
+
   /** Where a place is on the page. */
   const pointAt = (place) =>
     inspect(({ map }, { lat, lon }) => {
@@ -52,6 +56,7 @@ export const createMapHandle = (page) => {
 
   return {
     sources,
+    drawn,
     layers: () => read('layers'),
     /** `{ bounds, center, zoom }` */
     view: () => read('view'),

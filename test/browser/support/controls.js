@@ -1,0 +1,16 @@
+/** Finds controls by what a user reads. `scope` is a page, or a part of one such as a dialog. */
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
+export const radio = (scope, name) => scope.getByRole('radio', { name });
+
+/** Text on the screen in front. Those under it stay in the page, hidden. */
+export const shown = (scope, text) =>
+  scope.getByText(text, { exact: true }).filter({ visible: true });
+
+/** Waits while the button is busy, since it would ignore the tap. */
+export const tap = (scope, name) => {
+  const target = button(scope, name);
+  return target.and(target.page().locator(':not([aria-busy=true])')).click();
+};
