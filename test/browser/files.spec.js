@@ -39,6 +39,7 @@ test('an import says what it added, left out or refused', async ({ phone, page }
   await pick(page, 'Import GPX', 'ridge.gpx', text.slice(0, -100));
   await expect(dialog).toContainText('This file is cut off');
   await phone.screenshot('import-refused');
+  await expectAccessible(phone);
   await tap(page, 'Close');
   await expect(page.getByText('No traces yet; tap Record on the map')).toBeVisible();
 
@@ -68,7 +69,7 @@ test('a long import shows progress, and Cancel stores nothing', async ({ phone, 
   );
   const bar = page.getByRole('progressbar', { name: 'Reading points' });
   await expect(bar).toHaveAttribute('aria-valuenow', /^[1-9]/);
-  await phone.screenshot('import-progress');
+  await expectAccessible(phone);
   await tap(page, 'Cancel');
   await expect(page.getByRole('dialog')).toBeHidden();
   expect(await phone.run(({ traces }) => traces.list())).toEqual([]);
@@ -121,6 +122,7 @@ test('Export all, then Restore on a new phone, brings everything', async ({
   expect(name).toMatch(/^treadline-backup-\d{4}-\d\d-\d\d\.zip$/);
   await page.getByText('The backup holds 2 traces').scrollIntoViewIfNeeded();
   await phone.screenshot('backup');
+  await expectAccessible(phone);
 
   const second = await newPhone({ locale: 'es-ES', viewport: { width: 320, height: 568 } });
   await second.signIn();

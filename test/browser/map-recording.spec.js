@@ -123,6 +123,8 @@ test('a marker takes one tap, and can then be named, edited and deleted', async 
   await phone.map.press(place);
   await expect(radio(page, 'Gate')).toBeChecked();
   await tap(page, 'Delete');
+  await expect(page.getByRole('dialog', { name: 'Delete this marker?' })).toBeVisible();
+  await expectAccessible(phone);
   await tap(page, 'Delete marker');
   await expect.poll(() => phone.map.drawn('markers')).toHaveLength(1);
 

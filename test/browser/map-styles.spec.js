@@ -53,6 +53,8 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
   await tap(page, 'Load it again');
   await expect.poll(phone.map.styleId).toBe('provider');
   await page.getByRole('link', { name: '© OpenStreetMap contributors · © CARTO' }).click();
+  await expect(page.getByRole('dialog', { name: 'Map credits' })).toBeVisible();
+  await expectAccessible(phone);
   await page.getByRole('link', { name: '© CARTO', exact: true }).click();
   expect((await phone.read()).events.at(-1).value).toBe('https://carto.com/attributions');
   await tap(page, 'Close');

@@ -46,6 +46,7 @@ test('acceptance check 9: Nearby traces', async ({ phone, page, servers }) => {
   await phone.map.panTo({ center: TOWN, zoom: 8 });
   await toggle.click();
   await expect(zoomIn).toBeVisible();
+  await expectAccessible(phone);
   await greyPointCount(phone).toBe(0);
   expect(servers.osm.count('trackpoints')).toBe(0);
 
@@ -97,6 +98,7 @@ test('a partial picture says so, and Load more completes it', async ({ phone, pa
   addSurveys(servers.osm, { traceCount: 6, pointsEach: 1000 });
   await openNearby(phone, WHOLE_TOWN);
   await expect(page.getByText('Only the newest 15,000 points')).toBeVisible();
+  await expectAccessible(phone);
   expect(servers.osm.count('trackpoints')).toBe(3);
 
   await phone.set({ isOffline: true });
@@ -118,6 +120,7 @@ test('too wide, loading, failed and empty each say what to do', async ({
 }) => {
   await openNearby(phone, { center: TOWN, zoom: 8 });
   await expect(page.getByRole('heading', { name: 'Zoom in to load traces' })).toBeVisible();
+  await expectAccessible(phone);
 
   const outage = servers.osm.fault('trackpoints', 'status', { status: 500 });
   await tap(page, 'Zoom in');
@@ -128,11 +131,13 @@ test('too wide, loading, failed and empty each say what to do', async ({
   const queue = servers.osm.fault('trackpoints', 'hold');
   await tap(page, 'Retry');
   await expect(page.getByText('Loading nearby traces…')).toBeVisible();
+  await expectAccessible(phone);
   queue.release();
   await expect(page.getByText('Cycle lanes and one-way streets')).toBeVisible();
 
   await phone.map.panTo(OPEN_COUNTRY);
   await expect(page.getByRole('heading', { name: 'No public traces here' })).toBeVisible();
+  await expectAccessible(phone);
   await tap(page, 'Centre on me');
   await expect(page.getByText('Cycle lanes and one-way streets')).toBeVisible();
 });

@@ -73,6 +73,7 @@ test('acceptance check 4: Exclusion zone', async ({ phone, page }) => {
   await recordFirstTrace();
   await phone.walk(150);
   await expect(status).toContainText('Paused: exclusion zone');
+  expect(await phone.map.drawn('zones')).toHaveLength(1);
   expect(await storedPoints(phone)).toEqual([]);
 
   await phone.walk(250);

@@ -17,12 +17,14 @@ test('acceptance check 10: Settings sync', async ({ newPhone, servers }) => {
   await expect.poll(second.map.styleId).toBe('osmRaster');
 
   await first.signIn();
+  await first.seedTrace({ lengthM: 100 });
   await tap(first.page, 'Map style');
   await radio(first.page, /OpenTopoMap/).click();
   await expect.poll(async () => (await readServer(servers)).settings.mapStyle).toBe('openTopo');
 
   await second.kill();
   await expect.poll(second.map.styleId).toBe('openTopo');
+  expect(await second.run(({ traces }) => traces.list()), 'traces are not synced').toEqual([]);
 });
 
 test('every setting is kept within its limits, in the user’s units, and synced', async ({
@@ -121,6 +123,7 @@ test('signing out and deleting server data both keep what is on the phone', asyn
   await phone.signIn();
   await tap(page, 'Zones');
   await expect(page.getByText(/only on this phone/)).toBeVisible();
+  await expectAccessible(phone);
   expect(await serverZones()).toEqual([]);
   expect(await phone.run(({ traces }) => traces.list())).toHaveLength(1);
   await tap(page, 'Sync them again');

@@ -17,7 +17,10 @@ test('acceptance check 1: Sign in', async ({ phone, page }) => {
   await expect(page.getByText(NO_TRACES)).toBeVisible();
 });
 
-test('each way that signing in fails leaves the user there with a toast', async ({ page }) => {
+test('each way that signing in fails leaves the user there with a toast', async ({
+  phone,
+  page,
+}) => {
   const expectToast = async (text) => {
     await expect(page.getByTestId('toast')).toContainText(text);
     await expect(signInButton(page)).toHaveAttribute('aria-busy', 'false');
@@ -29,6 +32,7 @@ test('each way that signing in fails leaves the user there with a toast', async 
 
   await answerLoginPopup(signInButton(page), 'Deny');
   await expectToast('denied');
+  await expectAccessible(phone);
 
   const BACKENDS = {
     'did not accept': (route) => route.fulfill({ status: 401, json: { code: 'unauthorized' } }),
@@ -69,6 +73,8 @@ test('a rejected token leads to Sign-in while the recording goes on, for its own
   await expect(page.getByText(/^0\.(19|20).km · \d+ points$/)).toBeVisible();
   await expectAccessible(phone);
   await tap(page, 'Stop');
+  await expect(page.getByRole('dialog', { name: 'Stop recording?' })).toBeVisible();
+  await expectAccessible(phone);
   await tap(page, 'Stop and save');
   await expect(page.getByTestId('toast')).toContainText('Trace saved');
 

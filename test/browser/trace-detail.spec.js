@@ -131,6 +131,7 @@ test('a trim shows as it is made, cuts what is sent, and can be undone', async (
   await expectAccessible(phone);
   await tap(page, 'Back');
   await expect(page.getByRole('dialog')).toContainText('This trim is not saved');
+  await expectAccessible(phone);
   await tap(page, 'Keep editing');
   await tap(page, 'Save');
 

@@ -66,6 +66,7 @@ test('a zone is added by a long press, edited in the user’s units, and deleted
   await expectDialog(phone, 'Delete “Home”?');
   await tap(page, 'Delete');
   await expect(page.getByText('No exclusion zones yet')).toBeVisible();
+  await expectAccessible(phone);
 });
 
 test('a zone at the current location offers to erase what it covers', async ({ phone, page }) => {
@@ -114,6 +115,7 @@ test('without location a zone is placed by hand, and damaged zones are not shown
   await phone.kill();
   await tap(page, 'Zones');
   await expect(page.getByText(/could not be read/)).toBeVisible();
+  await expectAccessible(phone);
   await tap(page, 'Use the server’s copy');
   await expectDialog(phone, 'never synced will be missing');
   await tap(page, 'Restore');
