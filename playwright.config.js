@@ -6,7 +6,7 @@ export default defineConfig({
   testMatch: '*.spec.js',
   globalSetup: './test/browser/support/global-setup.js',
   fullyParallel: true,
-  workers: 1,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   // Maps are drawn without a graphics card, so a busy machine is many times slower.
