@@ -62,3 +62,10 @@ test('a failure while erasing leaves the trace whole', async () => {
   assert.deepEqual(await services.traces.list(), [trace]);
   assert.equal((await readAllPoints(services, trace)).length, 101);
 });
+
+test('erasing all that a trim kept does not publish the trimmed ends', async () => {
+  const { services } = await createTestApp();
+  const { id } = await storeTrace(services, walk(0, 100), { trim: { fromSeq: 40, toSeq: 60 } });
+  await services.zoneCleanup.erase(ZONE);
+  assert.equal((await services.publishing.plan(await services.traces.get(id))).pointCount, 0);
+});

@@ -20,9 +20,20 @@ const movedTrim = (trim, surviving) => {
         .filter(({ fromSeq }) => fromSeq < seq)
         .map(({ fromSeq, toSeq }) => ({ fromSeq, toSeq: Math.min(toSeq, seq - 1) })),
     );
-  const moved = { fromSeq: countBefore(trim.fromSeq), toSeq: countBefore(trim.toSeq + 1) - 1 };
-  const length = rangeLength(moved);
-  return length >= MIN_TRACE_POINTS && length < totalLength(surviving) ? moved : null;
+  const survivorCount = totalLength(surviving);
+  // If the zone took all that the trim kept, it closes on the two points beside the zone: dropping
+  // it would publish the trimmed ends.
+  const endCount = Math.max(
+    countBefore(trim.toSeq + 1),
+    countBefore(trim.fromSeq) + 1,
+    MIN_TRACE_POINTS,
+  );
+  const toSeq = Math.min(endCount, survivorCount) - 1;
+  const moved = {
+    fromSeq: Math.min(countBefore(trim.fromSeq), toSeq + 1 - MIN_TRACE_POINTS),
+    toSeq,
+  };
+  return rangeLength(moved) < survivorCount ? moved : null;
 };
 
 /** Finds and erases what was stored under a zone before the zone was made. */
