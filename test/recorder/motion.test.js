@@ -34,6 +34,41 @@ describe('spikes', () => {
     }
   }
 
+  for (const everyS of [1, 5]) {
+    for (const offsetsM of [
+      { 0: 300 },
+      { 0: 5000 },
+      { 1: 300 },
+      { 9: 5000, 10: 300 },
+      { 8: 300, 9: -900, 10: 300 },
+    ]) {
+      test(`${JSON.stringify(offsetsM)} (fix: metres off), with a fix every ${everyS} s, are dropped`, async () => {
+        const fixes = walk(0, 20 * everyS, { speedMs: 1.4, everyS });
+        const spiked = fixes.map((fix, index) => ({
+          ...fix,
+          ...destination(fix, EAST_RAD, offsetsM[index] ?? 0),
+        }));
+        const { trace, points } = await record(spiked, { settings: EVERY_SECOND });
+        assert.deepEqual(
+          secondsOf(points),
+          secondsOf(fixes.filter((_, index) => !offsetsM[index])),
+        );
+        assert.equal(trace.segmentCount, 1);
+      });
+    }
+  }
+
+  test('one just before a jump, or just after a dropout, is dropped', async () => {
+    const beforeJump = [
+      ...walk(0, 9),
+      fixAt(10, 60, { eastM: -5000 }),
+      ...walk(11, 19, { eastM: 2000 }),
+    ];
+    assert.deepEqual(segmentSizes((await record(beforeJump)).points), [10, 9]);
+    const afterDropout = [fixAt(0, 0), fixAt(5, 7), fixAt(63, 88, { eastM: 300 }), fixAt(64, 90)];
+    assert.deepEqual(secondsOf((await record(afterDropout)).points), [0, 5, 64]);
+  });
+
   test('one off a train’s line is dropped', async () => {
     const { points } = await record(
       walk(0, 20, { speedMs: 83 }).with(10, fixAt(10, 830, { eastM: 300 })),
@@ -195,6 +230,15 @@ describe('ascent', () => {
       ele: heightAt(index / 900) + 6 * random() - 3,
     }));
   };
+
+  test('of twenty 15 m hills is 300 m, and one wild altitude adds nothing', async () => {
+    const hills = walk(0, 1200).map((fix, index) => ({
+      ...fix,
+      ele: 15 - Math.abs((index % 60) - 30) / 2,
+    }));
+    hills[500].ele = 200;
+    assertNear((await record(hills)).trace.ascentM, 300, 15);
+  });
 
   for (const everyS of [1, 4, 30]) {
     test(`of a flat walk with ±3 m of noise every ${everyS} s is near 0`, async () => {

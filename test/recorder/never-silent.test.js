@@ -107,7 +107,7 @@ for (const [title, backgroundFixes, notice] of [
     await journey.phone.setForeground(false);
     await journey.deliverAtS(300, backgroundFixes);
     await journey.phone.setForeground(true);
-    await journey.live(walk(301, 302));
+    await journey.live(walk(301, 310));
     assert.deepEqual(journey.state().notice, notice);
   });
 }
@@ -121,4 +121,12 @@ test('the dot follows the user while idle, and none of it is stored', async () =
   assert.deepEqual(await phone.database.getAllAsync('SELECT * FROM points'), []);
   await phone.setForeground(false);
   assert.equal(phone.onWatchedFix, null);
+});
+
+test('a batch that arrives minutes late is stored, but neither poses as live nor places a marker', async () => {
+  const journey = await startJourney();
+  const { recorder } = journey.services;
+  await journey.deliverAtS(200, walk(1, 10, { speedMs: 6 }));
+  assert.deepEqual([journey.state().trace.pointCount, recorder.readLive().ele], [10, null]);
+  await assert.rejects(recorder.dropMarker(), { code: 'recorder.noPosition' });
 });

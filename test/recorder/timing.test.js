@@ -43,6 +43,29 @@ describe('batches', () => {
     assertWholeWalk(await journey.finish(), 300);
   });
 
+  test('a backlog that the newest batch has just overtaken is kept whole', async () => {
+    const journey = await startJourney();
+    await journey.live(walk(1, 10));
+    for (const batch of [walk(196, 200), walk(101, 195), walk(11, 100)])
+      await journey.deliverAtS(200, batch);
+    assert.equal(journey.state().trace.pointCount, 200);
+    assertWholeWalk(await journey.finish(), 200);
+  });
+
+  test('so is one after a sleep deep enough to look like a change of clock', async () => {
+    const journey = await startJourney();
+    await journey.live(walk(1, 10));
+    journey.phone.nowMs += 1_200_000;
+    await journey.services.recorder.receiveFixes(walk(11, 1210));
+    assertWholeWalk(await journey.finish(), 1210);
+  });
+
+  test('none loses its newest fixes to a clock that is a few seconds slow', async () => {
+    const journey = await startJourney({ clockErrorMs: -4000 });
+    for (let toS = 5; toS <= 60; toS += 5) await journey.deliverAtS(toS, walk(toS - 4, toS));
+    assertWholeWalk(await journey.finish(), 60);
+  });
+
   test('two positions with one time give one point', async () => {
     const journey = await startJourney();
     await journey.live([fixAt(1, 0), fixAt(2, 10), fixAt(2, 20), fixAt(3, 30)]);
@@ -62,6 +85,16 @@ describe('late fixes are judged by the state at their own time', () => {
     const { points } = await journey.finish();
     assert.deepEqual(secondsOf(points), [1, 2, 3, 4, 5, 21, 22, 23]);
     assert.deepEqual(segmentSizes(points), [5, 3]);
+  });
+
+  test('with a clock 20 s fast that a slow first fix did not reveal', async () => {
+    const journey = await startJourney({ clockErrorMs: 20_000 });
+    await journey.live(walk(25, 34));
+    await journey.services.recorder.pause();
+    journey.waitUntilS(90.5);
+    await journey.services.recorder.resume();
+    await journey.deliverAtS(95, walk(35, 95));
+    assert.deepEqual(segmentSizes((await journey.finish()).points), [10, 5]);
   });
 
   test('after Stop, even once another recording has begun', async () => {
@@ -158,10 +191,11 @@ for (const errorMs of [HOUR_MS, -HOUR_MS, 300_000, -300_000, -20_000]) {
       const journey = await startJourney();
       await journey.live(walk(1, 10));
       await journey.services.recorder.pause();
+      const sleptMs = 600_000;
       journey.waitUntilS(7200);
-      journey.phone.nowMs += errorMs;
+      journey.phone.nowMs += errorMs + sleptMs;
       await journey.services.recorder.resume();
-      await journey.live(walk(7201, 7210));
+      await journey.live(walk(7201, 7210), shiftedBy(sleptMs));
       const { trace, points } = await journey.finish();
       assert.deepEqual(segmentSizes(points), [10, 10]);
       assert.equal(trace.durationS, 20);

@@ -89,3 +89,17 @@ test('points that waited for a full disk obey a zone made meanwhile', async () =
   await journey.live(walk(40, 40));
   assert.deepEqual(segmentSizes(await journey.storedPoints()), [12, 12]);
 });
+
+test('a spike out of a zone that the user is sitting in is not stored', async () => {
+  const journey = await startJourney({ zones: [zoneAt(0, 0, 200)] });
+  await journey.live([fixAt(0, 0), fixAt(1, 300), fixAt(2, 0), fixAt(3, -300), fixAt(4, 0)]);
+  assert.equal(journey.state().trace.pointCount, 0);
+});
+
+test('poor fixes end the pause once they are clearly outside the zone', async () => {
+  const journey = await startJourney({ zones: [zoneAt(0, 0)] });
+  await journey.live(walk(0, 15, { accuracyM: 45 }));
+  assert.equal(journey.state().status, 'autoPaused');
+  await journey.live(walk(16, 16, { accuracyM: 45 }));
+  assert.equal(journey.state().status, 'recording');
+});

@@ -8,6 +8,10 @@ const INTERVAL_JITTER_MS = 50;
 export const isAccurateEnough = ({ accuracyM }, settings) =>
   accuracyM !== null && accuracyM <= settings.maxAccuracyM;
 
+const isClearOf = (zones, fix) =>
+  fix.accuracyM !== null &&
+  zones.every((zone) => distanceM(zone, fix) > zone.radiusM + fix.accuracyM);
+
 const isDue = (fix, lastKept, { recordMode, distanceM: spacingM, intervalS }) =>
   recordMode === 'time'
     ? fix.timeMs - lastKept.timeMs >= intervalS * 1000 - INTERVAL_JITTER_MS
@@ -21,14 +25,14 @@ export const createAcceptance = ({ periods, lastStored }) => {
   let rules = null;
   let unsaved = [];
   let lastKept = lastStored;
-  let lastOfferedMs = lastStored?.timeMs ?? -Infinity;
+  let lastOffered = lastStored ?? { timeMs: -Infinity };
   let lastSound = null;
   let mustBreak = true;
 
   const motion = createMotionFilter((fix, isBreak) => {
     // A doubted fix may have waited while a zone was made around it.
     const isInZone = rules.finder.zoneAt(fix);
-    if (isBreak || isInZone || fix.period !== lastSound?.period) mustBreak = true;
+    if (isBreak || isInZone) mustBreak = true;
     lastSound = fix;
     if (isInZone || (lastKept && !isDue(fix, lastKept, rules.settings))) return;
     const startsSegment = mustBreak || Boolean(rules.finder.zoneBetween(lastKept, fix));
@@ -40,13 +44,19 @@ export const createAcceptance = ({ periods, lastStored }) => {
   const judge = (fix) => {
     if (rules.finder.zoneAt(fix)) {
       // However poor its accuracy or odd its time, no line may join across it.
-      motion.release();
-      mustBreak = true;
+      motion.endSegment(fix.period && fix);
       if (fix.period) periods.noteZone(fix, true);
-    } else if (fix.period && fix.timeMs > lastOfferedMs && isAccurateEnough(fix, rules.settings)) {
-      lastOfferedMs = fix.timeMs;
+    } else if (
+      fix.period &&
+      fix.timeMs > lastOffered.timeMs &&
+      isAccurateEnough(fix, rules.settings)
+    ) {
+      if (fix.period !== lastOffered.period) motion.endSegment();
+      lastOffered = fix;
       periods.noteZone(fix, false);
       motion.offer(fix);
+    } else if (fix.period && periods.isInZone() && isClearOf(rules.zones, fix)) {
+      periods.noteZone(fix, false);
     }
   };
 

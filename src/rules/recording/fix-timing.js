@@ -1,5 +1,4 @@
-const FUTURE_TOLERANCE_MS = 2000;
-const LEAP_MATCH_TOLERANCE_MS = 5000;
+const TOLERANCE_MS = 2000;
 /** Deliveries that must keep pace with the clock before their times are believed over it. */
 const DELIVERIES_TO_BELIEVE = 3;
 /** A backlog can keep pace by chance for a while, so times a little in the past need more. */
@@ -29,25 +28,37 @@ const createRepeatFilter = () => {
  * dated in the future) and is dropped. If instead such fixes keep coming, in step with the clock,
  * it is the clocks that differ: the difference is adopted and the held fixes are let in.
  */
-export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, lastStoredMs }) => {
+export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, settledUntilMs }) => {
   const isNew = createRepeatFilter();
   /** The receiver's time less the steady clock's. */
   let offsetMs = wallOffsetMs;
+  /** When a fix last arrived just as the offset said it would. A leap of the clock voids that. */
+  let proof = null;
   /** Added to the receiver's time once that has gone back, so that stored times still rise. */
   let shiftMs = 0;
-  let last = { timeMs: lastStoredMs, takenAtMs: null };
+  let last = { timeMs: settledUntilMs(), takenAtMs: null };
   let held = [];
   let pace = { arrivedAtMs: 0, newestMs: 0, deliveryCount: 0 };
 
+  /** While the receiver's times run on unbroken, it is they that measure the duration. */
+  const followReceiver = (aheadMs) => {
+    offsetMs += aheadMs;
+    periods.correct(proof?.period, aheadMs);
+  };
+
   const place = (fix, arrivedAtMs) => {
     const timeMs = fix.timeMs + shiftMs;
-    const claimedAtMs = fix.timeMs - offsetMs;
-    const takenAtMs = Math.min(claimedAtMs, arrivedAtMs);
+    const aheadMs = fix.timeMs - offsetMs - arrivedAtMs;
+    const takenAtMs = arrivedAtMs + Math.min(0, aheadMs);
     const period = periods.periodAt(takenAtMs);
-    if (!period || timeMs < last.timeMs || claimedAtMs > arrivedAtMs + FUTURE_TOLERANCE_MS)
-      return fix;
-    last = { ...fix, timeMs, takenAtMs, period };
-    return last;
+    if (!period || timeMs < settledUntilMs()) return fix;
+    if (aheadMs > TOLERANCE_MS) {
+      if (timeMs - last.timeMs > TOLERANCE_MS) return fix;
+      followReceiver(aheadMs);
+    }
+    const placed = { ...fix, timeMs, takenAtMs, period };
+    if (timeMs >= last.timeMs) last = placed;
+    return placed;
   };
 
   const notePace = (newestMs, arrivedAtMs) => {
@@ -57,33 +68,22 @@ export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, lastStored
   };
 
   const lagMs = () => pace.arrivedAtMs - (pace.newestMs - offsetMs);
-  const hasGoneBack = () => pace.newestMs + shiftMs < last.timeMs;
+  const isPrompt = () => Math.abs(lagMs()) <= TOLERANCE_MS;
+  const hasGoneBack = () => pace.newestMs + shiftMs < settledUntilMs();
 
-  const matchingLeap = () => {
-    const leap = steadyClock.lastLeap();
-    return leap && Math.abs(lagMs() - leap.lengthMs) < LEAP_MATCH_TOLERANCE_MS ? leap : null;
-  };
-
-  /** Lateness alone is no proof: a slow delivery looks the same. */
   const doClocksDiffer = () => {
-    if (pace.deliveryCount < DELIVERIES_TO_BELIEVE || Math.abs(lagMs()) <= FUTURE_TOLERANCE_MS)
-      return false;
-    if (lagMs() < 0 || matchingLeap()) return true;
-    if (last.takenAtMs === null) return periods.precedesAll(pace.newestMs - offsetMs);
+    if (pace.deliveryCount < DELIVERIES_TO_BELIEVE || (isPrompt() && !hasGoneBack())) return false;
+    if (lagMs() <= TOLERANCE_MS || proof?.leapCount !== steadyClock.leapCount()) return true;
+    // With the offset proven, lateness is a slow delivery, unless it goes on and on.
     return (
       hasGoneBack() &&
       (lagMs() > LONGEST_BACKLOG_MS || pace.deliveryCount >= DELIVERIES_TO_RULE_OUT_BACKLOG)
     );
   };
 
-  /** After a relaunch the stored times can lie ahead of a clock that is now right. */
-  const isBehindStoredTimes = () =>
-    last.takenAtMs === null && hasGoneBack() && pace.deliveryCount >= DELIVERIES_TO_BELIEVE;
-
   const adoptReceiverClock = () => {
-    const leap = matchingLeap();
-    if (leap?.wasTakenForSleep) periods.discount(leap);
-    offsetMs -= lagMs();
+    if (held.length === 0) followReceiver(-lagMs());
+    else offsetMs -= lagMs();
     const fixes = held.sort((a, b) => a.timeMs - b.timeMs);
     held = [];
     const first = fixes.find((fix) => periods.periodAt(fix.timeMs - offsetMs));
@@ -99,10 +99,12 @@ export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, lastStored
     admit: (cleanedFixes, arrivedAtMs) => {
       const fixes = cleanedFixes.filter(isNew).map((fix) => place(fix, arrivedAtMs));
       if (fixes.length === 0) return [];
-      const isAnySound = fixes.some((fix) => fix.period);
-      held = isAnySound ? [] : held.slice(-MAX_HELD_FIXES).concat(fixes);
-      notePace(isAnySound ? last.timeMs - shiftMs : fixes[fixes.length - 1].timeMs, arrivedAtMs);
-      return doClocksDiffer() || isBehindStoredTimes() ? fixes.concat(adoptReceiverClock()) : fixes;
+      const sound = fixes.findLast((fix) => fix.period);
+      held = sound ? [] : held.slice(-MAX_HELD_FIXES).concat(fixes);
+      notePace(sound ? sound.timeMs - shiftMs : fixes[fixes.length - 1].timeMs, arrivedAtMs);
+      const letIn = doClocksDiffer() ? adoptReceiverClock() : [];
+      if (isPrompt()) proof = { period: last.period, leapCount: steadyClock.leapCount() };
+      return fixes.concat(letIn);
     },
     /** At a Pause or Stop no more proof will come, and several fixes are not all strays. */
     release: () => {

@@ -2,7 +2,7 @@ import { isAccurateEnough } from './acceptance.js';
 import { speedBetweenMs } from './motion-filter.js';
 
 /** Fixes are asked for every second, and come every five in the background. */
-export const FIX_LIFETIME_MS = 15_000;
+export const FIX_LIFETIME_MS = 12_000;
 
 const MIN_BACKGROUND_GAP_MS = 60_000;
 

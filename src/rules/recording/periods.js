@@ -28,10 +28,9 @@ export const createPeriods = () => {
       if (open) open.toMs = atMs;
       open = null;
     },
-    /** Takes back time that never passed: a leap of the phone's clock that looked like sleep. */
-    discount: ({ atMs, lengthMs }) => {
-      const period = periodAt(atMs + lengthMs / 2);
-      if (period?.zoneSinceMs === null) period.uncountedMs += lengthMs;
+    /** Adds time that the steady clock missed, or takes back time that never passed. */
+    correct: (period, missedMs) => {
+      if (period === open && open?.zoneSinceMs === null) open.uncountedMs -= missedMs;
     },
     noteZone: ({ period, takenAtMs }, isInside) => {
       if (isInside) {

@@ -10,7 +10,7 @@ export const createSteadyClock = (clock) => {
   let wallMs = clock.nowMs();
   let uptimeMs = clock.uptimeMs();
   let steadyMs = wallMs;
-  let lastLeap = null;
+  let leapCount = 0;
 
   const nowMs = () => {
     const wallStepMs = clock.nowMs() - wallMs;
@@ -19,14 +19,12 @@ export const createSteadyClock = (clock) => {
     const wasSet =
       leapMs < -NOTICEABLE_LEAP_MS ||
       (leapMs > SET_FORWARD.minLeapMs && awakeMs < SET_FORWARD.maxAwakeMs);
-    if (Math.abs(leapMs) > NOTICEABLE_LEAP_MS) {
-      lastLeap = { atMs: steadyMs, lengthMs: Math.abs(leapMs), wasTakenForSleep: !wasSet };
-    }
+    if (Math.abs(leapMs) > NOTICEABLE_LEAP_MS) leapCount += 1;
     wallMs += wallStepMs;
     uptimeMs += awakeMs;
     steadyMs += wasSet ? awakeMs : wallStepMs;
     return steadyMs;
   };
 
-  return { nowMs, lastLeap: () => lastLeap };
+  return { nowMs, leapCount: () => leapCount };
 };

@@ -1,27 +1,11 @@
+import { NO_CLIMB, nextClimb } from './climb.js';
+
 /** OpenStreetMap keeps seven decimals of a degree, which is about a centimetre. */
 export const UNITS_PER_DEGREE = 1e7;
-
-const SMOOTHING_SPAN_MS = 30_000;
-const MIN_SMOOTHING_WEIGHT = 0.15;
-/** GPS altitude wanders by about 3 m either way, so a smaller turn is not a hill. */
-const CLIMB_REVERSAL_M = 6.5;
-
-export const NO_CLIMB = { smoothEle: null, levelM: null, trend: 0 };
 
 export const roundDegrees = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
 const roundMetres = (metres) => (Number.isFinite(metres) ? Math.round(metres * 100) / 100 : null);
-
-/** `levelM` is the altitude without its noise: ascent and descent are the sums of its steps. */
-const nextClimb = (climb, ele, elapsedMs) => {
-  if (climb.levelM === null) return { smoothEle: ele, levelM: ele, trend: 0 };
-  const weight = Math.min(1, Math.max(MIN_SMOOTHING_WEIGHT, elapsedMs / SMOOTHING_SPAN_MS));
-  const smoothEle = climb.smoothEle + weight * (ele - climb.smoothEle);
-  const stepM = smoothEle - climb.levelM;
-  return stepM * climb.trend > 0 || Math.abs(stepM) > CLIMB_REVERSAL_M
-    ? { smoothEle, levelM: roundMetres(smoothEle), trend: Math.sign(stepM) }
-    : { smoothEle, levelM: climb.levelM, trend: climb.trend };
-};
 
 /**
  * Numbers and rounds the points that follow `last`. A point's `lap` counts crossings of 180°, so
@@ -45,7 +29,7 @@ export const toStoredPoints = (points, { last, climb: startClimb, startsSegment 
       accuracyM: roundMetres(point.accuracyM),
       speedMs: roundMetres(point.speedMs),
       lap: previous ? previous.lap + Math.round((previous.lon - point.lon) / 360) : 0,
-      levelM: climb.levelM,
+      levelM: roundMetres(climb.levelM),
     };
     return previous;
   });

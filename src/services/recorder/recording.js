@@ -1,4 +1,4 @@
-import { createAcceptance } from '../../rules/recording/acceptance.js';
+import { createAcceptance, isAccurateEnough } from '../../rules/recording/acceptance.js';
 import { createFixTiming } from '../../rules/recording/fix-timing.js';
 import {
   FIX_LIFETIME_MS,
@@ -6,6 +6,7 @@ import {
   gpsProblem,
 } from '../../rules/recording/live-reading.js';
 import { createPeriods } from '../../rules/recording/periods.js';
+import { createReorderBuffer } from '../../rules/recording/reorder-buffer.js';
 import { openTraceWriter } from './trace-writer.js';
 
 /** During a rest no point is due; this bounds how much duration a kill can cost. */
@@ -25,14 +26,16 @@ export const openRecording = async (
   const [lastStored = null] = writer.lastPoints(1);
   const periods = createPeriods();
   const acceptance = createAcceptance({ periods, lastStored });
+  const reorder = createReorderBuffer(lastStored?.timeMs ?? -Infinity);
   const timing = createFixTiming({
     periods,
     steadyClock,
     wallOffsetMs: clock.nowMs() - steadyClock.nowMs(),
-    lastStoredMs: lastStored?.timeMs ?? -Infinity,
+    settledUntilMs: reorder.settledUntilMs,
   });
   let unchecked = [];
   let latest = null;
+  let lastInOrder = null;
   let settings = null;
   let fault = null;
   let { recordedUntilMs } = trace;
@@ -41,11 +44,16 @@ export const openRecording = async (
 
   const queueFixes = (fixes, arrivedAtMs) => {
     for (const fix of fixes) {
+      // One with no period is never stored, but it still ends the segment if it lies in a zone.
+      if (!fix.period) unchecked.push(fix);
+      else reorder.add(fix, arrivedAtMs);
+      if (fix.period && !(latest?.timeMs > fix.timeMs)) latest = fix;
+    }
+    for (const fix of reorder.take(periods.isOpen() ? arrivedAtMs : Infinity)) {
+      if (lastInOrder?.period === fix.period)
+        onSilence({ fromMs: lastInOrder.takenAtMs, toMs: fix.takenAtMs });
+      lastInOrder = fix;
       unchecked.push(fix);
-      if (!fix.period) continue;
-      if (latest?.fix.period === fix.period)
-        onSilence({ fromMs: latest.fix.takenAtMs, toMs: fix.takenAtMs });
-      latest = { fix, arrivedAtMs };
     }
   };
 
@@ -83,10 +91,9 @@ export const openRecording = async (
     Object.entries(changes).some(([field, value]) => writer.trace()[field] !== value) ||
     Math.abs(durationMs() - writer.trace().recordedDurationS * 1000) >= DURATION_SAVE_INTERVAL_MS;
 
-  const freshFix = () =>
-    latest && periods.isOpen() && steadyClock.nowMs() - latest.arrivedAtMs < FIX_LIFETIME_MS
-      ? latest.fix
-      : null;
+  const ifFresh = (fix) =>
+    fix && periods.isOpen() && steadyClock.nowMs() - fix.takenAtMs < FIX_LIFETIME_MS ? fix : null;
+  const freshFix = () => ifFresh(latest);
 
   return {
     writer,
@@ -110,10 +117,9 @@ export const openRecording = async (
       await writePoints({ ...changes, recordedUntilMs, durationMs: Math.round(durationMs()) });
     },
     /** Where the user is now, if the GPS is good enough to say. */
-    soundFix: () => {
-      const [fresh, sound] = [freshFix(), acceptance.lastSoundFix()];
-      return fresh && sound && fresh.timeMs - sound.timeMs < FIX_LIFETIME_MS ? sound : null;
-    },
+    soundFix: () =>
+      ifFresh(acceptance.lastSoundFix()) ??
+      (settings && latest && isAccurateEnough(latest, settings) ? freshFix() : null),
     readLive: (access) => {
       const fix = settings && freshFix();
       return {

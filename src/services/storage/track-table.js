@@ -8,10 +8,11 @@ import {
   blocksFilled,
   coverRange,
 } from '../../rules/track/blocks.js';
+import { NO_CLIMB } from '../../rules/track/climb.js';
 import { lineOfPoints } from '../../rules/track/line.js';
 import { profileOfPoints } from '../../rules/track/profile.js';
 import { rangeLength } from '../../rules/track/ranges.js';
-import { NO_CLIMB, toStoredPoints } from '../../rules/track/stored-points.js';
+import { toStoredPoints } from '../../rules/track/stored-points.js';
 import { mergeSummaries, summarize } from '../../rules/track/summary.js';
 import { insertPoints, selectPoints } from './point-table.js';
 
