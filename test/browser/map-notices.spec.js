@@ -94,7 +94,9 @@ test('a kill and a gap in the background are both explained', async ({ phone, pa
   await phone.set({ isBackground: true });
   await phone.loseSignal(300);
   await phone.set({ isBackground: false });
-  await phone.stand(3);
+  // The first fixes wait a moment, in case the missing ones are only late.
+  await phone.stand(1);
+  await phone.stand(5);
   await expect(page.getByText('No GPS for 5 minutes in the background')).toBeVisible();
   await expect(page.getByText(/battery settings/)).toBeVisible();
   await tap(page, 'Dismiss');

@@ -144,3 +144,11 @@ test('no file is left by a write that fails, or by a kill', async () => {
   await app.relaunch();
   assert.equal(phone.temporaryFiles.size, 0);
 });
+
+test('a share that is given up opens no share sheet and leaves no file', async () => {
+  const { services, phone } = await createTestApp();
+  const trace = await storeTrace(services, walk(0, 10));
+  const sharing = services.exporter.share(trace, { signal: AbortSignal.abort() });
+  await assert.rejects(sharing, { code: 'files.cancelled' });
+  assert.deepEqual([phone.sharedFiles, phone.temporaryFiles.size], [[], 0]);
+});

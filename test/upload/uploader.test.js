@@ -133,6 +133,14 @@ test('a rejected token leads to Sign-in and keeps the draft', async () => {
   );
 });
 
+test('nothing is sent with nobody signed in', async () => {
+  const { services } = await rig.phoneWithTrace();
+  const [{ id }] = await services.traces.list();
+  await services.auth.signOut();
+
+  await assert.rejects(services.uploader.upload(id), { code: 'upload.errors.missing' });
+});
+
 test('a trace that is still being recorded is not sent', async () => {
   const { services } = await rig.phoneWithTrace();
   await services.recorder.record();

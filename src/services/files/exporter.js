@@ -25,8 +25,12 @@ export const createExporter = ({ preferences, sync, publishing, phoneFiles, trac
     return plan;
   };
 
-  const write = async (trace, { ranges, pointCount, markers, name }, onProgress) => {
-    const pace = createPacer({ onProgress });
+  const write = async (
+    trace,
+    { ranges, pointCount, markers, name },
+    { onProgress, signal } = {},
+  ) => {
+    const pace = createPacer({ onProgress, signal });
     const file = await phoneFiles.write(gpxFileName(name), (append) =>
       traceToGpx(trace, { ranges, name, markers }, async (text, writtenCount) => {
         await append(text);
@@ -51,14 +55,14 @@ export const createExporter = ({ preferences, sync, publishing, phoneFiles, trac
     start: phoneFiles.clearLeftovers,
 
     /** The caller removes the file. It has no markers: OSM would only publish their notes. */
-    writeForUpload: async (trace, { onProgress } = {}) =>
-      write(trace, { ...(await planFor(trace)), markers: [], name: ownName(trace) }, onProgress),
+    writeForUpload: async (trace, pacing) =>
+      write(trace, { ...(await planFor(trace)), markers: [], name: ownName(trace) }, pacing),
 
-    share: async (trace, { onProgress } = {}) => {
+    share: async (trace, pacing) => {
       await ensureZonesAreKnown();
       const plan = await planFor(trace);
       const name = plan.pointCount === trace.storedPointCount ? trace.name : ownName(trace);
-      await phoneFiles.share(await write(trace, { ...plan, name }, onProgress), GPX_MIME_TYPE);
+      await phoneFiles.share(await write(trace, { ...plan, name }, pacing), GPX_MIME_TYPE);
     },
   };
 };

@@ -18,11 +18,12 @@ export const createTraceSender = ({ language, backend, preferences, sync, traces
     });
   };
 
-  const writeFile = async ({ traceId, onProgress }) => {
+  const writeFile = async ({ traceId, signal, onProgress }) => {
     onProgress('preparing', 0);
     const trace = await traces.get(traceId);
     if (!trace) throw new AppError('upload.errors.missing');
     return exporter.writeForUpload(trace, {
+      signal,
       onProgress: (fraction) => onProgress('preparing', fraction),
     });
   };

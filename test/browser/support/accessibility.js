@@ -8,7 +8,21 @@ const isAtRest = () => {
   return !document.getAnimations().some(isEnding) && (!topModal || topModal.hasAttribute('role'));
 };
 
-/** One line for each serious or critical fault that axe-core finds in what a page shows. */
+// axe-core asks for only 24 points. The simulator's panel, which is for a mouse, is held to that.
+const findSmallTargets = () => {
+  const minSidePx = window.treadline ? 44 : 24;
+  const roles = ['button', 'checkbox', 'link', 'radio', 'slider', 'switch'];
+  const selector = ['input', 'textarea', ...roles.map((role) => `[role=${role}]`)].join();
+  return [...document.querySelectorAll(selector)]
+    .filter((control) => control.checkVisibility())
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSidePx)
+    .map(
+      (control) =>
+        `small target, ${control.offsetWidth}×${control.offsetHeight}: ${control.ariaLabel ?? control.textContent}`,
+    );
+};
+
+/** One line for each serious or critical fault that axe-core finds, and each small target. */
 export const findAccessibilityFaults = async (page) => {
   await page.evaluate(axe.source);
   await page.waitForFunction(isAtRest);
@@ -17,5 +31,6 @@ export const findAccessibilityFaults = async (page) => {
   );
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`))
+    .concat(await page.evaluate(findSmallTargets));
 };

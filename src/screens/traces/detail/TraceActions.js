@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.js';
@@ -28,10 +28,18 @@ const TraceActions = ({ trace }) => {
   const toast = useToast();
   const [writtenFraction, setWrittenFraction] = useState(0);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const sharing = useRef(null);
+
+  // A long trace's share sheet must not open over whatever screen comes next.
+  useEffect(() => () => sharing.current?.abort(), []);
 
   const [handleShare, isSharing] = useBusyAction(async () => {
     setWrittenFraction(0);
-    await exporter.share(trace, { onProgress: setWrittenFraction });
+    sharing.current = new AbortController();
+    const { signal } = sharing.current;
+    await exporter.share(trace, { onProgress: setWrittenFraction, signal }).catch((error) => {
+      if (!signal.aborted) throw error;
+    });
   });
 
   // It leaves first: the trace is gone at once, but erasing a long one's points takes a while.
