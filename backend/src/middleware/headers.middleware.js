@@ -14,6 +14,13 @@ export const setHeaders = ({ config }) => [
       useDefaults: false,
       directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
     },
+    // These govern pages, downloads and Flash, and this server sends only JSON.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+    xDnsPrefetchControl: false,
+    xDownloadOptions: false,
+    xPermittedCrossDomainPolicies: false,
+    xXssProtection: false,
   }),
   cors({
     origin: config.CORS_ORIGINS,

@@ -1,8 +1,10 @@
 import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
 import { SESSION_LIFETIME_S } from '../config/limits.js';
 
 const ALGORITHM = 'HS256';
+const MAX_REMEMBERED_TOKENS = 20_000;
 
 /** The app token is a JWT that names a session row, so deleting the row revokes it. */
 export const createSessions = ({ config, sessionModel, vault }) => {
@@ -16,6 +18,9 @@ export const createSessions = ({ config, sessionModel, vault }) => {
     }
   };
 
+  // Only the signature check is remembered. The row, which expires and can be revoked, is not.
+  const sessionIds = new LRUCache({ max: MAX_REMEMBERED_TOKENS, memoMethod: readSessionId });
+
   return {
     /** Resolves to the new session's app token. */
     open: async (userId, osmToken) => {
@@ -25,7 +30,7 @@ export const createSessions = ({ config, sessionModel, vault }) => {
 
     /** Resolves to the live session that the token names, if there is one. */
     find: async (accessToken, options) => {
-      const sessionId = readSessionId(accessToken);
+      const sessionId = accessToken && sessionIds.memo(accessToken);
       return sessionId && sessionModel.findLive(sessionId, options);
     },
 
