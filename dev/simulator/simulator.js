@@ -8,7 +8,7 @@ import { createWalker } from './walker.js';
 
 const TICK_MS = 250;
 // A sped-up clock that ran further ahead of the last fix would look like a lost signal.
-const LONGEST_LEAD_MS = 6000;
+const LONGEST_LEAD_MS = 5000;
 const JUMP_BATCH_S = 180;
 const ACCESS_CONTROLS = ['permission', 'isPrecise', 'isEnabled'];
 
