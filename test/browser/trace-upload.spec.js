@@ -26,6 +26,7 @@ test('acceptance check 8: Offline upload', async ({ phone, page, servers }) => {
   await phone.walk(200);
   await tap(page, 'Stop');
   await tap(page, 'Stop and save');
+  await expect.poll(() => phone.map.drawn('track')).not.toEqual([]);
   await field(page, 'Description').fill('High Street');
 
   await phone.set({ isOffline: true });

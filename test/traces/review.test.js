@@ -33,10 +33,10 @@ test('the figures of any range, read from blocks, equal those of its points', as
       .map((share) => Math.floor(share * 70_000))
       .sort((a, b) => a - b);
     const range = draw === 0 ? { fromSeq: 0, toSeq: 69_998 } : { fromSeq, toSeq };
-    const { bounds, ...figures } = await review.readFigures(trace, range);
+    const { bounds, ends, ...figures } = await review.readFigures(trace, range);
     const points = stored.slice(range.fromSeq, range.toSeq + 1);
     const expected = figuresOf(summarize(points), { ...trace, isTrimmed: true });
-    assert.deepEqual(bounds, expected.bounds);
+    assert.deepEqual([bounds, ends], [expected.bounds, [points[0], points.at(-1)]]);
     for (const [name, value] of Object.entries(figures)) assertNear(value, expected[name], 1e-6);
   }
 });

@@ -2,11 +2,6 @@ import { useAppStore, useServices } from '../../context/ServicesContext.js';
 import { keptRange } from '../../rules/track/ranges.js';
 import { usePacedRead } from './use-paced-read.js';
 
-export const readEnds = async (review, trace) => {
-  const { fromSeq, toSeq } = keptRange(trace);
-  return [await review.readPoint(trace, fromSeq), await review.readPoint(trace, toSeq)];
-};
-
 /**
  * What the trim and today's zones leave of a trace: `data` is `{ trace, plan, ends, figures }`, all
  * of the same moment.
@@ -17,13 +12,8 @@ export const useCut = (trace) => {
   const secret = useAppStore('preferences', (state) => state.publishingSecret);
   const kept = keptRange(trace);
 
-  return usePacedRead(
-    async () => ({
-      trace,
-      plan: await publishing.plan(trace),
-      ends: await readEnds(review, trace),
-      figures: await review.readFigures(trace, kept),
-    }),
-    [trace.trackKey, kept.fromSeq, kept.toSeq, zones, secret],
-  );
+  return usePacedRead(async () => {
+    const { ends, ...figures } = await review.readFigures(trace, kept);
+    return { trace, plan: await publishing.plan(trace), ends, figures };
+  }, [trace.trackKey, kept.fromSeq, kept.toSeq, zones, secret]);
 };

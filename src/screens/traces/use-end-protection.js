@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
 import { zonesForEnds } from '../../rules/end-zones.js';
+import { keptRange } from '../../rules/track/ranges.js';
 import { useEraseOffer } from '../zones/use-erase-offer.js';
-import { readEnds } from './use-cut.js';
 
 /**
  * The offer to a user with no zones: `protect(traces)` puts one at each of their ends. The screen
@@ -23,7 +23,7 @@ export const useEndProtection = () => {
   const readNamedEnds = async (trace) => {
     const date = format.date(trace.startedAt);
     const names = [t('traces.ends.startZone', { date }), t('traces.ends.endZone', { date })];
-    const ends = await readEnds(review, trace);
+    const { ends } = await review.readFigures(trace, keptRange(trace));
     return ends.map(({ lat, lon }, index) => ({ lat, lon, name: names[index] }));
   };
 

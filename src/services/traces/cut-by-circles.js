@@ -45,6 +45,7 @@ const createCut = (circles) => {
  */
 export const cutByCircles = async (storage, trace, range, circles) => {
   const cut = createCut(circles);
+  if (circles.length === 0) return { ...cut.result, ranges: [range] };
 
   const visit = async (pieces) => {
     for (const piece of pieces) {

@@ -29,6 +29,7 @@ export const createPublishing = ({ storage, preferences, review }) => {
   };
 
   const withoutFragments = async (trace, ranges) => {
+    if (ranges.some((range) => rangeLength(range) === trace.storedPointCount)) return ranges;
     const kept = [];
     for (const range of ranges) {
       const fromSeq = range.fromSeq + Number(await isFragment(trace, range, range.fromSeq));
@@ -40,12 +41,14 @@ export const createPublishing = ({ storage, preferences, review }) => {
 
   /** A marker dropped on a trimmed end would show where that end was. */
   const readKeptMarkers = async (trace, circles) => {
+    const markers = await storage.read((sql) => selectMarkers(sql, trace));
+    if (markers.length === 0) return markers;
     const { fromSeq, toSeq } = keptRange(trace);
     const timeAt = async (seq) => (await review.readPoint(trace, seq)).timeMs;
     const fromMs = fromSeq > 0 ? await timeAt(fromSeq) : -Infinity;
     const toMs = toSeq < wholeRange(trace).toSeq ? await timeAt(toSeq) : Infinity;
     const { zoneAt } = createZoneFinder(circles);
-    return (await storage.read((sql) => selectMarkers(sql, trace)))
+    return markers
       .filter((marker) => !zoneAt(marker))
       .filter(({ timeMs }) => timeMs === null || (timeMs >= fromMs && timeMs <= toMs));
   };

@@ -26,7 +26,8 @@ export const createReview = ({ storage }) => {
     readFigures: async (trace, range) => {
       const summary = summaryOfPieces(await readPieces(trace, range));
       const isTrimmed = rangeLength(range) < trace.storedPointCount;
-      return figuresOf(summary, { recordedDurationS: trace.recordedDurationS, isTrimmed });
+      const figures = figuresOf(summary, { recordedDurationS: trace.recordedDurationS, isTrimmed });
+      return { ...figures, ends: summary && [summary.first, summary.last] };
     },
     readPoint: async (trace, seq) => {
       const range = { fromSeq: seq, toSeq: seq };
