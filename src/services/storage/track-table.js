@@ -90,17 +90,21 @@ export const insertTrack = async (sql) =>
   (await sql.run('INSERT INTO tracks (climb) VALUES (?)', [JSON.stringify(NO_CLIMB)]))
     .lastInsertRowId;
 
+export const selectTrack = async (sql, trackKey) => {
+  const [row] = await sql.all('SELECT summary, climb FROM tracks WHERE key = ?', [trackKey]);
+  return { summary: JSON.parse(row.summary), climb: JSON.parse(row.climb) };
+};
+
 /**
  * The only way that points are stored. Call it in a transaction: it also writes the blocks that
  * they fill and the track's totals. Returns the points as stored.
  */
 export const appendToTrack = async (sql, trackKey, points, startsSegment) => {
   if (points.length === 0) return [];
-  const [track] = await sql.all('SELECT summary, climb FROM tracks WHERE key = ?', [trackKey]);
-  const summary = JSON.parse(track.summary);
+  const { summary, climb: climbSoFar } = await selectTrack(sql, trackKey);
   const { stored, climb } = toStoredPoints(points, {
     last: summary?.last ?? null,
-    climb: JSON.parse(track.climb),
+    climb: climbSoFar,
     startsSegment,
   });
   await insertPoints(sql, trackKey, stored);

@@ -1,5 +1,4 @@
 import { AppError } from '../../rules/app-error.js';
-import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { MIN_TRACE_POINTS, rangeLength, wholeRange } from '../../rules/track/ranges.js';
 import { insertMarkers } from '../storage/marker-table.js';
 import { refreshOverview } from '../storage/trace-storage.js';
@@ -12,7 +11,7 @@ import {
   selectTraces,
   updateTrace,
 } from '../storage/trace-table.js';
-import { selectPieces } from '../storage/track-table.js';
+import { selectTrack } from '../storage/track-table.js';
 
 const DEFAULT_PAGE_LENGTH = 50;
 const RECENT_TRACE_COUNT = 30;
@@ -33,9 +32,10 @@ const checkedTrim = (trace, range) => {
 
 /** A file has no recording state, so unless it says otherwise its times are those of its points. */
 const insertImportedTrace = async (sql, { markers, recordedDurationS, ...fields }) => {
-  const trace = await insertTrace(sql, { ...fields, state: 'finished', startedAt: 0 });
-  const summary = summaryOfPieces(await selectPieces(sql, trace.trackKey, wholeRange(trace)));
-  await updateTrace(sql, trace, {
+  const { summary } = await selectTrack(sql, fields.trackKey);
+  const trace = await insertTrace(sql, {
+    ...fields,
+    state: 'finished',
     startedAt: fields.startedAt ?? summary.first.timeMs,
     endedAt: fields.endedAt ?? summary.last.timeMs,
     durationMs: recordedDurationS === undefined ? summary.spanMs : recordedDurationS * 1000,
