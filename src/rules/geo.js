@@ -1,4 +1,4 @@
-export const EARTH_RADIUS_M = 6_371_000;
+const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
@@ -59,6 +59,9 @@ export const boundsOverlap = (a, b) =>
   a[1] <= b[3] &&
   b[1] <= a[3] &&
   Math.abs(wrapLon((a[0] + a[2] - b[0] - b[2]) / 2)) <= (a[2] - a[0] + b[2] - b[0]) / 2;
+
+export const joinBounds = (a, b) =>
+  a.map((edge, side) => (side < 2 ? Math.min : Math.max)(edge, b[side]));
 
 export const circleBounds = ({ lat, lon, radiusM }) => {
   const halfHeight = radiusM / METRES_PER_DEGREE;

@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { destination } from './geo.js';
 
-export const PUBLISHING_MARGIN_M = 200;
+const PUBLISHING_MARGIN_M = 200;
 const CELLS_PER_DEGREE = 100;
 
 /**

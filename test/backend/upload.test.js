@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
-import { MAX_UPLOAD_BYTES, MAX_UPLOAD_POINTS } from '../../backend/src/config/limits.js';
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
+import { MAX_UPLOAD_BYTES } from '../../backend/src/config/limits.js';
 import { gpxOf, gpxWithPoints, uploadForm } from '../helpers/backend-client.js';
 import { assertRefused, openUpload, setUpBackend } from '../helpers/backend-fixture.js';
 
@@ -128,11 +129,11 @@ test('a file that is too large, or is not GPX, is refused before the rest arrive
 });
 
 test('a million points fit, and one more does not', async () => {
-  const gpx = gpxWithPoints(MAX_UPLOAD_POINTS);
+  const gpx = gpxWithPoints(MAX_TRACE_POINTS);
   assert.equal((await alice.upload({ gpx })).status, 200);
   assert.ok(osm.uploads[0].text() === gpx);
 
-  const tooLong = await alice.upload({ gpx: gpxWithPoints(MAX_UPLOAD_POINTS + 1) });
+  const tooLong = await alice.upload({ gpx: gpxWithPoints(MAX_TRACE_POINTS + 1) });
   assertRefused(tooLong, 413, 'too_large', 'file');
 });
 

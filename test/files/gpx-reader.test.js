@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MAX_POINTS } from '../../src/rules/gpx/limits.js';
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { createPointCounter } from '../../src/rules/gpx/point-counter.js';
 import { createGpxReader } from '../../src/rules/gpx/reader.js';
 import { readTime } from '../../src/rules/gpx/time.js';
@@ -136,7 +136,7 @@ test('notices a file that is cut off at any character', () => {
 test('takes exactly the limit of points and no more', () => {
   const reader = createGpxReader();
   reader.write('<gpx><trk><trkseg>');
-  reader.found.pointCount = MAX_POINTS - 1;
+  reader.found.pointCount = MAX_TRACE_POINTS - 1;
   const writePoint = () => reader.write('<trkpt lat="1" lon="1"/>');
   writePoint();
   assert.throws(writePoint, { code: 'files.import.tooManyPoints' });

@@ -2,8 +2,6 @@
 
 export const MAX_JSON_BYTES = 1_000_000;
 export const MAX_UPLOAD_BYTES = 250_000_000;
-/** OpenStreetMap's importer fails a longer trace. */
-export const MAX_UPLOAD_POINTS = 1_000_000;
 export const MAX_OPEN_UPLOADS_PER_USER = 32;
 
 export const CLIENT_SILENCE_MS = 120_000;

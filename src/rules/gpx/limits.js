@@ -1,5 +1,3 @@
-/** OpenStreetMap refuses a trace with more. */
-export const MAX_POINTS = 1_000_000;
 export const MAX_WAYPOINTS = 10_000;
 
 export const MAX_NAME_LENGTH = 100;

@@ -1,7 +1,8 @@
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { AppError } from '../app-error.js';
 import { isOnEarth } from '../geo.js';
 import { BACKUP_ELEMENTS, readFix, readMarkerRecord, readTraceRecord } from './backup-format.js';
-import { MAX_NOTE_LENGTH, MAX_POINTS, MAX_WAYPOINTS, shorten } from './limits.js';
+import { MAX_NOTE_LENGTH, MAX_WAYPOINTS, shorten } from './limits.js';
 import { readTime } from './time.js';
 import { createXmlWalker } from './xml-walker.js';
 
@@ -56,8 +57,8 @@ export const createGpxReader = () => {
   const closePoint = () => {
     found.pointCount += 1;
     // A backup must come back whole, however long the recording ran.
-    if (found.pointCount > MAX_POINTS && found.pointCount > (found.backup?.pointCount ?? 0)) {
-      throw new AppError('files.import.tooManyPoints', { limit: MAX_POINTS });
+    if (found.pointCount > MAX_TRACE_POINTS && found.pointCount > (found.backup?.pointCount ?? 0)) {
+      throw new AppError('files.import.tooManyPoints', { limit: MAX_TRACE_POINTS });
     }
     if (place.timeMs === null) found.untimedCount += 1;
     else completed.push(place);

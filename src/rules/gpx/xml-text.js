@@ -7,7 +7,7 @@ const replaceForbidden = (text, replace) =>
   text.replace(PAIR_OR_FORBIDDEN, (match) => (match.length === 2 ? match : replace(match)));
 
 /** Any string as an element's content. Characters that XML 1.0 cannot hold are left out. */
-export const escapeText = (text) =>
+const escapeText = (text) =>
   replaceForbidden(text, () => '').replace(/[&<>\r]/g, (character) => ESCAPES[character]);
 
 /** An element holding `text`, or nothing when there is no text. */

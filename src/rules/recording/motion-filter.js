@@ -1,6 +1,6 @@
+import { SIGNAL_GAP } from '@treadline/contract/track.js';
 import { distanceM } from '../geo.js';
 
-const SIGNAL_GAP = { minMs: 60_000, minM: 100 };
 /** GPS scatter: a step this long is never doubted. */
 const TRUSTED_STEP_M = 50;
 const MAX_SPEED_CHANGE_FACTOR = 2;
@@ -16,7 +16,7 @@ export const speedBetweenMs = (from, to) =>
   (1000 * distanceM(from, to)) / Math.abs(to.timeMs - from.timeMs);
 
 const isSignalGap = (from, to) =>
-  to.timeMs - from.timeMs > SIGNAL_GAP.minMs && distanceM(from, to) > SIGNAL_GAP.minM;
+  to.timeMs - from.timeMs > SIGNAL_GAP.durationMs && distanceM(from, to) > SIGNAL_GAP.distanceM;
 
 const isWithinReach = (from, to, speedMs) =>
   distanceM(from, to) <=

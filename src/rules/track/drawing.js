@@ -1,5 +1,5 @@
 // Fits a track into a box on screen: a map's frame, a small outline or an elevation chart.
-import { RADIANS_PER_DEGREE, circleBounds } from '../geo.js';
+import { RADIANS_PER_DEGREE, circleBounds, joinBounds } from '../geo.js';
 
 /** A chart spans at least this, so that the noise of a flat walk does not look like hills. */
 const MIN_CHART_RANGE_M = 30;
@@ -20,7 +20,7 @@ export const framedBounds = (bounds) => {
   const [west, south, east, north] = bounds;
   const centre = { lat: (south + north) / 2, lon: (west + east) / 2 };
   const smallest = circleBounds({ ...centre, radiusM: MIN_FRAME_RADIUS_M });
-  return bounds.map((edge, side) => (side < 2 ? Math.min : Math.max)(edge, smallest[side]));
+  return joinBounds(bounds, smallest);
 };
 
 /** Lines of [lon, lat], true to shape and centred in a square. */

@@ -1,5 +1,5 @@
 import { BigNumber } from 'bignumber.js';
-import { distanceM } from '../geo.js';
+import { distanceM, joinBounds } from '../geo.js';
 import { unwrappedLon } from './stored-points.js';
 
 const MIN_MOVING_SPEED_MS = 0.3;
@@ -75,9 +75,7 @@ export const mergeSummaries = (earlier, later) => {
   const merged = {
     first: earlier.first,
     last: later.last,
-    bounds: earlier.bounds.map((edge, side) =>
-      (side < 2 ? Math.min : Math.max)(edge, later.bounds[side]),
-    ),
+    bounds: joinBounds(earlier.bounds, later.bounds),
     distanceM: later.distanceM,
     topSpeedMs: Math.max(earlier.topSpeedMs, later.topSpeedMs),
   };

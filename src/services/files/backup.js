@@ -3,10 +3,11 @@ import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { createBackupExtension } from '../../rules/gpx/backup-format.js';
 import { gpxFileName } from '../../rules/gpx/file-name.js';
+import { wholeRange } from '../../rules/track/ranges.js';
+import { pageThrough } from '../traces/page-through.js';
 import { createPacer } from './pacer.js';
 
 const ZIP_MIME_TYPE = 'application/zip';
-const TRACES_PER_PAGE = 100;
 const DEFLATE_BYTES = 16 * 1024;
 // On GPX this takes half the time of the default level, for a file 4% larger. Left to choose
 // `mem`, fflate would set up a table of 2 MB for every trace.
@@ -47,16 +48,8 @@ const createZipWriter = (append, pause) => {
 
 /** Shares every finished trace, uncut, as one zip of GPX files. The importer restores it. */
 export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) => {
-  async function* readTraces() {
-    let page = await traces.list({ limit: TRACES_PER_PAGE });
-    while (page.length > 0) {
-      yield* page;
-      page = await traces.list({ limit: TRACES_PER_PAGE, after: page.at(-1) });
-    }
-  }
-
   const readContents = async (trace, ownerId) => ({
-    ranges: [{ fromSeq: 0, toSeq: trace.storedPointCount - 1 }],
+    ranges: [wholeRange(trace)],
     name: trace.name,
     description: trace.description,
     markers: await markers.list(trace.id),
@@ -68,7 +61,7 @@ export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) 
     const { ownerId } = auth.state.getState();
     const pace = createPacer({ onProgress, signal });
     let totalPoints = 0;
-    for await (const trace of readTraces()) {
+    for await (const trace of pageThrough(traces.list)) {
       totalPoints += trace.storedPointCount;
       await pace(0);
     }
@@ -92,7 +85,7 @@ export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) 
     const name = `treadline-backup-${lightFormat(Date.now(), 'yyyy-MM-dd')}.zip`;
     const file = await phoneFiles.write(name, async (append) => {
       const zip = createZipWriter(append, () => pace(Math.min(1, writtenPoints / totalPoints)));
-      for await (const trace of readTraces()) await writeEntry(zip, trace);
+      for await (const trace of pageThrough(traces.list)) await writeEntry(zip, trace);
       // After a sign-out the list ends early, and the zip would pass for a whole backup.
       if (auth.state.getState().ownerId !== ownerId) throw new AppError('files.accountChanged');
       await zip.end();

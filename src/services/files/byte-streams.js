@@ -9,7 +9,7 @@ const PIECE_BYTES = 8 * 1024;
 const RATIO_FREE_BYTES = 128 * 1024;
 const GZIP_TRAILER_BYTES = 8;
 
-const damaged = (cause) => new AppError('files.import.damagedArchive', {}, { cause });
+export const damaged = (cause) => new AppError('files.import.damagedArchive', {}, { cause });
 
 export const assertUnpackable = (sizeBytes, packedBytes) => {
   if (sizeBytes > packedBytes * MAX_PACKING_RATIO + RATIO_FREE_BYTES) {

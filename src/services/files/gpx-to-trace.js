@@ -1,6 +1,6 @@
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { AppError } from '../../rules/app-error.js';
 import { createIntake } from '../../rules/gpx/intake.js';
-import { MAX_POINTS } from '../../rules/gpx/limits.js';
 import { createPointCounter } from '../../rules/gpx/point-counter.js';
 import { createGpxReader } from '../../rules/gpx/reader.js';
 import { readText } from './gpx-sources.js';
@@ -11,8 +11,8 @@ const POINTS_PER_PAGE = 1024;
 const assertWithinLimit = async (source, pause) => {
   const count = createPointCounter();
   for await (const { text } of readText(source)) {
-    if (count(text) > MAX_POINTS) {
-      throw new AppError('files.import.tooManyPoints', { limit: MAX_POINTS });
+    if (count(text) > MAX_TRACE_POINTS) {
+      throw new AppError('files.import.tooManyPoints', { limit: MAX_TRACE_POINTS });
     }
     await pause();
   }
@@ -27,7 +27,7 @@ async function* readPages(source, reader, pace) {
     pending.push(...reader.write(text));
     await pace(fraction);
     // Points vary in length, so a file that is heading anywhere near the limit gets counted.
-    if (!isCounted && !found.backup && found.pointCount > 0.8 * MAX_POINTS * fraction) {
+    if (!isCounted && !found.backup && found.pointCount > 0.8 * MAX_TRACE_POINTS * fraction) {
       await assertWithinLimit(source, () => pace(fraction));
       isCounted = true;
     }

@@ -4,6 +4,7 @@
 import { strFromU8 } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { MAX_ARCHIVE_ENTRIES } from '../../rules/gpx/limits.js';
+import { damaged } from './byte-streams.js';
 
 const END = { signature: 0x06054b50, length: 22, maxCommentLength: 0xffff };
 const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
@@ -13,8 +14,6 @@ const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
 const ZIP64_FIELD_ID = 1;
 const SEE_ZIP64 = 0xffffffff;
 const MAX_DIRECTORY_BYTES = MAX_ARCHIVE_ENTRIES * 400;
-
-const damaged = () => new AppError('files.import.damagedArchive');
 
 /** A stretch of the file, read as little-endian numbers. */
 const readStretch = async (file, offset, length) => {

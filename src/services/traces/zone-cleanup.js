@@ -9,8 +9,7 @@ import { deleteMarker, selectOwnerMarkers } from '../storage/marker-table.js';
 import { refreshOverview } from '../storage/trace-storage.js';
 import { selectTrace, selectTraces, updateTrace } from '../storage/trace-table.js';
 import { cutByCircles } from './cut-by-circles.js';
-
-const TRACES_PER_PAGE = 200;
+import { pageThrough } from './page-through.js';
 
 /** Where a trim lies once only the `surviving` ranges are left. */
 const movedTrim = (trim, surviving) => {
@@ -52,16 +51,13 @@ export const createZoneCleanup = ({ storage, auth, recorder }) => {
     const markers = allMarkers.filter((marker) => isInside(zone, marker));
     const markedIds = new Set(markers.map((marker) => marker.traceId));
     const covered = { ownerId, markers, traces: [], pointCount: 0 };
-    let page = [];
-    do {
-      const query = { withActive: true, after: page[page.length - 1], limit: TRACES_PER_PAGE };
-      page = await storage.read((sql) => selectTraces(sql, ownerId, query));
-      for (const trace of page) {
-        const count = trace.storedPointCount - totalLength(await rangesOutside(trace, zone));
-        covered.pointCount += count;
-        if (count > 0 || markedIds.has(trace.id)) covered.traces.push(trace);
-      }
-    } while (page.length === TRACES_PER_PAGE);
+    const listPage = (page) =>
+      storage.read((sql) => selectTraces(sql, ownerId, { ...page, withActive: true }));
+    for await (const trace of pageThrough(listPage)) {
+      const count = trace.storedPointCount - totalLength(await rangesOutside(trace, zone));
+      covered.pointCount += count;
+      if (count > 0 || markedIds.has(trace.id)) covered.traces.push(trace);
+    }
     return covered;
   };
 

@@ -1,10 +1,10 @@
+import { SIGNAL_GAP } from '@treadline/contract/track.js';
+
 const METRES_PER_DEGREE = 111_195;
 
 /** A shorter line misleads nobody, whatever happened between its ends. */
 const MIN_BREAK_M = 20;
 const MAX_STEP_M = 1_000;
-/** The recorder's own rule for a lost signal. */
-const SIGNAL_GAP = { distanceM: 100, durationMs: 60_000 };
 /** A point this many of its usual steps from the edge, or this near it, may be the last inside. */
 const EDGE_REACH = { steps: 3, minM: 50 };
 const UNUSUAL_FACTOR = 2;

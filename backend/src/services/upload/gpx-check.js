@@ -1,5 +1,5 @@
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { SaxesParser } from 'saxes';
-import { MAX_UPLOAD_POINTS } from '../../config/limits.js';
 import { ApiError } from '../../utils/api-error.js';
 
 // The parser holds the open elements and whatever it has read since the last tag.
@@ -9,7 +9,7 @@ const MAX_CHARACTERS_BETWEEN_TAGS = 250_000;
 const notGpx = (problem) => new ApiError('not_gpx', `file: ${problem}`, { field: 'file' });
 
 const tooManyPoints = () =>
-  new ApiError('too_large', `file: has over ${MAX_UPLOAD_POINTS.toLocaleString('en')} points`, {
+  new ApiError('too_large', `file: has over ${MAX_TRACE_POINTS.toLocaleString('en')} points`, {
     field: 'file',
   });
 
@@ -35,7 +35,7 @@ export const createGpxCheck = () => {
   const openPoint = ({ lat, lon }) => {
     pointDepth = depth;
     pointCount += 1;
-    if (pointCount > MAX_UPLOAD_POINTS) throw tooManyPoints();
+    if (pointCount > MAX_TRACE_POINTS) throw tooManyPoints();
     if (!isWithin(lat, 90) || !isWithin(lon, 180)) throw badPoint('has no valid lat and lon');
   };
 
