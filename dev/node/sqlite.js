@@ -2,10 +2,13 @@ import initSqlJs from 'sql.js';
 
 let loading = null;
 
-/** An in-memory SQLite database with the part of expo-sqlite's interface that the app uses. */
-export const createMemoryDatabase = async () => {
+/**
+ * An in-memory SQLite database with the part of expo-sqlite's interface that the app uses. It
+ * starts empty, or as a copy of a database file's bytes.
+ */
+export const createMemoryDatabase = async (fileBytes) => {
   loading ??= initSqlJs();
-  const database = new (await loading).Database();
+  const database = new (await loading).Database(fileBytes);
 
   const getAllAsync = async (text, values = []) => {
     const statement = database.prepare(text);
