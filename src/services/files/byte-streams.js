@@ -1,6 +1,7 @@
 // A stream here is an async generator of `{ bytes, fraction }`: a piece small enough to parse in a
 // few milliseconds, and how much of the source lies behind it.
-import { Gunzip, Inflate, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Gunzip, Inflate } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { MAX_GPX_BYTES, MAX_PACKING_RATIO } from '../../rules/gpx/limits.js';
 
@@ -20,15 +21,17 @@ export const assertUnpackable = (sizeBytes, packedBytes) => {
   }
 };
 
-/** fflate checks no CRC as it unpacks, but its zip writer will work one out. */
+/** fflate checks no CRC as it unpacks. */
 const createChecksum = () => {
-  const entry = new ZipPassThrough('');
-  entry.ondata = () => {};
+  let crc = 0;
+  let sizeBytes = 0;
   return {
-    add: (bytes) => entry.push(bytes),
-    assertMatches: ({ crc, sizeBytes }) => {
-      entry.push(new Uint8Array(0), true);
-      if (entry.crc >>> 0 !== crc || entry.size !== sizeBytes) throw damaged();
+    add: (bytes) => {
+      crc = CRC32.buf(bytes, crc);
+      sizeBytes += bytes.length;
+    },
+    assertMatches: (expected) => {
+      if (crc >>> 0 !== expected.crc || sizeBytes !== expected.sizeBytes) throw damaged();
     },
   };
 };
