@@ -6,7 +6,9 @@ const MAX_POINTS = 1_000_000;
 
 export const isGzip = (bytes) => bytes[0] === 0x1f && bytes[1] === 0x8b;
 
-const readCoordinate = (text) => Number((Number.parseFloat(text) || 0).toFixed(7));
+/** A coordinate that is missing, or is not a plain decimal, costs its point. */
+const readCoordinate = (text = '') =>
+  /^[-+]?[\d.]+$/.test(text.trim()) ? Number(Number(text).toFixed(7)) : NaN;
 
 const isUsable = ({ lat, lon, timeMs }) =>
   timeMs !== undefined && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;

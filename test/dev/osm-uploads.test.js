@@ -120,8 +120,18 @@ test('replies are XML unless JSON is asked for', async () => {
 test("the home page and a trace's page show a description as text", async () => {
   const id = await uploadForId({ description: '<b>Bold</b>' });
   await osm.finishImports();
-  for (const path of ['/', `/user/alice/traces/${id}`]) {
+  for (const path of ['/', `/user/alice/traces/${id}?as=alice`]) {
     assert.match(await (await fetch(osm.url + path)).text(), /&lt;b&gt;Bold&lt;\/b&gt;/);
   }
   assert.equal((await fetch(`${osm.url}/user/alice/traces/999`)).status, 404);
+});
+
+test("a trackable trace's page is found only by its owner, through their own list", async () => {
+  await upload({ visibility: 'trackable' });
+  const path = `/user/alice/traces/${osm.uploads.at(-1).id}`;
+  const open = (address) => fetch(`${osm.url}${address}`);
+  assert.equal((await open(path)).status, 404);
+  assert.match(await (await open('/traces/mine')).text(), /Log in/);
+  assert.ok((await (await open('/traces/mine?as=alice')).text()).includes(`${path}?as=alice`));
+  assert.equal((await open(`${path}?as=alice`)).status, 200);
 });

@@ -4,9 +4,10 @@ import { requireOsmToken } from '../middleware/auth.middleware.js';
 import { limitOpenUploads } from '../middleware/open-uploads.middleware.js';
 
 export const createTraceRoutes = (services) => {
-  const { upload, readStatus } = createTraceController(services);
+  const { upload, list, read } = createTraceController(services);
   return Router()
     .use(requireOsmToken(services))
     .post('/', limitOpenUploads(), upload)
-    .get('/:remoteId', readStatus);
+    .get('/', list)
+    .get('/:remoteId', read);
 };

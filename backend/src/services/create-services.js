@@ -14,6 +14,7 @@ import { createOsmClient } from './osm/osm-client.js';
 import { createOsmTransport } from './osm/osm-transport.js';
 import { createQueues } from './queues.js';
 import { createSessions } from './sessions.js';
+import { createOwnTraces } from './upload/own-traces.js';
 import { createUploader } from './upload/uploader.js';
 import { createVault } from './vault.js';
 
@@ -35,6 +36,7 @@ const FACTORIES = {
   sessions: createSessions,
   queues: createQueues,
   uploader: createUploader,
+  ownTraces: createOwnTraces,
   nearbyPages: createNearbyPages,
   housekeeping: createHousekeeping,
 };

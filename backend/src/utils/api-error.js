@@ -15,6 +15,7 @@ const STATUS_BY_CODE = {
   osm_unreachable: 502,
   osm_unavailable: 503,
   database_unavailable: 503,
+  storage_unavailable: 503,
   osm_timeout: 504,
 };
 

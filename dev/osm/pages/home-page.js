@@ -1,15 +1,14 @@
 import { html } from '../markup.js';
-import { tracePath } from '../replies.js';
 import { ENDPOINTS } from '../traffic.js';
 import { faultPanel } from './fault-panel.js';
 import { table } from './layout.js';
+import { ownersLink } from './own-traces-page.js';
 
 const UPLOAD_HEADINGS = ['Trace', 'Owner', 'Tags', 'Status', 'File'];
 const TRAFFIC_HEADINGS = ['Endpoint', 'Requests', 'Most at once'];
 
 const uploadRow = (upload) => [
-  html`<a href="${tracePath(upload)}">${upload.description}</a
-    ><small>${upload.id} · ${upload.name}</small>`,
+  html`${ownersLink(upload)}<small>${upload.id} · ${upload.name}</small>`,
   html`${upload.login}<small>${upload.visibility}</small>`,
   upload.tags.join(', '),
   html`<span class="${upload.status}">${upload.status}</span>

@@ -52,6 +52,6 @@ export const missingTracePage = () => ({
   title: 'Trace not found',
   content: html`<section class="narrow">
     <h1>Trace not found</h1>
-    <p>It was deleted, its import failed, or the stand-in has been restarted since.</p>
+    <p>It was deleted, its import failed, or only its owner may see it.</p>
   </section>`,
 });

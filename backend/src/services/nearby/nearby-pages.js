@@ -9,6 +9,7 @@ const gzip = promisify(zlib.gzip);
 
 const MAX_WAIT_FOR_TURN_MS = 20_000;
 const BUSY_RETRY_S = 10;
+const DEFAULT_PAUSE_S = 30;
 
 const busyError = (retryAfterS = BUSY_RETRY_S) =>
   new ApiError('osm_rate_limited', 'OpenStreetMap cannot take more requests just now.', {
@@ -31,7 +32,8 @@ export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) =
     try {
       return await osm.readTrackpoints({ ...area, signal });
     } catch (error) {
-      if (error.code === 'osm_rate_limited') await nearbyModel.pauseDownloads(error.retryAfterS);
+      if (error.code === 'osm_rate_limited')
+        await nearbyModel.pauseDownloads(error.retryAfterS ?? DEFAULT_PAUSE_S);
       throw error;
     }
   };

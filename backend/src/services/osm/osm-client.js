@@ -7,8 +7,28 @@ import { describeFailure, isDefiniteRefusal, osmUnreadable } from './osm-errors.
 const osmId = z.int().positive();
 const tokenReply = z.object({ access_token: z.string().min(1) });
 const userReply = z.object({ user: z.object({ id: osmId, display_name: z.string() }) });
-const traceListReply = z.object({ traces: z.array(z.object({ id: osmId, name: z.string() })) });
-const traceReply = z.object({ trace: z.object({ pending: z.boolean() }) });
+const osmTrace = z
+  .object({
+    id: osmId,
+    name: z.string(),
+    pending: z.boolean(),
+    timestamp: z.string(),
+    lat: z.number().nullish(),
+    lon: z.number().nullish(),
+    description: z.string(),
+    tags: z.array(z.string()),
+    visibility: z.string(),
+  })
+  .transform(({ id, name, pending, timestamp, lat, lon, ...details }) => ({
+    remoteId: id,
+    fileName: name,
+    status: pending ? 'processing' : 'published',
+    uploadedAt: timestamp,
+    firstPoint: Number.isFinite(lat) && Number.isFinite(lon) ? { lat, lon } : null,
+    ...details,
+  }));
+const traceListReply = z.object({ traces: z.array(osmTrace) });
+const traceReply = z.object({ trace: osmTrace });
 
 const readJson = (reply, schema) => {
   if (reply.status !== 200) throw describeFailure(reply);
@@ -44,18 +64,16 @@ export const createOsmClient = ({ config, log, osmTransport: { request, postForm
     return { userId: user.id, displayName: user.display_name };
   },
 
-  /** Resolves to the id of the user's trace with this file name, if they have one. */
-  findTraceId: async (osmToken, fileName) => {
+  listTraces: async (osmToken) => {
     const reply = await request(`${config.OSM_API_URL}/user/gpx_files.json`, { osmToken });
-    return readJson(reply, traceListReply).traces.find(({ name }) => name === fileName)?.id;
+    return readJson(reply, traceListReply).traces;
   },
 
-  /** Resolves to null for a trace that was deleted, or that failed to import. */
+  /** A trace is gone if it was deleted, or failed to import. */
   readTrace: async (osmToken, remoteId) => {
     const reply = await request(`${config.OSM_API_URL}/gpx/${remoteId}.json`, { osmToken });
-    if (reply.status === 404) return null;
-    const { trace } = readJson(reply, traceReply);
-    return { isPending: trace.pending };
+    if (reply.status === 404) return { status: 'gone' };
+    return readJson(reply, traceReply).trace;
   },
 
   /**

@@ -1,7 +1,6 @@
+import { readRetryAfterS } from '@treadline/contract/retry-after.js';
 import { ApiError } from '../../utils/api-error.js';
 
-const DEFAULT_BACK_OFF_S = 30;
-const MAX_BACK_OFF_S = 3_600;
 const MAX_REASON_LENGTH = 500;
 
 export const osmTimeout = () =>
@@ -16,11 +15,6 @@ export const osmUnreadable = (cause) =>
 /** The API explains itself in plain text. An HTML page comes from something in front of it. */
 const readReason = ({ headers, text }) =>
   headers.get('content-type')?.includes('html') ? '' : text.trim().slice(0, MAX_REASON_LENGTH);
-
-const readBackOffS = ({ headers }) => {
-  const askedS = Math.ceil(Number(headers.get('retry-after')));
-  return askedS > 0 ? Math.min(askedS, MAX_BACK_OFF_S) : DEFAULT_BACK_OFF_S;
-};
 
 /** Turns a reply other than 200 into the error that our own client gets. */
 export const describeFailure = (reply) => {
@@ -40,7 +34,7 @@ export const describeFailure = (reply) => {
     case 429:
     case 509:
       return new ApiError('osm_rate_limited', 'OpenStreetMap asks for fewer requests.', {
-        retryAfterS: readBackOffS(reply),
+        retryAfterS: readRetryAfterS(reply.headers.get('retry-after')),
       });
     case 503:
       return new ApiError('osm_unavailable', 'OpenStreetMap is unavailable. Try again later.');

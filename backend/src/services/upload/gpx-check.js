@@ -13,11 +13,15 @@ const tooManyPoints = () =>
     field: 'file',
   });
 
-const isWithin = (text, limitDeg) => Boolean(text?.trim()) && Math.abs(Number(text)) <= limitDeg;
+/** OpenStreetMap reads no other form of number, such as one with an exponent. */
+const DECIMAL = /^\s*[-+]?(\d+(\.\d*)?|\.\d+)\s*$/;
+
+const isWithin = (text, limitDeg) => DECIMAL.test(text) && Math.abs(Number(text)) <= limitDeg;
 
 /**
  * Checks, chunk by chunk, that OpenStreetMap will be able to import a file. It accepts any bytes
- * with an id, then silently deletes a trace that is malformed, too long or has no timed point.
+ * with an id, then silently deletes a trace that is malformed, too long or has no usable point.
+ * It skips a point that lacks a time or a valid position, and keeps the rest.
  * `write(bytes)` and `end()` throw an ApiError that names the cause.
  */
 export const createGpxCheck = () => {
@@ -26,7 +30,8 @@ export const createGpxCheck = () => {
   let depth = 0;
   let pointDepth = null;
   let pointCount = 0;
-  let hasTimedPoint = false;
+  let hasPosition = false;
+  let hasUsablePoint = false;
   let timeText = null;
   let charactersSinceTag = 0;
 
@@ -36,12 +41,12 @@ export const createGpxCheck = () => {
     pointDepth = depth;
     pointCount += 1;
     if (pointCount > MAX_TRACE_POINTS) throw tooManyPoints();
-    if (!isWithin(lat, 90) || !isWithin(lon, 180)) throw badPoint('has no valid lat and lon');
+    hasPosition = isWithin(lat, 90) && isWithin(lon, 180);
   };
 
   const closeTime = () => {
     if (Number.isNaN(Date.parse(timeText.trim()))) throw badPoint('has an unreadable time');
-    hasTimedPoint = true;
+    hasUsablePoint ||= hasPosition;
     timeText = null;
   };
 
@@ -81,7 +86,7 @@ export const createGpxCheck = () => {
 
     end: () => {
       parser.close();
-      if (!hasTimedPoint) throw notGpx('has no track point with a time');
+      if (!hasUsablePoint) throw notGpx('has no track point with a time and a decimal lat and lon');
     },
   };
 };

@@ -9,6 +9,8 @@ import { MAX_UPLOAD_BYTES } from '../../config/limits.js';
 import { ApiError } from '../../utils/api-error.js';
 import { createGpxCheck } from './gpx-check.js';
 
+const USUAL_GZIPPED_BYTES = 256_000;
+
 export const fileTooLarge = () =>
   new ApiError('too_large', `file: must be at most ${MAX_UPLOAD_BYTES / 1e6} MB`, {
     field: 'file',
@@ -34,20 +36,38 @@ const checkAndHash = (hash) =>
     gpxCheck.end();
   };
 
-/**
- * A temporary file for one upload. It loses its name before anything is written, so no journey
- * stays on the disk, not even when the process is killed.
- */
-export const openSpool = async () => {
+const reportNoRoom = (cause) => {
+  const message = 'The server cannot write to its temporary folder. Try again later.';
+  throw new ApiError('storage_unavailable', message, { cause });
+};
+
+/** It loses its name before anything is written, so no journey outlasts even a killed process. */
+const openNamelessFile = async () => {
   const path = join(tmpdir(), `treadline-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const file = await open(path, 'wx+', 0o600).catch(reportNoRoom);
   await unlink(path);
+  return file;
+};
+
+const writeAll = async (file, chunks) => {
+  for await (const chunk of chunks) await file.writeFile(chunk).catch(reportNoRoom);
+};
+
+/** Rejects unless the temporary folder has room for an upload of a usual size. */
+export const checkSpoolRoom = async () => {
+  const file = await openNamelessFile();
+  await writeAll(file, [Buffer.alloc(USUAL_GZIPPED_BYTES)]).finally(() => file.close());
+};
+
+/** A temporary file for one upload. */
+export const openSpool = async () => {
+  const file = await openNamelessFile();
 
   return {
     /** Checks, hashes and gzips a GPX file in one pass, while it arrives. */
     fill: async (stream) => {
       const hash = createHash('sha256');
-      await pipeline(stream, checkAndHash(hash), createGzip(), (chunks) => file.writeFile(chunks));
+      await pipeline(stream, checkAndHash(hash), createGzip(), (chunks) => writeAll(file, chunks));
       const { size } = await file.stat();
       return {
         sha256: hash.digest('hex'),

@@ -1,4 +1,5 @@
 import { UNKNOWN_OUTCOME_WAIT_S } from '../../config/limits.js';
+import { uploadQueueName } from '../../models/upload.model.js';
 import { ApiError } from '../../utils/api-error.js';
 
 /** Longer than a dead process keeps its place, so a retry after a crash simply goes through. */
@@ -12,7 +13,7 @@ const inProgress = () =>
 
 const outcomeUnknown = (retryAfterS, cause) => {
   const message =
-    'OpenStreetMap got the file but gave no clear answer, and may still be working on it. ' +
+    'OpenStreetMap gave no clear answer, so it may or may not have the file. ' +
     `To avoid a duplicate, it will not be sent again for ${Math.ceil(retryAfterS / 60)} min.`;
   return new ApiError('outcome_unknown', message, { retryAfterS, cause });
 };
@@ -28,16 +29,25 @@ export const createUploader = ({ log, osm, queues, uploadModel }) => {
   // Once the outcome is known, the user should hear it even if it cannot be written down.
   const reportUnrecorded = (error) => log.warn("An upload's outcome was not recorded", error);
 
-  const findAfterUnclearAnswer = async ({ osmToken, fileName }, cause) => {
-    const remoteId = await osm.findTraceId(osmToken, fileName).catch(() => null);
-    if (!remoteId) throw outcomeUnknown(UNKNOWN_OUTCOME_WAIT_S, cause);
-    return { remoteId };
+  const findByName = async ({ osmToken, fileName }) =>
+    (await osm.listTraces(osmToken)).find((trace) => trace.fileName === fileName);
+
+  const findAfterUnclearAnswer = async (upload, cause) => {
+    const found = await findByName(upload).catch(() => null);
+    if (!found) throw outcomeUnknown(UNKNOWN_OUTCOME_WAIT_S, cause);
+    return found;
+  };
+
+  /** A key that has an id gets it again, even while OpenStreetMap cannot say more. */
+  const readKnownTrace = async ({ osmToken }, remoteId) => {
+    const held = await osm.readTrace(osmToken, remoteId).catch(() => ({}));
+    return { ...held, remoteId };
   };
 
   const send = async (attempt, upload) => {
     let isDelivered = false;
     const beforeLastBytes = async () => {
-      isDelivered = await uploadModel.markDelivered(attempt);
+      isDelivered = await uploadModel.markDelivered(attempt, upload.receiptId);
       if (!isDelivered) throw inProgress();
     };
 
@@ -51,21 +61,26 @@ export const createUploader = ({ log, osm, queues, uploadModel }) => {
 
   const sendUnlessThere = async (upload) => {
     const attempt = await uploadModel.beginAttempt(upload.userId, upload.fileName);
-    if (attempt.remoteId) return attempt.remoteId;
+    const found = await (attempt.remoteId
+      ? readKnownTrace(upload, attempt.remoteId)
+      : findByName(upload));
+    if (!found && attempt.waitS > 0) throw outcomeUnknown(attempt.waitS);
 
-    const foundId = await osm.findTraceId(upload.osmToken, upload.fileName);
-    if (!foundId && attempt.waitS > 0) throw outcomeUnknown(attempt.waitS);
-
-    const remoteId = foundId ?? (await send(attempt, upload));
+    const remoteId = found?.remoteId ?? (await send(attempt, upload));
     await uploadModel.markStored(attempt, remoteId).catch(reportUnrecorded);
-    return remoteId;
+    if (found) return { ...found, wasAlreadyThere: true, receiptId: attempt.deliveredReceiptId };
+    const { details, receiptId } = upload;
+    return { remoteId, status: 'processing', ...details, wasAlreadyThere: false, receiptId };
   };
 
   return {
-    /** Takes `{ userId, osmToken, fileName, gzippedFile, details }`; resolves to the trace's id. */
+    /**
+     * Takes `{ userId, osmToken, fileName, gzippedFile, details, receiptId }`. Resolves to what
+     * OpenStreetMap holds, which an earlier request may have sent: the reply of POST /traces.
+     */
     upload: (upload) => {
       const queue = {
-        name: `upload ${upload.userId} ${upload.fileName}`,
+        name: uploadQueueName(upload.userId, upload.fileName),
         deadlineMs: Date.now() + MAX_WAIT_FOR_TURN_MS,
         busyError: inProgress,
       };
