@@ -7,13 +7,13 @@ const OSM_CREDIT = {
 
 /**
  * An address with `{z}` names raster tiles; any other names a MapLibre style. `{key}` stands for
- * the provider's key, and `keylessUrl` serves when there is none.
+ * the provider's key, and the `keyless` provider serves when there is none.
  */
 const PROVIDERS = {
   cartoVector: {
     url: 'https://basemaps.cartocdn.com/gl/voyager-gl-style/style.json?key={key}',
-    keylessUrl: 'https://basemaps.cartocdn.com/gl/voyager-gl-style/style.json',
     credits: [{ text: '© CARTO', url: 'https://carto.com/attributions' }],
+    keyless: { url: 'https://vector.openstreetmap.org/styles/svwd/svwd03style.json', credits: [] },
   },
   topoVector: {
     url: 'https://api.maptiler.com/maps/topo-v4/style.json?key={key}',
@@ -96,7 +96,7 @@ const rasterStyle = (tileUrl, maxzoom = DEFAULT_MAX_ZOOM) => ({
 });
 
 const resolveStyle = (provider, { key, url }) => {
-  const template = url || (!key && provider.keylessUrl) || provider.url;
+  const template = url || provider.url;
   if (!key && template.includes('{key}')) return null;
   const address = template.replace('{key}', encodeURIComponent(key));
   return address.includes('{z}') ? rasterStyle(address, provider.maxZoom) : address;
@@ -111,8 +111,9 @@ const resolveCredits = (provider, { credit }) => {
 /** Gives `{ style, credits }` for each style id. `style` is null where a needed key is missing. */
 export const createMapStyles = (settings) =>
   Object.fromEntries(
-    Object.entries(PROVIDERS).map(([id, provider]) => {
+    Object.entries(PROVIDERS).map(([id, usual]) => {
       const own = settings[id] ?? {};
+      const provider = (!own.key && !own.url && usual.keyless) || usual;
       return [id, { style: resolveStyle(provider, own), credits: resolveCredits(provider, own) }];
     }),
   );

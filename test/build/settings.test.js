@@ -49,7 +49,8 @@ test('a style that lacks its key is unavailable, never another map', () => {
     MAP_STYLE_IDS.filter((id) => styles[id].style === null),
     ['topoVector', 'topoRaster', 'protomaps', 'transport'],
   );
-  assert.match(styles.cartoVector.style, /voyager-gl-style\/style\.json$/);
+  assert.equal(new URL(styles.cartoVector.style).host, 'vector.openstreetmap.org');
+  assert.deepEqual(styles.cartoVector.credits, styles.osmRaster.credits);
   assert.equal(tileUrl(styles.osmRaster), 'https://tile.openstreetmap.org/{z}/{x}/{y}.png');
 });
 
