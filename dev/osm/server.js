@@ -4,6 +4,7 @@ import express from 'express';
 import { CLIENT } from './accounts.js';
 import { createFaults } from './faults.js';
 import { createGrants } from './grants.js';
+import { createMapData } from './map-data.js';
 import { sendRefusal } from './refusal.js';
 import { createApiRoutes } from './routes/api.routes.js';
 import { createControlRoutes } from './routes/control.routes.js';
@@ -15,11 +16,12 @@ import { createTraffic } from './traffic.js';
 const HOST = '127.0.0.1';
 const API_PATH = '/api/0.6';
 
-const createHandle = ({ faults, grants, traces, traffic }) => ({
+const createHandle = ({ faults, grants, mapData, traces, traffic }) => ({
   uploads: traces.uploads,
   finishImports: traces.finishImports,
   deleteTrace: traces.deleteTrace,
   addPublicTrace: traces.addPublicTrace,
+  addWay: mapData.addWay,
   issueToken: (login, scopes = CLIENT.scopes) => grants.issueToken(login, scopes).value,
   revokeTokens: grants.revokeTokens,
   requests: traffic.requests,
@@ -48,15 +50,16 @@ export const startOsm = async ({
 } = {}) => {
   const faults = createFaults();
   const grants = createGrants();
+  const mapData = createMapData();
   const traces = createTraceStore({ importDelayMs, firstUploadId });
   const traffic = createTraffic();
-  const osm = createHandle({ faults, grants, traces, traffic });
+  const osm = createHandle({ faults, grants, mapData, traces, traffic });
   const endpoint = (name) => [traffic.record(name), faults.inject(name)];
 
   const app = express()
     .disable('etag')
     .use('/oauth2', createOauthRoutes({ endpoint, grants, clientSecret }))
-    .use(API_PATH, createApiRoutes({ endpoint, grants, traces }))
+    .use(API_PATH, createApiRoutes({ endpoint, grants, mapData, traces }))
     .use('/control', createControlRoutes(osm))
     .use(createSiteRoutes({ osm, traces }))
     .use(({ status = 500, message }, request, response, _next) =>

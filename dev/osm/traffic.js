@@ -5,6 +5,7 @@ export const ENDPOINTS = {
   download: 'GET /api/0.6/gpx/:id/data',
   delete: 'DELETE /api/0.6/gpx/:id',
   trackpoints: 'GET /api/0.6/trackpoints',
+  map: 'GET /api/0.6/map.json',
   user: 'GET /api/0.6/user/details',
   capabilities: 'GET /api/0.6/capabilities',
   authorize: 'GET /oauth2/authorize',

@@ -95,13 +95,12 @@ const namedSpots = () => [
   ),
 ];
 
-export const drawTown = () => {
+/** What mappers would have drawn of the town: all but its relief. */
+export const surveyTown = () => {
   const { ways, blocks } = layOutTown();
-  const features = [
+  return [
     ...valleyFeatures(),
     ...blocks.flatMap(blockFeatures),
-    ...heightBands().map((heights) => band('height', heights)),
-    ...shadeBands().map((slopes) => band('shade', slopes)),
     ...raiseBuildings(blocks).map((outline) =>
       feature('Polygon', [closed(outline).map(fromGround)], { layer: 'building' }),
     ),
@@ -109,5 +108,13 @@ export const drawTown = () => {
     stroke(RAILWAY, { layer: 'railway' }),
     ...namedSpots(),
   ];
-  return { type: 'FeatureCollection', features };
 };
+
+export const drawTown = () => ({
+  type: 'FeatureCollection',
+  features: [
+    ...surveyTown(),
+    ...heightBands().map((heights) => band('height', heights)),
+    ...shadeBands().map((slopes) => band('shade', slopes)),
+  ],
+});

@@ -15,9 +15,11 @@ export const STATIONS = [
   { name: 'Westfield Halt', share: 0.3 },
 ];
 
+const BRIDGE_ROAD_DEG = 82;
+
 export const MAIN_ROADS = [
   { kind: 'primary', name: 'High Street', bus: '1', line: across([0, 0], 0) },
-  { kind: 'primary', name: 'Bridge Road', bus: '4', line: across([0, 0], 82) },
+  { kind: 'primary', name: 'Bridge Road', bus: '4', line: across([0, 0], BRIDGE_ROAD_DEG) },
   { kind: 'secondary', name: 'Beacon Road', bus: '7', line: across([620, 0], 62) },
   { kind: 'secondary', name: 'Drovers Way', line: across([-600, 0], 116) },
   { kind: 'secondary', name: 'Downs Road', bus: '12', line: across([0, -850], 5) },
@@ -40,6 +42,15 @@ export const RIVERSIDE_WAYS = [
   ...bankWays('North Quay', NORTH_BANK_Y),
   ...bankWays('Waterside', SOUTH_BANK_Y),
   ...[-1050, -260, 230, 1010].map(footbridge),
+];
+
+/** Worn by feet between a footbridge and Bridge Road. No map has it, so a check can find it. */
+export const UNMAPPED_TRAIL = [
+  [230, -284],
+  [170, -272],
+  [100, -266],
+  [30, -270],
+  step([0, 0], BRIDGE_ROAD_DEG * RADIANS_PER_DEGREE, -285),
 ];
 
 /** Each takes the first block around its spot that is no larger than `areaM2`. */

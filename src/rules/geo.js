@@ -2,6 +2,8 @@ const EARTH_RADIUS_M = 6_371_000;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
+export const metresPerDegreeEast = (lat) => METRES_PER_DEGREE * Math.cos(lat * RADIANS_PER_DEGREE);
+
 export const isOnEarth = ({ lat, lon }) =>
   Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 

@@ -1,5 +1,6 @@
 import express from 'express';
 import multer from 'multer';
+import { MAX_AREA_SQUARE_DEGREES } from '../bbox.js';
 import { Refusal } from '../refusal.js';
 import {
   capabilitiesDocument,
@@ -8,7 +9,7 @@ import {
   traceListDocument,
   userDocument,
 } from '../replies.js';
-import { MAX_AREA_SQUARE_DEGREES, POINTS_PER_PAGE, writeTrackpoints } from '../trackpoints.js';
+import { POINTS_PER_PAGE, writeTrackpoints } from '../trackpoints.js';
 import { readUploadDetails } from '../upload-rules.js';
 
 const CAPABILITIES = capabilitiesDocument({
@@ -18,7 +19,12 @@ const CAPABILITIES = capabilitiesDocument({
 });
 const VISIBLE_TO_OTHERS = ['identifiable', 'public'];
 
-export const createApiRoutes = ({ endpoint, grants, traces }) => {
+const allowAnyPage = (request, response, next) => {
+  response.set({ 'Access-Control-Allow-Origin': '*', 'Access-Control-Allow-Headers': '*' });
+  next();
+};
+
+export const createApiRoutes = ({ endpoint, grants, mapData, traces }) => {
   const requireScope = (scope) => (request, response, next) => {
     const [, value] = /^Bearer (.+)$/i.exec(request.get('Authorization') ?? '') ?? [];
     const token = grants.findToken(value);
@@ -84,6 +90,11 @@ export const createApiRoutes = ({ endpoint, grants, traces }) => {
     response.type('gpx').send(gpx);
   };
 
+  const sendMap = (request, response) => {
+    if (!request.get('User-Agent')?.includes('/')) throw new Refusal(403, 'Name your application.');
+    response.json({ version: '0.6', elements: mapData.elementsIn(request.query.bbox) });
+  };
+
   const reading = requireScope('read_gpx');
   const writing = requireScope('write_gpx');
   const multipart = multer({ defParamCharset: 'utf8' }).single('file');
@@ -96,5 +107,7 @@ export const createApiRoutes = ({ endpoint, grants, traces }) => {
     .get('/gpx/:id{/details}{.:format}', endpoint('trace'), reading, showTrace)
     .get('/gpx/:id/data{.:format}', endpoint('download'), reading, sendTraceFile)
     .delete('/gpx/:id', endpoint('delete'), writing, deleteTrace)
+    .use('/map.json', allowAnyPage)
+    .get('/map.json', endpoint('map'), sendMap)
     .get('/trackpoints', endpoint('trackpoints'), sendTrackpoints);
 };
