@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { describePage } from '../../backend/src/services/nearby/describe-page.js';
-import { findRuns } from '../../backend/src/services/nearby/find-runs.js';
+import { findRuns, findUsualSpeedMps } from '../../backend/src/services/nearby/find-runs.js';
 
 const DEGREES_PER_M = 1 / 111_195;
 const SIDE_M = 2_000;
@@ -60,6 +60,19 @@ test('identifiable, trackable and anonymous points are told apart', () => {
     [id, user, description, endedAt],
     [42, 'café crew', 'Lanes & <alleys>', '2026-05-01T08:00:03.000Z'],
   );
+});
+
+test('an old trace with a name and no times keeps its name and its line', () => {
+  const { traces } = describe(`<trk><name>old.gpx</name><url>/user/a/traces/7</url>
+    <trkseg><trkpt lat="0.01" lon="0.01"/><trkpt lat="0.0101" lon="0.01"/></trkseg></trk>`);
+  const [{ kind, id, startedAt, segments }] = traces;
+  assert.deepEqual([kind, id, startedAt, segments.length], ['identifiable', 7, undefined, 1]);
+});
+
+test("a long rest does not lower a ride's usual speed", () => {
+  const at = (northM, second) => ({ lon: 0, lat: northM * DEGREES_PER_M, timeMs: second * 1000 });
+  const ride = Array.from({ length: 300 }, (_, second) => at(5 * Math.min(second, 60), second));
+  assert.equal(findUsualSpeedMps([ride], BBOX), 5);
 });
 
 test('a link only ever leads to the configured OSM', () => {

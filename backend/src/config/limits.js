@@ -13,8 +13,6 @@ export const UPLOAD_RECORD_LIFETIME_S = 30 * 86_400;
 /** How long OpenStreetMap may still be working on a file for which it gave no clear answer. */
 export const UNKNOWN_OUTCOME_WAIT_S = 600;
 
-export const MAX_NEARBY_SPAN_DEG = 0.25;
 export const MAX_NEARBY_PAGE = 999;
-export const NEARBY_CACHE_LIFETIME_S = 600;
 /** From OpenStreetMap's API usage policy. It holds for all processes together. */
 export const OSM_DOWNLOAD_CONNECTIONS = 2;

@@ -1,13 +1,12 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
+import { MAX_NEARBY_SPAN_DEG, SPAN_ROUNDING_DEG } from '@treadline/contract/nearby.js';
 import { z } from 'zod';
-import { MAX_NEARBY_PAGE, MAX_NEARBY_SPAN_DEG } from '../config/limits.js';
+import { MAX_NEARBY_PAGE } from '../config/limits.js';
 import { parseInput } from '../utils/parse-input.js';
 
 const gunzip = promisify(zlib.gunzip);
 
-/** 0.55 - 0.3 is a little over 0.25 in floating point. */
-const ROUNDING_DEG = 1e-9;
 const BBOX_SHAPE = 'must be four numbers: left,bottom,right,top';
 const PAGE_RANGE = `must be a whole number from 0 to ${MAX_NEARBY_PAGE}`;
 
@@ -29,7 +28,7 @@ const bboxSchema = z
   )
   .refine(
     ([left, bottom, right, top]) =>
-      Math.max(right - left, top - bottom) <= MAX_NEARBY_SPAN_DEG + ROUNDING_DEG,
+      Math.max(right - left, top - bottom) <= MAX_NEARBY_SPAN_DEG + SPAN_ROUNDING_DEG,
     `must be at most ${MAX_NEARBY_SPAN_DEG} degrees wide and high`,
   );
 
@@ -45,7 +44,10 @@ const querySchema = z.object({
 
 export const createNearbyController = ({ nearbyPages }) => ({
   readPage: async (req, res) => {
-    const gzippedJson = await nearbyPages.read(parseInput(querySchema, req.query));
+    const gzippedJson = await nearbyPages.read(
+      req.session.userId,
+      parseInput(querySchema, req.query),
+    );
     res.type('json').vary('Accept-Encoding');
     if (req.acceptsEncodings('gzip')) res.set('Content-Encoding', 'gzip').send(gzippedJson);
     else res.send(await gunzip(gzippedJson));

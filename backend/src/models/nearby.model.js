@@ -1,4 +1,4 @@
-import { NEARBY_CACHE_LIFETIME_S } from '../config/limits.js';
+import { NEARBY_CACHE_LIFETIME_S } from '@treadline/contract/nearby.js';
 
 export const createNearbyModel = ({ database }) => ({
   findPage: async (key) => {

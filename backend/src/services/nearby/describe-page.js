@@ -1,8 +1,8 @@
 import { unescape } from 'node:querystring';
-import { findRuns } from './find-runs.js';
+import { NEARBY_POINTS_PER_PAGE } from '@treadline/contract/nearby.js';
+import { findRuns, findUsualSpeedMps } from './find-runs.js';
 import { parseTrackpoints } from './parse-trackpoints.js';
 
-const POINTS_PER_PAGE = 5_000;
 const TRACE_PATH = /\/user\/([^/]+)\/traces\/(\d+)$/;
 
 /** Only the path is taken from the reply, so a link always leads to OpenStreetMap. */
@@ -11,20 +11,26 @@ const describeLink = (url, osmUrl) => {
   return path && { id: Number(id), user: unescape(user), url: `${osmUrl}${path}` };
 };
 
-const describeTrack = ({ name, desc, url, segments }, osmUrl) => {
+const describeTiming = (segments, bbox) => {
   const timesMs = segments
     .flat()
     .map(({ timeMs }) => timeMs)
     .filter(Number.isFinite);
-  if (timesMs.length === 0) return { kind: 'anonymous' };
+  if (timesMs.length === 0) return null;
   return {
-    kind: (name ?? desc ?? url) === undefined ? 'trackable' : 'identifiable',
-    name,
-    description: desc,
-    ...describeLink(url, osmUrl),
     startedAt: new Date(Math.min(...timesMs)).toISOString(),
     endedAt: new Date(Math.max(...timesMs)).toISOString(),
+    speedMps: findUsualSpeedMps(segments, bbox),
   };
+};
+
+/** Old traces can lack times, so a name or a link decides first. */
+const describeTrack = ({ name, desc, url, segments }, bbox, osmUrl) => {
+  const timing = describeTiming(segments, bbox);
+  if ((name ?? desc ?? url) === undefined) {
+    return { kind: timing ? 'trackable' : 'anonymous', ...timing };
+  }
+  return { kind: 'identifiable', name, description: desc, ...describeLink(url, osmUrl), ...timing };
 };
 
 /** Turns a page of OpenStreetMap's /trackpoints into the reply of GET /nearby. */
@@ -33,7 +39,7 @@ export const describePage = ({ gpx, hasNextLink, bbox, osmUrl }) => {
   const traces = [];
 
   for (const track of parseTrackpoints(gpx)) {
-    const trace = { ...describeTrack(track, osmUrl), segments: [] };
+    const trace = { ...describeTrack(track, bbox, osmUrl), segments: [] };
     for (const segment of track.segments.filter(({ length }) => length > 0)) {
       // Anonymous points come in no order. They are one run, which is never drawn as a line.
       const isLine = trace.kind !== 'anonymous';
@@ -43,5 +49,5 @@ export const describePage = ({ gpx, hasNextLink, bbox, osmUrl }) => {
     }
     if (trace.segments.length > 0) traces.push(trace);
   }
-  return { points, hasMore: hasNextLink || points.length >= POINTS_PER_PAGE, traces };
+  return { points, hasMore: hasNextLink || points.length >= NEARBY_POINTS_PER_PAGE, traces };
 };

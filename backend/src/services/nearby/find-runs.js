@@ -66,3 +66,16 @@ export const findRuns = (points, bbox) => {
   }
   return runs;
 };
+
+/** The speed at which half of the distance was covered, so rests and gaps do not lower it. */
+export const findUsualSpeedMps = (segments, bbox) => {
+  const ruler = createRuler(bbox);
+  const steps = segments
+    .flatMap((points) => points.slice(1).map((point, index) => ruler.step(points[index], point)))
+    .filter((step) => step.durationMs > 0 && !isSignalGap(step))
+    .map(({ distanceM, durationMs }) => ({ distanceM, speedMps: (1000 * distanceM) / durationMs }))
+    .sort((a, b) => a.speedMps - b.speedMps);
+  let remainingM = steps.reduce((totalM, { distanceM }) => totalM + distanceM, 0) / 2;
+  const middle = steps.find(({ distanceM }) => (remainingM -= distanceM) <= 0);
+  return middle && Number(middle.speedMps.toFixed(1));
+};

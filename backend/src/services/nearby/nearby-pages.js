@@ -10,6 +10,8 @@ const gzip = promisify(zlib.gzip);
 const MAX_WAIT_FOR_TURN_MS = 20_000;
 const BUSY_RETRY_S = 10;
 const DEFAULT_PAUSE_S = 30;
+const MAX_PAUSE_S = 3_600;
+const SIGNS_OF_OVERLOAD = ['osm_rate_limited', 'osm_timeout', 'osm_unavailable'];
 
 const busyError = (retryAfterS = BUSY_RETRY_S) =>
   new ApiError('osm_rate_limited', 'OpenStreetMap cannot take more requests just now.', {
@@ -18,7 +20,7 @@ const busyError = (retryAfterS = BUSY_RETRY_S) =>
 
 /** Pages of public traces, cached for all processes, and fetched as sparingly as OSM asks. */
 export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) => {
-  const readsByKey = new Map();
+  const readsByUser = new Map();
   // A backlog waits here, in memory, so that only its head polls the shared queues.
   const backlog = withTimeout(
     new Semaphore(OSM_DOWNLOAD_CONNECTIONS),
@@ -32,8 +34,10 @@ export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) =
     try {
       return await osm.readTrackpoints({ ...area, signal });
     } catch (error) {
-      if (error.code === 'osm_rate_limited')
-        await nearbyModel.pauseDownloads(error.retryAfterS ?? DEFAULT_PAUSE_S);
+      if (SIGNS_OF_OVERLOAD.includes(error.code)) {
+        const { retryAfterS = DEFAULT_PAUSE_S } = error;
+        await nearbyModel.pauseDownloads(Math.min(retryAfterS, MAX_PAUSE_S));
+      }
       throw error;
     }
   };
@@ -47,7 +51,7 @@ export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) =
     return gzippedJson;
   };
 
-  const findOrDownload = (key, area) => {
+  const findOrDownload = (key, area, priority) => {
     const findOr = async (fallback) => (await nearbyModel.findPage(key)) ?? fallback();
     const patience = { deadlineMs: Date.now() + MAX_WAIT_FOR_TURN_MS, busyError };
     // Whoever was ahead in the page's own queue has probably saved it, hence the second look.
@@ -55,18 +59,24 @@ export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) =
       queues.run({ name: `nearby ${key}`, ...patience }, () =>
         findOr(() => downloadAndSave(key, area, patience)),
       );
-    return findOr(() => backlog.runExclusive(takeTurn));
+    return findOr(() => backlog.runExclusive(takeTurn, 1, priority));
   };
 
   return {
     /** Resolves to the reply for `{ bbox, page }`, as gzipped JSON. */
-    read: (area) => {
-      const key = vault.fingerprint(`nearby v1 ${area.bbox} ${area.page}`);
-      if (!readsByKey.has(key)) {
-        const read = findOrDownload(key, area).finally(() => readsByKey.delete(key));
-        readsByKey.set(key, read);
+    read: (userId, area) => {
+      const key = vault.fingerprint(`nearby v2 ${area.bbox} ${area.page}`);
+      const reads = readsByUser.get(userId) ?? new Map();
+      const forget = () => {
+        reads.delete(key);
+        if (reads.size === 0) readsByUser.delete(userId);
+      };
+      if (!reads.has(key)) {
+        // Users take turns: everyone's first waiting page goes before anyone's second.
+        reads.set(key, findOrDownload(key, area, -reads.size).finally(forget));
+        readsByUser.set(userId, reads);
       }
-      return readsByKey.get(key);
+      return reads.get(key);
     },
   };
 };
