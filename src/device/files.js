@@ -16,6 +16,21 @@ const deleteIfPresent = (entry) => {
   if (entry.exists) entry.delete();
 };
 
+const withHandle = (file, mode, work) => {
+  const handle = file.open(mode);
+  try {
+    return work(handle);
+  } finally {
+    handle.close();
+  }
+};
+
+// On a full disk, `file.write` with `append` raises an exception in iOS that nothing can catch.
+const append = (file, content) =>
+  withHandle(file, FileMode.Append, (handle) =>
+    handle.writeBytes(typeof content === 'string' ? new TextEncoder().encode(content) : content),
+  );
+
 const createTemporary = async (name) => {
   const folder = cacheFolder(OWN_FOLDER, randomUUID());
   const file = new File(folder, name);
@@ -23,7 +38,7 @@ const createTemporary = async (name) => {
   return {
     name,
     uri: file.uri,
-    append: async (content) => file.write(content, { append: true }),
+    append: async (content) => append(file, content),
     remove: async () => deleteIfPresent(folder),
   };
 };
@@ -51,15 +66,11 @@ const clearTemporary = async () => {
   deleteOldSharedFiles();
 };
 
-const readBytes = (file, offsetBytes, lengthBytes) => {
-  const handle = file.open(FileMode.ReadOnly);
-  try {
+const readBytes = (file, offsetBytes, lengthBytes) =>
+  withHandle(file, FileMode.ReadOnly, (handle) => {
     handle.offset = offsetBytes;
     return handle.readBytes(lengthBytes);
-  } finally {
-    handle.close();
-  }
-};
+  });
 
 const pick = async () => {
   // Neither system knows a type for GPX, so any filter would grey out the very files wanted.

@@ -43,6 +43,20 @@ test('text and bytes are appended, and equal names do not collide', async () => 
   expect(cachedTexts()).toEqual(['other']);
 });
 
+test('a full disk is an error that the app can catch', async () => {
+  const native = require('expo').requireNativeModule('FileSystem');
+  const crashOfIos = jest.spyOn(native.FileSystemFile.prototype, 'write');
+  const close = jest.spyOn(native.FileSystemFileHandle.prototype, 'close');
+  jest.spyOn(native.FileSystemFileHandle.prototype, 'writeBytes').mockImplementation(() => {
+    throw new Error('No space left on device');
+  });
+
+  await expect(written('a.gpx', 'trace')).rejects.toThrow('No space left');
+
+  expect(crashOfIos).not.toHaveBeenCalled();
+  expect(close).toHaveBeenCalled();
+});
+
 test('clearing removes what a killed process left, picked copies included', async () => {
   await written('a.gpx', 'mine');
   offerToPicker('picked');
