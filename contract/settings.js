@@ -19,31 +19,44 @@ export const SETTING_LIMITS = {
   maxAccuracyM: { min: 5, max: 100 },
 };
 
-export const DEFAULT_SETTINGS = Object.freeze({
-  units: 'metric',
-  recordMode: 'distance',
-  distanceM: 5,
-  intervalS: 2,
-  maxAccuracyM: 30,
-  mapStyle: 'osmRaster',
-  defaultVisibility: 'trackable',
-  showNearby: false,
-});
-
-export const SETTING_NAMES = Object.keys(DEFAULT_SETTINGS);
-
+const setting = (schema, defaultValue) => ({ schema, defaultValue });
 const wholeNumber = ({ min, max }) => z.int().min(min).max(max);
 
-export const settingsSchema = z.object({
-  units: z.enum(UNITS),
-  recordMode: z.enum(RECORD_MODES),
-  distanceM: wholeNumber(SETTING_LIMITS.distanceM),
-  intervalS: wholeNumber(SETTING_LIMITS.intervalS),
-  maxAccuracyM: wholeNumber(SETTING_LIMITS.maxAccuracyM),
-  mapStyle: z.enum(MAP_STYLE_IDS),
-  defaultVisibility: z.enum(VISIBILITIES),
-  showNearby: z.boolean(),
-});
+/** Release 1.0.0 stops syncing at any other value of these, so none of them may be widened. */
+export const FIRST_SETTINGS = {
+  units: setting(z.enum(UNITS), 'metric'),
+  recordMode: setting(z.enum(RECORD_MODES), 'distance'),
+  distanceM: setting(wholeNumber(SETTING_LIMITS.distanceM), 5),
+  intervalS: setting(wholeNumber(SETTING_LIMITS.intervalS), 2),
+  maxAccuracyM: setting(wholeNumber(SETTING_LIMITS.maxAccuracyM), 30),
+  mapStyle: setting(z.enum(MAP_STYLE_IDS), 'osmRaster'),
+  defaultVisibility: setting(z.enum(VISIBILITIES), 'trackable'),
+  showNearby: setting(z.boolean(), false),
+};
+
+/**
+ * A line here is all that a synced setting needs. Its value may be any JSON that the schema bounds
+ * in size, such as `z.array(z.string().max(40)).max(100)`. A list syncs as one value.
+ */
+const SETTINGS = {
+  ...FIRST_SETTINGS,
+};
+
+export const SETTING_NAMES = Object.keys(SETTINGS);
+
+const mapSettings = (describe) =>
+  Object.fromEntries(SETTING_NAMES.map((name) => [name, describe(SETTINGS[name], name)]));
+
+export const DEFAULT_SETTINGS = Object.freeze(mapSettings(({ defaultValue }) => defaultValue));
+
+const settingsSchema = z.object(mapSettings(({ schema }) => schema));
 
 /** Some of the settings. A misspelt name is refused, since ignoring it would look like success. */
 export const settingsPatchSchema = settingsSchema.partial().strict();
+
+/** The settings that this version knows. One that it cannot read takes its default, alone. */
+export const readSettings = (values) =>
+  mapSettings(({ schema, defaultValue }, name) => {
+    const { success, data } = schema.safeParse(values[name]);
+    return success ? data : defaultValue;
+  });

@@ -22,3 +22,25 @@ export const zoneFieldsSchema = z.object({
   radiusM: z.int().min(ZONE_RADIUS_LIMITS_M.min).max(ZONE_RADIUS_LIMITS_M.max),
   hasPublishingCircle: z.boolean().default(true),
 });
+
+/** What syncs as one. Half of one phone's move and half of another's would be a third place. */
+const KEYS_BY_FIELD = {
+  name: ['name'],
+  centre: ['lat', 'lon'],
+  radiusM: ['radiusM'],
+  hasPublishingCircle: ['hasPublishingCircle'],
+};
+
+export const ZONE_FIELDS = Object.keys(KEYS_BY_FIELD);
+
+export const mapFields = (fields, describe) =>
+  Object.fromEntries(fields.map((field) => [field, describe(field)]));
+
+export const pickFields = (zone, fields) =>
+  mapFields(
+    fields.flatMap((field) => KEYS_BY_FIELD[field]),
+    (key) => zone[key],
+  );
+
+export const differingFields = (zone, other) =>
+  ZONE_FIELDS.filter((field) => KEYS_BY_FIELD[field].some((key) => zone[key] !== other[key]));

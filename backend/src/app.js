@@ -12,19 +12,17 @@ import { createSyncRoutes } from './routes/sync.routes.js';
 import { createTraceRoutes } from './routes/trace.routes.js';
 
 export const createApp = (services) => {
-  const limitRequests = limitUserRequests(services);
-  const signedIn = (options) => [requireSession(services, options), limitRequests];
+  const signedIn = [requireSession(services), limitUserRequests(services)];
 
   return express()
-    .set('trust proxy', services.config.TRUSTED_PROXY_HOPS)
     .disable('etag')
     .disable('x-powered-by')
     .use(logRequests(services), setHeaders(services))
     .use('/health', createHealthRoutes(services))
     .use('/auth', createAuthRoutes(services, signedIn))
-    .use('/sync', createSyncRoutes(services, signedIn))
-    .use('/traces', signedIn(), createTraceRoutes(services))
-    .use('/nearby', signedIn(), createNearbyRoutes(services))
-    .use('/account', signedIn(), createAccountRoutes(services))
+    .use('/sync', signedIn, createSyncRoutes(services))
+    .use('/traces', signedIn, createTraceRoutes(services))
+    .use('/nearby', signedIn, createNearbyRoutes(services))
+    .use('/account', signedIn, createAccountRoutes(services))
     .use(refuseUnknownRoute, replyWithError(services));
 };

@@ -1,5 +1,6 @@
 // A replica is one phone's copy of one account's settings and zones: the items that the server
 // has confirmed, and on top of them the edits that it has not.
+import { readSettings } from '@treadline/contract/settings.js';
 import { NEVER, describeItems, readItems, writeItems } from '@treadline/contract/sync-items.js';
 import { syncReplySchema } from '@treadline/contract/sync-schema.js';
 import { z } from 'zod';
@@ -44,7 +45,11 @@ export const parseReplica = (text) => {
 export const viewReplica = (replica) => {
   const { settings, zones } = readContents(replica);
   zones.sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || (a.id < b.id ? -1 : 1));
-  return { settings, zones, publishingSecret: replica.publishingSecret };
+  return {
+    settings: { ...readSettings(settings), updatedAt: settings.updatedAt },
+    zones: zones.map(({ fieldTimes: _times, fieldEdits: _edits, ...zone }) => zone),
+    publishingSecret: replica.publishingSecret,
+  };
 };
 
 /** `values` is keyed by setting name or zone id; null deletes a zone. */

@@ -2,10 +2,12 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DEFAULT_SETTINGS } from '@treadline/contract/settings.js';
 import { syncReplySchema } from '@treadline/contract/sync-schema.js';
+import { EMPTY_SYNC_DOCUMENT } from '@treadline/contract/sync.js';
 import { MAX_ZONES } from '@treadline/contract/zone.js';
+import { createVault } from '../../backend/src/services/vault.js';
 import { assertRefused, newZone, setUpBackend } from '../helpers/backend-fixture.js';
 
-const { addBackend, addProcess, alice, bob, signIn, sql } = await setUpBackend();
+const { addBackend, addProcess, alice, bob, env, signIn, sql } = await setUpBackend();
 
 const read = async (client) => syncReplySchema.parse((await client.get('/sync')).body);
 const idsOf = (zones) => zones.map(({ id }) => id).sort();
@@ -69,11 +71,33 @@ test('a zone past the limit is refused, with the rest of its request', async () 
 
   const oneMore = await alice.putSync({ settings: { units: 'imperial' }, zones: newZones(1) });
   assertRefused(oneMore, 413, 'too_many_zones', 'zones');
+  assert.equal(oneMore.body.excessCount, 1);
   const flood = Array(50_000).fill(0);
   assertRefused(await alice.putSync({ zones: flood }), 413, 'too_large', 'zones');
   const origin = { edits: { ...flood } };
   assertRefused(await alice.putSync({ origin }), 413, 'too_large', 'origin.edits');
   assert.deepEqual(await read(alice), before);
+});
+
+test('settings that a newer backend stored are kept, and served as settings', async () => {
+  const vault = createVault({ config: env });
+  const { userId } = alice.account;
+  const updatedAt = new Date().toISOString();
+  const items = { mapStyle: { value: 'aerial', updatedAt }, hum: { value: null, updatedAt } };
+  const sealed = vault.seal(userId, JSON.stringify({ ...EMPTY_SYNC_DOCUMENT, items }));
+  await sql('UPDATE users SET sync_document = $2 WHERE id = $1', [userId, sealed]);
+
+  await alice.putSync({ settings: { units: 'imperial' } });
+  const { settings, zones, deletedZones } = await read(alice);
+  assert.deepEqual(
+    [settings.mapStyle, settings.hum, zones, deletedZones],
+    ['aerial', null, [], []],
+  );
+
+  // A backend of release 1.0.0 would serve anything else in `items` as a zone.
+  const [row] = await sql('SELECT sync_document FROM users WHERE id = $1', [userId]);
+  const stored = JSON.parse(vault.open(userId, row.sync_document));
+  assert.deepEqual(Object.keys(stored.items), ['units']);
 });
 
 test('nothing of a zone, nor the publishing secret, can be read in PostgreSQL', async () => {
@@ -113,4 +137,24 @@ test("deleting the account erases that user's rows and sessions, and nobody else
   assert.equal((await read(alice)).zones.length, 1);
   const afterReturn = await read(await signIn('bob'));
   assert.deepEqual([afterReturn.zones, afterReturn.publishingSecret], [[], publishingSecret]);
+});
+
+test('a 401 and the next sign-in tell an erasure from a session that merely ended', async () => {
+  const [phone, tablet, signedOut] = [
+    await signIn('bob'),
+    await signIn('bob'),
+    await signIn('bob'),
+  ];
+  assert.equal(tablet.account.storedSince, phone.account.storedSince);
+  await signedOut.send('POST', '/auth/signout');
+  await phone.send('DELETE', '/account');
+
+  const toldOfErasure = async (client) => (await client.send('DELETE', '/account')).body.wasErased;
+  const { storedSince } = (await signIn('bob')).account;
+  assert.ok(storedSince > phone.account.storedSince);
+  assert.deepEqual(await Promise.all([phone, tablet, signedOut].map(toldOfErasure)), [
+    true,
+    true,
+    undefined,
+  ]);
 });

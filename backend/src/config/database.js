@@ -10,7 +10,7 @@ const OUTAGE_STATES = /^(08|53|57|25006)/;
 
 const ignore = () => {};
 
-const reportOutage = (cause) => {
+export const reportOutage = (cause) => {
   if (cause instanceof pg.DatabaseError && !OUTAGE_STATES.test(cause.code)) throw cause;
   throw new ApiError('database_unavailable', 'The database is unavailable. Try again shortly.', {
     cause,
@@ -56,7 +56,6 @@ export const createDatabase = ({ config, log }) => {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: TIMEOUT_MS,
     query_timeout: TIMEOUT_MS,
-    idle_in_transaction_session_timeout: TIMEOUT_MS,
   });
   pool.on('error', (error) => log.warn('An idle database connection broke', error));
   // A connection that breaks while in use also fails its query, which is where it is reported.
@@ -68,6 +67,8 @@ export const createDatabase = ({ config, log }) => {
     let isBroken = false;
     try {
       await query('BEGIN');
+      // Set here because a pooler such as PgBouncer refuses it as a parameter of the connection.
+      await query(`SET LOCAL idle_in_transaction_session_timeout = ${TIMEOUT_MS}`);
       const result = await work({ query });
       await query('COMMIT');
       return result;
@@ -79,5 +80,5 @@ export const createDatabase = ({ config, log }) => {
     }
   };
 
-  return { ...queriesOn(pool), transaction, close: () => pool.end() };
+  return { ...queriesOn(pool), pool, transaction, close: () => pool.end() };
 };

@@ -31,7 +31,7 @@ export const environmentSchema = z.object({
   CORS_ORIGINS: listOf(webAddress()).default([]),
   HOST: text().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(4600),
-  TRUSTED_PROXY_HOPS: wholeNumber(0, 10).default(0),
+  TRUSTED_PROXY_HOPS: wholeNumber(0, 10).optional(),
   DATABASE_POOL_SIZE: wholeNumber(1, 1_000).default(10),
   REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(600),
   SIGN_INS_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(120),

@@ -19,8 +19,8 @@ export const createAuthController = ({ config, osm, sessions, sessionModel }) =>
     signIn: async (req, res) => {
       const osmToken = await osm.exchangeCode(parseInput(callbackSchema, req.body));
       const { userId, displayName } = await osm.readUser(osmToken);
-      const accessToken = await sessions.open(userId, osmToken);
-      res.json({ userId, displayName, accessToken, osmToken });
+      const { accessToken, storedSince } = await sessions.open(userId, osmToken);
+      res.json({ userId, displayName, accessToken, osmToken, storedSince, serverTime: new Date() });
     },
 
     /** OpenStreetMap gives all of a user's devices one token, so that one is not revoked. */

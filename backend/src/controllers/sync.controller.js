@@ -1,16 +1,12 @@
 import { SETTING_NAMES } from '@treadline/contract/settings.js';
+import { MAX_DELETED_ZONES } from '@treadline/contract/sync-items.js';
 import { syncChangesSchema } from '@treadline/contract/sync-schema.js';
-import {
-  exceedsZoneLimit,
-  MAX_ZONES_EVER,
-  mergeChanges,
-  toSyncReply,
-} from '@treadline/contract/sync.js';
+import { countExcessZones, mergeChanges, toSyncReply } from '@treadline/contract/sync.js';
 import { MAX_ZONES } from '@treadline/contract/zone.js';
 import { ApiError } from '../utils/api-error.js';
 import { parseInput } from '../utils/parse-input.js';
 
-const MAX_ENTRIES = MAX_ZONES_EVER + SETTING_NAMES.length;
+const MAX_ENTRIES = MAX_ZONES + MAX_DELETED_ZONES + SETTING_NAMES.length;
 
 const countEntries = (value) => (Array.isArray(value) ? value : Object.keys(value ?? {})).length;
 
@@ -25,17 +21,18 @@ const readChanges = (body) => {
 
 const mergeWithinLimits = (document, changes) => {
   const merged = mergeChanges(document, changes, Date.now());
-  if (!exceedsZoneLimit(merged)) return merged;
-  const message = `zones: at most ${MAX_ZONES}, and ${MAX_ZONES_EVER} counting deleted ones`;
-  throw new ApiError('too_many_zones', message, { field: 'zones' });
+  const excessCount = countExcessZones(merged);
+  if (excessCount === 0) return merged;
+  const message = `zones: ${excessCount} over the limit of ${MAX_ZONES}`;
+  throw new ApiError('too_many_zones', message, { field: 'zones', excessCount });
 };
 
 export const createSyncController = ({ syncModel, vault }) => {
   const describe = (userId, document) => toSyncReply(document, vault.publishingSecret(userId));
 
   return {
-    read: ({ session: { userId, sealedDocument } }, res) => {
-      res.json(describe(userId, syncModel.open(userId, sealedDocument)));
+    read: async ({ session: { userId } }, res) => {
+      res.json(describe(userId, await syncModel.read(userId)));
     },
 
     merge: async ({ session: { userId }, body }, res) => {

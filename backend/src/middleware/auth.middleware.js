@@ -4,10 +4,9 @@ const BEARER = /^Bearer +(\S+)$/i;
 
 /** Sets `req.session`, the only source of a user id for the controllers. */
 export const requireSession =
-  ({ sessions }, options) =>
+  ({ sessions }) =>
   async (req, _res, next) => {
-    req.session = await sessions.find(BEARER.exec(req.headers.authorization)?.[1], options);
-    if (!req.session) throw new ApiError('unauthorized', 'Sign in to continue.');
+    req.session = await sessions.authenticate(BEARER.exec(req.headers.authorization)?.[1]);
     next();
   };
 

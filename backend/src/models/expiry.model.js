@@ -1,7 +1,9 @@
 const EXPIRING_TABLES = [
   'sessions',
+  'erased_sessions',
   'uploads',
   'tickets',
+  'rate_limits',
   'request_counts',
   'nearby_pages',
   'download_pauses',

@@ -1,21 +1,28 @@
+import { packItems, unpackItems } from '@treadline/contract/sync-storage.js';
 import { EMPTY_SYNC_DOCUMENT } from '@treadline/contract/sync.js';
-import { ApiError } from '../utils/api-error.js';
+import { accountErased } from '../utils/api-error.js';
+
+const SELECT_DOCUMENT = 'SELECT sync_document FROM users WHERE id = $1';
 
 export const createSyncModel = ({ database, vault }) => {
   /** A document that will not open throws: unreadable zones must never pass for no zones. */
   const open = (userId, sealed) =>
-    sealed === null ? EMPTY_SYNC_DOCUMENT : JSON.parse(vault.open(userId, sealed));
+    sealed === null ? EMPTY_SYNC_DOCUMENT : unpackItems(JSON.parse(vault.open(userId, sealed)));
+
+  const openRow = (userId, row) => {
+    if (!row) throw accountErased();
+    return open(userId, row.sync_document);
+  };
 
   return {
-    open,
+    read: async (userId) => openRow(userId, await database.query(SELECT_DOCUMENT, [userId])),
 
     /** Stores and resolves to `change(document)`. Concurrent calls take turns at the row lock. */
     update: (userId, change) =>
       database.transaction(async ({ query }) => {
-        const row = await query('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-        if (!row) throw new ApiError('unauthorized', 'This account has been deleted.');
-        const document = change(open(userId, row.sync_document));
-        const sealed = vault.seal(userId, JSON.stringify(document));
+        const row = await query(`${SELECT_DOCUMENT} FOR NO KEY UPDATE`, [userId]);
+        const document = change(openRow(userId, row));
+        const sealed = vault.seal(userId, JSON.stringify(packItems(document, ['items'])));
         await query('UPDATE users SET sync_document = $2 WHERE id = $1', [userId, sealed]);
         return document;
       }),

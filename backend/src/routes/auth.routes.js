@@ -7,5 +7,5 @@ export const createAuthRoutes = (services, signedIn) => {
   const { signIn, signOut } = createAuthController(services);
   return Router()
     .post('/callback', limitSignIns(services), readJsonBody, signIn)
-    .post('/signout', signedIn(), signOut);
+    .post('/signout', signedIn, signOut);
 };

@@ -2,9 +2,7 @@ import { Router } from 'express';
 import { createSyncController } from '../controllers/sync.controller.js';
 import { readJsonBody } from '../middleware/json-body.middleware.js';
 
-export const createSyncRoutes = (services, signedIn) => {
+export const createSyncRoutes = (services) => {
   const { read, merge } = createSyncController(services);
-  return Router()
-    .get('/', signedIn({ withSyncDocument: true }), read)
-    .put('/', signedIn(), readJsonBody, merge);
+  return Router().get('/', read).put('/', readJsonBody, merge);
 };

@@ -1,7 +1,6 @@
 import { createDatabase } from '../config/database.js';
 import { createExpiryModel } from '../models/expiry.model.js';
 import { createNearbyModel } from '../models/nearby.model.js';
-import { createRequestCountModel } from '../models/request-count.model.js';
 import { createSessionModel } from '../models/session.model.js';
 import { createSyncModel } from '../models/sync.model.js';
 import { createTicketModel } from '../models/ticket.model.js';
@@ -25,7 +24,6 @@ const FACTORIES = {
   database: createDatabase,
   expiryModel: createExpiryModel,
   nearbyModel: createNearbyModel,
-  requestCountModel: createRequestCountModel,
   sessionModel: createSessionModel,
   syncModel: createSyncModel,
   ticketModel: createTicketModel,

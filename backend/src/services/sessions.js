@@ -1,10 +1,9 @@
 import { createSecretKey } from 'node:crypto';
 import jwt from 'jsonwebtoken';
-import { LRUCache } from 'lru-cache';
 import { SESSION_LIFETIME_S } from '../config/limits.js';
+import { accountErased, ApiError } from '../utils/api-error.js';
 
 const ALGORITHM = 'HS256';
-const MAX_REMEMBERED_TOKENS = 20_000;
 
 /** The app token is a JWT that names a session row, so deleting the row revokes it. */
 export const createSessions = ({ config, sessionModel, vault }) => {
@@ -18,20 +17,23 @@ export const createSessions = ({ config, sessionModel, vault }) => {
     }
   };
 
-  // Only the signature check is remembered. The row, which expires and can be revoked, is not.
-  const sessionIds = new LRUCache({ max: MAX_REMEMBERED_TOKENS, memoMethod: readSessionId });
-
   return {
-    /** Resolves to the new session's app token. */
     open: async (userId, osmToken) => {
-      const sid = await sessionModel.create(userId, vault.fingerprint(osmToken));
-      return jwt.sign({ sid }, signingKey, { algorithm: ALGORITHM, expiresIn: SESSION_LIFETIME_S });
+      const { id: sid, storedSince } = await sessionModel.create(
+        userId,
+        vault.fingerprint(osmToken),
+      );
+      const options = { algorithm: ALGORITHM, expiresIn: SESSION_LIFETIME_S };
+      return { accessToken: jwt.sign({ sid }, signingKey, options), storedSince };
     },
 
-    /** Resolves to the live session that the token names, if there is one. */
-    find: async (accessToken, options) => {
-      const sessionId = accessToken && sessionIds.memo(accessToken);
-      return sessionId && sessionModel.findLive(sessionId, options);
+    /** Resolves to the live session that the token names, or throws a 401. */
+    authenticate: async (accessToken) => {
+      const sessionId = readSessionId(accessToken);
+      const session = sessionId && (await sessionModel.findLive(sessionId));
+      if (session) return session;
+      if (sessionId && (await sessionModel.wasErased(sessionId))) throw accountErased();
+      throw new ApiError('unauthorized', 'Sign in to continue.');
     },
 
     ownsOsmToken: (session, osmToken) => session.osmTokenHash === vault.fingerprint(osmToken),

@@ -21,16 +21,19 @@ const STATUS_BY_CODE = {
 
 /** A failure that the client is told about. Its message never holds a position or a token. */
 export class ApiError extends Error {
-  constructor(code, message, { field, retryAfterS, cause } = {}) {
+  constructor(code, message, { field, retryAfterS, cause, ...details } = {}) {
     super(message, { cause });
-    Object.assign(this, { code, status: STATUS_BY_CODE[code], field, retryAfterS });
+    Object.assign(this, { code, status: STATUS_BY_CODE[code], field, retryAfterS, details });
   }
 
   toJSON() {
-    const { message, code, field, retryAfterS } = this;
-    return { message, code, field, retryAfterS };
+    const { message, code, field, retryAfterS, details } = this;
+    return { message, code, field, retryAfterS, ...details };
   }
 }
 
 export const invalidField = (field, problem) =>
   new ApiError('invalid_field', `${field}: ${problem}`, { field });
+
+export const accountErased = () =>
+  new ApiError('unauthorized', 'This account’s data has been deleted.', { wasErased: true });

@@ -15,11 +15,6 @@ export const createLogger = ({ config }) => {
   const writerFor = (level) => (message, error) => {
     if (!isOn(level)) return;
     const entry = { time: new Date(), level, message, error: error && describeError(error) };
-    // Under load, the lines of one turn of the event loop leave in one system call.
-    if (!process.stdout.writableCorked) {
-      process.stdout.cork();
-      setImmediate(() => process.stdout.uncork());
-    }
     process.stdout.write(`${JSON.stringify(entry)}\n`);
   };
 
