@@ -9,10 +9,13 @@ const FIRST_SEED = 700;
 const FIRST_START_MS = Date.parse('2025-03-08T09:20:00Z');
 const DAY_MS = 86_400_000;
 
-// Oldest first. OSM serves the points of the two retired visibilities with no order, time or owner.
+/** The oldest traces at OSM have points with no time. */
+const UNTIMED_COUNT = 2;
+
+// Oldest first.
 const JOURNEYS = [
-  ['private', 'Old town', 20_000, WALKING_MS],
-  ['public', 'Every street by bicycle', 28_000, CYCLING_MS],
+  ['trackable', 'Old town', 20_000, WALKING_MS],
+  ['trackable', 'Every street by bicycle', 28_000, CYCLING_MS],
   ['trackable', 'Deliveries', 16_000, DRIVING_MS],
   ['identifiable', 'Bus line 4, both directions', 11_000, DRIVING_MS],
   ['identifiable', 'Street lamps & benches', 3400, WALKING_MS],
@@ -55,6 +58,6 @@ export const demoTraces = () =>
         startMs,
         speedMs,
         random: createRandom(seed),
-      }),
+      }).map((point) => (index < UNTIMED_COUNT ? { ...point, timeMs: undefined } : point)),
     };
   });

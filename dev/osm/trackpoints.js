@@ -8,12 +8,12 @@ export const POINTS_PER_PAGE = 5000;
 const GPX_OPENING =
   '<gpx version="1.0" creator="OpenStreetMap.org" xmlns="http://www.topografix.com/GPX/1/0">\n';
 
-const isOrdered = ({ visibility }) => visibility === 'identifiable' || visibility === 'trackable';
+const isServed = ({ visibility }) => visibility === 'identifiable' || visibility === 'trackable';
 
-/** The newest traces come first. Private and public points follow as one group, by position. */
-const findGroups = (traces, isInBox) => {
-  const ordered = traces
-    .filter(isOrdered)
+/** The newest traces come first. The points of private and public ones are not served at all. */
+const findGroups = (traces, isInBox) =>
+  traces
+    .filter(isServed)
     .sort((a, b) => b.id - a.id)
     .map((trace) => ({
       trace,
@@ -21,13 +21,6 @@ const findGroups = (traces, isInBox) => {
         .filter(isInBox)
         .sort((a, b) => a.segment - b.segment || a.timeMs - b.timeMs),
     }));
-  const anonymous = traces
-    .filter((trace) => !isOrdered(trace))
-    .flatMap((trace) => trace.points.filter(isInBox))
-    .map(({ lat, lon }) => ({ lat, lon }))
-    .sort((a, b) => a.lat - b.lat || a.lon - b.lon);
-  return [...ordered, { trace: null, points: anonymous }];
-};
 
 const cutPage = (groups, page) => {
   let offset = page * POINTS_PER_PAGE;
@@ -50,7 +43,7 @@ const writePoint = ({ lat, lon, timeMs, segment }, index, points) =>
   '      </trkpt>\n';
 
 const writeTrack = ({ trace, points }) =>
-  `  <trk>\n${trace?.visibility === 'identifiable' ? writeIdentity(trace) : ''}` +
+  `  <trk>\n${trace.visibility === 'identifiable' ? writeIdentity(trace) : ''}` +
   `    <trkseg>\n${points.map(writePoint).join('')}    </trkseg>\n  </trk>\n`;
 
 /** One page of /trackpoints, as GPX 1.0. */

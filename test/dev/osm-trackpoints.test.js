@@ -31,7 +31,7 @@ test('each visibility gives away what it does at OSM, newest trace first', async
       `<url>/user/demo_mapper_1/traces/${id}</url>`,
       `<trkseg>${point('0.0000000', '2020-01-01T00:00:00Z')}`,
       `${point('0.1000000', '2020-01-01T00:00:00Z')}</trkseg></trk>`,
-      `<trk><trkseg>${point('0.0100000')}${point('0.0200000')}</trkseg></trk></gpx>`,
+      '</gpx>',
     ].join(''),
   );
 });

@@ -1,22 +1,32 @@
+import { MAX_NEARBY_SPAN_DEG, SPAN_ROUNDING_DEG } from '@treadline/contract/nearby.js';
 import { wrapLon } from '../geo.js';
 
 // The grid is worked out in whole cells, so that equal boxes are equal to the last digit.
 const CELLS_PER_DEGREE = 100;
-const MAX_SPAN_CELLS = 25;
+const MAX_SPAN_CELLS = MAX_NEARBY_SPAN_DEG * CELLS_PER_DEGREE;
+const MIN_SPAN_CELLS = 2;
 const POLE_CELLS = 90 * CELLS_PER_DEGREE;
 const ANTIMERIDIAN_CELLS = 180 * CELLS_PER_DEGREE;
-/** 0.55 - 0.3 is a little over 0.25 in floating point. */
-const ROUNDING_CELLS = 1e-7;
 
 const toDegrees = (cells) => cells / CELLS_PER_DEGREE;
 
 const measureAxis = (fromDeg, toDeg) => ({
   middle: ((fromDeg + toDeg) / 2) * CELLS_PER_DEGREE,
-  span: (toDeg - fromDeg) * CELLS_PER_DEGREE - ROUNDING_CELLS,
+  span: (toDeg - fromDeg - SPAN_ROUNDING_DEG) * CELLS_PER_DEGREE,
 });
 
 /** Wider views move in longer steps, so that a pan costs about as many calls at any zoom. */
 const chooseStep = (span) => [1, 2].find((step) => span <= 3 * step) ?? 4;
+
+/**
+ * The widest views get the widest box, never several: a trackable trace has no id, so its parts in
+ * two boxes could not be put together again. Above 0.24° this can miss up to 0.005° at one edge.
+ */
+const snapWidestAxis = ({ middle, span }) => {
+  const step = Math.max(1, Math.floor(MAX_SPAN_CELLS - span));
+  const from = Math.round((middle - MAX_SPAN_CELLS / 2) / step) * step;
+  return [from, from + MAX_SPAN_CELLS];
+};
 
 /**
  * The centre is snapped, not the edges. Rounding edges outwards would give a close-up view away:
@@ -25,6 +35,7 @@ const chooseStep = (span) => [1, 2].find((step) => span <= 3 * step) ?? 4;
 const snapAxis = ({ middle, span }, step) => {
   const centre = Math.round(middle / step) * step;
   const reach = Math.ceil((span + step) / 2 / step) * step;
+  if (2 * reach > MAX_SPAN_CELLS) return snapWidestAxis({ middle, span });
   return [centre - reach, centre + reach];
 };
 
@@ -36,9 +47,6 @@ const splitAt = ([from, to], cut) =>
       ]
     : [[from, to]];
 
-const splitToLimit = ([from, to]) =>
-  to - from > MAX_SPAN_CELLS ? splitAt([from, to], (from + to) / 2) : [[from, to]];
-
 const splitAtAntimeridian = (range) =>
   splitAt(range, Math.sign(range[0]) * ANTIMERIDIAN_CELLS).map(([from, to]) => {
     const laps = Math.round((from + to) / (4 * ANTIMERIDIAN_CELLS));
@@ -49,7 +57,7 @@ const splitAtAntimeridian = (range) =>
  * The piece of a fixed grid that covers a map view, or null if the view is over 0.25° either way.
  * It tells the server the view's centre to 0.01°, about a kilometre, and no better.
  * @returns {{ key: string, bounds: number[], boxes: number[][] } | null} `boxes` are what to ask
- *   for: the bounds themselves, unless they cross 180° or are larger than the limit.
+ *   for: the bounds themselves, unless they cross 180°.
  */
 export const areaForView = ([west, south, east, north]) => {
   const across = measureAxis(wrapLon(west), wrapLon(west) + (east - west));
@@ -61,11 +69,13 @@ export const areaForView = ([west, south, east, north]) => {
   const lons = snapAxis(across, step);
   const lats = snapAxis(up, step).map((edge) => Math.max(-POLE_CELLS, Math.min(POLE_CELLS, edge)));
   const toBounds = ([left, right], [bottom, top]) => [left, bottom, right, top].map(toDegrees);
-  const boxes = splitAtAntimeridian(lons)
-    .flatMap(splitToLimit)
-    .flatMap((columns) => splitToLimit(lats).map((rows) => toBounds(columns, rows)));
+  const boxes = splitAtAntimeridian(lons).map((columns) => toBounds(columns, lats));
   return { key: boxes.join(' '), bounds: toBounds(lons, lats), boxes };
 };
+
+/** Whether zooming in can lead to a smaller area than this. */
+export const canNarrow = ({ bounds: [west, south, east, north] }) =>
+  Math.round(Math.max(east - west, north - south) * CELLS_PER_DEGREE) > MIN_SPAN_CELLS;
 
 export const boundsContain = (outer, inner) => {
   const offset = wrapLon(inner[0] - outer[0]);
