@@ -1,5 +1,5 @@
 import { isAccurateEnough } from './acceptance.js';
-import { speedBetweenMs } from './motion-filter.js';
+import { speedBetweenMps } from './motion-filter.js';
 
 /** Fixes are asked for every second, and come every five in the background. */
 export const FIX_LIFETIME_MS = 12_000;
@@ -13,7 +13,7 @@ export const displayedSpeedMs = (fix, [previous, last]) => {
   if (fix.speedMs !== null) return fix.speedMs;
   if (!last || previous.segment !== last.segment) return null;
   const hasSlowed = fix.timeMs - last.timeMs > 2 * (last.timeMs - previous.timeMs);
-  return hasSlowed ? speedBetweenMs(last, fix) : speedBetweenMs(previous, last);
+  return hasSlowed ? speedBetweenMps(last, fix) : speedBetweenMps(previous, last);
 };
 
 /** Why the GPS gives a recording nothing to store, or null. `fix` is null once it is stale. */
