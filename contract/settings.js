@@ -36,7 +36,7 @@ export const FIRST_SETTINGS = {
 
 /**
  * A line here is all that a synced setting needs. Its value may be any JSON that the schema bounds
- * in size, such as `z.array(z.string().max(40)).max(100)`. A list syncs as one value.
+ * in size. It syncs as one value, except that an array of objects with an `id` merges by that id.
  */
 const SETTINGS = {
   ...FIRST_SETTINGS,
@@ -53,6 +53,10 @@ const settingsSchema = z.object(mapSettings(({ schema }) => schema));
 
 /** Some of the settings. A misspelt name is refused, since ignoring it would look like success. */
 export const settingsPatchSchema = settingsSchema.partial().strict();
+
+export const isListSetting = (name) => SETTINGS[name]?.schema.element?.shape?.id !== undefined;
+
+export const isValidSetting = (name, value) => SETTINGS[name].schema.safeParse(value).success;
 
 /** The settings that this version knows. One that it cannot read takes its default, alone. */
 export const readSettings = (values) =>

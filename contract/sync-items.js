@@ -12,6 +12,8 @@ import { mapFields, ZONE_FIELDS } from './zone.js';
  * @property {string} updatedAt By the device's clock.
  * @property {number} [serial] Counts the device's edits.
  * @property {string} [replaces] The server's time for the value that the user was looking at.
+ * @property {string[]} [addedIds] With `removedIds`, what was done to a setting that is a list.
+ * @property {string[]} [removedIds]
  */
 
 /** The time of something that nobody has changed. */

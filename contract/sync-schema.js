@@ -9,7 +9,11 @@ const deletedZone = z.object({ id: zoneIdSchema, updatedAt: time });
 
 /** What a device knows about the order of its edits, whatever its clock says. See `SyncEdit`. */
 const order = z.object({ serial: z.int().min(1), replaces: time.optional() });
-const origin = z.object({ deviceId: z.guid(), edits: z.record(z.string(), order) });
+const entryIds = z.array(z.string()).optional();
+const origin = z.object({
+  deviceId: z.guid(),
+  edits: z.record(z.string(), order.extend({ addedIds: entryIds, removedIds: entryIds })),
+});
 
 const byField = (schema) => z.object(mapFields(ZONE_FIELDS, () => schema.optional()));
 

@@ -1,4 +1,6 @@
+import { isListSetting, isValidSetting } from './settings.js';
 import { describeItems, isZone, readItems } from './sync-items.js';
+import { mergeLists } from './sync-list.js';
 import { describeSender } from './sync-sender.js';
 import { createZone, mergeZone } from './sync-zone.js';
 import { MAX_ZONES } from './zone.js';
@@ -19,7 +21,15 @@ const mergeItem = (key, stored, change, sender) => {
   if (isLiveZone && stored?.value) return mergeZone(stored, change, sender);
 
   const updatedAt = sender.timeOf(change, stored);
-  if (stored && updatedAt < stored.updatedAt) return stored;
+  const isNewest = !stored || updatedAt >= stored.updatedAt;
+  if (stored && change.addedIds && isListSetting(key)) {
+    const value = mergeLists(stored.value, change, isNewest);
+    // Lists that are too long together fall to the plain rule.
+    if (isValidSetting(key, value)) {
+      return { ...stored, value, ...(isNewest && { updatedAt, deviceId: sender.deviceId }) };
+    }
+  }
+  if (!isNewest) return stored;
   if (isLiveZone) return createZone(stored, change, sender);
   return { value: change.value, updatedAt, deviceId: sender.deviceId };
 };
