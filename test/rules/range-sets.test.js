@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { intersectRanges, mergeRanges, subtractRanges } from '../../src/rules/track/range-sets.js';
+import {
+  intersectRanges,
+  mergeRanges,
+  rangesAfterErasure,
+  subtractRanges,
+  uniteRanges,
+} from '../../src/rules/track/range-sets.js';
 
 const anyRanges = fc.array(
   fc.tuple(fc.nat(40), fc.nat(8)).map(([fromSeq, span]) => ({ fromSeq, toSeq: fromSeq + span })),
@@ -13,7 +19,7 @@ const seqsOf = (ranges) =>
     Array.from({ length: toSeq - fromSeq + 1 }, (_, index) => fromSeq + index),
   );
 
-test('ranges merge, intersect and subtract as the sets of their points do', () => {
+test('ranges merge, intersect, subtract, unite and renumber as the sets of their points do', () => {
   const agreesWithSets = (first, second) => {
     const [ranges, others] = [mergeRanges(first), mergeRanges(second)];
     const seqs = [...new Set(seqsOf(first))].sort((a, b) => a - b);
@@ -23,6 +29,14 @@ test('ranges merge, intersect and subtract as the sets of their points do', () =
     assert.deepEqual(
       seqsOf(subtractRanges(ranges, others)),
       seqs.filter((seq) => !isInOthers(seq)),
+    );
+    assert.deepEqual(
+      seqsOf(uniteRanges(ranges, others)),
+      seqsOf(mergeRanges([...first, ...second])),
+    );
+    assert.deepEqual(
+      seqsOf(rangesAfterErasure(ranges, others)),
+      seqs.filter(isInOthers).map((seq) => seqsOf(others).indexOf(seq)),
     );
   };
   fc.assert(fc.property(anyRanges, anyRanges, agreesWithSets), { seed: 1 });

@@ -32,3 +32,19 @@ export const mergeRanges = (ranges) => {
   }
   return merged;
 };
+
+/** Unlike `mergeRanges`, this leaves ranges that follow on apart, so that no line joins them. */
+export const uniteRanges = (ranges, others) =>
+  [...ranges, ...subtractRanges(others, ranges)].sort((a, b) => a.fromSeq - b.fromSeq);
+
+/** Where ranges lie once only the `surviving` points are left, and are numbered from zero again. */
+export const rangesAfterErasure = (ranges, surviving) => {
+  let index = 0;
+  let erasedCount = surviving[0]?.fromSeq;
+  return intersectRanges(ranges, surviving).map(({ fromSeq, toSeq }) => {
+    for (; surviving[index].toSeq < fromSeq; index += 1) {
+      erasedCount += surviving[index + 1].fromSeq - surviving[index].toSeq - 1;
+    }
+    return { fromSeq: fromSeq - erasedCount, toSeq: toSeq - erasedCount };
+  });
+};

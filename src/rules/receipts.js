@@ -1,0 +1,49 @@
+// What the phone knows of a trace's copy at OpenStreetMap. A receipt is stored before its file is
+// sent. Until OpenStreetMap's answer is known, a trace keeps one for each attempt that may have
+// arrived; once it has a `remoteId`, only that of the copy.
+import { rangesAfterErasure, subtractRanges, uniteRanges } from './track/range-sets.js';
+import { wholeRange } from './track/ranges.js';
+
+/**
+ * What one attempt sent. Whatever is not known is null.
+ * @typedef {object} Receipt
+ * @property {string | null} id The backend answers with that of the attempt whose file went.
+ * @property {number | null} sentAtMs
+ * @property {{ description: string, tags: string[], visibility: string } | null} details
+ * @property {{ fromSeq: number, toSeq: number }[] | null} ranges The points that went, as far as
+ *   the phone still has them.
+ * @property {number | null} pointCount How many went, also those that have since been erased.
+ * @property {boolean} isEarlierVersion The user went on to edit the trace, not knowing that this
+ *   version was online.
+ */
+
+/** @type {Receipt} */
+export const BLANK_RECEIPT = {
+  id: null,
+  sentAtMs: null,
+  details: null,
+  ranges: null,
+  pointCount: null,
+  isEarlierVersion: false,
+};
+
+export const isUnanswered = (trace) => trace.remoteId === null && trace.unansweredAtMs !== null;
+
+export const mayBeOnline = (trace) =>
+  isUnanswered(trace) || (trace.remoteId !== null && trace.remoteStatus !== 'gone');
+
+/** The points that went or may have gone, or null if that is not known. */
+export const sentRanges = ({ receipts }) =>
+  receipts.length > 0 && receipts.every(({ ranges }) => ranges)
+    ? receipts.map(({ ranges }) => ranges).reduce(uniteRanges)
+    : null;
+
+/** Whether any point but those in `ranges` may be online. */
+export const mayBeOnlineOutside = (trace, ranges) =>
+  mayBeOnline(trace) && subtractRanges(sentRanges(trace) ?? [wholeRange(trace)], ranges).length > 0;
+
+export const receiptsAfterErasure = (receipts, surviving) =>
+  receipts.map((receipt) => ({
+    ...receipt,
+    ranges: receipt.ranges && rangesAfterErasure(receipt.ranges, surviving),
+  }));
