@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 
 const OWN_FOLDER = 'temporary';
 const SHARED_FOLDER = 'shared';
-// Where the picker copies a file, and where iOS builds an upload's body. A kill leaves both behind.
-const LIBRARY_FOLDERS = ['DocumentPicker', 'uploads'];
+// A new photo, a picked file's copy and, on iOS, an upload's body. A kill leaves them behind.
+const LIBRARY_FOLDERS = ['Camera', 'DocumentPicker', 'uploads'];
 const SHARED_FILE_LIFE_MS = 60 * 60 * 1000;
 
 const cacheFolder = (...names) => new Directory(Paths.cache, ...names);
