@@ -221,6 +221,17 @@ for (const clockErrorMs of [HOUR_MS, 120_000]) {
   });
 }
 
+for (const stepS of [90, -90]) {
+  test(`after Pause, fixes whose times step by ${stepS} s set no new clock offset`, async () => {
+    const journey = await startJourney();
+    await journey.live(walk(1, 100));
+    await journey.services.recorder.pause();
+    await journey.live(walk(101, 130));
+    await journey.live(walk(131, 160), shiftedBy(1000 * stepS));
+    assertWholeWalk(await journey.finish(), 100);
+  });
+}
+
 test('time mode keeps every due point of fixes that jitter by 20 ms', async () => {
   const random = createRandom(4);
   const journey = await startJourney({ settings: { recordMode: 'time', intervalS: 2 } });

@@ -1,7 +1,8 @@
+/** A fix that arrives within this of its own time is on time. */
 const TOLERANCE_MS = 2000;
-/** Deliveries that must keep pace with the clock before their times are believed over it. */
+/** Once this many deliveries in a row are off by the same amount, it is the clocks that differ. */
 const DELIVERIES_TO_BELIEVE = 3;
-/** A backlog can keep pace by chance for a while, so times a little in the past need more. */
+/** Late deliveries look the same for a while, so it takes more if their times are in the past. */
 const DELIVERIES_TO_RULE_OUT_BACKLOG = 15;
 const LONGEST_BACKLOG_MS = 10 * 60_000;
 const MAX_HELD_FIXES = 3600;
@@ -24,28 +25,33 @@ const createRepeatFilter = () => {
  * Works out when each fix was taken, on the steady clock, although the phone's clock and the
  * receiver's may disagree and either may change.
  *
- * A fix whose time makes no sense is held. If a sound one follows, it was a stray (cached, late or
- * dated in the future) and is dropped. If instead such fixes keep coming, in step with the clock,
- * it is the clocks that differ: the difference is adopted and the held fixes are let in.
+ * A fix dated before Record, before the last stored point or in the future is held. If a rightly
+ * dated fix follows, the held one was cached or misdated, and is dropped. If instead every delivery
+ * is off by the same amount, one clock is wrong: that amount becomes the new offset between the
+ * clocks, and the held fixes are let in.
  */
 export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, settledUntilMs }) => {
   const isNew = createRepeatFilter();
   /** The receiver's time less the steady clock's. */
   let offsetMs = wallOffsetMs;
-  /** When a fix last arrived just as the offset said it would. A leap of the clock voids that. */
-  let proof = null;
+  /**
+   * Noted whenever a fix arrives on time, which confirms the offset. The confirmation holds until
+   * the phone's clock next leaps, so it records the count of leaps.
+   */
+  let confirmation = null;
   /** Added to the receiver's time once that has gone back, so that stored times still rise. */
   let shiftMs = 0;
   let last = { timeMs: settledUntilMs(), takenAtMs: null };
   let held = [];
   let pace = { arrivedAtMs: 0, newestMs: 0, deliveryCount: 0 };
 
-  /** While the receiver's times run on unbroken, it is they that measure the duration. */
+  /** The receiver's times ran on evenly while the phone's slipped, so the duration is corrected. */
   const followReceiver = (aheadMs) => {
     offsetMs += aheadMs;
-    periods.correct(proof?.period, aheadMs);
+    periods.correct(confirmation?.period, aheadMs);
   };
 
+  /** Gives a fix its `period` and `takenAtMs`, or returns it unchanged if its time does not fit. */
   const place = (fix, arrivedAtMs) => {
     const timeMs = fix.timeMs + shiftMs;
     const aheadMs = fix.timeMs - offsetMs - arrivedAtMs;
@@ -61,6 +67,7 @@ export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, settledUnt
     return placed;
   };
 
+  /** Counts the deliveries in a row whose times advanced about as much as the clock did. */
   const notePace = (newestMs, arrivedAtMs) => {
     const waitedMs = arrivedAtMs - pace.arrivedAtMs;
     const isInStep = Math.abs(newestMs - pace.newestMs - waitedMs) < waitedMs / 2;
@@ -73,8 +80,8 @@ export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, settledUnt
 
   const doClocksDiffer = () => {
     if (pace.deliveryCount < DELIVERIES_TO_BELIEVE || (isPrompt() && !hasGoneBack())) return false;
-    if (lagMs() <= TOLERANCE_MS || proof?.leapCount !== steadyClock.leapCount()) return true;
-    // With the offset proven, lateness is a slow delivery, unless it goes on and on.
+    if (lagMs() <= TOLERANCE_MS || confirmation?.leapCount !== steadyClock.leapCount()) return true;
+    // The offset is confirmed, so old times are late deliveries, unless too old or too many.
     return (
       hasGoneBack() &&
       (lagMs() > LONGEST_BACKLOG_MS || pace.deliveryCount >= DELIVERIES_TO_RULE_OUT_BACKLOG)
@@ -99,18 +106,25 @@ export const createFixTiming = ({ periods, steadyClock, wallOffsetMs, settledUnt
     admit: (cleanedFixes, arrivedAtMs) => {
       const fixes = cleanedFixes.filter(isNew).map((fix) => place(fix, arrivedAtMs));
       if (fixes.length === 0) return [];
-      const sound = fixes.findLast((fix) => fix.period);
-      held = sound ? [] : held.slice(-MAX_HELD_FIXES).concat(fixes);
-      notePace(sound ? sound.timeMs - shiftMs : fixes[fixes.length - 1].timeMs, arrivedAtMs);
-      const letIn = doClocksDiffer() ? adoptReceiverClock() : [];
-      if (isPrompt()) proof = { period: last.period, leapCount: steadyClock.leapCount() };
+      const newestPlaced = fixes.findLast((fix) => fix.period);
+      held = newestPlaced ? [] : held.slice(-MAX_HELD_FIXES).concat(fixes);
+      notePace(
+        newestPlaced ? newestPlaced.timeMs - shiftMs : fixes[fixes.length - 1].timeMs,
+        arrivedAtMs,
+      );
+      // After Pause or Stop, a new offset could date fixes taken since then into the recording.
+      const letIn = periods.isOpen() && doClocksDiffer() ? adoptReceiverClock() : [];
+      if (isPrompt()) confirmation = { period: last.period, leapCount: steadyClock.leapCount() };
       return fixes.concat(letIn);
     },
-    /** At a Pause or Stop no more proof will come, and several fixes are not all strays. */
+    /**
+     * For Pause and Stop. If the recording has had several fixes and none fitted, the clocks must
+     * differ, so they are let in without waiting for more deliveries.
+     */
     release: () => {
-      const isUnproven = last.takenAtMs === null && held.length >= DELIVERIES_TO_BELIEVE;
+      const hasNoneFitted = last.takenAtMs === null && held.length >= DELIVERIES_TO_BELIEVE;
       const canBeLate = lagMs() >= 0 && !periods.precedesAll(pace.newestMs - offsetMs);
-      return isUnproven && !canBeLate ? adoptReceiverClock() : [];
+      return hasNoneFitted && !canBeLate ? adoptReceiverClock() : [];
     },
   };
 };
