@@ -7,9 +7,9 @@ import { mergeSummaries, summarize } from './summary.js';
  * million-point track. These sizes are part of the stored format.
  */
 export const BLOCK_LEVELS = [
-  { pointCount: 256, maxVertices: 64, profileShares: 16 },
-  { pointCount: 4096, maxVertices: 256, profileShares: 64 },
-  { pointCount: 65_536, maxVertices: 384, profileShares: 96 },
+  { pointCount: 256, maxVertices: 64, profileBuckets: 16 },
+  { pointCount: 4096, maxVertices: 256, profileBuckets: 64 },
+  { pointCount: 65_536, maxVertices: 384, profileBuckets: 96 },
 ];
 const TOP_LEVEL = BLOCK_LEVELS.length - 1;
 /** Below the smallest blocks lie the points themselves. */
@@ -53,7 +53,7 @@ export const runInside = ({ level, summary }) => ({
 const toBlock = (level, summary, line, profile) => ({
   summary,
   line: simplifyLine(line, summary.bounds, BLOCK_LEVELS[level].maxVertices),
-  profile: thinProfile(profile, BLOCK_LEVELS[level].profileShares),
+  profile: thinProfile(profile, BLOCK_LEVELS[level].profileBuckets),
 });
 
 export const summaryOfPieces = (pieces) =>

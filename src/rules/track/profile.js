@@ -24,18 +24,18 @@ export const joinProfiles = (pieces) => {
   });
 };
 
-/** Keeps both ends, and the lowest and highest sample of each equal share of the distance. */
-export const thinProfile = (samples, shareCount) => {
-  if (samples.length <= 2 * shareCount) return samples;
+/** Keeps both ends, and the lowest and highest sample of each of some equal stretches. */
+export const thinProfile = (samples, bucketCount) => {
+  if (samples.length <= 2 * bucketCount) return samples;
   const first = samples[0];
   const last = samples[samples.length - 1];
-  const shareM = (last[0] - first[0]) / shareCount || 1;
+  const bucketM = (last[0] - first[0]) / bucketCount || 1;
   const lowest = [];
   const highest = [];
   for (const sample of samples) {
-    const share = Math.floor((sample[0] - first[0]) / shareM);
-    if (!lowest[share] || sample[1] < lowest[share][1]) lowest[share] = sample;
-    if (!highest[share] || sample[1] > highest[share][1]) highest[share] = sample;
+    const bucket = Math.floor((sample[0] - first[0]) / bucketM);
+    if (!lowest[bucket] || sample[1] < lowest[bucket][1]) lowest[bucket] = sample;
+    if (!highest[bucket] || sample[1] > highest[bucket][1]) highest[bucket] = sample;
   }
   return [...new Set([first, ...lowest, ...highest, last])]
     .filter(Boolean)
