@@ -1,5 +1,7 @@
 import { isGranted } from '../../src/rules/recording/live-reading.js';
+import { createReceiver } from './receiver.js';
 
+const RECEIVER_SEED = 1;
 const SECOND_MS = 1000;
 const BACKGROUND_BATCH_S = 5;
 const APPROXIMATE = { accuracyM: 2000, gridDegrees: 0.02 };
@@ -8,14 +10,20 @@ const blur = (degrees) => Math.round(degrees / APPROXIMATE.gridDegrees) * APPROX
 
 /** A receiver that takes a fix every second of the phone's clock, as far as access allows. */
 export const createGps = ({ state, clock, getCarrier, onFixes }) => {
+  const receive = createReceiver(RECEIVER_SEED);
   const watchers = new Set();
   let lastSecondMs = clock.nowMs();
   let waiting = [];
 
   const toFix = (reading, timeMs) => {
-    const { accuracyM, isPrecise, isEnabled } = state.getState();
+    const { accuracyM, isPrecise, isEnabled, playingName, gpsQuality, speedStyle } =
+      state.getState();
     if (!reading || !isEnabled || !isGranted(state.getState())) return null;
-    if (isPrecise) return { ...reading, timeMs, accuracyM };
+    if (isPrecise) {
+      // A file's points already have the errors of the receiver that took them.
+      const fix = receive(reading, { gpsQuality: playingName ? 'exact' : gpsQuality, speedStyle });
+      return { ...fix, timeMs, accuracyM: accuracyM ?? fix.accuracyM };
+    }
     const place = { lat: blur(reading.lat), lon: blur(reading.lon), ele: null };
     return { ...place, timeMs, accuracyM: APPROXIMATE.accuracyM, speedMs: null };
   };
@@ -34,11 +42,11 @@ export const createGps = ({ state, clock, getCarrier, onFixes }) => {
   };
 
   /** Takes the fixes that have come due. In the background a phone holds them back for a while. */
-  const catchUp = async (paceMs) => {
+  const catchUp = async (paceMps) => {
     const fixes = [];
     while (lastSecondMs + SECOND_MS <= clock.nowMs()) {
       lastSecondMs += SECOND_MS;
-      const fix = toFix(getCarrier().passSecond(paceMs), lastSecondMs);
+      const fix = toFix(getCarrier().passSecond(paceMps), lastSecondMs);
       if (fix) fixes.push(fix);
     }
     show(fixes.at(-1));

@@ -20,8 +20,8 @@ export const createGpxPlayer = (gpxText) => {
     return { lat, lon, ele };
   };
 
-  const passSecond = (paceMs) => {
-    if (paceMs === 0 || next === points.length) return { ...place(), speedMs: 0 };
+  const passSecond = (paceMps) => {
+    if (paceMps === 0 || next === points.length) return { ...place(), speedMs: 0 };
     waitS -= 1;
     if (waitS > 0) return null;
     next += 1;

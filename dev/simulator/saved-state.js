@@ -2,10 +2,13 @@ export const SAVED_STATE_KEY = 'treadline.simulator.v1';
 
 /** What the panel sets, and a restart of the app keeps. */
 export const DEFAULT_CONTROLS = {
-  paceMs: 1.4,
+  paceMps: 1.4,
   /** How fast the phone's clock runs during a walk. At 0, only commands move it. */
   speedUp: 10,
-  accuracyM: 5,
+  gpsQuality: 'openSky',
+  speedStyle: 'android',
+  /** What fixes claim, whatever their error. With null they claim what the quality deserves. */
+  accuracyM: null,
   permission: 'undetermined',
   isPrecise: true,
   isEnabled: true,

@@ -73,17 +73,17 @@ export const createSimulator = ({ storage, onFixes }) => {
     gps.showPresentPlace();
   };
 
-  const jump = async (seconds, paceMs) => {
+  const jump = async (seconds, paceMps) => {
     gps.skipToNow();
     for (let leftS = seconds; leftS > 0; leftS -= JUMP_BATCH_S) {
       clock.advanceTo(clock.nowMs() + Math.min(leftS, JUMP_BATCH_S) * 1000);
-      await gps.catchUp(paceMs);
+      await gps.catchUp(paceMps);
     }
     await gps.flush();
   };
 
   const walk = async (lengthM) => {
-    const seconds = Math.ceil(lengthM / state.getState().paceMs);
+    const seconds = Math.ceil(lengthM / state.getState().paceMps);
     await jump(1, 0);
     await jump(seconds, lengthM / seconds);
   };
@@ -95,10 +95,10 @@ export const createSimulator = ({ storage, onFixes }) => {
 
   // Each tick waits for the last, so a slow computer gets larger batches and never a backlog.
   const tick = async () => {
-    const { isWalking, paceMs, speedUp } = state.getState();
+    const { isWalking, paceMps, speedUp } = state.getState();
     clock.runFor(LONGEST_LEAD_MS);
     try {
-      if (speedUp > 0) await gps.catchUp(isWalking ? paceMs : 0);
+      if (speedUp > 0) await gps.catchUp(isWalking ? paceMps : 0);
     } finally {
       setTimeout(tick, TICK_MS);
     }

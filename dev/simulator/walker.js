@@ -39,9 +39,9 @@ export const createWalker = ({ origin = TOWN_CENTER, walkedM = 0 } = {}) => {
     };
   };
 
-  const passSecond = (speedMs) => {
-    totalM += speedMs;
-    return { ...place(), speedMs };
+  const passSecond = (speedMps) => {
+    totalM += speedMps;
+    return { ...place(), speedMs: speedMps };
   };
 
   return { place, passSecond, save: () => ({ origin, walkedM: totalM }) };

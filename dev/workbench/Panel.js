@@ -4,14 +4,29 @@ import AccessControls from './AccessControls.js';
 import { Choice, Switch } from './controls.js';
 import { useSimulator } from './use-simulator.js';
 
-const PACES_MS = Object.entries({ Stand: 0, Walk: 1.4, Run: 3, Cycle: 5.5, Drive: 13 });
+const PACES_MPS = Object.entries({ Stand: 0, Walk: 1.4, Run: 3, Cycle: 5.5, Drive: 13 });
 const SPEED_UPS = [1, 5, 10, 30, 60].map((factor) => [`${factor}×`, factor]);
-const ACCURACIES_M = [3, 5, 15, 40, 120].map((accuracyM) => [`${accuracyM} m`, accuracyM]);
+const QUALITIES = Object.entries({
+  Exact: 'exact',
+  'Open sky': 'openSky',
+  Town: 'town',
+  Indoors: 'indoors',
+});
+const SPEED_STYLES = Object.entries({
+  Android: 'android',
+  iOS: 'ios',
+  Never: 'unknown',
+  'Always 0': 'alwaysZero',
+});
+const ACCURACIES_M = [
+  ['True', null],
+  ...[5, 15, 40, 120].map((accuracyM) => [`${accuracyM} m`, accuracyM]),
+];
 
-const describeJourney = ({ isWalking, playingName, paceMs }) => {
+const describeJourney = ({ isWalking, playingName, paceMps }) => {
   if (!isWalking)
     return `Tap Record in the app to ${playingName ? `play ${playingName}` : 'set off'}.`;
-  if (paceMs === 0) return 'Standing still.';
+  if (paceMps === 0) return 'Standing still.';
   return playingName ? `Playing ${playingName} at its own pace.` : 'Following the town’s streets.';
 };
 
@@ -41,9 +56,11 @@ const Panel = ({ simulator, services, onKill }) => {
       <section>
         <h2>Journey</h2>
         <p role="status">{describeJourney(state)}</p>
-        <Choice label="Pace" options={PACES_MS} {...bind('paceMs')} />
+        <Choice label="Pace" options={PACES_MPS} {...bind('paceMps')} />
         <Choice label="Time speed-up" options={SPEED_UPS} {...bind('speedUp')} />
+        <Choice label="GPS quality" options={QUALITIES} {...bind('gpsQuality')} />
         <Choice label="GPS accuracy" options={ACCURACIES_M} {...bind('accuracyM')} />
+        <Choice label="Speed reports" options={SPEED_STYLES} {...bind('speedStyle')} />
         <div className="actions">
           <label className="button">
             Play a GPX file

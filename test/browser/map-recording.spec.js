@@ -69,7 +69,7 @@ test('the camera follows the dot until the user pans', async ({ phone, page }) =
 test('a fix sends the map little, and nothing in the background', async ({ phone, page }) => {
   const { figure, recordFirstTrace } = mapScreen(phone);
   await recordFirstTrace();
-  await phone.set({ paceMs: 6 });
+  await phone.set({ paceMps: 6 });
   await phone.walk(1200);
   await expect(figure('distance')).toContainText(/^1\.[12]/);
   await expect.poll(() => phone.map.drawn('track-history')).toHaveLength(1);

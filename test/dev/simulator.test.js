@@ -5,6 +5,7 @@ import { legsOf } from '../../dev/town/plane.js';
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { distanceM } from '../../src/rules/geo.js';
 import { FIX_LIFETIME_MS } from '../../src/rules/recording/live-reading.js';
+import { assertNear } from '../helpers/assert-near.js';
 
 const NOTIFICATION = { notificationTitle: 'Recording', notificationBody: 'Under way' };
 const TICK_MS = 250;
@@ -105,6 +106,40 @@ test('fixes follow the access that the app has', async () => {
   await simulator.walk(20);
   assert.deepEqual(batches, []);
   await assert.rejects(location.startUpdates(NOTIFICATION), /Not authorized/);
+});
+
+test('each GPS quality errs about as much as it claims, and the worse ones have strays', async () => {
+  for (const [gpsQuality, hasStrays] of Object.entries({
+    openSky: false,
+    town: true,
+    indoors: true,
+  })) {
+    const { simulator, batches } = await launchRecording({ gpsQuality });
+    await simulator.stand(7200);
+    const { place } = simulator.read();
+    const fixes = batches.flat();
+    for (const isWithinClaim of [
+      (fix) => distanceM(place, fix) <= fix.accuracyM,
+      (fix) => Math.abs(fix.ele - place.ele) <= fix.eleAccuracyM,
+    ]) {
+      assertNear(fixes.filter(isWithinClaim).length / fixes.length, 0.8, 0.15);
+    }
+    assert.equal(
+      fixes.some((fix) => distanceM(place, fix) > 100),
+      hasStrays,
+    );
+  }
+});
+
+test('at a rest, iOS reports a speed of 0 and Android none', async () => {
+  for (const [speedStyle, speedMps] of Object.entries({ ios: 0, android: null })) {
+    const { simulator, batches } = await launchRecording({ gpsQuality: 'exact', speedStyle });
+    await simulator.walk(1.4);
+    assert.deepEqual(
+      batches.flat().map(({ speedMs }) => speedMs),
+      [speedMps, 1.4],
+    );
+  }
 });
 
 test('a GPX file plays at its own pace, on the phone’s clock', async () => {

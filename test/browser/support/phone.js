@@ -93,11 +93,14 @@ const createHandle = (page) => {
 };
 
 /**
- * A fresh install on a simulated phone whose clock is stopped: time passes and fixes arrive only by
- * command. `controls` presets the simulator; other options go to the browser context.
+ * A fresh install on a simulated phone with an exact GPS and a stopped clock: time passes and
+ * fixes arrive only by command. `controls` presets the simulator; other options go to the browser
+ * context.
  */
 export const openPhone = async (browser, { appUrl }, { controls, ...contextOptions } = {}) => {
-  const value = JSON.stringify({ controls: { speedUp: 0, ...controls } });
+  const value = JSON.stringify({
+    controls: { speedUp: 0, gpsQuality: 'exact', speedStyle: 'ios', ...controls },
+  });
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
