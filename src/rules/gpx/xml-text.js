@@ -10,6 +10,10 @@ const replaceForbidden = (text, replace) =>
 const escapeText = (text) =>
   replaceForbidden(text, () => '').replace(/[&<>\r]/g, (character) => ESCAPES[character]);
 
+/** Any string between an attribute's double quotes, where a bare line break would become a space. */
+export const attributeText = (text) =>
+  escapeText(text).replace(/["\t\n]/g, (character) => `&#${character.charCodeAt(0)};`);
+
 /** An element holding `text`, or nothing when there is no text. */
 export const textElement = (name, text) => (text ? `<${name}>${escapeText(text)}</${name}>` : '');
 
