@@ -10,6 +10,7 @@ const LIBRARIES_TO_COMPILE = [
   '@react-navigation',
   '@maplibre',
   '@noble',
+  'flatbush',
 ];
 
 const project = ({ watchPlugins, ...preset }) => ({

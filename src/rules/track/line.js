@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo.js';
+import { METRES_PER_DEGREE, metresPerDegreeEast } from '../geo.js';
 import { unwrappedLon } from './stored-points.js';
 
 // A line is `{ vertices, errorM }`. A vertex is `[lon, lat, segment]`, and `errorM` is how far the
@@ -36,16 +36,24 @@ export const thinVertices = (vertices, maxCount) => {
   return Array.from({ length: maxCount }, (_, index) => vertices[Math.round(index * stride)]);
 };
 
-/** The closest line to the given one that has at most `maxCount` vertices. */
-export const simplifyLine = (line, [west, south, east, north], maxCount) => {
-  if (line.vertices.length <= maxCount) return line;
-  const metresPerLon = METRES_PER_DEGREE * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
-  const diagonalM = Math.hypot((east - west) * metresPerLon, (north - south) * METRES_PER_DEGREE);
-  let runs = bySegment(line.vertices, (vertex) => ({
-    x: vertex[0] * metresPerLon,
+const toFlatRuns = (vertices, metresEast) =>
+  bySegment(vertices, (vertex) => ({
+    x: vertex[0] * metresEast,
     y: vertex[1] * METRES_PER_DEGREE,
     vertex,
   }));
+
+export const simplifyWithin = (vertices, toleranceM) =>
+  toFlatRuns(vertices, metresPerDegreeEast(vertices[0][1]))
+    .flatMap((run) => simplify(run, toleranceM))
+    .map(({ vertex }) => vertex);
+
+/** The closest line to the given one that has at most `maxCount` vertices. */
+export const simplifyLine = (line, [west, south, east, north], maxCount) => {
+  if (line.vertices.length <= maxCount) return line;
+  const metresEast = metresPerDegreeEast((south + north) / 2);
+  const diagonalM = Math.hypot((east - west) * metresEast, (north - south) * METRES_PER_DEGREE);
+  let runs = toFlatRuns(line.vertices, metresEast);
   let toleranceM = Math.max(MIN_TOLERANCE_M, diagonalM / (4 * maxCount));
   let { errorM } = line;
   for (let attempt = 0; attempt < SIMPLIFY_ATTEMPTS; attempt += 1) {
