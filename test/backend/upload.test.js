@@ -107,7 +107,7 @@ test('a file that OSM could not import is refused first, with the cause', async 
     ...BAD_POSITIONS.map((position) => [/decimal lat and lon/, gpxOf(pointOf(position))]),
     [/unreadable time/, gpxOf(pointOf('lat="1" lon="2"', 'noon'))],
     [/nested/, `<gpx>${'<a>'.repeat(100)}`],
-    [/too long/, `<gpx><!--${'x'.repeat(1_000_000)}`],
+    [/too long/, `<gpx><!--${'x'.repeat(2_100_000)}`],
   ];
   for (const [cause, gpx] of cases) {
     const reply = await alice.upload({ gpx });

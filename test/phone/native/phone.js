@@ -55,9 +55,11 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
     return { remove: () => events.off(type, listener) };
   };
 
+  const openLink = (url) => events.emit('url', { url });
+
   const parts = {
     gps: createLocationSystem({ isForeground: () => appState === 'active' }),
-    loginPage: createLoginPage({ setAppState, openLink: (url) => events.emit('url', { url }) }),
+    loginPage: createLoginPage({ setAppState, openLink }),
     map: createMapModules(),
     storage: await createStorage(),
   };
@@ -85,13 +87,14 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
     const { AppState, Linking, Platform } = require('react-native');
     Object.defineProperty(AppState, 'currentState', { get: () => appState });
     Object.assign(AppState, { addEventListener });
-    Object.assign(Linking, { addEventListener });
+    Object.assign(Linking, { addEventListener, getInitialURL: async () => phone.launchUrl });
     if (Platform.OS === 'android')
       Object.defineProperty(Platform, 'Version', { value: androidVersion });
     return boundary;
   };
 
-  return { ...parts, modules, setAppState, startProcess };
+  const phone = { ...parts, modules, launchUrl: null, openLink, setAppState, startProcess };
+  return phone;
 };
 
 export const startAdapters = async (options) => {

@@ -1,10 +1,7 @@
 import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
+import { createHeldXmlCounter, MAX_XML_DEPTH } from '@treadline/contract/xml-limits.js';
 import { SaxesParser } from 'saxes';
 import { ApiError } from '../../utils/api-error.js';
-
-// The parser holds the open elements and whatever it has read since the last tag.
-const MAX_DEPTH = 32;
-const MAX_CHARACTERS_BETWEEN_TAGS = 250_000;
 
 const notGpx = (problem) => new ApiError('not_gpx', `file: ${problem}`, { field: 'file' });
 
@@ -27,13 +24,14 @@ const isWithin = (text, limitDeg) => DECIMAL.test(text) && Math.abs(Number(text)
 export const createGpxCheck = () => {
   const parser = new SaxesParser();
   const decoder = new TextDecoder();
+  const held = createHeldXmlCounter();
   let depth = 0;
   let pointDepth = null;
   let pointCount = 0;
   let hasPosition = false;
   let hasUsablePoint = false;
   let timeText = null;
-  let charactersSinceTag = 0;
+  let length = 0;
 
   const badPoint = (problem) => notGpx(`the track point on line ${parser.line} ${problem}`);
 
@@ -55,10 +53,10 @@ export const createGpxCheck = () => {
   };
 
   parser.on('opentag', ({ name, attributes }) => {
-    charactersSinceTag = 0;
     depth += 1;
+    held.noteOpenTag(depth, parser.position);
     if (depth === 1 && name !== 'gpx') throw notGpx('its root element is not <gpx>');
-    if (depth > MAX_DEPTH) throw notGpx(`its elements are nested over ${MAX_DEPTH} deep`);
+    if (depth > MAX_XML_DEPTH) throw notGpx(`its elements are nested over ${MAX_XML_DEPTH} deep`);
     if (timeText !== null) throw badPoint('has an unreadable time');
     if (name === 'trkpt') openPoint(attributes);
     else if (name === 'time' && pointDepth === depth - 1) timeText = '';
@@ -77,9 +75,9 @@ export const createGpxCheck = () => {
   return {
     write: (bytes) => {
       const text = decoder.decode(bytes, { stream: true });
-      charactersSinceTag += text.length;
+      length += text.length;
       parser.write(text);
-      if (charactersSinceTag > MAX_CHARACTERS_BETWEEN_TAGS) {
+      if (held.isOverLimit(depth, length)) {
         throw notGpx(`has a tag, text or comment that is too long (see line ${parser.line})`);
       }
     },
