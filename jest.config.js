@@ -11,6 +11,7 @@ const LIBRARIES_TO_COMPILE = [
   '@maplibre',
   '@noble',
   'flatbush',
+  'pbf',
 ];
 
 const project = ({ watchPlugins, ...preset }) => ({
