@@ -4,6 +4,7 @@ import express from 'express';
 import { CLIENT } from './accounts.js';
 import { createFaults } from './faults.js';
 import { createGrants } from './grants.js';
+import { logoutRoutes } from './login-cookie.js';
 import { createMapData } from './map-data.js';
 import { sendRefusal } from './refusal.js';
 import { createApiRoutes } from './routes/api.routes.js';
@@ -61,6 +62,7 @@ export const startOsm = async ({
     .use('/oauth2', createOauthRoutes({ endpoint, grants, clientSecret }))
     .use(API_PATH, createApiRoutes({ endpoint, grants, mapData, traces }))
     .use('/control', createControlRoutes(osm))
+    .use(logoutRoutes)
     .use(createSiteRoutes({ osm, traces }))
     .use(({ status = 500, message }, request, response, _next) =>
       sendRefusal(response, { status, message }),

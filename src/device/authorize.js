@@ -8,7 +8,7 @@ const LATE_REDIRECT_WAIT_MS = 1000;
  * Android races the redirect against the app's return to the foreground, and reports a login that
  * lost the race as dismissed. So a dismissal gives the redirect a moment to arrive.
  */
-const prompt = async (request, authorizationEndpoint) => {
+const prompt = async (request, firstPage) => {
   let settleRedirect;
   let timer;
   const redirect = new Promise((resolve) => (settleRedirect = resolve));
@@ -16,7 +16,7 @@ const prompt = async (request, authorizationEndpoint) => {
     if (url.startsWith(request.redirectUri)) settleRedirect(url);
   });
   try {
-    const result = await request.promptAsync({ authorizationEndpoint });
+    const result = await request.promptAsync({}, { url: firstPage });
     if (result.type !== 'dismiss') return result;
     timer = setTimeout(() => settleRedirect(null), LATE_REDIRECT_WAIT_MS);
     const url = await redirect;
@@ -27,12 +27,27 @@ const prompt = async (request, authorizationEndpoint) => {
   }
 };
 
+/**
+ * The browser keeps OpenStreetMap's login cookie, and the site has no parameter that asks for a
+ * fresh login. Its logout page, though, goes on to any path that it is given.
+ */
+const findFirstPage = async (request, { osmUrl, mustLogOut }) => {
+  const url = await request.makeAuthUrlAsync({
+    authorizationEndpoint: `${osmUrl}/oauth2/authorize`,
+  });
+  if (!mustLogOut) return url;
+  const { pathname, search } = new URL(url);
+  return `${osmUrl}/logout?referer=${encodeURIComponent(pathname + search)}`;
+};
+
 /** Opens OpenStreetMap's login page and returns the code that the backend exchanges (PKCE). */
 export const createAuthorize =
   ({ redirectUri }) =>
-  async ({ osmUrl, clientId }) => {
+  async ({ clientId, ...site }) => {
     const request = new AuthRequest({ clientId, redirectUri, scopes: OSM_SCOPES });
-    const result = await prompt(request, `${osmUrl}/oauth2/authorize`).catch(() => null);
+    const result = await findFirstPage(request, site)
+      .then((url) => prompt(request, url))
+      .catch(() => null);
     switch (result?.type) {
       case 'success': {
         const { code } = result.params;

@@ -3,10 +3,11 @@ import { createHash } from 'node:crypto';
 import { startAdapters } from './native/phone.js';
 import { onAndroid } from './native/platform.js';
 
-const signIn = async (behaviour) => {
+const signIn = async (behaviour, options) => {
   const { phone, authorize } = await startAdapters();
   Object.assign(phone.loginPage, behaviour);
-  const attempt = () => authorize({ osmUrl: 'https://osm.example', clientId: 'the-client' });
+  const attempt = () =>
+    authorize({ osmUrl: 'https://osm.example', clientId: 'the-client', ...options });
   return { result: await attempt(), visits: phone.loginPage.visits, attempt };
 };
 
@@ -32,6 +33,15 @@ test('approval gives the code and the verifier of the challenge that was sent', 
       },
     },
   ]);
+});
+
+test('the browser can be logged out first, and the same attempt goes on from there', async () => {
+  const { result, visits } = await signIn({}, { mustLogOut: true });
+  expect(visits.map(({ address }) => address)).toEqual([
+    'https://osm.example/logout',
+    'https://osm.example/oauth2/authorize',
+  ]);
+  expect(result).toMatchObject({ type: 'success', code: 'the-code' });
 });
 
 test('each attempt has its own verifier', async () => {

@@ -26,6 +26,17 @@ export const loginPage = ({ parameters, scopes }) => ({
   </section>`,
 });
 
+export const logoutPage = (referer) => ({
+  title: 'Log out',
+  content: html`<section class="narrow">
+    <h1>Log out of the stand-in</h1>
+    <form class="stack" method="post" action="/logout">
+      ${hiddenFields({ referer })}
+      <button class="main">Log out</button>
+    </form>
+  </section>`,
+});
+
 export const authorizationErrorPage = (problem) => ({
   title: 'Error',
   content: html`<section class="narrow">

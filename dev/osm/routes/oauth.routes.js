@@ -1,6 +1,7 @@
 import express from 'express';
 import { CLIENT, LOGINS } from '../accounts.js';
 import { isSameRedirect, meetsChallenge } from '../grants.js';
+import { rememberedLogin, rememberLogin } from '../login-cookie.js';
 import { sendPage } from '../pages/layout.js';
 import { authorizationErrorPage, loginPage } from '../pages/login-page.js';
 
@@ -58,7 +59,7 @@ const requireForm = (request, response, next) =>
 export const createOauthRoutes = ({ endpoint, grants, clientSecret }) => {
   const isOurClient = ([id, secret]) => id === CLIENT.id && (secret || undefined) === clientSecret;
 
-  const authorize = (response, parameters) => {
+  const authorize = (request, response, parameters) => {
     const problem = findAuthorizationProblem(parameters);
     if (problem) return sendPage(response.status(400), authorizationErrorPage(problem));
     if (parameters.deny) {
@@ -68,8 +69,10 @@ export const createOauthRoutes = ({ endpoint, grants, clientSecret }) => {
       });
     }
     const scopes = scopesOf(parameters);
-    const login = parameters.login_hint;
+    // A browser that is logged in, and has approved the app before, is shown no page at all.
+    const login = parameters.login_hint ?? rememberedLogin(request);
     if (!LOGINS.includes(login)) return sendPage(response, loginPage({ parameters, scopes }));
+    rememberLogin(response, login);
     const code = grants.issueCode({
       login,
       scopes,
@@ -118,10 +121,10 @@ export const createOauthRoutes = ({ endpoint, grants, clientSecret }) => {
   return express
     .Router()
     .get('/authorize', endpoint('authorize'), (request, response) =>
-      authorize(response, readParameters(request.query)),
+      authorize(request, response, readParameters(request.query)),
     )
     .post('/authorize', form, (request, response) =>
-      authorize(response, readParameters(request.body)),
+      authorize(request, response, readParameters(request.body)),
     )
     .post('/token', endpoint('token'), form, exchange)
     .post('/revoke', endpoint('revoke'), form, revoke);

@@ -18,13 +18,14 @@ const SIMULATOR_COMMANDS = [
   'playGpx',
 ];
 
-/** Taps `button` on Sign-in, then `choice` on the stand-in's login page. */
+/** Taps `button` on Sign-in, then `choice` on the stand-in's login page, which has no cookie. */
 export const answerLoginPopup = async (button, choice) => {
+  await button.page().context().clearCookies();
   const [popup] = await Promise.all([button.page().waitForEvent('popup'), button.click()]);
-  await Promise.all([
-    popup.waitForEvent('close'),
-    popup.getByRole('button', { name: choice }).click(),
-  ]);
+  const [logOut, answer] = ['Log out', choice].map((name) => popup.getByRole('button', { name }));
+  await logOut.or(answer).waitFor();
+  if (await logOut.isVisible()) await logOut.click();
+  await Promise.all([popup.waitForEvent('close'), answer.click()]);
 };
 
 const createHandle = (page) => {

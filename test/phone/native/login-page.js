@@ -11,6 +11,7 @@ export const createLoginPage = ({ setAppState, openLink }) => {
     const url = new URL(address);
     const query = Object.fromEntries(url.searchParams);
     page.visits.push({ address: `${url.origin}${url.pathname}`, query });
+    if (url.pathname === '/logout') return visit(url.origin + query.referer);
     const reply = page.reply(query);
     return reply && `${query.redirect_uri}?${new URLSearchParams(reply)}`;
   };
