@@ -16,6 +16,8 @@ const secrets = {
 export const createBrowserAdapters = (simulator) => ({
   ...simulator.adapters,
   openDatabase,
+  // A browser's quota is no disk that could be set aside.
+  diskReserve: { hold: async () => {}, release: async () => {} },
   keyValue: AsyncStorage,
   authorize: createAuthorize({ redirectUri: window.location.origin + PATHS.authRedirect }),
   secrets,

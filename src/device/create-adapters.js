@@ -6,22 +6,18 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { Linking } from 'react-native';
 
+import { createAlerts } from './alerts.js';
 import { appState } from './app-state.js';
 import { createAuthorize } from './authorize.js';
+import { clock } from './clock.js';
 import { createCrashReports } from './crash-reports.js';
 import { openDatabase } from './database.js';
+import { diskReserve } from './disk-reserve.js';
 import { createFiles } from './files.js';
 import { createLocation } from './location.js';
 import { secrets } from './secrets.js';
 
 const KEEP_AWAKE_TAG = 'recording';
-
-const clock = {
-  nowMs: () => Date.now(),
-  // On both platforms this stands still while the phone sleeps.
-  uptimeMs: () => performance.now(),
-  sleep: (ms) => new Promise((resolve) => setTimeout(resolve, ms)),
-};
 
 // Comforts must not fail a recording: Android has no window to keep awake once the app is swiped
 // away, and not every device can vibrate.
@@ -41,10 +37,12 @@ export const createAdapters = () => {
   const { scheme, extra } = Constants.expoConfig;
   return {
     crashReports: createCrashReports(extra),
+    alerts: createAlerts(),
     appState,
     authorize: createAuthorize({ redirectUri: `${scheme}://auth` }),
     clock,
     deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
+    diskReserve,
     fetch: (url, init) => fetch(url, init),
     files: createFiles({ appState }),
     haptics,

@@ -21,6 +21,22 @@ test('the database has its own connection, in the folder that is kept out of bac
   ]);
 });
 
+test('room is set aside beside the database, whole or not at all', async () => {
+  const { diskReserve } = await startAdapters();
+  const { File, Paths } = require('expo-file-system');
+  const file = new File(Paths.document, 'SQLite', 'reserve');
+  await diskReserve.hold();
+  expect(file.size).toBe(8 * 1024 * 1024);
+  await diskReserve.release();
+  expect(file.exists).toBe(false);
+
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
+    throw new Error('No space left on device');
+  });
+  await diskReserve.hold();
+  expect(file.exists).toBe(false);
+});
+
 test('an inactive app is in the foreground, and only real changes are reported', async () => {
   const { phone, appState } = await startAdapters();
   const heard = [];

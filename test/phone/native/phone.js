@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { createLocationSystem } from './location.js';
 import { createLoginPage } from './login-page.js';
 import { createMapModules } from './map.js';
+import { createNotificationSystem } from './notifications.js';
 import { createStorage } from './storage.js';
 
 const CRYPTO = {
@@ -57,10 +58,12 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
 
   const openLink = (url) => events.emit('url', { url });
 
+  const gps = createLocationSystem({ isForeground: () => appState === 'active' });
   const parts = {
-    gps: createLocationSystem({ isForeground: () => appState === 'active' }),
+    gps,
     loginPage: createLoginPage({ setAppState, openLink }),
     map: createMapModules(),
+    notifications: createNotificationSystem({ dialogs: gps.dialogs }),
     storage: await createStorage(),
   };
 
@@ -81,6 +84,8 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
     events.removeAllListeners();
     appState = state;
     const boundary = openNativeBoundary();
+    // React Native's scheduler runs these, with no timer.
+    globalThis.requestIdleCallback = (work) => Promise.resolve().then(work);
     for (const part of Object.values(parts)) part.install(boundary);
     for (const [name, members] of Object.entries(modules)) boundary.addExpoModule(name, members);
 
