@@ -1,6 +1,8 @@
 import { distanceM } from '../geo.js';
 import { createZoneFinder } from '../zones.js';
 import { createMotionFilter } from './motion-filter.js';
+import { createRestHold } from './rest-hold.js';
+import { createZoneExit } from './zone-exit.js';
 
 /** Receivers tick a few milliseconds early or late; without this, every other point would slip. */
 const INTERVAL_JITTER_MS = 50;
@@ -18,43 +20,65 @@ const isDue = (fix, lastKept, { recordMode, distanceM: spacingM, intervalS }) =>
     : distanceM(lastKept, fix) >= spacingM;
 
 /**
- * Turns timed fixes into the points to store: the zone check, then accuracy, then motion, then
- * spacing. Accepted points wait here, each with `startsSegment`, until they are reported saved.
+ * Turns timed fixes into the points to store. The stages are the zone check, accuracy, the way out
+ * of a zone, motion, rests and spacing; each feeds the next, so they are built last to first.
+ * Accepted points wait here, each with `startsSegment`, until they are reported saved.
  */
 export const createAcceptance = ({ periods, lastStored }) => {
   let rules = null;
   let unsaved = [];
   let lastKept = lastStored;
   let lastOffered = lastStored ?? { timeMs: -Infinity };
-  let lastSound = null;
+  let lastTrusted = null;
+  let period = null;
   let mustBreak = true;
 
-  const motion = createMotionFilter((fix, isBreak) => {
-    // A doubted fix may have waited while a zone was made around it.
+  const keepIfDue = (fix, isBreak) => {
+    // A held fix may have waited while a zone was made around it.
     const isInZone = rules.finder.zoneAt(fix);
     if (isBreak || isInZone) mustBreak = true;
-    lastSound = fix;
     if (isInZone || (lastKept && !isDue(fix, lastKept, rules.settings))) return;
     const startsSegment = mustBreak || Boolean(rules.finder.zoneBetween(lastKept, fix));
     unsaved.push({ ...fix, startsSegment });
     lastKept = fix;
     mustBreak = false;
+  };
+
+  const rests = createRestHold(keepIfDue);
+
+  const motion = createMotionFilter((fix, isBreak) => {
+    lastTrusted = fix;
+    rests.offer(fix, isBreak);
   });
 
+  const zoneExit = createZoneExit((fix) => {
+    periods.noteZone(fix, false);
+    motion.offer(fix);
+  });
+
+  const endSegment = (fixInZone) => {
+    motion.endSegment(fixInZone);
+    rests.endSegment();
+  };
+
+  const isUsable = (fix) =>
+    Boolean(fix.period) && fix.timeMs > lastOffered.timeMs && isAccurateEnough(fix, rules.settings);
+
   const judge = (fix) => {
+    if (fix.period && fix.period !== period) {
+      period = fix.period;
+      zoneExit.reset();
+      endSegment();
+    }
     if (rules.finder.zoneAt(fix)) {
       // However poor its accuracy or odd its time, no line may join across it.
-      motion.endSegment(fix.period && fix);
-      if (fix.period) periods.noteZone(fix, true);
-    } else if (
-      fix.period &&
-      fix.timeMs > lastOffered.timeMs &&
-      isAccurateEnough(fix, rules.settings)
-    ) {
-      if (fix.period !== lastOffered.period) motion.endSegment();
+      endSegment(fix.period && fix);
+      if (!fix.period) return;
+      zoneExit.noteInside(fix, isUsable(fix));
+      periods.noteZone(fix, true);
+    } else if (isUsable(fix)) {
       lastOffered = fix;
-      periods.noteZone(fix, false);
-      motion.offer(fix);
+      zoneExit.offer(fix);
     } else if (fix.period && periods.isInZone() && isClearOf(rules.zones, fix)) {
       periods.noteZone(fix, false);
     }
@@ -74,12 +98,20 @@ export const createAcceptance = ({ periods, lastStored }) => {
   return {
     offer: (fixes, { settings, zones }) => {
       const finder = zones === rules?.zones ? rules.finder : createZoneFinder(zones);
-      if (finder !== rules?.finder) applyToUnsaved(finder);
+      const hasNewZones = finder !== rules?.finder;
       rules = { settings, zones, finder };
+      if (hasNewZones) {
+        applyToUnsaved(finder);
+        zoneExit.applyZones(finder);
+      }
       fixes.forEach(judge);
     },
-    release: motion.release,
-    lastSoundFix: () => lastSound,
+    release: () => {
+      motion.release();
+      rests.release();
+    },
+    isResting: rests.isResting,
+    lastSoundFix: () => lastTrusted,
     unsavedPoints: () => unsaved,
     markSaved: (count) => {
       unsaved = unsaved.slice(count);

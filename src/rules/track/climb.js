@@ -1,22 +1,42 @@
 const SMOOTHING_SPAN_MS = 30_000;
 const MIN_SMOOTHING_WEIGHT = 0.2;
-/** GPS altitude wanders by about 3 m either way, so a smaller turn is not a hill. */
-const REVERSAL_M = 6.5;
+/** A turn is a hill only if it is larger than the altitude's wandering, at best 3 m either way. */
+const REVERSAL = { minM: 6.5, accuracies: 2.75 };
 /** An altitude this far from the last waits for the next, which may show it to be a spike. */
 const DOUBTED_STEP_M = 40;
+/** A turn to an altitude that is this much more accurate is a correction, and no hill. */
+const CORRECTION_FACTOR = 2;
 
 export const NO_CLIMB = { levelM: null };
 
+const startAt = (ele, levelM, noiseM) => ({
+  ele,
+  levelM,
+  shiftM: levelM - ele,
+  onceM: ele,
+  twiceM: ele,
+  noiseM,
+  extremeM: ele,
+  extremeNoiseM: noiseM,
+  trend: 0,
+});
+
 /**
- * Takes the next altitude of a segment. `levelM` is the altitude without its noise: ascent and
- * descent are the sums of its steps.
+ * Takes the next altitude of a segment. `levelM` rises and falls as the ground does, without the
+ * noise: ascent and descent are the sums of its steps.
  *
- * A moving average decides when the `trend` turns. It lags, which would shave every hilltop, so
- * the level follows an average with the lag taken out (Brown's double exponential smoothing).
+ * The `trend` turns once a moving average has gone back from its extreme by more than the noise.
+ * That average lags, which would shave every hilltop, so the level follows one with the lag taken
+ * out (Brown's double exponential smoothing).
  */
-export const nextClimb = (climb, ele, elapsedMs) => {
-  if (climb.levelM === null)
-    return { ele, levelM: ele, onceM: ele, twiceM: ele, extremeM: ele, trend: 0 };
+export const nextClimb = (climb, ele, elapsedMs, eleAccuracyM) => {
+  const ownNoiseM = Math.max(REVERSAL.minM, REVERSAL.accuracies * (eleAccuracyM ?? 0));
+  // A climb that an earlier release stored has a level and no noise.
+  if (climb.noiseM === undefined) return startAt(ele, climb.levelM ?? ele, ownNoiseM);
+  const isFarBetter = CORRECTION_FACTOR * ownNoiseM < climb.extremeNoiseM;
+  if (isFarBetter && (ele - climb.extremeM) * climb.trend <= 0) {
+    return startAt(ele, climb.levelM, ownNoiseM);
+  }
   if (
     !climb.isDoubting &&
     Math.abs(ele - climb.ele) > DOUBTED_STEP_M &&
@@ -27,11 +47,22 @@ export const nextClimb = (climb, ele, elapsedMs) => {
   const weight = Math.min(1, Math.max(MIN_SMOOTHING_WEIGHT, elapsedMs / SMOOTHING_SPAN_MS));
   const onceM = climb.onceM + weight * (ele - climb.onceM);
   const twiceM = climb.twiceM + weight * (onceM - climb.twiceM);
+  const noiseM = Math.max(ownNoiseM, climb.noiseM + weight * (ownNoiseM - climb.noiseM));
 
   const stepM = onceM - climb.extremeM;
-  const isNewExtreme = stepM * climb.trend > 0 || Math.abs(stepM) > REVERSAL_M;
+  const isNewExtreme =
+    stepM * climb.trend > 0 || Math.abs(stepM) > Math.max(noiseM, climb.extremeNoiseM);
   const trend = isNewExtreme ? Math.sign(stepM) : climb.trend;
-  const estimateM = 2 * onceM - twiceM;
-  const levelM = (estimateM - climb.levelM) * trend > 0 ? estimateM : climb.levelM;
-  return { ele, levelM, onceM, twiceM, extremeM: isNewExtreme ? onceM : climb.extremeM, trend };
+  const estimateM = 2 * onceM - twiceM + climb.shiftM;
+  return {
+    ele,
+    levelM: (estimateM - climb.levelM) * trend > 0 ? estimateM : climb.levelM,
+    shiftM: climb.shiftM,
+    onceM,
+    twiceM,
+    noiseM,
+    extremeM: isNewExtreme ? onceM : climb.extremeM,
+    extremeNoiseM: isNewExtreme ? noiseM : climb.extremeNoiseM,
+    trend,
+  };
 };

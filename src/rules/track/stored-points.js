@@ -18,7 +18,8 @@ export const toStoredPoints = (points, { last, climb: startClimb, startsSegment 
     const isJoined = !startsSegment(point) && previous !== null;
     const ele = roundMetres(point.ele);
     if (!isJoined) climb = NO_CLIMB;
-    if (ele !== null) climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0);
+    const elapsedMs = isJoined ? point.timeMs - previous.timeMs : 0;
+    if (ele !== null) climb = nextClimb(climb, ele, elapsedMs, point.eleAccuracyM);
     previous = {
       seq: previous ? previous.seq + 1 : 0,
       segment: previous ? previous.segment + (isJoined ? 0 : 1) : 0,

@@ -1,0 +1,86 @@
+import { distanceM } from '../geo.js';
+
+const DRIFT_RADIUS = { accuracies: 5, minM: 15, maxM: 100 };
+/** For imported points, which have no accuracy. */
+const ASSUMED_ACCURACY_M = 15;
+/** A way that is mostly one leap may be a stray fix. */
+const MAX_PART_OF_ONE_STEP = 0.4;
+const LEAP_FACTOR = 5;
+/** How many drift radii a walk must cover. The receiver's own speed is the stronger evidence. */
+const REPORTED_WALK = { minRadii: 0.3 };
+const STRAIGHT_WALK = { minRadii: 0.5, minMps: 0.8, minStraightness: 0.9, minMs: 8000 };
+/** A receiver reports its own drift as speed, the more so the poorer its accuracy. */
+const DRIFT_SPEED = { minMps: 0.4, perAccuracyM: 0.04, maxMps: 1 };
+const MIN_STEP_M = 2;
+const REMEMBERED_STEPS = 64;
+
+/** How far the fixes of a receiver that lies still may wander. */
+export const driftRadiusM = (accuracyM) => {
+  const { accuracies, minM, maxM } = DRIFT_RADIUS;
+  return Math.min(maxM, Math.max(minM, accuracies * (accuracyM || ASSUMED_ACCURACY_M)));
+};
+
+export const reportsWalking = ({ speedMs, accuracyM }) => {
+  const { minMps, perAccuracyM, maxMps } = DRIFT_SPEED;
+  return speedMs >= Math.min(maxMps, minMps + perAccuracyM * accuracyM);
+};
+
+const isWalkingPace = (lengthM, elapsedMs) => lengthM >= (STRAIGHT_WALK.minMps * elapsedMs) / 1000;
+
+const isStraightWalk = ({ gainM, pathM, elapsedMs }) =>
+  elapsedMs >= STRAIGHT_WALK.minMs &&
+  gainM >= STRAIGHT_WALK.minStraightness * pathM &&
+  isWalkingPace(gainM, elapsedMs);
+
+/**
+ * @typedef {object} Travel
+ * @property {number} sinceMs The time of the fix at which the evidence begins.
+ * @property {number} longestStepM
+ * @property {boolean} isBrisk Whether it is at a walking pace or more.
+ */
+
+/**
+ * Tells travel from drift and strays. Drift gets nowhere, and a stray gets far in one leap. Travel
+ * gets beyond the drift radius step by step. At a walking pace it shows sooner, if the receiver
+ * reports that speed or the steps are in a straight line.
+ *
+ * @returns {(fix: object) => ?Travel} Takes each fix in turn, and gives the travel that ends at it.
+ */
+export const createTrail = () => {
+  const steps = [];
+
+  /** Looks back, a step at a time, until the way to `end` is long enough to judge. */
+  const findTravel = (end, isUnderWay) => {
+    let pathM = 0;
+    let longestStepM = 0;
+    let isReported = true;
+    for (let index = steps.length - 1; index > 0; index -= 1) {
+      const { fix, lengthM } = steps[index];
+      const start = steps[index - 1].fix;
+      const radiusM = driftRadiusM(Math.max(start.accuracyM, end.accuracyM));
+      // The small steps before a leap say nothing of where it landed.
+      if (longestStepM > Math.max(radiusM, LEAP_FACTOR * lengthM)) return null;
+      pathM += lengthM;
+      longestStepM = Math.max(longestStepM, lengthM);
+      isReported &&= reportsWalking(fix);
+      const gainM = distanceM(start, end);
+      if (longestStepM > MAX_PART_OF_ONE_STEP * gainM) continue;
+
+      const isBrisk = isReported
+        ? gainM >= REPORTED_WALK.minRadii * radiusM
+        : isUnderWay &&
+          gainM >= STRAIGHT_WALK.minRadii * radiusM &&
+          isStraightWalk({ gainM, pathM, elapsedMs: end.timeMs - start.timeMs });
+      if (isBrisk || gainM > radiusM) return { sinceMs: start.timeMs, longestStepM, isBrisk };
+    }
+    return null;
+  };
+
+  return (fix) => {
+    const previous = steps.at(-1)?.fix ?? fix;
+    const lengthM = distanceM(previous, fix);
+    if (steps.length > 0 && lengthM < MIN_STEP_M) return null;
+    if (steps.push({ fix, lengthM }) > REMEMBERED_STEPS) steps.shift();
+    return findTravel(fix, isWalkingPace(lengthM, fix.timeMs - previous.timeMs));
+  };
+};

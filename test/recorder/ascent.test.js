@@ -1,0 +1,38 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertNear } from '../helpers/assert-near.js';
+import { walk } from '../helpers/journey.js';
+import { accept, go, noisyJourney } from '../helpers/noisy-journey.js';
+
+for (const gpsQuality of ['openSky', 'town']) {
+  test(`with ${gpsQuality} altitudes, level ground has no ascent and hills have theirs`, () => {
+    for (let seed = 1; seed <= 5; seed += 1) {
+      const ascentOf = (risesM) => {
+        const stages = risesM.map((riseM) => go(800, 1.4, { riseM }));
+        return accept(noisyJourney(stages, { seed, gpsQuality })).summary.ascentM;
+      };
+      assertNear(ascentOf([0, 0, 0]), 0, 10);
+      assertNear(ascentOf([100, 100, 100]), 300, 20);
+      assertNear(ascentOf([80, -80, 80]), 160, 30);
+    }
+  });
+}
+
+test('an altitude that settles after a cold start is no climb', () => {
+  const fixes = walk(0, 240, { speedMs: 1.4 }).map((fix, timeS) => {
+    const errorM = 70 * Math.exp(-timeS / 60);
+    return { ...fix, ele: 500 - errorM, eleAccuracyM: 3 + 0.7 * errorM };
+  });
+  assert.equal(accept(fixes).summary.ascentM, 0);
+});
+
+test('a climb counts in full although its accuracy keeps changing', () => {
+  for (const everyS of [1, 7, 40]) {
+    const fixes = walk(0, 1500, { speedMs: 1.4 }).map((fix, timeS) => ({
+      ...fix,
+      ele: timeS / 5,
+      eleAccuracyM: [3, 12, 4, 8][Math.floor(timeS / everyS) % 4],
+    }));
+    assertNear(accept(fixes).summary.ascentM, 300, 15);
+  }
+});
