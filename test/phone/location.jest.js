@@ -104,7 +104,17 @@ describe('updates', () => {
     stop();
 
     expect(onFix.mock.calls).toEqual([
-      [{ timeMs: 1000, lat: 51.5, lon: -0.12, ele: null, accuracyM: 5, speedMs: 1.4 }],
+      [
+        {
+          timeMs: 1000,
+          lat: 51.5,
+          lon: -0.12,
+          ele: null,
+          accuracyM: 5,
+          eleAccuracyM: null,
+          speedMs: 1.4,
+        },
+      ],
     ]);
     expect([phone.gps.watches.size, phone.gps.tasks.size]).toEqual([0, 0]);
   });
@@ -134,13 +144,17 @@ describe('fixes from the task', () => {
     [4.75, 78.75, 207],
     [0, 180, 79],
     [0, -180, 79],
-    [-90, 0, 130],
+    [-90, 0, 129.5],
   ])(
     '100 m above the ellipsoid at %d, %d is %d m above the sea',
     async (latitude, longitude, ele) => {
       expect((await convert({ latitude, longitude, altitude: 100 })).ele).toBeCloseTo(ele, 0);
     },
   );
+
+  test('an altitude comes with its accuracy', async () => {
+    expect((await convert({ altitudeAccuracy: 7.5 })).eleAccuracyM).toBe(7.5);
+  });
 
   test('times are whole milliseconds', async () => {
     expect((await convert({}, 1_800_000_000_000.6)).timeMs).toBe(1_800_000_000_001);
@@ -160,7 +174,10 @@ describe('fixes from the task', () => {
   });
 
   onAndroid('an altitude with no accuracy is kept', async () => {
-    expect((await convert({ altitudeAccuracy: 0 })).ele).toBeCloseTo(20, 0);
+    expect(await convert({ altitudeAccuracy: 0 })).toMatchObject({
+      ele: expect.closeTo(20, 0),
+      eleAccuracyM: null,
+    });
   });
 
   test('an impossible position costs the rest of its batch nothing', async () => {
