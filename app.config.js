@@ -4,7 +4,7 @@ import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
 import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
 import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
-import { colors } from './src/config/theme.js';
+import { palettes } from './src/config/theme.js';
 
 const appId = process.env.APP_ID || 'app.treadline';
 const buildNumber = process.env.BUILD_NUMBER || '1';
@@ -24,7 +24,11 @@ const LOCATION = {
   androidForegroundServiceIcon: './assets/notification-icon.png',
 };
 
-const SPLASH = { image: './assets/splash.png', imageWidth: 200, backgroundColor: colors.splash };
+const SPLASH = {
+  image: './assets/splash.png',
+  imageWidth: 200,
+  backgroundColor: palettes.charcoal.splash,
+};
 
 const FIREBASE_PLUGINS = [
   '@react-native-firebase/app',
@@ -42,7 +46,7 @@ export default ({ config }) => ({
   platforms: ['android', 'ios'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
-  backgroundColor: colors.screen,
+  backgroundColor: palettes.charcoal.screen,
   icon: './assets/icon.png',
   locales: {
     en: { ios: toInfoPlistStrings(PERMISSION_TEXTS.en) },
@@ -61,7 +65,7 @@ export default ({ config }) => ({
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
-      backgroundColor: colors.screen,
+      backgroundColor: palettes.charcoal.screen,
     },
     allowBackup: false,
     permissions: [

@@ -23,6 +23,8 @@ const IMPORT_DIRECTIONS = [
   ),
   forbid(['src/stores', 'src/services', 'src/rules'], UI, 'Only the UI imports the UI.'),
   forbid(['src/components', 'src/context'], 'src/screens', 'Shared pieces import no screen.'),
+  forbid('src/screens/map', 'src/screens/settings', 'What both use belongs in src/components.'),
+  forbid('src/screens/settings', 'src/screens/map', 'What both use belongs in src/components.'),
   forbid(['src/services', 'src/rules'], 'src/stores', 'Stores sit above services and rules.'),
   forbid('src/rules', 'src/services', 'Rules are pure.'),
   forbid(['contract', 'backend'], 'src', 'The app and the backend share only contract/.'),

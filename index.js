@@ -11,12 +11,12 @@ import MapView from './src/device/map/MapView.js';
 import { createServices } from './src/services/create-services.js';
 
 const config = { ...readBuildSettings(), appVersion: Constants.expoConfig.version };
-const services = createServices({ config, adapters: createAdapters() });
+const runtime = createServices({ config, adapters: createAdapters() });
 
 // The system may load this file only to deliver fixes, and never show a screen.
-defineRecordingTask((fixes) => services.recorder.receiveFixes(fixes));
+defineRecordingTask(runtime.receiveFixes);
 prepareMapRequests(config);
 
-const Treadline = () => <App services={services} MapView={MapView} mapStyles={mapStyles} />;
+const Treadline = () => <App runtime={runtime} MapView={MapView} mapStyles={mapStyles} />;
 
 registerRootComponent(Treadline);

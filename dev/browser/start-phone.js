@@ -16,9 +16,9 @@ export const startPhone = async () => {
   const { backendUrl, osmUrl } = await (await fetch(PATHS.servers)).json();
   const simulator = createSimulator({
     storage: localStorage,
-    onFixes: (fixes) => services.recorder.receiveFixes(fixes),
+    onFixes: (fixes) => runtime.receiveFixes(fixes),
   });
-  const services = createServices({
+  const runtime = createServices({
     config: { backendUrl, osmUrl, clientId: CLIENT.id, appVersion },
     adapters: createBrowserAdapters(simulator),
   });
@@ -28,10 +28,16 @@ export const startPhone = async () => {
 
   simulator.start();
   window.addEventListener('pagehide', simulator.save);
-  const Phone = () => <App services={services} MapView={MapView} mapStyles={mapStyles} />;
+  const Phone = () => <App runtime={runtime} MapView={MapView} mapStyles={mapStyles} />;
   registerRootComponent(Phone);
 
   // For the workbench around this window, for tests, and for the browser's console.
-  window.treadline = { simulator, services, openMaps };
+  window.treadline = {
+    simulator,
+    openMaps,
+    get services() {
+      return runtime.scope.getState();
+    },
+  };
   window.parent.dispatchEvent(new CustomEvent('phonestart', { detail: window.treadline }));
 };

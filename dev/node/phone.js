@@ -23,6 +23,12 @@ const storageAdapters = (phone, life) => {
     await phone.beforeSql?.(text);
     return life.isOver ? null : phone.database[method](text, values);
   };
+  const unless =
+    (fault, work) =>
+    (...values) => {
+      if (phone.broken.has(fault)) throw new Error(`${fault} is broken`);
+      return work(...values);
+    };
   return {
     openDatabase: async () =>
       whileAlive(life, {
@@ -31,14 +37,14 @@ const storageAdapters = (phone, life) => {
         getAllAsync: step('getAllAsync'),
       }),
     keyValue: whileAlive(life, {
-      getItem: (key) => phone.values.get(key) ?? null,
-      setItem: (key, value) => phone.values.set(key, value),
-      removeItem: (key) => phone.values.delete(key),
+      getItem: unless('reading', (key) => phone.values.get(key) ?? null),
+      setItem: unless('writing', (key, value) => phone.values.set(key, value)),
+      removeItem: unless('writing', (key) => phone.values.delete(key)),
     }),
     secrets: whileAlive(life, {
-      get: (key) => phone.secrets.get(key) ?? null,
-      set: (key, value) => phone.secrets.set(key, value),
-      remove: (key) => phone.secrets.delete(key),
+      get: unless('keychain', (key) => phone.secrets.get(key) ?? null),
+      set: unless('keychain', (key, value) => phone.secrets.set(key, value)),
+      remove: unless('keychain', (key) => phone.secrets.delete(key)),
     }),
   };
 };
@@ -73,7 +79,10 @@ const systemAdapters = (phone, life) => {
     },
     keepAwake: { set: (isKeptAwake) => set({ isKeptAwake }) },
     haptics: { tick: () => set({ tickCount: phone.tickCount + 1 }) },
-    crashReports: { setUserId: (crashUserId) => set({ crashUserId }) },
+    crashReports: {
+      setUserId: (crashUserId) => set({ crashUserId }),
+      recordError: (report) => phone.errorReports.push(report),
+    },
     deviceLanguages: () => phone.languages,
     randomUUID,
   };
@@ -103,14 +112,24 @@ export const createNodePhone = async ({
     database: await createMemoryDatabase(),
     /** Called with each SQL text before it runs. It may throw, or kill the app. */
     beforeSql: null,
+    /** What fails: 'reading' or 'writing' key-value storage, or the 'keychain'. */
+    broken: new Set(),
+    errorReports: [],
     values: new Map(),
     secrets: new Map(),
     temporaryFiles: new Set(),
     sharedFiles: [],
     fileToPick: null,
     fetch: servers.fetch ?? fetch,
+    authorize: () => servers.authorize(phone.login),
     ...condition,
 
+    /** What `createServices` gave the running app. */
+    runtime: null,
+    /** The services in use, which are replaced at each launch and each change of owner. */
+    get services() {
+      return phone.runtime.scope.getState();
+    },
     passTime: (elapsedMs) => {
       phone.nowMs += elapsedMs;
       phone.uptimeMs += elapsedMs;
@@ -132,9 +151,9 @@ export const createNodePhone = async ({
       const network = whileAlive(life, {
         fetch: (...request) =>
           phone.isOffline ? Promise.reject(new TypeError('fetch failed')) : phone.fetch(...request),
-        authorize: () => servers.authorize(phone.login),
+        authorize: () => phone.authorize(),
       });
-      return createServices({
+      phone.runtime = createServices({
         config: {
           backendUrl: servers.backendUrl,
           osmUrl: servers.osmUrl,
@@ -147,6 +166,18 @@ export const createNodePhone = async ({
           files: createFiles(phone, network.fetch),
         },
       });
+      return phone.runtime;
+    },
+    relaunch: async () => {
+      await (await phone.launch()).start();
+      return phone.services;
+    },
+    signIn: async (login = phone.login) => {
+      phone.login = login;
+      await phone.services.auth.signIn();
+      await phone.runtime.start();
+      await phone.services.sync.syncNow();
+      return phone.services;
     },
   };
   return phone;
@@ -154,9 +185,6 @@ export const createNodePhone = async ({
 
 /** Launches the app on a fresh phone and signs in. */
 export const launchSignedIn = async (phone) => {
-  const services = await phone.launch();
-  await services.start();
-  await services.auth.signIn();
-  await services.sync.syncNow();
-  return services;
+  await phone.relaunch();
+  return phone.signIn();
 };

@@ -74,7 +74,10 @@ export const createSimulatedAdapters = ({ state, clock, gps }) => {
     },
     keepAwake: { set: (isKeptAwake) => state.setState({ isKeptAwake }) },
     haptics: { tick: () => note('haptic') },
-    crashReports: { setUserId: (crashUserId) => state.setState({ crashUserId }) },
+    crashReports: {
+      setUserId: (crashUserId) => state.setState({ crashUserId }),
+      recordError: ({ kind, stack }) => console.error(`Unexpected ${kind}\n${stack}`),
+    },
     openUrl: async (url) => note('openUrl', url),
   };
 };

@@ -1,7 +1,8 @@
-import { StyleSheet, Text } from 'react-native';
-import { textScales, type } from '../config/theme.js';
+import { Text } from 'react-native';
+import { textScales, typeStyles } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 
-/** All text. `variant` is a key of the theme's `type`. */
+/** All text. `variant` is a key of the theme's `typeStyles`. */
 const AppText = ({
   variant = 'body',
   color,
@@ -9,17 +10,20 @@ const AppText = ({
   maxFontSizeMultiplier = textScales.full,
   style,
   ...textProps
-}) => (
-  <Text
-    maxFontSizeMultiplier={maxFontSizeMultiplier}
-    style={[styles[variant], color && { color }, isCentered && styles.centered, style]}
-    {...textProps}
-  />
-);
+}) => {
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      style={[styles[variant], color && { color }, isCentered && styles.centered, style]}
+      {...textProps}
+    />
+  );
+};
 
-const styles = StyleSheet.create({
-  ...type,
+const useStyles = themedStyles((colors) => ({
+  ...typeStyles(colors),
   centered: { textAlign: 'center' },
-});
+}));
 
 export default AppText;

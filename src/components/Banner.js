@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, space, tones } from '../config/theme.js';
+import { radii, space } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
@@ -27,8 +28,9 @@ const Banner = ({
   children,
   style,
 }) => {
+  const colors = useColors();
   const { t } = useTranslation();
-  const { text, fill } = tones[tone];
+  const { text, fill } = colors.tones[tone];
   const messageText = message && (
     <AppText variant="secondary" color={colors.text}>
       {message}

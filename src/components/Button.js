@@ -1,14 +1,15 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../config/theme.js';
+import { radii, sizes, space } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 const LABEL_COLORS = {
-  primary: colors.onCream,
-  secondary: colors.cream,
-  danger: colors.onCream,
-  dangerOutline: colors.error,
+  primary: 'onAccent',
+  secondary: 'accent',
+  danger: 'onAccent',
+  dangerOutline: 'error',
 };
 
 /** While busy it keeps its size and its name, shows a spinner and ignores taps. */
@@ -23,7 +24,9 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const color = LABEL_COLORS[variant];
+  const colors = useColors();
+  const styles = useStyles();
+  const color = colors[LABEL_COLORS[variant]];
   return (
     <Touchable
       aria-label={label}
@@ -49,7 +52,7 @@ const Button = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: sizes.button,
     maxWidth: '100%',
@@ -60,7 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
-  primary: { backgroundColor: colors.cream },
+  primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.card, borderColor: colors.controlBorder },
   danger: { backgroundColor: colors.stop },
   dangerOutline: { borderColor: colors.error },
@@ -73,6 +76,6 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '100%' },
   hidden: { opacity: 0 },
-});
+}));
 
 export default Button;

@@ -1,29 +1,40 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii, space } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 
 /** `title` heads the card from inside; `band` puts its heading on a cream strip across the top. */
-const Card = ({ title, band, children, contentStyle }) => (
-  <View style={styles.card}>
-    {band && (
-      <View style={styles.band}>
-        <AppText role="heading" aria-level={2} variant="strong" color={colors.onCream} isCentered>
-          {band}
-        </AppText>
-      </View>
-    )}
-    <View style={[styles.content, contentStyle]}>
-      {title && (
-        <AppText role="heading" aria-level={2} variant="section">
-          {title}
-        </AppText>
+const Card = ({ title, band, children, contentStyle }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View style={styles.card}>
+      {band && (
+        <View style={styles.band}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="strong"
+            color={colors.onAccent}
+            isCentered
+          >
+            {band}
+          </AppText>
+        </View>
       )}
-      {children}
+      <View style={[styles.content, contentStyle]}>
+        {title && (
+          <AppText role="heading" aria-level={2} variant="section">
+            {title}
+          </AppText>
+        )}
+        {children}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     backgroundColor: colors.card,
     borderRadius: radii.card,
@@ -36,9 +47,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    backgroundColor: colors.cream,
+    backgroundColor: colors.accent,
   },
   content: { padding: space.md, gap: space.sm },
-});
+}));
 
 export default Card;

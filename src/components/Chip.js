@@ -1,12 +1,14 @@
-import { StyleSheet } from 'react-native';
-import { colors, iconSizes, radii, space } from '../config/theme.js';
+import { iconSizes, radii, space } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
 /** A pill to tap: a suggestion or, given `isSelected`, a choice that shows a tick while chosen. */
 const Chip = ({ label, icon, isSelected, style, ...touchableProps }) => {
-  const color = isSelected ? colors.onCream : colors.cream;
+  const colors = useColors();
+  const styles = useStyles();
+  const color = isSelected ? colors.onAccent : colors.accent;
   const shownIcon = isSelected ? 'checkmark' : icon;
   return (
     <Touchable
@@ -24,7 +26,7 @@ const Chip = ({ label, icon, isSelected, style, ...touchableProps }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
@@ -38,8 +40,8 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.card,
   },
-  selected: { backgroundColor: colors.cream },
+  selected: { backgroundColor: colors.accent },
   label: { flexShrink: 1 },
-});
+}));
 
 export default Chip;

@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, space } from '../config/theme.js';
+import { radii, sizes, space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import KeyboardScroll from './KeyboardScroll.js';
@@ -8,6 +9,7 @@ import ModalLayer from './ModalLayer.js';
 
 /** Its words scroll and its `footer` of buttons stays. Without `onClose` it cannot be dismissed. */
 const Dialog = ({ visible, onClose, icon, title, message, footer, children }) => {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <ModalLayer
@@ -31,7 +33,7 @@ const Dialog = ({ visible, onClose, icon, title, message, footer, children }) =>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   stage: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.lg },
   dialog: {
     flexShrink: 1,
@@ -45,6 +47,6 @@ const styles = StyleSheet.create({
   },
   content: { padding: space.lg, paddingBottom: space.sm, gap: 12 },
   footer: { padding: space.lg, paddingTop: space.sm, gap: space.sm },
-});
+}));
 
 export default Dialog;

@@ -1,13 +1,15 @@
-import { Component } from 'react';
+import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppStore } from '../context/ServicesContext.js';
+import { useAppStore, useServices } from '../context/ServicesContext.js';
 import FailurePage from './FailurePage.js';
 
-const CrashPage = ({ onRecover }) => {
+const CrashPage = ({ error, onRecover }) => {
   const { t } = useTranslation();
-  const isRecording = useAppStore('recorder', ({ status }) =>
-    ['recording', 'autoPaused'].includes(status),
+  const { reportError } = useServices();
+  const isRecording = useAppStore('recorder', (recorder) =>
+    ['recording', 'autoPaused'].includes(recorder?.status),
   );
+  useEffect(() => reportError(error), [reportError, error]);
   return (
     <FailurePage
       title={t('common.crash.title')}
@@ -21,15 +23,17 @@ const CrashPage = ({ onRecover }) => {
 
 /** Catches a screen that fails to draw. The recorder lives outside React, so it carries on. */
 class ErrorBoundary extends Component {
-  state = { hasFailed: false };
+  state = { hasFailed: false, error: null };
 
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
+  static getDerivedStateFromError(error) {
+    return { hasFailed: true, error };
   }
 
   render() {
     if (!this.state.hasFailed) return this.props.children;
-    return <CrashPage onRecover={() => this.setState({ hasFailed: false })} />;
+    return (
+      <CrashPage error={this.state.error} onRecover={() => this.setState({ hasFailed: false })} />
+    );
   }
 }
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { colors } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 import { describeError } from '../rules/app-error.js';
 import EmptyState from './EmptyState.js';
 
 const ErrorState = ({ title, error, onRetry }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, iconSizes, space } from '../config/theme.js';
+import { iconSizes, space } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import { useAnnouncement } from './use-announcement.js';
 
 /** The line under a field: its error if it has one, else its hint. */
 const FieldNote = ({ hint, error }) => {
+  const colors = useColors();
   useAnnouncement(error);
 
   if (!error) return hint ? <AppText variant="caption">{hint}</AppText> : null;

@@ -1,9 +1,10 @@
-import { StyleSheet } from 'react-native';
-import { colors, textScales } from '../config/theme.js';
+import { textScales } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 
 /** A formatted value, such as "0.10 km", with its number large and its unit small. */
 const Figure = ({ value, isSmall = false }) => {
+  const styles = useStyles();
   const [number, ...unit] = String(value).split(' ');
   return (
     <AppText
@@ -21,9 +22,9 @@ const Figure = ({ value, isSmall = false }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   small: { fontSize: 22 },
   unit: { color: colors.textSecondary },
-});
+}));
 
 export default Figure;

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, sizes, space } from '../config/theme.js';
+import { sizes, space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 
 const Header = ({ title, actions }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -21,7 +23,7 @@ const Header = ({ title, actions }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -33,6 +35,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   actions: { minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center' },
-});
+}));
 
 export default Header;

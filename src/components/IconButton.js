@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, iconSizes, radii, shadows } from '../config/theme.js';
+import { ActivityIndicator } from 'react-native';
+import { iconSizes, radii, shadows } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
 
@@ -12,13 +13,15 @@ const IconButton = ({
   label,
   onPress,
   variant = 'plain',
-  color = colors.cream,
+  color,
   isOn,
   isBusy = false,
   style,
   ...touchableProps
 }) => {
-  const iconColor = isOn ? colors.onCream : color;
+  const colors = useColors();
+  const styles = useStyles();
+  const iconColor = isOn ? colors.onAccent : (color ?? colors.accent);
   return (
     <Touchable
       role={isOn === undefined ? 'button' : 'switch'}
@@ -44,11 +47,11 @@ const IconButton = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.controlBorder },
   floating: { minWidth: 48, minHeight: 48, ...shadows.floating },
-  on: { backgroundColor: colors.cream, borderWidth: 2, borderColor: colors.card },
-});
+  on: { backgroundColor: colors.accent, borderWidth: 2, borderColor: colors.card },
+}));
 
 export default IconButton;

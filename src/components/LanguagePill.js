@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii, space } from '../config/theme.js';
 import { useAppStore, useServices } from '../context/ServicesContext.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import { LANGUAGES } from '../services/language.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
@@ -9,6 +10,8 @@ import { useBusyAction } from './use-busy-action.js';
 
 /** Switches the app's language. Each choice is read out in its own language. */
 const LanguagePill = ({ style }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const { language } = useServices();
   const current = useAppStore('language', (state) => state.language);
@@ -27,7 +30,7 @@ const LanguagePill = ({ style }) => {
           style={styles.choice}
         >
           <View style={[styles.knob, code === current && styles.chosen]}>
-            <AppText variant="label" color={code === current ? colors.onCream : colors.cream}>
+            <AppText variant="label" color={code === current ? colors.onAccent : colors.accent}>
               {code.toUpperCase()}
             </AppText>
           </View>
@@ -37,7 +40,7 @@ const LanguagePill = ({ style }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   pill: { alignSelf: 'center', flexDirection: 'row', paddingHorizontal: 4 },
   // The pill is drawn slimmer than the area that takes the tap.
   outline: {
@@ -48,7 +51,7 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: radii.round,
     borderWidth: 1,
-    borderColor: colors.cream,
+    borderColor: colors.accent,
   },
   choice: { paddingVertical: 8 },
   knob: {
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
     borderRadius: radii.round,
   },
-  chosen: { backgroundColor: colors.cream },
-});
+  chosen: { backgroundColor: colors.accent },
+}));
 
 export default LanguagePill;

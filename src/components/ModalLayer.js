@@ -1,10 +1,12 @@
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space } from '../config/theme.js';
+import { space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import ToastHost from './ToastHost.js';
 
 /** The dimmed window of a dialog or sheet. A tap outside, or Android's back button, closes it. */
 const ModalLayer = ({ visible, label, onClose, style, children }) => {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const handleClose = () => onClose?.();
   return (
@@ -36,9 +38,9 @@ const ModalLayer = ({ visible, label, onClose, style, children }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   stage: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
-});
+}));
 
 export default ModalLayer;

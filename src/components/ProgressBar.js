@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii, space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 
 /** How far a job has come, from 0 to 1, under its label and percentage. */
 const ProgressBar = ({ label, fraction }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
   return (
@@ -30,12 +32,12 @@ const ProgressBar = ({ label, fraction }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   progress: { gap: 6 },
   words: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   label: { flex: 1 },
   trough: { borderRadius: radii.round, backgroundColor: colors.trough, overflow: 'hidden' },
-  fill: { height: 6, backgroundColor: colors.cream },
-});
+  fill: { height: 6, backgroundColor: colors.accent },
+}));
 
 export default ProgressBar;

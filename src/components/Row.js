@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii, sizes, space } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import Touchable from './Touchable.js';
@@ -21,6 +22,8 @@ const Row = ({
   style,
   ...touchableProps
 }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const Body = onPress ? Touchable : View;
   const chevron = touchableProps.role === 'link' ? 'open-outline' : 'chevron-forward';
   return (
@@ -39,7 +42,7 @@ const Row = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row' },
   boxed: {
     backgroundColor: colors.card,
@@ -57,6 +60,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 1,
     borderLeftColor: colors.cardBorder,
   },
-});
+}));
 
 export default Row;

@@ -1,6 +1,7 @@
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, space } from '../config/theme.js';
+import { column, space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import Header from './Header.js';
 import KeyboardScroll from './KeyboardScroll.js';
 
@@ -10,6 +11,7 @@ import KeyboardScroll from './KeyboardScroll.js';
  * it gets the bare space.
  */
 const Screen = ({ title, actions, footer, scrolls = true, contentStyle, children }) => {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
@@ -36,12 +38,12 @@ const Screen = ({ title, actions, footer, scrolls = true, contentStyle, children
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   content: { ...column, padding: space.md, gap: space.md },
   bare: { flex: 1 },
   footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   footer: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
-});
+}));
 
 export default Screen;

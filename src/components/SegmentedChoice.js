@@ -1,38 +1,47 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii, space } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Touchable from './Touchable.js';
 
 /** One of a few short `options`, each `{ value, label }`. */
-const SegmentedChoice = ({ label, options, value, onChange }) => (
-  <View style={styles.field}>
-    <AppText variant="label">{label}</AppText>
-    <View role="radiogroup" aria-label={label} style={styles.segments}>
-      {options.map((option) => {
-        const isChosen = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            aria-checked={isChosen}
-            onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              { minWidth: `${96 / options.length}%` },
-              isChosen && styles.chosen,
-            ]}
-          >
-            <AppText variant="label" color={isChosen ? colors.onCream : colors.cream} isCentered>
-              {option.label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+const SegmentedChoice = ({ label, options, value, onChange }) => {
+  const colors = useColors();
+  const styles = useStyles();
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{label}</AppText>
+      <View role="radiogroup" aria-label={label} style={styles.segments}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[
+                styles.segment,
+                { minWidth: `${96 / options.length}%` },
+                isChosen && styles.chosen,
+              ]}
+            >
+              <AppText
+                variant="label"
+                color={isChosen ? colors.onAccent : colors.accent}
+                isCentered
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
-  </View>
-);
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   segments: {
     flexDirection: 'row',
@@ -51,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     borderRadius: radii.field,
   },
-  chosen: { backgroundColor: colors.cream },
-});
+  chosen: { backgroundColor: colors.accent },
+}));
 
 export default SegmentedChoice;

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, radii, space } from '../config/theme.js';
+import { column, radii, space } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import IconButton from './IconButton.js';
 import KeyboardScroll from './KeyboardScroll.js';
@@ -10,6 +11,7 @@ import SlideIn from './SlideIn.js';
 
 /** Rises from the bottom, as tall as its content, which scrolls between the title and `footer`. */
 const Sheet = ({ visible, onClose, title, footer, children }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -30,7 +32,7 @@ const Sheet = ({ visible, onClose, title, footer, children }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   stage: { justifyContent: 'flex-end' },
   sheet: {
     ...column,
@@ -56,6 +58,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.cardBorder,
   },
-});
+}));
 
 export default Sheet;

@@ -1,7 +1,8 @@
 import CommunitySlider from '@react-native-community/slider';
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { colors, sizes } from '../config/theme.js';
+import { sizes } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 
 /** `onSlide` follows the thumb; `onChange` comes once, when it is let go. */
 const Slider = ({
@@ -16,6 +17,7 @@ const Slider = ({
   onChange,
   style,
 }) => {
+  const colors = useColors();
   const isHeld = useRef(false);
 
   const handleGrab = () => {
@@ -46,9 +48,9 @@ const Slider = ({
       maximumValue={max}
       step={step}
       tapToSeek
-      minimumTrackTintColor={fillsFromEnd ? colors.trough : colors.cream}
-      maximumTrackTintColor={fillsFromEnd ? colors.cream : colors.trough}
-      thumbTintColor={colors.cream}
+      minimumTrackTintColor={fillsFromEnd ? colors.trough : colors.accent}
+      maximumTrackTintColor={fillsFromEnd ? colors.accent : colors.trough}
+      thumbTintColor={colors.accent}
       onSlidingStart={handleGrab}
       onValueChange={handleMove}
       onSlidingComplete={handleRelease}

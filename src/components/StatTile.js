@@ -1,17 +1,21 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../config/theme.js';
+import { View } from 'react-native';
+import { radii } from '../config/theme.js';
+import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Figure from './Figure.js';
 
 /** A figure over its label. In a `Wrap`, tiles form two columns, or one when text is large. */
-const StatTile = ({ label, value, style }) => (
-  <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
-    <Figure value={value} isSmall />
-    <AppText variant="secondary">{label}</AppText>
-  </View>
-);
+const StatTile = ({ label, value, style }) => {
+  const styles = useStyles();
+  return (
+    <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
+      <Figure value={value} isSmall />
+      <AppText variant="secondary">{label}</AppText>
+    </View>
+  );
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     minWidth: '47%',
@@ -20,6 +24,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.screen,
   },
-});
+}));
 
 export default StatTile;

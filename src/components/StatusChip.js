@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { iconSizes, radii, space, tones } from '../config/theme.js';
+import { iconSizes, radii, space } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 
 /** A status as a word and an icon. `tone` is a key of the theme's `tones`. */
 const StatusChip = ({ label, icon, tone = 'neutral', style }) => {
-  const { text, fill } = tones[tone];
+  const colors = useColors();
+  const { text, fill } = colors.tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={iconSizes.inline} color={text} />}

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { colors, radii, sizes, space, textScales, type } from '../config/theme.js';
+import { TextInput, View } from 'react-native';
+import { radii, sizes, space, textScales, typeStyles } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import FieldNote from './FieldNote.js';
 import Icon from './Icon.js';
@@ -19,6 +20,8 @@ const TextField = ({
   style,
   ...inputProps
 }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const field = useRef(null);
   const keepInView = useKeepInView();
   const [isFocused, setIsFocused] = useState(false);
@@ -46,7 +49,7 @@ const TextField = ({
           maxFontSizeMultiplier={textScales.full}
           keyboardAppearance="dark"
           placeholderTextColor={colors.textFaint}
-          cursorColor={colors.cream}
+          cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={styles.input}
@@ -59,7 +62,7 @@ const TextField = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   box: {
     flexDirection: 'row',
@@ -69,7 +72,7 @@ const styles = StyleSheet.create({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.fieldFill,
   },
-  focused: { borderColor: colors.cream },
+  focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: 12 },
   input: {
@@ -78,11 +81,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touch,
     paddingHorizontal: 12,
     paddingVertical: space.sm,
-    fontSize: type.body.fontSize,
+    fontSize: typeStyles(colors).body.fontSize,
     color: colors.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-});
+}));
 
 export default TextField;

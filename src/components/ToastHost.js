@@ -2,8 +2,9 @@ import { useEffect, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { radii, shadows, sizes, space, tones } from '../config/theme.js';
+import { radii, shadows, sizes, space } from '../config/theme.js';
 import { useToastStore } from '../context/ServicesContext.js';
+import { useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import Icon from './Icon.js';
 import SlideIn from './SlideIn.js';
@@ -12,6 +13,7 @@ const HEADER_CLEARANCE = 64;
 
 /** Draws the toast near the top, away from main buttons and the keyboard. Taps pass through it. */
 const ToastHost = () => {
+  const colors = useColors();
   const id = useId();
   const insets = useSafeAreaInsets();
   const { state, addHost } = useToastStore();
@@ -20,7 +22,7 @@ const ToastHost = () => {
   useEffect(() => addHost(id), [addHost, id]);
 
   if (!toast) return null;
-  const { text: accent, fill } = toast.isError ? tones.error : tones.neutral;
+  const { text: accent, fill } = toast.isError ? colors.tones.error : colors.tones.neutral;
   return (
     <View style={[styles.host, { top: insets.top + HEADER_CLEARANCE }]}>
       <SlideIn

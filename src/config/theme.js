@@ -1,12 +1,12 @@
 const cream = (opacity) => `rgba(255, 243, 229, ${opacity})`;
 
 /** Every text colour here keeps a contrast of 4.5 or more on both `screen` and `card`. */
-export const colors = {
+const charcoal = {
   screen: '#2e2e2e',
   splash: '#282828',
   card: '#1c1c1c',
-  cream: '#fff3e5',
-  onCream: '#1c1c1c',
+  accent: '#fff3e5',
+  onAccent: '#1c1c1c',
   text: '#ffffff',
   textSecondary: '#c4bcb2',
   textFaint: '#aba49b',
@@ -26,17 +26,18 @@ export const colors = {
   success: '#74cc78',
   info: '#6cb8f6',
   waiting: '#b3b1f0',
+  /** A text colour and the opaque fill behind it, for chips, banners and badges. */
+  tones: {
+    neutral: { text: '#fff3e5', fill: '#3b3936' },
+    waiting: { text: '#b3b1f0', fill: '#302f42' },
+    info: { text: '#6cb8f6', fill: '#1d3040' },
+    success: { text: '#74cc78', fill: '#223624' },
+    warning: { text: '#ffb14d', fill: '#40301a' },
+    error: { text: '#ff8a8a', fill: '#432323' },
+  },
 };
 
-/** A text colour and the opaque fill behind it, for chips, banners and badges. */
-export const tones = {
-  neutral: { text: colors.cream, fill: '#3b3936' },
-  waiting: { text: colors.waiting, fill: '#302f42' },
-  info: { text: colors.info, fill: '#1d3040' },
-  success: { text: colors.success, fill: '#223624' },
-  warning: { text: colors.warning, fill: '#40301a' },
-  error: { text: '#ff8a8a', fill: '#432323' },
-};
+export const palettes = { charcoal };
 
 export const mapColors = {
   plain: '#e9e3d7',
@@ -66,17 +67,17 @@ export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'cente
 
 export const iconSizes = { inline: 16, row: 20, bar: 24, state: 48 };
 
-export const type = {
+export const typeStyles = (colors) => ({
   caption: { fontSize: 12, color: colors.textSecondary },
   secondary: { fontSize: 14, lineHeight: 19, color: colors.textSecondary },
-  label: { fontSize: 14, fontWeight: '600', color: colors.cream },
+  label: { fontSize: 14, fontWeight: '600', color: colors.accent },
   body: { fontSize: 16, lineHeight: 22, color: colors.text },
-  strong: { fontSize: 16, fontWeight: '700', color: colors.cream },
-  section: { fontSize: 18, fontWeight: '700', color: colors.cream },
-  title: { fontSize: 20, fontWeight: '700', color: colors.cream },
-  figure: { fontSize: 28, fontWeight: '700', color: colors.cream, fontVariant: ['tabular-nums'] },
-  display: { fontSize: 45, fontWeight: '700', color: colors.cream },
-};
+  strong: { fontSize: 16, fontWeight: '700', color: colors.accent },
+  section: { fontSize: 18, fontWeight: '700', color: colors.accent },
+  title: { fontSize: 20, fontWeight: '700', color: colors.accent },
+  figure: { fontSize: 28, fontWeight: '700', color: colors.accent, fontVariant: ['tabular-nums'] },
+  display: { fontSize: 45, fontWeight: '700', color: colors.accent },
+});
 
 /** How far text grows with the phone's setting. Figures start out large, and bars have no room. */
 export const textScales = { full: 2, figure: 1.5, bar: 1.4 };

@@ -1,3 +1,5 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { DEFAULT_SETTINGS } from '@treadline/contract/settings.js';
 import { createContext, useContext, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -5,6 +7,7 @@ import { useStore } from 'zustand';
 import { describeError } from '../rules/app-error.js';
 import { createFormat } from '../rules/format.js';
 import { createAppStore } from '../stores/app-store.js';
+import { createReadCache } from '../stores/read-cache.js';
 import { createToastStore } from '../stores/toast-store.js';
 
 const ServicesContext = createContext(null);
@@ -12,28 +15,39 @@ const FormatContext = createContext(null);
 
 const wholeState = (state) => state;
 
-export const ServicesProvider = ({ services, children }) => {
+/** Hands the screens the services in use. A new owner gets new screens, stores and reads. */
+export const ServicesProvider = ({ runtime: { scope, changes }, children }) => {
+  const services = useStore(scope);
+  const { adapters, reportError, ownerId } = services;
+  const toastStore = useMemo(() => createToastStore(adapters), [adapters]);
   const provided = useMemo(
     () => ({
       services,
+      toastStore,
       appStore: createAppStore(services),
-      toastStore: createToastStore(services.adapters),
+      readCache: createReadCache({ changes, appState: adapters.appState, reportError }),
     }),
-    [services],
+    [services, toastStore, changes, adapters, reportError],
   );
-  const { appStore, toastStore } = provided;
-  const units = useStore(appStore.state, (all) => all.preferences.settings.units);
+  const { appStore, readCache } = provided;
+  const units = useStore(
+    appStore.state,
+    (all) => (all.preferences?.settings ?? DEFAULT_SETTINGS).units,
+  );
   const language = useStore(appStore.state, (all) => all.language.language);
   const format = useMemo(() => createFormat({ units, language }), [units, language]);
 
   useEffect(() => appStore.connect(), [appStore]);
+  useEffect(() => readCache.connect(), [readCache]);
   useEffect(() => toastStore.connect(), [toastStore]);
 
   return (
     <ServicesContext value={provided}>
-      <FormatContext value={format}>
-        <I18nextProvider i18n={services.language.i18n}>{children}</I18nextProvider>
-      </FormatContext>
+      <QueryClientProvider key={ownerId} client={readCache.client}>
+        <FormatContext value={format}>
+          <I18nextProvider i18n={services.language.i18n}>{children}</I18nextProvider>
+        </FormatContext>
+      </QueryClientProvider>
     </ServicesContext>
   );
 };
@@ -64,7 +78,10 @@ export const useToast = () => {
     };
     return {
       show: (text) => say(text, false),
-      showError: (error) => say(describeError(services.language.i18n.t, error), true),
+      showError: (error) => {
+        services.reportError(error);
+        say(describeError(services.language.i18n.t, error), true);
+      },
     };
   }, [services, toastStore]);
 };

@@ -1,8 +1,8 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import LoadingState from '../components/LoadingState.js';
-import { colors } from '../config/theme.js';
 import { useAppStore } from '../context/ServicesContext.js';
+import { useColors } from '../context/ThemeContext.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
 import MapScreen from '../screens/map/MapScreen.js';
 import NearbyScreen from '../screens/nearby/NearbyScreen.js';
@@ -16,10 +16,6 @@ import ZonesScreen from '../screens/zones/ZonesScreen.js';
 
 const Stack = createNativeStackNavigator();
 
-const THEME = {
-  ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.cream },
-};
 const SCREEN_OPTIONS = {
   headerShown: false,
   animation: 'slide_from_right',
@@ -28,11 +24,16 @@ const SCREEN_OPTIONS = {
 };
 
 const AppNavigator = () => {
+  const colors = useColors();
   const status = useAppStore('auth', (auth) => auth.status);
+  const theme = {
+    ...DarkTheme,
+    colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.accent },
+  };
 
   if (status === 'loading') return <LoadingState />;
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {status === 'signedIn' ? (
           <>

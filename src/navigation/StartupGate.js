@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import FailurePage from '../components/FailurePage.js';
 import LoadingState from '../components/LoadingState.js';
-import { useAsyncRead } from '../components/use-async-read.js';
-import { useServices } from '../context/ServicesContext.js';
+import { useRead } from '../components/use-read.js';
 import { describeError } from '../rules/app-error.js';
 
 /** Starts the services, and shows its children once they are ready. */
-const StartupGate = ({ children }) => {
+const StartupGate = ({ start, children }) => {
   const { t } = useTranslation();
-  const services = useServices();
-  const { isLoading, error, reload } = useAsyncRead(() => services.start(), [services]);
+  const { isLoading, error, reload } = useRead(['startUp'], start);
 
   if (isLoading) return <LoadingState />;
   if (!error) return children;

@@ -11,6 +11,20 @@ export class AppError extends Error {
   }
 }
 
+/**
+ * Wraps one call to an adapter, whose own errors mean nothing to a user. Wrap no more than that
+ * call, or a bug of ours would pass for a fault of the phone.
+ */
+export const failingAs =
+  (code, call) =>
+  async (...values) => {
+    try {
+      return await call(...values);
+    } catch (cause) {
+      throw new AppError(code, {}, { cause });
+    }
+  };
+
 export const describeError = (t, error) =>
   error instanceof AppError
     ? t(error.code, { count: error.details.count, replace: error.details })

@@ -1,46 +1,79 @@
-import { createAccountServices } from './account/create-account-services.js';
-import { createFileServices } from './files/create-file-services.js';
+import { createStore } from 'zustand/vanilla';
+import { createAuth } from './account/auth.js';
+import { createTransport } from './account/transport.js';
+import { createAccountServices } from './create-account-services.js';
+import { createErrorReporter } from './error-reports.js';
+import { createPhoneFiles } from './files/phone-files.js';
 import { createLanguage } from './language.js';
-import { createNearby } from './nearby/nearby.js';
+import { once } from './once.js';
 import { createPosition } from './recorder/position.js';
-import { createRecorder } from './recorder/recorder.js';
 import { createTraceStorage } from './storage/trace-storage.js';
-import { createMarkers } from './traces/markers.js';
-import { createPublishing } from './traces/publishing.js';
-import { createReview } from './traces/review.js';
-import { createTraces } from './traces/traces.js';
-import { createZoneCleanup } from './traces/zone-cleanup.js';
-import { createUploader } from './upload/uploader.js';
+import { failInterruptedUploads } from './upload/interrupted-uploads.js';
 
 /**
- * Builds every service from the adapters that an entry hands in. Call it once per runtime: on the
- * phone, the screens and the background task share the result.
+ * Builds what lasts as long as the process. Call it once: on the phone, the screens and the
+ * location task share the result.
+ *
+ * `scope` is a store of the services in use: those built here and, while the phone has an owner,
+ * that account's. Its state is replaced when the owner changes.
+ *
+ * @param {{ config: object, adapters: import('./adapters.js').Adapters }} parts
  */
 export const createServices = ({ config, adapters }) => {
-  const services = {};
-  const storage = createTraceStorage(adapters);
-  const parts = () => ({ config, storage, ...adapters, ...services });
-  const beforeOwnerChange = async (nextOwnerId) => {
-    await services.recorder.finishUnlessOwnedBy(nextOwnerId);
-    await services.uploader.beforeOwnerChange(nextOwnerId);
+  const { appState, authorize, clock, crashReports, deviceLanguages, fetch, files } = adapters;
+  const { keyValue, location, openDatabase, secrets } = adapters;
+  let account = null;
+
+  const reportError = createErrorReporter({ crashReports });
+  const storage = createTraceStorage({ openDatabase, reportError });
+  const phoneFiles = createPhoneFiles({ files });
+  const language = createLanguage({ keyValue, deviceLanguages });
+  const position = createPosition({ location, appState, clock });
+  const transport = createTransport({ config, fetch, files });
+  const auth = createAuth({
+    config,
+    authorize,
+    transport,
+    keyValue,
+    secrets,
+    crashReports,
+    beforeOwnerChange: () => account?.services.recorder.stop(),
+  });
+
+  const processServices = { config, adapters, reportError, language, position, auth };
+  const scope = createStore(() => ({ ...processServices, ownerId: null }));
+
+  auth.state.subscribe(({ ownerId }, previous) => {
+    if (ownerId === previous.ownerId) return;
+    account?.close();
+    const shared = { ...processServices, storage, phoneFiles, transport };
+    account = ownerId === null ? null : createAccountServices(ownerId, shared);
+    scope.setState({ ...processServices, ownerId, ...account?.services }, true);
+  });
+
+  // Clearing up after a kill is safe only before any new work has begun, so no step runs twice.
+  const findOwner = once(auth.start);
+  const startUpSteps = [
+    findOwner,
+    once(language.start),
+    once(storage.sweepUp),
+    once(() => failInterruptedUploads({ storage, language })),
+    once(phoneFiles.clearLeftovers),
+    once(position.start),
+  ];
+
+  return {
+    scope,
+    changes: storage.changes,
+    /** Resolves once the process and its owner's account are ready. Call it as often as you like. */
+    start: async () => {
+      for (const step of startUpSteps) await step();
+      await account?.start();
+    },
+    /** The location task's entry. The system may call it in a process that shows no screen. */
+    receiveFixes: async (fixes) => {
+      await findOwner();
+      await (account ? account.services.recorder.receiveFixes(fixes) : location.stopUpdates());
+    },
   };
-
-  services.language = createLanguage(parts());
-  Object.assign(services, createAccountServices({ ...parts(), beforeOwnerChange }));
-  services.traces = createTraces(parts());
-  services.markers = createMarkers(parts());
-  services.review = createReview(parts());
-  services.publishing = createPublishing(parts());
-  services.position = createPosition(parts());
-  services.recorder = createRecorder(parts());
-  services.zoneCleanup = createZoneCleanup(parts());
-  Object.assign(services, createFileServices(parts()));
-  services.uploader = createUploader(parts());
-  services.nearby = createNearby(parts());
-
-  const start = async () => {
-    for (const service of Object.values(services)) await service.start?.();
-  };
-
-  return { ...services, config, adapters, start };
 };

@@ -6,7 +6,7 @@ import { createStore } from 'zustand/vanilla';
  */
 export const createAppStore = (services) => {
   const { appState } = services.adapters;
-  const sources = Object.entries(services).filter(([, service]) => service.state);
+  const sources = Object.entries(services).filter(([, service]) => service?.state);
   const readAll = () =>
     Object.fromEntries(sources.map(([name, service]) => [name, service.state.getState()]));
   const state = createStore(readAll);

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { syncChangesSchema } from '@treadline/contract/sync-schema.js';
 import { EMPTY_SYNC_DOCUMENT, mergeChanges, toSyncReply } from '@treadline/contract/sync.js';
 import * as fc from 'fast-check';
-import { createAccountDevice, offline } from '../helpers/account-device.js';
+import { createNodePhone } from '../../dev/node/phone.js';
+import { offline } from '../helpers/launch-phone.js';
 
 const HOUR_MS = 3_600_000;
 const GRANT = { userId: 1, displayName: 'alice', accessToken: 'app', osmToken: 'osm' };
@@ -49,21 +50,23 @@ const createWorld = async (timers, skewsMs) => {
     timers.setTime(world.nowMs + phone.skewMs);
     phone.fetch = NETWORKS[network];
     await work?.();
-    const [{ status }] = await Promise.allSettled([phone.sync.syncNow()]);
+    const [{ status }] = await Promise.allSettled([phone.services.sync.syncNow()]);
     return status === 'fulfilled';
   };
 
   world.phones = [];
   for (const skew of skewsMs) {
-    const phone = createAccountDevice({ authorize: () => ({ type: 'success' }) });
-    world.phones.push(Object.assign(await phone.launch(), { skewMs: skew }));
-    await world.use(phone, 'up', phone.auth.signIn);
+    const authorize = () => ({ type: 'success' });
+    const phone = await createNodePhone({ authorize, skewMs: skew });
+    await phone.relaunch();
+    await world.use(phone, 'up', phone.signIn);
+    world.phones.push(phone);
   }
   return world;
 };
 
 const valuesOn = (phone) => {
-  const { settings, zones } = phone.preferences.state.getState();
+  const { settings, zones } = phone.services.preferences.state.getState();
   return new Map([
     ...NUMERIC_SETTINGS.map((name) => [name, settings[name]]),
     ...zones.map((zone) => [zone.id, zone.radiusM]),
@@ -72,7 +75,7 @@ const valuesOn = (phone) => {
 
 /** Returns the `[key, value]` that the step saved, if any. Each edit has a value of its own. */
 const act = async (world, phone, { action, pick }, index) => {
-  const { preferences } = phone;
+  const { preferences } = phone.services;
   const { zones } = preferences.state.getState();
   const zone = action === 'add' ? { name: 'Home', lat: 1, lon: 2 } : zones[pick % zones.length];
   if (action === 'set') {
@@ -87,7 +90,7 @@ const act = async (world, phone, { action, pick }, index) => {
     await preferences.deleteZone(zone.id);
     return [zone.id, undefined];
   }
-  if (action === 'relaunch') await phone.launch();
+  if (action === 'relaunch') await phone.relaunch();
   if (action === 'deliverDelayed') world.delayed.splice(0).reverse().forEach(world.serve);
   return null;
 };
@@ -113,7 +116,9 @@ const play = async (world, script) => {
   }
 
   for (const phone of [...world.phones, ...world.phones]) assert.ok(await world.use(phone, 'up'));
-  const [first, ...others] = world.phones.map((phone) => phone.preferences.state.getState());
+  const [first, ...others] = world.phones.map((phone) =>
+    phone.services.preferences.state.getState(),
+  );
   for (const other of others) assert.deepEqual(other, first);
   for (const [key] of edits) assert.ok(valuesOn(world.phones[0]).has(key) || wasDeleted(key));
   return edits;
@@ -142,7 +147,9 @@ test('with clocks that jump and requests that arrive late, they converge and los
   forAnyScript(context, steps('setClock', 'deliverDelayed'), async (world) => {
     // However tangled the times are by now, a further edit beats the value that it replaces.
     const [phone] = world.phones;
-    await world.use(phone, 'down', () => phone.preferences.changeSettings({ distanceM: 100 }));
+    await world.use(phone, 'down', () =>
+      phone.services.preferences.changeSettings({ distanceM: 100 }),
+    );
     phone.skewMs += 9000 * HOUR_MS;
     assert.ok(await world.use(phone, 'up'));
     assert.equal(valuesOn(phone).get('distanceM'), 100);

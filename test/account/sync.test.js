@@ -1,34 +1,40 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, before, describe, mock, test } from 'node:test';
 import { MAX_ZONES } from '@treadline/contract/zone.js';
-import { holdNextReply, launchDevice, offline } from '../helpers/account-device.js';
+import { holdNextReply, launchPhone, offline } from '../helpers/launch-phone.js';
 import { startServers } from '../helpers/servers.js';
 
 const HOME = { name: 'Home', lat: 51.5007, lon: -0.1246, radiusM: 200 };
 
 let servers;
-const alice = () => launchDevice(servers, 'alice');
-const shown = (device) => device.preferences.state.getState();
+const alice = () => launchPhone(servers, 'alice');
+const shown = (device) => device.services.preferences.state.getState();
 const zoneNames = (device) => shown(device).zones.map(({ name }) => name);
-const ownerOf = (device) => device.auth.state.getState().ownerId;
+const ownerOf = (device) => device.services.auth.state.getState().ownerId;
+
+const launchWithNoScreen = async (device) => {
+  await device.launch();
+  await device.services.auth.start();
+  return device.services;
+};
 
 before(async () => {
   servers = await startServers();
 });
-afterEach(async () => (await alice()).auth.deleteServerData());
+afterEach(async () => (await alice()).services.sync.deleteServerData());
 after(() => servers.close());
 
 describe('between devices', () => {
   test('a change is sent at once, and arrives at launch or on coming back to the app', async () => {
     const [first, second, third] = [await alice(), await alice(), await alice()];
     const held = holdNextReply(first);
-    await first.preferences.changeSettings({ mapStyle: 'openTopo' });
+    await first.services.preferences.changeSettings({ mapStyle: 'openTopo' });
     (await held)();
 
-    await second.launch();
-    third.foregroundListeners.forEach((listener) => listener(true));
+    await second.relaunch();
+    third.setForeground(true);
     const arrival = (device) =>
-      new Promise((resolve) => device.preferences.state.subscribe(resolve));
+      new Promise((resolve) => device.services.preferences.state.subscribe(resolve));
     for (const state of await Promise.all([second, third].map(arrival))) {
       assert.equal(state.settings.mapStyle, 'openTopo');
       assert.equal(state.publishingSecret, shown(first).publishingSecret);
@@ -38,38 +44,38 @@ describe('between devices', () => {
   test("offline edits survive a restart, and do not undo another device's", async () => {
     const [first, second] = [await alice(), await alice()];
     first.fetch = offline;
-    await first.preferences.changeSettings({ units: 'imperial' });
-    await first.preferences.saveZone(HOME);
-    await second.preferences.changeSettings({ mapStyle: 'transport' });
-    await second.preferences.saveZone({ ...HOME, name: 'Work' });
-    await second.sync.syncNow();
+    await first.services.preferences.changeSettings({ units: 'imperial' });
+    await first.services.preferences.saveZone(HOME);
+    await second.services.preferences.changeSettings({ mapStyle: 'transport' });
+    await second.services.preferences.saveZone({ ...HOME, name: 'Work' });
+    await second.services.sync.syncNow();
 
-    await first.launch();
-    await assert.rejects(first.sync.syncNow());
-    const { error, pendingCount, lastSyncedAt } = first.sync.state.getState();
+    await first.relaunch();
+    await assert.rejects(first.services.sync.syncNow());
+    const { error, pendingCount, lastSyncedAt } = first.services.sync.state.getState();
     assert.deepEqual([error.code, pendingCount, lastSyncedAt > 0], ['network.offline', 2, true]);
 
     first.fetch = fetch;
-    await first.sync.syncNow();
-    await second.sync.syncNow();
+    await first.services.sync.syncNow();
+    await second.services.sync.syncNow();
     assert.deepEqual(shown(first), shown(second));
     const { units, mapStyle } = shown(first).settings;
     assert.deepEqual([units, mapStyle], ['imperial', 'transport']);
     assert.deepEqual(zoneNames(first).sort(), ['Home', 'Work']);
-    assert.equal(first.sync.state.getState().error, null);
+    assert.equal(first.services.sync.state.getState().error, null);
   });
 
   test('a reply that was under way neither undoes an edit nor satisfies a later call', async () => {
     const [first, second] = [await alice(), await alice()];
     const held = holdNextReply(first);
-    await first.preferences.changeSettings({ distanceM: 10 });
+    await first.services.preferences.changeSettings({ distanceM: 10 });
     const release = await held;
     first.fetch = mock.fn(fetch);
-    await first.preferences.changeSettings({ distanceM: 20 });
-    await second.preferences.saveZone(HOME);
-    await second.sync.syncNow();
+    await first.services.preferences.changeSettings({ distanceM: 20 });
+    await second.services.preferences.saveZone(HOME);
+    await second.services.sync.syncNow();
 
-    const calls = [first.sync.syncNow(), first.sync.syncNow()];
+    const calls = [first.services.sync.syncNow(), first.services.sync.syncNow()];
     release();
     await Promise.all(calls);
     assert.deepEqual([shown(first).settings.distanceM, zoneNames(first)], [20, ['Home']]);
@@ -78,25 +84,26 @@ describe('between devices', () => {
 
   test('a sync that brings nothing new leaves the same objects', async () => {
     const device = await alice();
-    await device.preferences.saveZone(HOME);
-    await device.sync.syncNow();
+    await device.services.preferences.saveZone(HOME);
+    await device.services.sync.syncNow();
     const { settings, zones } = shown(device);
-    await device.sync.syncNow();
+    await device.services.sync.syncNow();
     assert.ok(shown(device).settings === settings && shown(device).zones === zones);
   });
 
   test('passing the zone limit is explained, and deleting a zone mends it', async () => {
     const [first, second] = [await alice(), await alice()];
     first.fetch = offline;
-    for (let count = 0; count < MAX_ZONES; count += 1) await first.preferences.saveZone(HOME);
-    await assert.rejects(first.preferences.saveZone(HOME), { code: 'zones.tooMany' });
+    for (let count = 0; count < MAX_ZONES; count += 1)
+      await first.services.preferences.saveZone(HOME);
+    await assert.rejects(first.services.preferences.saveZone(HOME), { code: 'zones.tooMany' });
     first.fetch = fetch;
-    await first.sync.syncNow();
+    await first.services.sync.syncNow();
 
-    const extra = await second.preferences.saveZone(HOME);
-    await assert.rejects(second.sync.syncNow(), { code: 'zones.tooMany' });
-    await second.preferences.deleteZone(extra.id);
-    await second.sync.syncNow();
+    const extra = await second.services.preferences.saveZone(HOME);
+    await assert.rejects(second.services.sync.syncNow(), { code: 'zones.tooMany' });
+    await second.services.preferences.deleteZone(extra.id);
+    await second.services.sync.syncNow();
     assert.equal(shown(second).zones.length, MAX_ZONES);
   });
 });
@@ -105,55 +112,56 @@ describe('on one phone', () => {
   test("another account neither sees nor syncs the first one's zones", async () => {
     const device = await alice();
     const held = holdNextReply(device);
-    await device.preferences.saveZone(HOME);
+    await device.services.preferences.saveZone(HOME);
     const release = await held;
-    await device.preferences.changeSettings({ units: 'imperial' });
-    const queued = device.sync.syncNow();
-    await device.auth.signOut();
-    assert.deepEqual(zoneNames(device), []);
+    await device.services.preferences.changeSettings({ units: 'imperial' });
+    const queued = assert.rejects(device.services.sync.syncNow());
+    await device.services.auth.signOut();
+    assert.equal(device.services.preferences, undefined);
 
-    await device.signInAs('bob');
+    await device.signIn('bob');
     release();
-    await assert.rejects(queued);
-    await device.sync.syncNow();
+    await queued;
+    await device.services.sync.syncNow();
     assert.deepEqual([zoneNames(device), shown(device).settings.units], [[], 'metric']);
 
-    await device.signInAs('alice');
+    await device.signIn('alice');
     assert.deepEqual([zoneNames(device), shown(device).settings.units], [['Home'], 'imperial']);
   });
 
   test('a late reply from an earlier session is not taken for the server’s state', async () => {
     const device = await alice();
     const held = holdNextReply(device);
-    const stale = device.sync.syncNow();
+    const stale = assert.rejects(device.services.sync.syncNow(), { code: 'network.cancelled' });
     const release = await held;
-    await device.signInAs('alice');
-    await device.preferences.saveZone(HOME);
-    await device.sync.syncNow();
+    await device.services.auth.signOut();
+    await device.signIn('alice');
+    await device.services.preferences.saveZone(HOME);
+    await device.services.sync.syncNow();
     release();
-    await assert.rejects(stale, { code: 'network.cancelled' });
-    const { hasLocalOnly, error } = device.sync.state.getState();
+    await stale;
+    const { hasLocalOnly, error } = device.services.sync.state.getState();
     assert.deepEqual([hasLocalOnly, error], [false, null]);
   });
 
   test('the background task gets the zones without starting anything', async () => {
     const device = await alice();
-    const ownerId = ownerOf(device);
     device.fetch = offline;
-    const zone = await device.preferences.saveZone(HOME);
-    assert.deepEqual((await device.build().preferences.load(ownerId)).zones, [zone]);
+    const zone = await device.services.preferences.saveZone(HOME);
+    const { preferences } = await launchWithNoScreen(device);
+    assert.deepEqual((await preferences.load()).zones, [zone]);
   });
 
   test('a bad value or a failed save is reported, and changes nothing', async () => {
     const device = await alice();
     const before = shown(device);
-    const { changeSettings, saveZone } = device.preferences;
+    const { changeSettings, saveZone } = device.services.preferences;
     await assert.rejects(changeSettings({ intervalS: 61 }), { details: { field: 'intervalS' } });
     await assert.rejects(saveZone({ ...HOME, radiusM: 49 }), { details: { field: 'radiusM' } });
     device.broken.add('writing');
     await assert.rejects(saveZone(HOME), { code: 'settings.saveFailed' });
     device.broken.clear();
-    await device.sync.syncNow();
+    await device.services.sync.syncNow();
     assert.deepEqual(shown(device), before);
   });
 
@@ -165,24 +173,24 @@ describe('on one phone', () => {
   for (const [name, damage] of Object.entries(DAMAGE)) {
     test(`stored zones ${name} are reported and kept, until the user restores them`, async () => {
       const device = await alice();
-      await device.preferences.saveZone(HOME);
-      await device.sync.syncNow();
+      await device.services.preferences.saveZone(HOME);
+      await device.services.sync.syncNow();
       const key = `treadline.preferences.${ownerOf(device)}`;
       const damaged = damage(device.values.get(key));
       device.values.set(key, damaged);
 
-      await device.launch();
+      await device.relaunch();
       const unreadable = { code: 'zones.unreadable' };
       assert.deepEqual(
         [shown(device).isLoaded, shown(device).error.code],
         [false, unreadable.code],
       );
-      await assert.rejects(device.preferences.load(ownerOf(device)), unreadable);
-      await assert.rejects(device.preferences.saveZone(HOME), unreadable);
-      await assert.rejects(device.sync.syncNow(), unreadable);
+      await assert.rejects(device.services.preferences.load(), unreadable);
+      await assert.rejects(device.services.preferences.saveZone(HOME), unreadable);
+      await assert.rejects(device.services.sync.syncNow(), unreadable);
       assert.equal(device.values.get(key), damaged);
 
-      await device.sync.restoreFromServer();
+      await device.services.sync.restoreFromServer();
       assert.deepEqual(zoneNames(device), ['Home']);
       assert.equal(device.values.get(`${key}.unreadable`), damaged);
     });
@@ -190,40 +198,39 @@ describe('on one phone', () => {
 
   test('a read that failed once is tried again', async () => {
     const device = await alice();
-    const ownerId = ownerOf(device);
-    await device.preferences.saveZone(HOME);
-    await device.sync.syncNow();
-    const { preferences } = device.build();
+    await device.services.preferences.saveZone(HOME);
+    await device.services.sync.syncNow();
+    const { preferences } = await launchWithNoScreen(device);
     device.broken.add('reading');
-    await assert.rejects(preferences.load(ownerId), { code: 'zones.unreadable' });
+    await assert.rejects(preferences.load(), { code: 'zones.unreadable' });
     device.broken.clear();
-    assert.equal((await preferences.load(ownerId)).zones.length, 1);
+    assert.equal((await preferences.load()).zones.length, 1);
   });
 });
 
 test('deleted server data stays deleted until the user asks, and phones keep their zones', async () => {
   const [first, second] = [await alice(), await alice()];
-  await first.preferences.saveZone(HOME);
-  await first.sync.syncNow();
-  await second.sync.syncNow();
+  await first.services.preferences.saveZone(HOME);
+  await first.services.sync.syncNow();
+  await second.services.sync.syncNow();
   first.fetch = offline;
-  await first.preferences.saveZone({ ...HOME, name: 'Unsent' });
-  await assert.rejects(first.auth.deleteServerData(), { code: 'network.offline' });
+  await first.services.preferences.saveZone({ ...HOME, name: 'Unsent' });
+  await assert.rejects(first.services.sync.deleteServerData(), { code: 'network.offline' });
   first.fetch = fetch;
-  await first.auth.deleteServerData();
-  assert.equal(first.auth.state.getState().status, 'signedOut');
-  await assert.rejects(second.sync.syncNow(), { code: 'network.unauthorized' });
+  await first.services.sync.deleteServerData();
+  assert.equal(first.services.auth.state.getState().status, 'signedOut');
+  await assert.rejects(second.services.sync.syncNow(), { code: 'network.unauthorized' });
 
   for (const device of [first, second]) {
-    await device.signInAs('alice');
-    await device.sync.syncNow();
-    assert.equal(device.sync.state.getState().hasLocalOnly, true);
+    await device.signIn('alice');
+    await device.services.sync.syncNow();
+    assert.equal(device.services.sync.state.getState().hasLocalOnly, true);
   }
   assert.deepEqual([zoneNames(first), zoneNames(second)], [['Home', 'Unsent'], ['Home']]);
   assert.deepEqual(zoneNames(await alice()), []);
 
-  await first.sync.resendLocalOnly();
-  await second.sync.syncNow();
+  await first.services.sync.resendLocalOnly();
+  await second.services.sync.syncNow();
   assert.deepEqual(zoneNames(second), ['Home', 'Unsent']);
-  assert.equal(second.sync.state.getState().hasLocalOnly, false);
+  assert.equal(second.services.sync.state.getState().hasLocalOnly, false);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 import { createTransport } from '../../src/services/account/transport.js';
-import { offline } from '../helpers/account-device.js';
+import { offline } from '../helpers/launch-phone.js';
 
 const MINUTE_MS = 60_000;
 const config = { backendUrl: '' };
@@ -55,10 +55,12 @@ test('each kind of failure has its own code', async () => {
 
 test('a caller that gives up is not told that it is offline', async () => {
   const controller = new AbortController();
-  const result = get(silence, { signal: controller.signal });
+  const result = get(silence, { signals: [controller.signal] });
   controller.abort();
   await assert.rejects(result, { code: 'network.cancelled' });
-  await assert.rejects(get(offline, { signal: controller.signal }), { code: 'network.cancelled' });
+  await assert.rejects(get(offline, { signals: [controller.signal] }), {
+    code: 'network.cancelled',
+  });
 });
 
 test('an upload may advance for an hour, and then wait for its reply', async () => {

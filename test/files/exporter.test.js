@@ -113,9 +113,8 @@ test('sharing needs one sync on this phone, and works offline from then on', asy
   const phone = await createNodePhone();
   const workingFetch = phone.fetch;
   phone.fetch = (url, init) => workingFetch(url.replace('/sync', '/unreachable'), init);
-  let services = await phone.launch();
-  await services.start();
-  await services.auth.signIn();
+  await (await phone.relaunch()).auth.signIn();
+  let { services } = phone;
   const trace = await storeTrace(services, STEPS);
   await assert.rejects(services.exporter.share(trace), { code: 'files.export.needsSync' });
   assert.equal(phone.sharedFiles.length, 0);
@@ -123,8 +122,7 @@ test('sharing needs one sync on this phone, and works offline from then on', asy
   phone.fetch = workingFetch;
   await services.exporter.share(trace);
   phone.isOffline = true;
-  services = await phone.launch();
-  await services.start();
+  services = await phone.relaunch();
   await services.exporter.share(trace);
   assert.equal(phone.sharedFiles.length, 2);
 });
@@ -139,7 +137,7 @@ test('no file is left by a write that fails, or by a kill', async () => {
 
   phone.beforeSql = null;
   await services.exporter.writeForUpload(trace);
-  await services.start();
+  await phone.runtime.start();
   assert.equal(phone.temporaryFiles.size, 1, 'starting again spares a file that is in use');
   await app.relaunch();
   assert.equal(phone.temporaryFiles.size, 0);

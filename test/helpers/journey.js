@@ -49,7 +49,7 @@ export const startJourney = async ({
   const waitUntilS = (timeS) => app.phone.passTime(Math.max(0, timeS * 1000 - app.phone.uptimeMs));
   const deliverAtS = (timeS, fixes) => {
     waitUntilS(timeS);
-    return app.services.recorder.receiveFixes(fixes);
+    return app.phone.runtime.receiveFixes(fixes);
   };
   const state = () => app.services.recorder.state.getState();
 

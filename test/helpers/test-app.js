@@ -8,17 +8,14 @@ const POINTS_PER_PAGE = 2048;
  */
 export const createTestApp = async (options) => {
   const phone = await createNodePhone(options);
-  const app = {
+  await launchSignedIn(phone);
+  return {
     phone,
-    services: await launchSignedIn(phone),
-    /** Kills the app and starts it again. */
-    relaunch: async () => {
-      app.services = await phone.launch();
-      await app.services.start();
-      return app.services;
+    get services() {
+      return phone.services;
     },
+    relaunch: phone.relaunch,
   };
-  return app;
 };
 
 /** Stores any iterable of points as a finished trace, with no zone check. */

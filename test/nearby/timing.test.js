@@ -2,7 +2,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
-import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../src/rules/app-error.js';
 import { createNearby } from '../../src/services/nearby/nearby.js';
 
@@ -20,10 +19,14 @@ const replyOf = (count, hasMore = false) => ({
 const setUp = (t) => {
   t.mock.timers.enable({ apis: ['setTimeout', 'Date'] });
   const calls = [];
-  const auth = { state: createStore(() => ({ ownerId: 1 })) };
+  const account = new AbortController();
   const request = (method, path, { signal }) =>
     new Promise((resolve, reject) => calls.push({ path, signal, resolve, reject }));
-  const nearby = createNearby({ auth, backend: { request } });
+  const nearby = createNearby({
+    signal: account.signal,
+    backend: { request },
+    reportError: () => {},
+  });
 
   const pass = (elapsedMs = 1000) => t.mock.timers.tick(elapsedMs);
   const look = (bounds) => {
@@ -37,7 +40,7 @@ const setUp = (t) => {
     }
   };
   const shown = () => [nearby.state.getState().status, nearby.state.getState().picture.pointCount];
-  return { nearby, auth, calls, pass, look, answer, shown };
+  return { nearby, account, calls, pass, look, answer, shown };
 };
 
 test('a run of pans makes one call, for where it ends', (t) => {
@@ -178,14 +181,12 @@ test('a screen that hides stops its own load, and not that of the next screen', 
   assert.deepEqual(shown(), ['ready', 4]);
 });
 
-test('nothing that one account loaded, or was loading, reaches the next', async (t) => {
-  const { auth, look, answer, shown } = setUp(t);
+test('closing the account ends its load', async (t) => {
+  const { account, calls, look, answer, shown } = setUp(t);
   look(viewAt(1));
   await answer(replyOf(4, true));
-  auth.state.setState({ ownerId: 2 });
+  account.abort();
   await answer(replyOf(4));
   assert.deepEqual(shown(), ['idle', 0]);
-  look(viewAt(1));
-  await answer(OFFLINE);
-  assert.deepEqual(shown(), ['failed', 0]);
+  assert.ok(calls.at(-1).signal.aborted);
 });

@@ -139,11 +139,10 @@ describe('states', () => {
 
   test('sign-out finishes and keeps the recording, and nobody records until signed in', async () => {
     const journey = await startJourney();
-    const { auth, recorder, traces } = journey.services;
     await journey.live(walk(1, 3));
-    await auth.signOut();
-    await assert.rejects(recorder.record(), { code: 'recorder.signInFirst' });
-    await auth.signIn();
+    await journey.services.auth.signOut();
+    assert.deepEqual([journey.services.recorder, journey.phone.notification], [undefined, null]);
+    const { traces } = await journey.phone.signIn();
     assert.deepEqual(
       (await traces.list()).map((trace) => trace.pointCount),
       [3],
@@ -171,7 +170,7 @@ describe('after a kill', () => {
   test('a task restored with no screens stores nothing, and the user is told later, once', async () => {
     const journey = await startJourney();
     await journey.live(walk(1, 3));
-    journey.services = await journey.phone.launch();
+    await journey.phone.launch();
     await journey.live(walk(4, 9));
     assert.equal(journey.phone.notification, null);
     await journey.relaunch();

@@ -26,7 +26,7 @@ test('a database that will not open is reported and kept', async () => {
   journey.phone.beforeSql = () => Promise.reject(new Error('file is not a database'));
   await assert.rejects(journey.relaunch(), { code: 'storage.cannotOpen' });
   journey.phone.beforeSql = null;
-  await journey.services.start();
+  await journey.phone.runtime.start();
   assert.equal(journey.state().trace.pointCount, 3);
 });
 

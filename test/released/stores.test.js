@@ -24,9 +24,7 @@ const { alice, bob } = RELEASED;
 
 const openReleasedPhone = async (condition) => {
   const phone = await createReleasedPhone(condition);
-  const services = await phone.launch();
-  await services.start();
-  return { phone, services };
+  return { phone, services: await phone.relaunch() };
 };
 
 /** A sync moves the time of an edit onto the server's clock. */
@@ -130,8 +128,8 @@ describe('a backend on the database of 1.0.0', () => {
   });
 
   test('lets the second owner of the phone find his own data', async () => {
-    const { services } = await openReleasedPhone({ servers, isOffline: false, login: 'bob' });
-    await services.auth.signIn();
+    const { phone } = await openReleasedPhone({ servers, isOffline: false });
+    const services = await phone.signIn('bob');
     assertHoldsPreferences(services, bob);
     await assertHoldsTraces(services, bob.traces);
   });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors, mapColors, radii, textScales } from '../../config/theme.js';
+import { View } from 'react-native';
+import { mapColors, radii, textScales } from '../../config/theme.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
@@ -13,6 +14,7 @@ import { useOpenUrl } from '../use-open-url.js';
  * target: it opens its only link, or a sheet of them.
  */
 const MapCredit = ({ credits }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -35,7 +37,7 @@ const MapCredit = ({ credits }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { maxWidth: '100%', justifyContent: 'flex-end' },
   strip: {
     paddingHorizontal: 6,
@@ -43,7 +45,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.chip,
     backgroundColor: mapColors.creditFill,
   },
-  words: { fontSize: 11, color: colors.onCream },
-});
+  words: { fontSize: 11, color: colors.onAccent },
+}));
 
 export default MapCredit;

@@ -1,6 +1,6 @@
 import { useServices } from '../../context/ServicesContext.js';
 import { snapView } from '../../rules/track/view.js';
-import { useAsyncRead } from '../use-async-read.js';
+import { useRead } from '../use-read.js';
 
 const NO_LINES = [];
 
@@ -13,9 +13,11 @@ export const useTraceLine = (trace, ranges, view) => {
   const snapped = view && snapView(view);
   const traceId = trace && ranges?.length > 0 ? trace.id : null;
 
-  const { data } = useAsyncRead(
+  const { data } = useRead(
+    ['line', traceId, trace?.trackKey, ranges, traceId && snapped?.key],
     async () => traceId && { traceId, lines: await review.readLine(trace, ranges, snapped) },
-    [traceId, trace?.trackKey, JSON.stringify(ranges), traceId && snapped?.key],
+    // Comparing thousands of vertices with the last answer's would cost more than drawing them.
+    { structuralSharing: false },
   );
 
   return data && data.traceId === traceId ? data.lines : NO_LINES;

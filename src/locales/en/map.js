@@ -56,6 +56,7 @@ export default {
     storageFull: 'Storage is full',
     storageFailed: 'Points cannot be saved',
     zonesUnreadable: 'Your zones cannot be read',
+    appFault: 'Points are not being saved',
   },
   remedies: {
     waitingForGps: 'New points need a signal. Open sky helps.',
@@ -66,6 +67,7 @@ export default {
     storageFull: 'Free some space, and recording carries on.',
     storageFailed: 'Earlier points are safe. Treadline keeps trying.',
     zonesUnreadable: 'To keep them private, nothing is saved until they can.',
+    appFault: 'Treadline has met a fault of its own. Earlier points are safe.',
   },
   openSettings: 'Open settings',
   access: {

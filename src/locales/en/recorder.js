@@ -2,7 +2,6 @@ export default {
   defaultName: 'Trace {{date}}',
   notificationTitle: 'Treadline is recording',
   notificationBody: 'Your journey is being saved on this phone. Tap to pause or stop.',
-  signInFirst: 'Sign in to record.',
   permissionDenied: 'Treadline needs location access. Allow it in your phone’s settings.',
   locationOff: 'Location is switched off. Turn it on and try again.',
   noPosition: 'No GPS position yet. Try again with a clear view of the sky.',

@@ -57,6 +57,7 @@ export default {
     storageFull: 'El almacenamiento está lleno',
     storageFailed: 'No se pueden guardar puntos',
     zonesUnreadable: 'No se pueden leer tus zonas',
+    appFault: 'No se están guardando puntos',
   },
   remedies: {
     waitingForGps: 'Sin señal no hay puntos nuevos. Busca cielo abierto.',
@@ -67,6 +68,7 @@ export default {
     storageFull: 'Libera espacio y la grabación continuará.',
     storageFailed: 'Los anteriores están a salvo. Treadline sigue intentándolo.',
     zonesUnreadable: 'Para protegerlas, no se guarda nada hasta poder leerlas.',
+    appFault: 'Treadline ha tenido un fallo interno. Los puntos anteriores están a salvo.',
   },
   openSettings: 'Abrir ajustes',
   access: {

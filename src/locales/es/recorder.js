@@ -2,7 +2,6 @@ export default {
   defaultName: 'Traza {{date}}',
   notificationTitle: 'Treadline está grabando',
   notificationBody: 'Tu recorrido se guarda en este teléfono. Toca para pausar o detener.',
-  signInFirst: 'Inicia sesión para grabar.',
   permissionDenied:
     'Treadline necesita acceder a tu ubicación. Permítelo en los ajustes del teléfono.',
   locationOff: 'La ubicación está desactivada. Actívala y vuelve a intentarlo.',

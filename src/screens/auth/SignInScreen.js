@@ -9,13 +9,15 @@ import KeyboardScroll from '../../components/KeyboardScroll.js';
 import LanguagePill from '../../components/LanguagePill.js';
 import Screen from '../../components/Screen.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors, column, sizes, space } from '../../config/theme.js';
-import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { column, sizes, space } from '../../config/theme.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 import OngoingRecording from './OngoingRecording.js';
 
 const SHORT_SCREEN_HEIGHT = 650;
 
 const Welcome = () => {
+  const colors = useColors();
   const { t } = useTranslation();
   const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   return (
@@ -33,8 +35,8 @@ const Welcome = () => {
 
 const SignInScreen = () => {
   const { t } = useTranslation();
-  const { auth } = useServices();
-  const hasSessionEnded = useAppStore('auth', ({ ownerId }) => ownerId !== null);
+  const { auth, ownerId } = useServices();
+  const hasSessionEnded = ownerId !== null;
   const [handleSignIn, isSigningIn] = useBusyAction(auth.signIn);
 
   return (
@@ -44,7 +46,7 @@ const SignInScreen = () => {
         {hasSessionEnded && (
           <Banner tone="warning" title={t('auth.ended.title')} message={t('auth.ended.message')} />
         )}
-        <OngoingRecording />
+        {hasSessionEnded && <OngoingRecording />}
         <Welcome />
         <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
       </KeyboardScroll>

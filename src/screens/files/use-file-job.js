@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { useServices } from '../../context/ServicesContext.js';
 
 const IDLE = { status: 'idle', fraction: null, result: null, error: null };
 
@@ -8,6 +9,7 @@ const IDLE = { status: 'idle', fraction: null, result: null, error: null };
  * cancels it, so that no share sheet opens out of nowhere.
  */
 export const useFileJob = (work) => {
+  const { reportError } = useServices();
   const [job, setJob] = useState(IDLE);
   const running = useRef(null);
 
@@ -23,6 +25,7 @@ export const useFileJob = (work) => {
       const result = await work({ onProgress, signal });
       setJob(result ? { ...IDLE, status: 'done', result } : IDLE);
     } catch (error) {
+      reportError(error);
       setJob(signal.aborted ? IDLE : { ...IDLE, status: 'failed', error });
     } finally {
       running.current = null;

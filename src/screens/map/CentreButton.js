@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 import { unlessDenied } from './unless-denied.js';
 
 const CentreButton = ({ isFollowing, onFollow }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { position } = useServices();
   const [handlePress, isLocating] = useBusyAction(
@@ -18,7 +19,7 @@ const CentreButton = ({ isFollowing, onFollow }) => {
     <IconButton
       variant="floating"
       icon={isFollowing ? 'navigate' : 'navigate-outline'}
-      color={isFollowing ? colors.info : colors.cream}
+      color={isFollowing ? colors.info : colors.accent}
       label={t('map.tools.centre')}
       accessibilityState={{ selected: isFollowing }}
       isBusy={isLocating}

@@ -2,32 +2,36 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import Touchable from '../../components/Touchable.js';
-import { colors, space, textScales } from '../../config/theme.js';
+import { space, textScales } from '../../config/theme.js';
+import { useColors } from '../../context/ThemeContext.js';
 
 /**
  * An icon over its name. As in a system tab bar, the name grows only as far as the bar has room,
  * and iOS shows it enlarged on a long press.
  */
-const DockButton = ({ icon, label, color = colors.cream, style, ...touchableProps }) => (
-  <Touchable
-    aria-label={label}
-    accessibilityShowsLargeContentViewer
-    accessibilityLargeContentTitle={label}
-    style={[styles.button, style]}
-    {...touchableProps}
-  >
-    <Icon name={icon} size={22} color={color} />
-    <AppText
-      variant="caption"
-      color={color}
-      numberOfLines={1}
-      maxFontSizeMultiplier={textScales.bar}
-      style={styles.label}
+const DockButton = ({ icon, label, color, style, ...touchableProps }) => {
+  const colors = useColors();
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      style={[styles.button, style]}
+      {...touchableProps}
     >
-      {label}
-    </AppText>
-  </Touchable>
-);
+      <Icon name={icon} size={22} color={color} />
+      <AppText
+        variant="caption"
+        color={color ?? colors.accent}
+        numberOfLines={1}
+        maxFontSizeMultiplier={textScales.bar}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', gap: 2, padding: space.xs },

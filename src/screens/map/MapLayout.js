@@ -1,12 +1,14 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, radii, shadows, sizes, space } from '../../config/theme.js';
+import { column, radii, shadows, sizes, space } from '../../config/theme.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 
 /**
  * Places the Map's controls over the map. They share one column, so none can cover another: when
  * room runs out, the notices and the dashboard scroll. `children` fill the dock at the bottom.
  */
 const MapLayout = ({ notices, tools, credit, centreButton, prompt, onDockHeight, children }) => {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A covered screen has no size, which is no reason to move the camera.
   const handleDockLayout = ({ nativeEvent: { layout } }) =>
@@ -38,7 +40,7 @@ const MapLayout = ({ notices, tools, credit, centreButton, prompt, onDockHeight,
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   layout: { flex: 1, pointerEvents: 'box-none' },
   // The clock and battery are drawn in white, and most maps are light.
   statusBar: { backgroundColor: colors.statusBarShade },
@@ -70,6 +72,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-});
+}));
 
 export default MapLayout;

@@ -1,12 +1,13 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 import Chip from '../../components/Chip.js';
 import IconButton from '../../components/IconButton.js';
 import SlideIn from '../../components/SlideIn.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors, radii, shadows, space } from '../../config/theme.js';
+import { radii, shadows, space } from '../../config/theme.js';
 import { useServices, useToast } from '../../context/ServicesContext.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 import { MARKER_PRESETS } from '../../rules/markers.js';
 
 /** Any later, and a tap on a preset could be meant for the place where the user is by then. */
@@ -14,6 +15,7 @@ const OFFER_MS = 30_000;
 
 /** Offers presets and a note for the marker just dropped. Ignoring it costs no tap. */
 const NewMarkerBar = ({ traceId, marker, onEdit, onClose }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { markers } = useServices();
   const toast = useToast();
@@ -51,7 +53,7 @@ const NewMarkerBar = ({ traceId, marker, onEdit, onClose }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: {
     ...shadows.floating,
     flexDirection: 'row',
@@ -61,6 +63,6 @@ const styles = StyleSheet.create({
   },
   chips: { gap: 6, padding: 6 },
   close: { borderRadius: 0, borderLeftWidth: 1, borderLeftColor: colors.controlBorder },
-});
+}));
 
 export default NewMarkerBar;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { colors } from '../../config/theme.js';
+import { View } from 'react-native';
+import { themedStyles, useColors } from '../../context/ThemeContext.js';
 import DockButton from './DockButton.js';
 
 const ROUTE_ICONS = {
@@ -13,6 +13,8 @@ const ROUTE_ICONS = {
 
 /** The ways to the other screens. Nearby opens on what the map shows. */
 const PlacesBar = ({ view }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const params = { Nearby: { center: view?.center, zoom: view?.zoom } };
@@ -32,9 +34,9 @@ const PlacesBar = ({ view }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.cardBorder },
   place: { flex: 1, minHeight: 54 },
-});
+}));
 
 export default PlacesBar;

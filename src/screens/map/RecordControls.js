@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import { outlastDoubleTap } from '../../components/outlast-double-tap.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors, radii, space, textScales } from '../../config/theme.js';
+import { radii, space, textScales } from '../../config/theme.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
+import { themedStyles, useColors } from '../../context/ThemeContext.js';
 import DockButton from './DockButton.js';
 import StopDialog from './StopDialog.js';
 import { unlessDenied } from './unless-denied.js';
@@ -16,13 +17,15 @@ const BATTERY_NOTE = 'batteryNote';
 
 const PAUSE = { action: 'pause', icon: 'pause' };
 const MAIN_BUTTONS = {
-  idle: { action: 'record', icon: 'radio-button-on', iconColor: colors.record },
+  idle: { action: 'record', icon: 'radio-button-on', iconColor: 'record' },
   recording: PAUSE,
   autoPaused: PAUSE,
   paused: { action: 'resume', icon: 'play' },
 };
 
 const RecordControls = ({ onStarted, onMarkerDropped }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { recorder, preferences } = useServices();
@@ -65,7 +68,7 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
       <Button
         label={t(`map.controls.${action}`)}
         icon={icon}
-        iconColor={iconColor}
+        iconColor={colors[iconColor]}
         disabled={isDenied && action !== 'pause'}
         isBusy={isSwitching}
         maxTextScale={textScales.bar}
@@ -76,7 +79,7 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
         <DockButton
           icon="stop"
           label={t('map.controls.stop')}
-          color={colors.onCream}
+          color={colors.onAccent}
           disabled={isSwitching}
           onPress={() => setDialog('stop')}
           style={[styles.side, styles.stop]}
@@ -99,12 +102,12 @@ const RecordControls = ({ onStarted, onMarkerDropped }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   controls: { flexDirection: 'row', gap: space.sm, padding: space.sm },
   main: { flex: 1, minHeight: 56, paddingHorizontal: space.xs },
   side: { minWidth: 68, borderRadius: radii.card },
   marker: { borderWidth: 1, borderColor: colors.controlBorder, backgroundColor: colors.screen },
   stop: { backgroundColor: colors.stop },
-});
+}));
 
 export default RecordControls;

@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
-import { colors, iconSizes, space } from '../../config/theme.js';
+import { iconSizes, space } from '../../config/theme.js';
+import { useColors } from '../../context/ThemeContext.js';
 
-const PAUSED = { fill: colors.warning, color: colors.onCream, iconColor: colors.onCream };
+const PAUSED = { fill: 'warning', color: 'onAccent', iconColor: 'onAccent' };
 const LOOKS = {
   recording: {
-    fill: colors.screen,
-    color: colors.cream,
-    iconColor: colors.stop,
+    fill: 'screen',
+    color: 'accent',
+    iconColor: 'stop',
     icon: 'radio-button-on',
   },
   paused: { ...PAUSED, icon: 'pause' },
@@ -17,16 +18,17 @@ const LOOKS = {
 };
 
 const StatusBand = ({ status }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { fill, color, icon, iconColor } = LOOKS[status];
   return (
-    <View style={[styles.band, { backgroundColor: fill }]}>
-      <Icon name={icon} size={iconSizes.inline} color={iconColor} />
+    <View style={[styles.band, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} size={iconSizes.inline} color={colors[iconColor]} />
       <AppText
         role="status"
         testID="recording-status"
         variant="strong"
-        color={color}
+        color={colors[color]}
         isCentered
         style={styles.words}
       >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { useFinishRecording } from './use-finish-recording.js';
+import { useFinishRecording } from '../../components/use-finish-recording.js';
 
 /** Asks whether to stop the recording, and does it. */
 const StopDialog = ({ visible, onSaved, onClose }) => {

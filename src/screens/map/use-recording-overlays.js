@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { joinTracks, markersOverlay, trackOverlay } from '../../components/map/overlays.js';
 import { useTraceLine } from '../../components/map/use-trace-line.js';
-import { useAsyncRead } from '../../components/use-async-read.js';
+import { useRead } from '../../components/use-read.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { TOPICS } from '../../rules/topics.js';
 
 const NO_MARKERS = [];
 
@@ -13,16 +14,14 @@ const NO_MARKERS = [];
 export const useRecordingOverlays = (view) => {
   const services = useServices();
   const { trace, tail, settledSeq } = useAppStore('recorder');
-  const revision = useAppStore('traces', (traces) => traces.revision);
 
   const settledRanges = settledSeq < 0 ? [] : [{ fromSeq: 0, toSeq: settledSeq }];
   const history = useTraceLine(trace, settledRanges, view);
   const historyOverlay = useMemo(() => trackOverlay(history, { id: 'track-history' }), [history]);
   const tailOverlay = useMemo(() => trackOverlay(tail, { id: 'track-tail' }), [tail]);
 
-  const { data: markers = NO_MARKERS } = useAsyncRead(
-    () => (trace ? services.markers.list(trace.id) : NO_MARKERS),
-    [trace?.id, revision],
+  const { data: markers = NO_MARKERS } = useRead(TOPICS.markers(trace?.id), () =>
+    trace ? services.markers.list(trace.id) : NO_MARKERS,
   );
   const markerOverlay = useMemo(() => markersOverlay(markers), [markers]);
 

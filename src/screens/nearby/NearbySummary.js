@@ -3,8 +3,9 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
-import { colors, sizes, space } from '../../config/theme.js';
+import { sizes, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { canGrow, isPartial } from '../../rules/nearby/picture.js';
 
@@ -17,6 +18,7 @@ const describeProgress = (t, { status, picture, points }) => {
 
 /** Heads the list: says how much of the picture is there, and offers the rest. */
 const NearbySummary = ({ status, picture, error }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { nearby } = useServices();
   const points = useFormat().count(picture.pointCount);
@@ -42,7 +44,7 @@ const NearbySummary = ({ status, picture, error }) => {
           {describeProgress(t, { status, picture, points })}
         </AppText>
       </View>
-      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.cream} />}
+      {status === 'loading' && <ActivityIndicator aria-hidden color={colors.accent} />}
       {status === 'ready' && canGrow(picture) && (
         <Button
           variant="secondary"

@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import Icon from '../../components/Icon.js';
 import Row from '../../components/Row.js';
 import { useOpenUrl } from '../../components/use-open-url.js';
-import { colors, mapColors, radii, space } from '../../config/theme.js';
+import { mapColors, radii, space } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
+import { themedStyles, useColors } from '../../context/ThemeContext.js';
 
 const ICONS = {
   identifiable: 'person-outline',
@@ -18,6 +19,8 @@ const ICONS = {
 const keepOnOneLine = (text) => text.replaceAll(' ', '\u00a0');
 
 const PublicTraceItem = ({ trace, isSelected, onSelect }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const openUrl = useOpenUrl();
@@ -64,7 +67,7 @@ const PublicTraceItem = ({ trace, isSelected, onSelect }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   item: {
     gap: space.sm,
     padding: 12,
@@ -73,7 +76,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  selectedItem: { borderColor: colors.cream },
+  selectedItem: { borderColor: colors.accent },
   badge: {
     width: 36,
     height: 36,
@@ -83,6 +86,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
   },
   selectedBadge: { backgroundColor: mapColors.highlight },
-});
+}));
 
 export default memo(PublicTraceItem);

@@ -5,15 +5,15 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Row from '../../components/Row.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { useFinishRecording } from '../../components/use-finish-recording.js';
 import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
-import { useFinishRecording } from '../map/use-finish-recording.js';
 import LocalOnlyBanner from './LocalOnlyBanner.js';
 import Section from './Section.js';
 import SyncStatus from './SyncStatus.js';
 
 const AccountSection = () => {
   const { t } = useTranslation();
-  const { auth } = useServices();
+  const { auth, sync } = useServices();
   const toast = useToast();
   const finishRecording = useFinishRecording();
   const displayName = useAppStore('auth', ({ account }) => account?.displayName);
@@ -27,7 +27,7 @@ const AccountSection = () => {
   });
 
   const [handleErase, isErasing] = useBusyAction(async () => {
-    await auth.deleteServerData();
+    await sync.deleteServerData();
     toast.show(t('settings.erase.done'));
   });
 

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import LanguagePill from '../../components/LanguagePill.js';
 import Row from '../../components/Row.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
+import StylePicker from '../../components/StylePicker.js';
 import SwitchRow from '../../components/SwitchRow.js';
+import { useSetting } from '../../components/use-setting.js';
 import { useAppStore } from '../../context/ServicesContext.js';
-import StylePicker from '../map/StylePicker.js';
 import Section from './Section.js';
-import { useSetting } from './use-setting.js';
 
 const DisplaySection = () => {
   const { t } = useTranslation();

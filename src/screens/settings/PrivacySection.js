@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Row from '../../components/Row.js';
 import StatusChip from '../../components/StatusChip.js';
+import { useSetting } from '../../components/use-setting.js';
 import VisibilitySheet, { isRetired } from '../../components/VisibilitySheet.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import Section from './Section.js';
-import { useSetting } from './use-setting.js';
 
 const PrivacySection = () => {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { RECORD_MODES, SETTING_LIMITS } from '@treadline/contract/settings.js';
 import { useTranslation } from 'react-i18next';
 import NumberField from '../../components/NumberField.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
+import { useSetting } from '../../components/use-setting.js';
 import { useFormat } from '../../context/ServicesContext.js';
 import Section from './Section.js';
-import { useSetting } from './use-setting.js';
 
 const NumberSetting = ({ name, unit }) => {
   const { t } = useTranslation();

@@ -4,17 +4,18 @@ import Icon from '../../components/Icon.js';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { colors } from '../../config/theme.js';
 import { useAppStore, useFormat, useServices } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
 
 const ICONS = {
-  synced: { name: 'cloud-done-outline', color: colors.success },
-  syncing: { name: 'cloud-outline', color: colors.info },
-  failed: { name: 'cloud-offline-outline', color: colors.error },
+  synced: { name: 'cloud-done-outline', color: 'success' },
+  syncing: { name: 'cloud-outline', color: 'info' },
+  failed: { name: 'cloud-offline-outline', color: 'error' },
 };
 
 const SyncStatus = () => {
+  const colors = useColors();
   const { t } = useTranslation();
   const format = useFormat();
   const { sync } = useServices();
@@ -27,7 +28,7 @@ const SyncStatus = () => {
     <Row
       isPlain
       testID="sync-status"
-      leading={<Icon {...ICONS[status]} />}
+      leading={<Icon name={ICONS[status].name} color={colors[ICONS[status].color]} />}
       title={t(`settings.sync.states.${status}`)}
       trailing={
         <IconButton

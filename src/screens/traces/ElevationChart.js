@@ -2,9 +2,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
-import { useAsyncRead } from '../../components/use-async-read.js';
-import { colors, space } from '../../config/theme.js';
+import { useRead } from '../../components/use-read.js';
+import { space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { elevationExtent, samplesWithin } from '../../rules/track/drawing.js';
 import { keptRange } from '../../rules/track/ranges.js';
@@ -15,12 +16,13 @@ const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A trace's elevation by distance. With `onPick`, a drag or a screen reader picks a sample. */
 const ElevationChart = ({ trace, picked, onPick, height }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { review } = useServices();
   const format = useFormat();
-  const { data: profile, error } = useAsyncRead(
+  const { data: profile, error } = useRead(
+    ['profile', trace.trackKey, trace.storedPointCount],
     () => review.readProfile(trace),
-    [trace.trackKey, trace.storedPointCount],
   );
   const { fromSeq, toSeq } = keptRange(trace);
   const kept = useMemo(
@@ -79,7 +81,7 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
     >
       <AppText
         variant="secondary"
-        color={picked && colors.cream}
+        color={picked && colors.accent}
         numberOfLines={1}
         adjustsFontSizeToFit
         style={styles.caption}

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Path, Svg } from 'react-native-svg';
-import { colors, mapColors } from '../../config/theme.js';
+import { mapColors } from '../../config/theme.js';
+import { useColors } from '../../context/ThemeContext.js';
 import { createChartLayout } from '../../rules/track/drawing.js';
 import Scrubber from './Scrubber.js';
 
@@ -11,6 +12,7 @@ const ROUND_LINE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'roun
 
 /** The whole `profile` as a faint line, with its `kept` samples filled in. A drag picks one. */
 const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
+  const colors = useColors();
   const [width, setWidth] = useState(0);
 
   const layout = useMemo(
@@ -29,12 +31,17 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
         {kept.length > 0 && (
           <>
             <Path d={layout.areaPath(kept)} fill={colors.selectedFill} />
-            <Path d={layout.linePath(kept)} stroke={colors.cream} strokeWidth={2} {...ROUND_LINE} />
+            <Path
+              d={layout.linePath(kept)}
+              stroke={colors.accent}
+              strokeWidth={2}
+              {...ROUND_LINE}
+            />
           </>
         )}
       </>
     ),
-    [layout, profile, kept],
+    [layout, profile, kept, colors],
   );
   const [x, y] = picked ? layout.placeOf(picked) : [];
 

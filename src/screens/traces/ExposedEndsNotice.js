@@ -2,10 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Chip from '../../components/Chip.js';
-import { colors, space } from '../../config/theme.js';
+import { space } from '../../config/theme.js';
+import { useColors } from '../../context/ThemeContext.js';
 
 /** Tells a user with no zones what an upload of `traces` gives away, and offers the remedy. */
 const ExposedEndsNotice = ({ traces, protection }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   return (
     <View style={styles.notice}>

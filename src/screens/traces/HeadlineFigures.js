@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import StatTile from '../../components/StatTile.js';
 import Wrap from '../../components/Wrap.js';
-import { colors } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 
 const HeadlineFigures = ({ figures }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const tiles = [
@@ -22,8 +22,8 @@ const HeadlineFigures = ({ figures }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { minWidth: '28%', padding: 0, backgroundColor: colors.transparent },
-});
+}));
 
 export default HeadlineFigures;

@@ -1,14 +1,14 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner.js';
 import MarkerSheet from '../../components/MarkerSheet.js';
 import Screen from '../../components/Screen.js';
-import { useAsyncRead } from '../../components/use-async-read.js';
+import { useRead } from '../../components/use-read.js';
 import { column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
+import { TOPICS } from '../../rules/topics.js';
 import DetailsForm from './detail/DetailsForm.js';
 import MarkersCard from './detail/MarkersCard.js';
 import RenameButton from './detail/RenameButton.js';
@@ -27,17 +27,12 @@ const TraceDetail = ({ trace }) => {
   const { t } = useTranslation();
   const services = useServices();
   const format = useFormat();
-  const isFocused = useIsFocused();
   const isCramped = useIsCramped();
   const protection = useEndProtection();
   const detailsForm = useRef(null);
   const [editedMarker, setEditedMarker] = useState(null);
   const cut = useCut(trace);
-  // Not on every change of the trace: each typed letter is one, and markers can number thousands.
-  const markers = useAsyncRead(
-    () => services.markers.list(trace.id),
-    [trace.trackKey, editedMarker, isFocused],
-  );
+  const markers = useRead(TOPICS.markers(trace.id), () => services.markers.list(trace.id));
 
   const isUploaded = trace.remoteId !== null;
   const trimmedCount = trace.storedPointCount - trace.pointCount;

@@ -3,15 +3,15 @@ import EmptyState from '../../components/EmptyState.js';
 import ErrorState from '../../components/ErrorState.js';
 import LoadingState from '../../components/LoadingState.js';
 import Screen from '../../components/Screen.js';
-import { useAsyncRead } from '../../components/use-async-read.js';
-import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { useRead } from '../../components/use-read.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { TOPICS } from '../../rules/topics.js';
 
 /** Keeps a stored trace current for `children(trace)`, or says why there is none. */
 const TraceGate = ({ traceId, children }) => {
   const { t } = useTranslation();
   const { traces } = useServices();
-  const revision = useAppStore('traces', (state) => state.revision);
-  const { data, error, reload } = useAsyncRead(() => traces.get(traceId), [traceId, revision]);
+  const { data, error, reload } = useRead(TOPICS.trace(traceId), () => traces.get(traceId));
 
   if (data) return children(data);
   return (

@@ -1,16 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Screen from '../../components/Screen.js';
-import { useAsyncRead } from '../../components/use-async-read.js';
+import { useRead } from '../../components/use-read.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useDiscardQuestion } from '../../components/use-discard-question.js';
-import { colors, column, space } from '../../config/theme.js';
+import { column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 import { keptRange, rangeLength, wholeRange } from '../../rules/track/ranges.js';
 import { withEndAt, withStartAt } from '../../rules/track/trim.js';
 import ElevationChart from './ElevationChart.js';
@@ -25,6 +26,7 @@ const CHART_HEIGHT = 56;
 const MIN_HEIGHT_FOR_CHART = 720;
 
 const TraceTrim = ({ trace }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { review, traces } = useServices();
   const format = useFormat();
@@ -35,7 +37,9 @@ const TraceTrim = ({ trace }) => {
   const lastSeq = whole.toSeq;
   const preview = { ...trace, trim: range };
   const { data: cut } = useCut(preview);
-  const untrimmed = useAsyncRead(() => review.readFigures(trace, whole), [trace.trackKey]);
+  const untrimmed = useRead(['figures', trace.trackKey, whole], () =>
+    review.readFigures(trace, whole),
+  );
 
   const { discardDialog, leave } = useDiscardQuestion(!shallow(range, keptRange(trace)), {
     message: t('traces.trim.unsaved'),
@@ -105,11 +109,11 @@ const TraceTrimScreen = ({ route }) => (
   </TraceGate>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   content: { justifyContent: 'flex-end' },
   map: { flex: 1 },
   panel: { flexGrow: 0, maxHeight: '60%', backgroundColor: colors.card },
   controls: { ...column, gap: space.sm, padding: space.md, paddingTop: 12 },
-});
+}));
 
 export default TraceTrimScreen;

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import ProgressBar from '../../components/ProgressBar.js';
-import { colors, space } from '../../config/theme.js';
+import { space } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 
 /** The step that a trace's upload is at, with a bar for the steps that can be measured. */
 const UploadProgress = ({ traceId }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const progress = useAppStore('uploader', (state) => state.progress[traceId]);
   if (!progress) return null;
@@ -17,7 +19,7 @@ const UploadProgress = ({ traceId }) => {
   }
   return (
     <View accessible role="progressbar" aria-label={label} style={styles.step}>
-      <ActivityIndicator aria-hidden color={colors.cream} />
+      <ActivityIndicator aria-hidden color={colors.accent} />
       <AppText variant="secondary" style={styles.label}>
         {label}
       </AppText>

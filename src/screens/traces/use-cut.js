@@ -12,8 +12,8 @@ export const useCut = (trace) => {
   const secret = useAppStore('preferences', (state) => state.publishingSecret);
   const kept = keptRange(trace);
 
-  return usePacedRead(async () => {
+  return usePacedRead(['cut', trace.trackKey, kept, zones, secret], async () => {
     const { ends, ...figures } = await review.readFigures(trace, kept);
     return { trace, plan: await publishing.plan(trace), ends, figures };
-  }, [trace.trackKey, kept.fromSeq, kept.toSeq, zones, secret]);
+  });
 };

@@ -1,14 +1,14 @@
+import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
-import { useAsyncRead } from '../../components/use-async-read.js';
+import { useRead } from '../../components/use-read.js';
 
 /**
- * `useAsyncRead` for inputs that follow a finger: it waits for one read to end before it starts
- * the next, and skips the values in between, so reads never pile up behind a drag.
+ * `useRead` for a key that follows a finger: it waits for one read to end before it starts the
+ * next, and skips the values in between, so reads never pile up behind a drag.
  */
-export const usePacedRead = (read, inputs) => {
-  const [pacedInputs, setPacedInputs] = useState(inputs);
-  const result = useAsyncRead(read, pacedInputs);
-  if (!result.isLoading && !shallow(pacedInputs, inputs)) setPacedInputs(inputs);
+export const usePacedRead = (key, read) => {
+  const [paced, setPaced] = useState({ key, read });
+  const result = useRead(paced.key, paced.read);
+  if (!result.isLoading && hashKey(paced.key) !== hashKey(key)) setPaced({ key, read });
   return result;
 };

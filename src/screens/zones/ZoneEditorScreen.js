@@ -5,7 +5,7 @@ import {
 } from '@treadline/contract/zone.js';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import Button from '../../components/Button.js';
 import KeyboardScroll from '../../components/KeyboardScroll.js';
@@ -15,8 +15,9 @@ import SwitchRow from '../../components/SwitchRow.js';
 import TextField from '../../components/TextField.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useDiscardQuestion } from '../../components/use-discard-question.js';
-import { colors, column, space } from '../../config/theme.js';
+import { column, space } from '../../config/theme.js';
 import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 import { AppError } from '../../rules/app-error.js';
 import { useEraseOffer } from './use-erase-offer.js';
 import { isPlaced, useZoneDraft } from './use-zone-draft.js';
@@ -35,6 +36,7 @@ const firstFreeName = (t, zones) => {
 };
 
 const ZoneEditorScreen = ({ route: { params = {} } }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
   const toast = useToast();
@@ -117,10 +119,10 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   map: { flexGrow: 1, flexBasis: '45%' },
   card: { flexGrow: 0, backgroundColor: colors.card },
   fields: { ...column, padding: space.md, gap: space.md },
-});
+}));
 
 export default ZoneEditorScreen;

@@ -1,12 +1,13 @@
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import IconButton from '../../components/IconButton.js';
 import BaseMap from '../../components/map/BaseMap.js';
 import { dotOverlay, zonesOverlay } from '../../components/map/overlays.js';
-import { colors, mapColors, radii, shadows, space } from '../../config/theme.js';
+import { mapColors, radii, shadows, space } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
+import { themedStyles } from '../../context/ThemeContext.js';
 import { publishingCircle } from '../../rules/publishing-circle.js';
 import { isPlaced } from './use-zone-draft.js';
 
@@ -43,6 +44,7 @@ const useOverlays = (draft) => {
 };
 
 const ZoneMap = ({ draft, camera, isLocating, onMove, onMoveToUser, style }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const overlays = useOverlays(draft);
   const viewCentre = useRef(null);
@@ -93,7 +95,7 @@ const ZoneMap = ({ draft, camera, isLocating, onMove, onMoveToUser, style }) => 
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { overflow: 'hidden' },
   hintArea: {
     position: 'absolute',
@@ -114,6 +116,6 @@ const styles = StyleSheet.create({
     ...shadows.floating,
   },
   buttons: { position: 'absolute', right: space.sm, bottom: space.sm, gap: space.sm },
-});
+}));
 
 export default ZoneMap;

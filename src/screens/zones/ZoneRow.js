@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
 import Row from '../../components/Row.js';
 import StatusChip from '../../components/StatusChip.js';
-import { colors } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
+import { useColors } from '../../context/ThemeContext.js';
 
 const ZoneRow = ({ zone, name, onEdit, onDelete }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -17,10 +17,18 @@ const LOGIN_PAGE_ERRORS = {
   failed: 'auth.failed',
 };
 
-export const createAuth = (parts) => {
-  const { config, authorize, transport, crashReports, beforeOwnerChange } = parts;
+/** Who is signed in, and who owns the data on show. The owner outlasts a rejected token. */
+export const createAuth = ({
+  config,
+  authorize,
+  transport,
+  keyValue,
+  secrets,
+  crashReports,
+  beforeOwnerChange,
+}) => {
   const state = createStore(() => ({ status: 'loading', account: null, ownerId: null }));
-  const storage = createSessionStorage(parts);
+  const storage = createSessionStorage({ keyValue, secrets });
   // Guards storage and state together, so that nobody reads one user's tokens as another's.
   const mutex = new Mutex();
   let signingIn = null;
@@ -32,7 +40,6 @@ export const createAuth = (parts) => {
 
   const start = () =>
     mutex.runExclusive(async () => {
-      if (state.getState().status !== 'loading') return;
       const record = await storage.readRecord();
       if (!record.account) await storage.removeTokens();
       publish(record);
@@ -55,11 +62,9 @@ export const createAuth = (parts) => {
       publish(record);
     });
 
-  const withTokens = async (ownerId, send) => {
+  const withTokens = async (send) => {
     const { account, tokens } = await readSession();
-    if (!account || (ownerId !== undefined && ownerId !== account.userId)) {
-      throw new AppError('network.unauthorized');
-    }
+    if (!account) throw new AppError('network.unauthorized');
     try {
       return await send(tokens);
     } catch (error) {
@@ -81,7 +86,7 @@ export const createAuth = (parts) => {
 
   const signIn = async () => {
     const { userId, displayName, ...tokens } = await obtainGrant();
-    await beforeOwnerChange(userId);
+    if (userId !== state.getState().ownerId) await beforeOwnerChange();
     const account = { userId, displayName, signedInAt: new Date().toISOString() };
     // Ended first, so that a kill halfway cannot leave the old account with the new tokens.
     if (state.getState().account) await expire(state.getState().account);
@@ -96,7 +101,7 @@ export const createAuth = (parts) => {
   const getToken = async () => (await readSession()).tokens?.accessToken ?? null;
 
   const signOutLocally = async () => {
-    await beforeOwnerChange(null);
+    await beforeOwnerChange();
     await mutex.runExclusive(async () => {
       await storage.writeRecord({ account: null, ownerId: null });
       await storage.removeTokens();

@@ -1,15 +1,15 @@
 /**
- * Calls the backend as the signed-in user. With the option `ownerId`, a call goes out only while
- * that user is the one signed in, so that slow work never ends up in the next user's account.
+ * Calls the backend as the account's owner. Every call ends with the account's `signal`, so slow
+ * work never goes out with the next user's tokens.
  */
-export const createBackendClient = ({ auth, transport }) => {
-  const authorized = ({ ownerId, withOsmToken, ...options }, send) =>
-    auth.withTokens(ownerId, ({ accessToken, osmToken }) => {
+export const createBackendClient = ({ signal, auth, transport }) => {
+  const authorized = ({ withOsmToken, signal: callSignal, ...options }, send) =>
+    auth.withTokens(({ accessToken, osmToken }) => {
       const headers = {
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
         ...(withOsmToken && osmToken && { 'X-OSM-Token': osmToken }),
       };
-      return send({ ...options, headers });
+      return send({ ...options, headers, signals: callSignal ? [signal, callSignal] : [signal] });
     });
 
   return {

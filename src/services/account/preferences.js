@@ -34,11 +34,16 @@ const reuseUnchanged = (next, previous) => {
   };
 };
 
-/** The current owner's settings and zones. A change shows only once it has been saved. */
-export const createPreferences = ({ auth, replicas, keyValue, randomUUID, onEdit }) => {
+/** The owner's settings and zones. A change shows only once it has been saved. */
+export const createPreferences = ({
+  replica: stored,
+  keyValue,
+  randomUUID,
+  onEdit,
+  reportError,
+}) => {
   const state = createStore(() => NOT_LOADED);
   const views = new WeakMap();
-  const currentOwnerId = () => auth.state.getState().ownerId;
 
   const viewOf = (replica) => {
     if (!views.has(replica)) {
@@ -48,28 +53,18 @@ export const createPreferences = ({ auth, replicas, keyValue, randomUUID, onEdit
     return views.get(replica);
   };
 
-  const publish = () => {
-    const replica = replicas.loaded.getState()[currentOwnerId()];
-    state.setState(replica ? viewOf(replica) : NOT_LOADED, true);
-  };
+  stored.loaded.subscribe((replica) => state.setState(viewOf(replica), true));
 
-  const reload = async () => {
-    const ownerId = currentOwnerId();
-    publish();
-    if (ownerId === null) return;
-    await replicas.read(ownerId).catch((error) => {
-      if (ownerId === currentOwnerId()) state.setState({ error });
+  /** A failure is shown, and does not hold up the launch. */
+  const start = () =>
+    stored.read().catch((error) => {
+      reportError(error);
+      state.setState({ error });
     });
-  };
-
-  replicas.loaded.subscribe(publish);
-  auth.state.subscribe(reload);
 
   /** `chooseValues` runs in turn with other edits and syncs, on the newest view. */
   const edit = async (chooseValues) => {
-    const ownerId = currentOwnerId();
-    if (ownerId === null) throw new AppError('network.unauthorized');
-    const saved = await replicas.update(ownerId, (replica) =>
+    const saved = await stored.update((replica) =>
       editReplica(replica, chooseValues(viewOf(replica)), Date.now()),
     );
     onEdit();
@@ -92,8 +87,8 @@ export const createPreferences = ({ auth, replicas, keyValue, randomUUID, onEdit
 
   return {
     state,
-    start: reload,
-    load: async (ownerId) => viewOf(await replicas.read(ownerId)),
+    start,
+    load: async () => viewOf(await stored.read()),
     changeSettings: async (patch) => {
       await edit(() => check(settingsPatchSchema, patch));
     },

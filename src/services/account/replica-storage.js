@@ -1,52 +1,53 @@
 import { Mutex } from 'async-mutex';
+import { ZodError } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { AppError } from '../../rules/app-error.js';
+import { AppError, failingAs } from '../../rules/app-error.js';
 import { createReplica, parseReplica } from '../../rules/replica.js';
 
-const storageKey = (ownerId) => `treadline.preferences.${ownerId}`;
+const parseStored = (text) => {
+  try {
+    return parseReplica(text);
+  } catch (error) {
+    const isDamaged = error instanceof SyntaxError || error instanceof ZodError;
+    throw isDamaged ? new AppError('zones.unreadable') : error;
+  }
+};
 
-/** Each owner's replica, read once. `loaded` maps owner ids to what is safely on disk. */
-export const createReplicaStorage = ({ keyValue, randomUUID }) => {
-  const loaded = createStore(() => ({}));
+/** The owner's replica, read once. `loaded` holds what is safely on disk, or null before that. */
+export const createReplicaStorage = ({ ownerId, signal, keyValue, randomUUID }) => {
+  const key = `treadline.preferences.${ownerId}`;
+  const loaded = createStore(() => null);
   const mutex = new Mutex();
+  const readText = failingAs('zones.unreadable', () => keyValue.getItem(key));
+  const writeText = failingAs('settings.saveFailed', (...entry) => keyValue.setItem(...entry));
 
-  const load = async (ownerId) => {
-    if (loaded.getState()[ownerId]) return loaded.getState()[ownerId];
-    let replica;
-    try {
-      const text = await keyValue.getItem(storageKey(ownerId));
-      replica = text === null ? createReplica(randomUUID()) : parseReplica(text);
-    } catch {
-      // The cause is left out because a parse error can quote a zone's position.
-      throw new AppError('zones.unreadable');
+  const load = async () => {
+    if (!loaded.getState()) {
+      const text = await readText();
+      loaded.setState(text === null ? createReplica(randomUUID()) : parseStored(text), true);
     }
-    loaded.setState({ [ownerId]: replica });
-    return replica;
+    return loaded.getState();
   };
 
-  const save = async (ownerId, replica) => {
-    try {
-      await keyValue.setItem(storageKey(ownerId), JSON.stringify(replica));
-    } catch (cause) {
-      throw new AppError('settings.saveFailed', {}, { cause });
-    }
-    loaded.setState({ [ownerId]: replica });
+  const save = async (replica) => {
+    // The owner may have signed in again, and that account's copy is the newer one.
+    if (signal.aborted) throw new AppError('network.cancelled');
+    await writeText(key, JSON.stringify(replica));
+    loaded.setState(replica, true);
     return replica;
   };
 
   return {
     loaded,
-    read: async (ownerId) => loaded.getState()[ownerId] ?? mutex.runExclusive(() => load(ownerId)),
-    update: (ownerId, change) =>
-      mutex.runExclusive(async () => save(ownerId, change(await load(ownerId)))),
+    read: async () => loaded.getState() ?? mutex.runExclusive(load),
+    update: (change) => mutex.runExclusive(async () => save(change(await load()))),
 
     /** Moves an unreadable replica to another key, and puts `fill(a new replica)` in its place. */
-    replaceUnreadable: (ownerId, fill) =>
+    replaceUnreadable: (fill) =>
       mutex.runExclusive(async () => {
-        if (await load(ownerId).catch(() => null)) return;
-        const key = storageKey(ownerId);
-        await keyValue.setItem(`${key}.unreadable`, await keyValue.getItem(key));
-        await save(ownerId, fill(createReplica(randomUUID())));
+        if (await load().catch(() => null)) return;
+        await writeText(`${key}.unreadable`, await readText());
+        await save(fill(createReplica(randomUUID())));
       }),
   };
 };

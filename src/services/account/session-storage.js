@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AppError } from '../../rules/app-error.js';
+import { failingAs } from '../../rules/app-error.js';
 
 const RECORD_KEY = 'treadline.account';
 const ACCESS_TOKEN_KEY = 'treadline.accessToken';
@@ -21,16 +21,6 @@ const parseRecord = (text) => {
     return { ownerId: null, account: null };
   }
 };
-
-const failingAs =
-  (code, work) =>
-  async (...args) => {
-    try {
-      return await work(...args);
-    } catch (cause) {
-      throw new AppError(code, {}, { cause });
-    }
-  };
 
 /**
  * Who is signed in is kept apart from their tokens, so a locked keychain signs nobody out. That

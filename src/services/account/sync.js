@@ -22,97 +22,76 @@ const explainRefusal = (error) =>
     ? new AppError('zones.tooMany', { limit: MAX_ZONES })
     : error;
 
-/** One sign-in's round trips, one at a time, so that a slow one never holds up the next account. */
-const createLane = (ownerId) => ({ ownerId, mutex: new Mutex(), waiting: null });
-
-/** Keeps the current owner's replica in step with the backend. */
-export const createSync = ({ auth, backend, replicas, appState }) => {
+/** Keeps the owner's replica in step with the backend, one round trip at a time. */
+export const createSync = ({ signal, auth, backend, replica, appState, reportError }) => {
   const state = createStore(() => ({ isSyncing: false, error: null, ...describeReplica(null) }));
-  let lane = createLane(null);
+  const queue = new Mutex();
+  let waiting = null;
 
-  const publish = () => state.setState(describeReplica(replicas.loaded.getState()[lane.ownerId]));
-
-  const exchange = async (ownerId, changes) => {
+  const exchange = async (changes) => {
     const reply = changes
-      ? await backend.request('PUT', '/sync', { ownerId, body: changes })
-      : await backend.request('GET', '/sync', { ownerId });
+      ? await backend.request('PUT', '/sync', { body: changes })
+      : await backend.request('GET', '/sync');
     const { data, error } = syncReplySchema.safeParse(reply);
     if (error) throw new AppError('network.garbled');
     return data;
   };
 
-  const roundTrip = async (ownLane) => {
-    const { ownerId } = ownLane;
-    const sent = await replicas.read(ownerId);
-    const reply = await exchange(ownerId, pendingChanges(sent, Date.now()));
-    // A later sign-in may have a newer reply already. Sending these edits again does no harm.
-    if (ownLane !== lane) throw new AppError('network.cancelled');
-    await replicas.update(ownerId, (now) => acceptReply(now, reply, sent.serial, Date.now()));
-  };
-
-  const runIn = async (ownLane) => {
-    const report = (patch) => ownLane === lane && state.setState(patch);
-    ownLane.waiting = null;
-    report({ isSyncing: true });
+  const roundTrip = async () => {
+    waiting = null;
+    state.setState({ isSyncing: true });
     try {
-      await roundTrip(ownLane);
-      report({ isSyncing: false, error: null });
+      const sent = await replica.read();
+      const reply = await exchange(pendingChanges(sent, Date.now()));
+      await replica.update((now) => acceptReply(now, reply, sent.serial, Date.now()));
+      state.setState({ isSyncing: false, error: null });
     } catch (cause) {
       const error = explainRefusal(cause);
-      report({ isSyncing: false, error });
+      state.setState({ isSyncing: false, error });
       throw error;
     }
   };
 
   /** Resolves after a round trip that began after the call. Callers share one that is waiting. */
-  const syncNow = async () => {
-    if (lane.ownerId === null) throw new AppError('network.unauthorized');
-    const ownLane = lane;
-    ownLane.waiting ??= ownLane.mutex.runExclusive(() => runIn(ownLane));
-    return ownLane.waiting;
-  };
+  const syncNow = () => (waiting ??= queue.runExclusive(roundTrip));
 
   const syncInBackground = () => {
     // A failure is in the state, and the edits wait for the next change or launch.
-    syncNow().catch(() => {});
+    syncNow().catch(reportError);
   };
 
-  replicas.loaded.subscribe(publish);
-  auth.state.subscribe(({ account }) => {
-    lane = createLane(account?.userId ?? null);
-    state.setState({ isSyncing: false, error: null });
-    publish();
+  const start = () => {
+    const stops = [
+      // A phone keeps an app alive for days, so coming back to it counts as a launch.
+      appState.subscribe((isForeground) => isForeground && syncInBackground()),
+      auth.state.subscribe(({ account }) => account && syncInBackground()),
+    ];
+    signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
     syncInBackground();
-  });
+  };
 
-  let unsubscribe = null;
+  replica.loaded.subscribe((saved) => state.setState(describeReplica(saved)));
 
   return {
     state,
+    start,
     syncNow,
     syncInBackground,
-    // A phone keeps an app alive for days, so coming back to it counts as a launch.
-    start: () => {
-      unsubscribe ??= appState.subscribe((isForeground) => isForeground && syncInBackground());
-    },
-    eraseServerCopy: () => {
-      const { ownerId, mutex } = lane;
-      return mutex.runExclusive(async () => {
-        await backend.request('DELETE', '/account', { ownerId });
-        if (replicas.loaded.getState()[ownerId]) await replicas.update(ownerId, withholdPending);
+    deleteServerData: async () => {
+      await queue.runExclusive(async () => {
+        await backend.request('DELETE', '/account');
+        if (replica.loaded.getState()) await replica.update(withholdPending);
       });
+      await auth.signOutLocally();
     },
     resendLocalOnly: async () => {
-      await replicas.update(lane.ownerId, (replica) => queueLocalOnlyItems(replica, Date.now()));
+      await replica.update((now) => queueLocalOnlyItems(now, Date.now()));
       await syncNow();
     },
     /** The user's way out when the phone's copy is damaged for good. */
     restoreFromServer: async () => {
-      const { ownerId } = lane;
-      const reply = await exchange(ownerId, null);
-      await replicas.replaceUnreadable(ownerId, (fresh) =>
-        acceptReply(fresh, reply, 0, Date.now()),
-      );
+      const reply = await exchange(null);
+      await replica.replaceUnreadable((fresh) => acceptReply(fresh, reply, 0, Date.now()));
       state.setState({ error: null });
     },
   };

@@ -22,11 +22,11 @@ const readReply = ({ status, body }) => {
 };
 
 /**
- * Runs `send(signal, allowMs)` until it answers, its time runs out or the caller aborts.
+ * Runs `send(signal, allowMs)` until it answers, its time runs out or one of `signals` aborts.
  * `allowMs` starts the wait again.
  */
-const withDeadline = async ({ timeoutMs, signal }, send) => {
-  if (signal?.aborted) throw new AppError('network.cancelled');
+const withDeadline = async ({ timeoutMs, signals = [] }, send) => {
+  if (signals.some((signal) => signal.aborted)) throw new AppError('network.cancelled');
   const controller = new AbortController();
   let timer;
   let cancel;
@@ -42,7 +42,7 @@ const withDeadline = async ({ timeoutMs, signal }, send) => {
         if (!isOver) timer = setTimeout(() => giveUp(new AppError('network.timeout')), waitMs);
       };
       cancel = () => giveUp(new AppError('network.cancelled'));
-      signal?.addEventListener('abort', cancel);
+      for (const signal of signals) signal.addEventListener('abort', cancel);
       allowMs(timeoutMs);
       // The cause is left out because it can quote the address, and so a bounding box.
       send(controller.signal, allowMs).then(resolve, () => reject(new AppError('network.offline')));
@@ -50,14 +50,18 @@ const withDeadline = async ({ timeoutMs, signal }, send) => {
   } finally {
     isOver = true;
     clearTimeout(timer);
-    signal?.removeEventListener('abort', cancel);
+    for (const signal of signals) signal.removeEventListener('abort', cancel);
   }
 };
 
 /** Talks to the backend, knowing nothing of sessions. Every failure is a `network.*` AppError. */
 export const createTransport = ({ config, fetch, files }) => ({
-  request: async (method, path, { body, headers, signal, timeoutMs = REQUEST_TIMEOUT_MS } = {}) => {
-    const reply = await withDeadline({ timeoutMs, signal }, async (ownSignal) => {
+  request: async (
+    method,
+    path,
+    { body, headers, signals, timeoutMs = REQUEST_TIMEOUT_MS } = {},
+  ) => {
+    const reply = await withDeadline({ timeoutMs, signals }, async (ownSignal) => {
       const response = await fetch(`${config.backendUrl}${path}`, {
         method,
         headers: { ...(body && { 'Content-Type': 'application/json' }), ...headers },
@@ -69,8 +73,8 @@ export const createTransport = ({ config, fetch, files }) => ({
     return readReply(reply);
   },
 
-  sendFile: async (path, file, { parameters, headers, onProgress, signal } = {}) => {
-    const deadline = { timeoutMs: UPLOAD_SILENCE_MS, signal };
+  sendFile: async (path, file, { parameters, headers, onProgress, signals } = {}) => {
+    const deadline = { timeoutMs: UPLOAD_SILENCE_MS, signals };
     const reply = await withDeadline(deadline, async (ownSignal, allowMs) =>
       files.upload(file, `${config.backendUrl}${path}`, {
         fieldName: 'file',

@@ -5,7 +5,6 @@ import { createBackupExtension } from '../../rules/gpx/backup-format.js';
 import { gpxFileName } from '../../rules/gpx/file-name.js';
 import { wholeRange } from '../../rules/track/ranges.js';
 import { pageThrough } from '../traces/page-through.js';
-import { createPacer } from './pacer.js';
 
 const ZIP_MIME_TYPE = 'application/zip';
 const DEFLATE_BYTES = 16 * 1024;
@@ -47,19 +46,18 @@ const createZipWriter = (append, pause) => {
 };
 
 /** Shares every finished trace, uncut, as one zip of GPX files. The importer restores it. */
-export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) => {
-  const readContents = async (trace, ownerId) => ({
+export const createBackup = ({ traces, markers, phoneFiles, traceToGpx, startPacing }) => {
+  const readContents = async (trace) => ({
     ranges: [wholeRange(trace)],
     name: trace.name,
     description: trace.description,
     markers: await markers.list(trace.id),
-    extension: createBackupExtension(trace, ownerId),
+    extension: createBackupExtension(trace, trace.ownerId),
   });
 
   /** Resolves to `{ traceCount }` once the share sheet has closed. */
   const exportAll = async ({ onProgress, signal } = {}) => {
-    const { ownerId } = auth.state.getState();
-    const pace = createPacer({ onProgress, signal });
+    const pace = startPacing({ onProgress, signal });
     let totalPoints = 0;
     for await (const trace of pageThrough(traces.list)) {
       totalPoints += trace.storedPointCount;
@@ -70,7 +68,7 @@ export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) 
     let traceCount = 0;
     let writtenPoints = 0;
     const writeEntry = async (zip, trace) => {
-      const contents = await readContents(trace, ownerId);
+      const contents = await readContents(trace);
       const earlierPoints = writtenPoints;
       traceCount += 1;
       // Traces may share a name; the number keeps their files apart.
@@ -86,8 +84,6 @@ export const createBackup = ({ auth, traces, markers, phoneFiles, traceToGpx }) 
     const file = await phoneFiles.write(name, async (append) => {
       const zip = createZipWriter(append, () => pace(Math.min(1, writtenPoints / totalPoints)));
       for await (const trace of pageThrough(traces.list)) await writeEntry(zip, trace);
-      // After a sign-out the list ends early, and the zip would pass for a whole backup.
-      if (auth.state.getState().ownerId !== ownerId) throw new AppError('files.accountChanged');
       await zip.end();
     });
     onProgress?.(1);

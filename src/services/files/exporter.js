@@ -1,7 +1,6 @@
 import { AppError } from '../../rules/app-error.js';
 import { gpxFileName } from '../../rules/gpx/file-name.js';
 import { GPX_MIME_TYPE } from '../../rules/gpx/writer.js';
-import { createPacer } from './pacer.js';
 
 /**
  * A name that came with an imported file was not written for publication: other apps put the time
@@ -18,7 +17,14 @@ const nothingLeftError = ({ zones }) => {
 };
 
 /** Writes the files that other people get to see, cut by today's zones and the trim. */
-export const createExporter = ({ preferences, sync, publishing, phoneFiles, traceToGpx }) => {
+export const createExporter = ({
+  preferences,
+  sync,
+  publishing,
+  phoneFiles,
+  traceToGpx,
+  startPacing,
+}) => {
   const planFor = async (trace) => {
     const plan = await publishing.plan(trace);
     if (plan.pointCount === 0) throw nothingLeftError(plan.withheld);
@@ -30,7 +36,7 @@ export const createExporter = ({ preferences, sync, publishing, phoneFiles, trac
     { ranges, pointCount, markers, name },
     { onProgress, signal } = {},
   ) => {
-    const pace = createPacer({ onProgress, signal });
+    const pace = startPacing({ onProgress, signal });
     const file = await phoneFiles.write(gpxFileName(name), (append) =>
       traceToGpx(trace, { ranges, name, markers }, async (text, writtenCount) => {
         await append(text);
@@ -47,13 +53,13 @@ export const createExporter = ({ preferences, sync, publishing, phoneFiles, trac
     try {
       await sync.syncNow();
     } catch (cause) {
-      throw new AppError('files.export.needsSync', {}, { cause });
+      throw cause instanceof AppError
+        ? new AppError('files.export.needsSync', {}, { cause })
+        : cause;
     }
   };
 
   return {
-    start: phoneFiles.clearLeftovers,
-
     /** The caller removes the file. It has no markers: OSM would only publish their notes. */
     writeForUpload: async (trace, pacing) =>
       write(trace, { ...(await planFor(trace)), markers: [], name: ownName(trace) }, pacing),

@@ -44,7 +44,7 @@ async function* readPages(source, reader, pace) {
  * Gives a function that stores one GPX file as one trace, whole or not at all. It resolves to
  * `{ trace, untimedCount, inZoneCount }`, or to null if the phone already has the trace.
  */
-export const createGpxToTrace = ({ auth, language, preferences, traces }) => {
+export const createGpxToTrace = ({ ownerId, language, preferences, traces }) => {
   const findCopy = async ({ id, contentHash }) =>
     (id && (await traces.get(id))) || (contentHash && traces.findByContentHash(contentHash));
 
@@ -54,7 +54,7 @@ export const createGpxToTrace = ({ auth, language, preferences, traces }) => {
     // An archive's checksum is known only at its end.
     for await (const { fraction } of source.readBytes()) await pace(fraction);
     const uploaded = { uploadState: 'uploaded', remoteId, remoteStatus, lastError: null };
-    await traces.update(copy.id, uploaded, copy.ownerId);
+    await traces.update(copy.id, uploaded);
   };
 
   /** An upload that was under way at backup time is not under way here. Retry is safe. */
@@ -67,8 +67,8 @@ export const createGpxToTrace = ({ auth, language, preferences, traces }) => {
         }
       : fields;
 
-  const store = async (source, draft, { ownerId, pace }) => {
-    const { zones } = await preferences.load(ownerId);
+  const store = async (source, draft, pace) => {
+    const { zones } = await preferences.load();
     const reader = createGpxReader();
     const { found } = reader;
     let intake = null;
@@ -89,18 +89,11 @@ export const createGpxToTrace = ({ auth, language, preferences, traces }) => {
     return { trace, untimedCount, inZoneCount: pointCount - untimedCount - trace.storedPointCount };
   };
 
-  return async (source, { ownerId, pace }) => {
-    // Storage follows whoever is signed in, and the zones in hand are this owner's.
-    const assertSameOwner = () => {
-      if (auth.state.getState().ownerId !== ownerId) throw new AppError('files.accountChanged');
-    };
-    const paceAsOwner = (fraction) => pace(fraction).then(assertSameOwner);
-
-    assertSameOwner();
+  return async (source, pace) => {
     const draft = traces.beginImport();
     let stored = null;
     try {
-      stored = await store(source, draft, { ownerId, pace: paceAsOwner });
+      stored = await store(source, draft, pace);
       return stored;
     } finally {
       if (!stored) await draft.abort();

@@ -1,20 +1,16 @@
 import { Mutex } from 'async-mutex';
 import { findGpxSources } from './gpx-sources.js';
-import { createGpxToTrace } from './gpx-to-trace.js';
-import { createPacer } from './pacer.js';
 
 /** A full disk or a sign-out would fail every file that follows, too. */
 const isFaultOfFile = (error) => /^files\.import\./.test(error?.code);
 
-/** Brings GPX files, plain or packed, and backups into the current owner's traces. */
-export const createImporter = (parts) => {
-  const { auth, phoneFiles } = parts;
-  const gpxToTrace = createGpxToTrace(parts);
+/** Brings GPX files, plain or packed, and backups into the owner's traces. */
+export const createImporter = ({ phoneFiles, gpxToTrace, startPacing }) => {
   // One at a time, or two imports of one file would each find no copy of it.
   const queue = new Mutex();
 
-  const importAll = async (file, { ownerId, onProgress, signal }) => {
-    const paceAll = createPacer({ onProgress, signal });
+  const importAll = async (file, { onProgress, signal } = {}) => {
+    const paceAll = startPacing({ onProgress, signal });
     const sources = await findGpxSources(file, paceAll);
     const totalBytes = sources.reduce((sum, source) => sum + source.packedBytes, 0) || 1;
     const result = { traces: [], duplicateCount: 0, untimedCount: 0, inZoneCount: 0, failures: [] };
@@ -23,7 +19,7 @@ export const createImporter = (parts) => {
     for (const source of sources) {
       const pace = (fraction) => paceAll((doneBytes + fraction * source.packedBytes) / totalBytes);
       try {
-        const stored = await gpxToTrace(source, { ownerId, pace });
+        const stored = await gpxToTrace(source, pace);
         if (stored) {
           result.traces.push(stored.trace);
           result.untimedCount += stored.untimedCount;
@@ -46,10 +42,7 @@ export const createImporter = (parts) => {
    * zip does not stop the rest, and is among the `failures` as `{ name, error }`. If every file is
    * bad, it rejects with the first one's error.
    */
-  const importFile = (file, { onProgress, signal } = {}) => {
-    const { ownerId } = auth.state.getState();
-    return queue.runExclusive(() => importAll(file, { ownerId, onProgress, signal }));
-  };
+  const importFile = (file, pacing) => queue.runExclusive(() => importAll(file, pacing));
 
   /** Resolves to null if the user picks nothing. Progress starts once they have picked. */
   const pickAndImport = ({ onProgress, signal } = {}) =>

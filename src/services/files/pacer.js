@@ -3,18 +3,21 @@ import { AppError } from '../../rules/app-error.js';
 const SLICE_MS = 25;
 
 /**
- * Keeps a long job from freezing the screen. Await the result between steps, with the fraction
- * done: once a slice of time is used up, it reports progress and lets the event loop run. A timer
- * costs a whole frame on a phone, so it is not set after every step. It also ends a job whose
- * signal has been aborted.
+ * Gives `startPacing({ onProgress, signal })`, which keeps a long job from freezing the screen.
+ * Await its result between steps, with the fraction done: once a slice of time is used up, it
+ * reports progress and lets the event loop run. A timer costs a whole frame on a phone, so it is
+ * not set after every step. It also ends a job that was cancelled, or whose account has closed.
  */
-export const createPacer = ({ onProgress, signal }) => {
-  let sliceStartMs = performance.now();
-  return async (fraction) => {
-    if (signal?.aborted) throw new AppError('files.cancelled');
-    if (performance.now() - sliceStartMs < SLICE_MS) return;
-    onProgress?.(fraction);
-    await new Promise((resolve) => setTimeout(resolve, 0));
-    sliceStartMs = performance.now();
+export const createPacing =
+  ({ signal: accountSignal }) =>
+  ({ onProgress, signal }) => {
+    let sliceStartMs = performance.now();
+    return async (fraction) => {
+      if (accountSignal.aborted) throw new AppError('files.accountChanged');
+      if (signal?.aborted) throw new AppError('files.cancelled');
+      if (performance.now() - sliceStartMs < SLICE_MS) return;
+      onProgress?.(fraction);
+      await new Promise((resolve) => setTimeout(resolve, 0));
+      sliceStartMs = performance.now();
+    };
   };
-};

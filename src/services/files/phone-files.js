@@ -1,13 +1,4 @@
-import { AppError } from '../../rules/app-error.js';
-
-/** Runs a call to the phone's file system, whose own errors mean nothing to a user. */
-const explainFailure = async (code, work) => {
-  try {
-    return await work();
-  } catch (cause) {
-    throw new AppError(code, {}, { cause });
-  }
-};
+import { failingAs } from '../../rules/app-error.js';
 
 /** A file that will not go must not fail the job that made it; the next launch clears it. */
 const tidyUp = async (work) => {
@@ -18,14 +9,12 @@ const tidyUp = async (work) => {
 
 /** Files on their way into or out of the app. No copy outlives its use. */
 export const createPhoneFiles = ({ files }) => {
-  let clearing = null;
-  const onDisk = (work) => explainFailure('files.export.cannotWrite', work);
+  const onDisk = failingAs('files.export.cannotWrite', (call) => call());
 
-  /** Removes what a killed process left. Only once: later, the files there are in use. */
-  const clearLeftovers = () => (clearing ??= tidyUp(() => files.clearTemporary()));
+  /** Removes what a killed process left. Only at launch: later, the files there are in use. */
+  const clearLeftovers = () => tidyUp(() => files.clearTemporary());
 
   const write = async (name, fill) => {
-    await clearLeftovers();
     const file = await onDisk(() => files.createTemporary(name));
     try {
       await fill((piece) => onDisk(() => file.append(piece)));
@@ -39,7 +28,7 @@ export const createPhoneFiles = ({ files }) => {
   /** Where the receiving app reads the file later, as on Android, the adapter keeps it for them. */
   const share = async (file, mimeType) => {
     try {
-      await explainFailure('files.export.cannotShare', () => files.share(file, { mimeType }));
+      await failingAs('files.export.cannotShare', files.share)(file, { mimeType });
     } finally {
       await tidyUp(() => file.remove());
     }
@@ -47,7 +36,7 @@ export const createPhoneFiles = ({ files }) => {
 
   /** Lets the user pick a file, and lends it to `work`. Resolves to null if they pick none. */
   const withPicked = async (work) => {
-    const reading = (call) => explainFailure('files.import.cannotRead', call);
+    const reading = failingAs('files.import.cannotRead', (call) => call());
     const file = await reading(() => files.pick());
     if (!file) return null;
     try {

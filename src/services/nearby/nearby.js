@@ -19,7 +19,7 @@ const firstPageCount = ({ area }) => PAGES_PER_LOAD + area.boxes.length - 1;
 const isShortOf = (pageCount, picture) => canGrow(picture) && picture.pageCount < pageCount;
 
 /** The public traces in one map view: that of the `viewer`, any value, who last called `show`. */
-export const createNearby = ({ auth, backend }) => {
+export const createNearby = ({ signal: accountSignal, backend, reportError }) => {
   const state = createStore(() => NOTHING_NEARBY);
   const cache = createPictureCache();
   // The load that is waiting, under way or failed: { picture, pageCount, controller, failedAtMs }.
@@ -51,6 +51,7 @@ export const createNearby = ({ auth, backend }) => {
       publish({ status: 'ready' });
     } catch (error) {
       if (signal.aborted) return;
+      reportError(error);
       job.failedAtMs = Date.now();
       publish({ status: 'failed', error });
     }
@@ -86,11 +87,7 @@ export const createNearby = ({ auth, backend }) => {
     publish(NOTHING_NEARBY);
   };
 
-  auth.state.subscribe(({ ownerId }, previous) => {
-    if (ownerId === previous.ownerId) return;
-    cache.clear();
-    reset();
-  });
+  accountSignal.addEventListener('abort', reset);
 
   return {
     state,

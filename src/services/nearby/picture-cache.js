@@ -35,9 +35,5 @@ export const createPictureCache = () => {
     newestFirst.find(({ area }) => boundsContain(area.bounds, viewBounds)) ??
     newestFirst.find(({ area }) => boundsOverlap(area.bounds, viewBounds));
 
-  const clear = () => {
-    newestFirst = [];
-  };
-
-  return { save, findFresh, findStandby, clear };
+  return { save, findFresh, findStandby };
 };

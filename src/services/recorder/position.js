@@ -76,8 +76,7 @@ export const createPosition = ({ location, appState, clock }) => {
     openSettings: () => location.openSettings(),
     start: async () => {
       // Access can be changed in the phone's settings at any time.
-      if (!isStarted)
-        appState.subscribe((isForeground) => (isForeground ? refreshAccess() : updateWatch()));
+      appState.subscribe((isForeground) => (isForeground ? refreshAccess() : updateWatch()));
       isStarted = true;
       await refreshAccess();
     },

@@ -5,9 +5,6 @@ import { isBackgroundGap } from '../../rules/recording/live-reading.js';
 import { createSteadyClock } from '../../rules/recording/steady-clock.js';
 import { MIN_TRACE_POINTS } from '../../rules/track/ranges.js';
 import { selectActiveTrace } from '../storage/trace-table.js';
-import { createGpsSwitch } from './gps-switch.js';
-import { insertMarkerHere } from './new-marker.js';
-import { insertNewTrace } from './new-trace.js';
 import { openRecording } from './recording.js';
 
 const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: null };
@@ -21,12 +18,22 @@ const HANDOVER_MS = 1500;
  * The recording states. Taps, fixes and changes of access all wait in one queue, each stamped with
  * the time at which it happened rather than the time of its turn.
  */
-export const createRecorder = (parts) => {
-  const { storage, position, appState, clock } = parts;
+export const createRecorder = ({
+  ownerId,
+  signal,
+  storage,
+  preferences,
+  position,
+  appState,
+  clock,
+  reportError,
+  gps,
+  insertNewTrace,
+  insertMarkerHere,
+}) => {
   const state = createStore(() => IDLE);
   const queue = new Mutex();
   const steadyClock = createSteadyClock(clock);
-  const gps = createGpsSwitch(parts);
   let isRestored = false;
   let recording = null;
   /** Only Record and Resume set this, so an active trace without it has outlived its process. */
@@ -53,18 +60,19 @@ export const createRecorder = (parts) => {
   const save = () =>
     recording
       .save(() => ({ state: status(), killedAtMs: notice?.stoppedAtMs ?? null }))
-      .catch(() => {});
+      .catch(reportError);
 
   const onSilence = (silence) => {
     if (!isBackgroundGap(silence, absence)) return;
     notice = { kind: 'backgroundGap', gapS: Math.round((silence.toMs - silence.fromMs) / 1000) };
   };
 
-  const open = (trace) => openRecording({ ...parts, steadyClock, onSilence }, trace);
+  const open = (trace) =>
+    openRecording({ storage, preferences, clock, steadyClock, onSilence }, trace);
 
   const restore = async () => {
     await gps.turnOff();
-    const trace = await storage.read(selectActiveTrace);
+    const trace = await storage.read((sql) => selectActiveTrace(sql, ownerId));
     recording = trace && (await open(trace));
     isRestored = true;
     if (!trace) return;
@@ -101,14 +109,15 @@ export const createRecorder = (parts) => {
     isRunning = false;
     recording.stopListening(atMs);
     const waiting = clock.sleep(HANDOVER_MS).then(() => {
-      if (handover === waiting) handover = null;
+      if (handover !== waiting) return undefined;
+      handover = null;
       return queue.runExclusive(releaseGps);
     });
     handover = waiting;
     await save();
   };
 
-  const setOff = async (atMs) => {
+  const startRunning = async (atMs) => {
     isRunning = true;
     try {
       await setListening(mayListen(), atMs);
@@ -122,16 +131,24 @@ export const createRecorder = (parts) => {
   // If the GPS will not start again, the dashboard says that it is waiting for it.
   const followConditions = (isForeground) =>
     isRunning &&
-    enqueue((atMs) => isRunning && setListening(mayListen(isForeground), atMs)).catch(() => {});
+    enqueue((atMs) => isRunning && setListening(mayListen(isForeground), atMs)).catch(reportError);
 
-  appState.subscribe((isForeground) => {
+  const stopFollowingAppState = appState.subscribe((isForeground) => {
     const nowMs = steadyClock.nowMs();
     absence = isForeground ? { ...absence, toMs: nowMs } : { fromMs: nowMs, toMs: Infinity };
     return followConditions(isForeground);
   });
-  position.state.subscribe(
+  const stopFollowingAccess = position.state.subscribe(
     ({ access }, previous) => access !== previous.access && followConditions(),
   );
+
+  signal.addEventListener('abort', () => {
+    stopFollowingAppState();
+    stopFollowingAccess();
+    // The GPS is the next account's from now on, so it cannot wait for a handover.
+    handover = null;
+    gps.turnOff();
+  });
 
   const run = async ({ mayCreate }) => {
     await position.requireAccess();
@@ -140,11 +157,11 @@ export const createRecorder = (parts) => {
       if (!recording) {
         // Should opening fail after the insert, the next turn finds the trace as a paused one.
         isRestored = false;
-        recording = await open(await insertNewTrace(parts));
+        recording = await open(await insertNewTrace());
         isRestored = true;
       }
       notice = null;
-      await setOff(atMs);
+      await startRunning(atMs);
     });
   };
 
@@ -179,9 +196,10 @@ export const createRecorder = (parts) => {
   };
 
   const takeFixes = async (fixes, arrivedAtMs) => {
-    if (justStopped && arrivedAtMs > justStopped.untilMs) justStopped = null;
+    // Fixes come in order, so once the next trace has one, none is due for the last.
+    if (arrivedAtMs > justStopped?.untilMs || recording?.freshFix()) justStopped = null;
     justStopped?.recording.receive(fixes, arrivedAtMs);
-    await justStopped?.recording.save(() => ({})).catch(() => {});
+    await justStopped?.recording.save(() => ({})).catch(reportError);
     recording?.receive(fixes, arrivedAtMs);
     if (recording) await save();
     await releaseGps();
@@ -206,16 +224,12 @@ export const createRecorder = (parts) => {
       if (recording?.isListening() && !recording.freshFix()) position.refreshAccess();
       return recording?.readLive(position.state.getState().access) ?? NO_READING;
     },
-    dropMarker: () => enqueue(() => insertMarkerHere(parts, recording)),
+    dropMarker: () => enqueue(() => insertMarkerHere(recording)),
     dismissNotice: () =>
       enqueue(() => {
         notice = null;
         return recording && save();
       }),
-    finishUnlessOwnedBy: async (ownerId) => {
-      if (await enqueue(() => recording && recording.writer.trace().ownerId !== ownerId))
-        await stop();
-    },
     /** Runs work that rewrites a trace, with no fix being added to it meanwhile. */
     holdFixesFor: (trace, work) => {
       const held = [recording, justStopped?.recording].find(

@@ -13,6 +13,11 @@ import { openTraceWriter } from './trace-writer.js';
 const DURATION_SAVE_INTERVAL_MS = 10_000;
 /** After a failed write only this many points are tried, so that a long outage stays cheap. */
 const POINTS_PER_RETRY = 256;
+const FAULT_OF_ERROR = {
+  'zones.unreadable': 'zonesUnreadable',
+  'storage.full': 'storageFull',
+  'storage.failed': 'storageFailed',
+};
 
 /**
  * One trace being recorded by this process: the way from a delivery of fixes to the database.
@@ -58,31 +63,25 @@ export const openRecording = async (
   };
 
   const checkFixes = async () => {
-    try {
-      const current = await preferences.load(trace.ownerId);
-      settings = current.settings;
-      acceptance.offer(unchecked, current);
-      unchecked = [];
-      if (!periods.isOpen()) acceptance.release();
-    } catch (error) {
+    const current = await preferences.load().catch((error) => {
       fault = 'zonesUnreadable';
       if (unchecked.length > 0 || acceptance.unsavedPoints().length > 0) throw error;
-    }
+    });
+    if (!current) return;
+    settings = current.settings;
+    acceptance.offer(unchecked, current);
+    unchecked = [];
+    if (!periods.isOpen()) acceptance.release();
   };
 
   const writePoints = async (changes) => {
-    try {
-      do {
-        const unsaved = acceptance.unsavedPoints();
-        const points = fault ? unsaved.slice(0, POINTS_PER_RETRY) : unsaved;
-        await writer.save(points, points.length === unsaved.length ? changes : {});
-        acceptance.markSaved(points.length);
-        fault = null;
-      } while (acceptance.unsavedPoints().length > 0);
-    } catch (error) {
-      fault = error.code === 'storage.full' ? 'storageFull' : 'storageFailed';
-      throw error;
-    }
+    do {
+      const unsaved = acceptance.unsavedPoints();
+      const points = fault ? unsaved.slice(0, POINTS_PER_RETRY) : unsaved;
+      await writer.save(points, points.length === unsaved.length ? changes : {});
+      acceptance.markSaved(points.length);
+      fault = null;
+    } while (acceptance.unsavedPoints().length > 0);
   };
 
   const needsWrite = (changes) =>
@@ -90,6 +89,14 @@ export const openRecording = async (
     acceptance.unsavedPoints().length > 0 ||
     Object.entries(changes).some(([field, value]) => writer.trace()[field] !== value) ||
     Math.abs(durationMs() - writer.trace().recordedDurationS * 1000) >= DURATION_SAVE_INTERVAL_MS;
+
+  const save = async (describe) => {
+    await checkFixes();
+    const changes = describe();
+    if (!needsWrite(changes)) return;
+    if (periods.isOpen()) recordedUntilMs = Math.round(clock.nowMs());
+    await writePoints({ ...changes, recordedUntilMs, durationMs: Math.round(durationMs()) });
+  };
 
   const ifFresh = (fix) =>
     fix && periods.isOpen() && steadyClock.nowMs() - fix.takenAtMs < FIX_LIFETIME_MS ? fix : null;
@@ -109,13 +116,11 @@ export const openRecording = async (
     },
     receive: (fixes, arrivedAtMs) => queueFixes(timing.admit(fixes, arrivedAtMs), arrivedAtMs),
     /** `describe` gives the trace's changes once the fixes are judged, since they can pause it. */
-    save: async (describe) => {
-      await checkFixes();
-      const changes = describe();
-      if (!needsWrite(changes)) return;
-      if (periods.isOpen()) recordedUntilMs = Math.round(clock.nowMs());
-      await writePoints({ ...changes, recordedUntilMs, durationMs: Math.round(durationMs()) });
-    },
+    save: (describe) =>
+      save(describe).catch((error) => {
+        fault = FAULT_OF_ERROR[error.code] ?? 'appFault';
+        throw error;
+      }),
     /** Where the user is now, if the GPS is good enough to say. */
     soundFix: () =>
       ifFresh(acceptance.lastSoundFix()) ??

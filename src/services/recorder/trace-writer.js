@@ -1,3 +1,4 @@
+import { topicsOfTrace } from '../../rules/topics.js';
 import { lineOfPoints, toCoordinates } from '../../rules/track/line.js';
 import { wholeRange } from '../../rules/track/ranges.js';
 import { selectPoints } from '../storage/point-table.js';
@@ -46,7 +47,7 @@ export const openTraceWriter = async (storage, openedTrace) => {
       const { saved, stored } = await storage.write((sql) => write(sql, points, changes));
       trace = saved;
       tail = tail.concat(stored).slice(-TAIL_LENGTH);
-      if (trace.state === 'finished') storage.announceChange();
+      if (trace.state === 'finished') storage.announceChange(topicsOfTrace(trace.id));
     },
     reload: () =>
       storage.read(async (sql) => {

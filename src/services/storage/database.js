@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { AppError } from '../../rules/app-error.js';
-import { MIGRATIONS } from './migrations.js';
+import { MIGRATIONS } from './migrations/index.js';
 
 // With synchronous = NORMAL, a flat battery could cost the last commits.
 const PRAGMAS = `
@@ -11,12 +11,6 @@ const PRAGMAS = `
   PRAGMA secure_delete = ON;
 `;
 const SQLITE_FULL_TEXT = 'disk is full';
-
-const asAppError = (error, otherwiseCode) => {
-  if (error instanceof AppError) return error;
-  const code = String(error?.message).includes(SQLITE_FULL_TEXT) ? 'storage.full' : otherwiseCode;
-  return new AppError(code, {}, { cause: error });
-};
 
 const inTransaction = async (sql, work) => {
   try {
@@ -50,25 +44,32 @@ export const createDatabase = ({ openDatabase }) => {
   let connection = null;
   let isReady = false;
 
+  /** Only SQLite's own errors become storage errors, so that a bug of ours stays visible. */
+  const callSqlite = async (call) => {
+    try {
+      return await call();
+    } catch (cause) {
+      const otherCode = isReady ? 'storage.failed' : 'storage.cannotOpen';
+      const isFull = String(cause?.message).includes(SQLITE_FULL_TEXT);
+      throw new AppError(isFull ? 'storage.full' : otherCode, {}, { cause });
+    }
+  };
+
   const sql = {
-    exec: (text) => connection.execAsync(text),
-    run: (text, values = []) => connection.runAsync(text, values),
-    all: (text, values = []) => connection.getAllAsync(text, values),
+    exec: (text) => callSqlite(() => connection.execAsync(text)),
+    run: (text, values = []) => callSqlite(() => connection.runAsync(text, values)),
+    all: (text, values = []) => callSqlite(() => connection.getAllAsync(text, values)),
   };
 
   const enqueue = (work) =>
     queue.runExclusive(async () => {
-      try {
-        if (!isReady) {
-          connection ??= await openDatabase();
-          await sql.exec(PRAGMAS);
-          await migrate(sql);
-          isReady = true;
-        }
-        return await work(sql);
-      } catch (error) {
-        throw asAppError(error, isReady ? 'storage.failed' : 'storage.cannotOpen');
+      if (!isReady) {
+        connection ??= await callSqlite(openDatabase);
+        await sql.exec(PRAGMAS);
+        await migrate(sql);
+        isReady = true;
       }
+      return work(sql);
     });
 
   return {

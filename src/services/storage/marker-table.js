@@ -1,3 +1,16 @@
+import { givenFields } from './given-fields.js';
+
+/**
+ * @typedef {object} Marker
+ * @property {string} id
+ * @property {number | null} timeMs Null for an imported waypoint that had no time.
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number | null} ele Metres above sea level.
+ * @property {string | null} preset
+ * @property {string} note
+ */
+
 const OF_TRACE = 'owner_id = ? AND trace_id = ?';
 const MARKERS_PER_INSERT = 100;
 
@@ -24,7 +37,7 @@ export const insertMarkers = async (sql, trace, markers) => {
 };
 
 export const updateMarker = async (sql, trace, markerId, changes) => {
-  for (const column of ['preset', 'note'].filter((name) => changes[name] !== undefined)) {
+  for (const column of givenFields(changes, ['preset', 'note'])) {
     await sql.run(`UPDATE markers SET ${column} = ? WHERE ${OF_TRACE} AND id = ?`, [
       changes[column],
       trace.ownerId,

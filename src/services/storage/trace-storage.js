@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { topicsOfTrace } from '../../rules/topics.js';
 import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
 import { keptRange, wholeRange } from '../../rules/track/ranges.js';
@@ -35,14 +36,15 @@ export const refreshOverview = async (sql, trace) => {
  * The database, and the jobs on it that take many transactions. Those go a page at a time, so a
  * recording's fixes never wait long behind them.
  */
-export const createTraceStorage = ({ openDatabase }) => {
+export const createTraceStorage = ({ openDatabase, reportError }) => {
   const database = createDatabase({ openDatabase });
-  const changes = createStore(() => ({ revision: 0 }));
-  const announceChange = () => changes.setState(({ revision }) => ({ revision: revision + 1 }));
+  const changes = createStore(() => ({ topics: [] }));
+  const announceChange = (topics) => changes.setState({ topics });
 
-  const change = async (work) => {
+  /** A transaction whose result the screens may be showing. `topics` are from rules/topics.js. */
+  const change = async (topics, work) => {
     const result = await database.write(work);
-    announceChange();
+    announceChange(topics);
     return result;
   };
 
@@ -74,7 +76,7 @@ export const createTraceStorage = ({ openDatabase }) => {
         await database.write((sql) => appendToTrack(sql, trackKey, points, startsSegment));
       },
       // A failure here would hide the one that led to it, and the next launch sweeps up anyway.
-      abort: async () => inserting?.then(eraseTrack).catch(() => {}),
+      abort: async () => inserting?.then(eraseTrack).catch(reportError),
     };
   };
 
@@ -95,13 +97,14 @@ export const createTraceStorage = ({ openDatabase }) => {
     eraseTrack,
     readPages,
     eraseTrace: async (trace) => {
-      await change((sql) => deleteTrace(sql, trace));
-      await eraseTrack(trace.trackKey);
+      await change(topicsOfTrace(trace.id), (sql) => deleteTrace(sql, trace));
+      // The trace is gone whatever happens now, and the next launch sweeps up what is left.
+      await eraseTrack(trace.trackKey).catch(reportError);
     },
     /** Erases what a kill left of an import or a deletion. Launch neither waits nor fails for it. */
     sweepUp: async () => {
       const trackKeys = await database.read(selectUnownedTrackKeys);
-      Promise.allSettled(trackKeys.map(eraseTrack));
+      for (const trackKey of trackKeys) eraseTrack(trackKey).catch(reportError);
     },
   };
 };

@@ -1,4 +1,34 @@
 import { figuresOf } from '../../rules/track/summary.js';
+import { givenFields } from './given-fields.js';
+
+/**
+ * A trace as the services give it: its stored fields, and the figures of what its trim keeps.
+ *
+ * @typedef {object} Trace
+ * @property {number} ownerId
+ * @property {string} id
+ * @property {number} trackKey Names its points. It changes whenever stored ones are erased.
+ * @property {'recording' | 'paused' | 'autoPaused' | 'finished'} state
+ * @property {'local' | 'uploading' | 'uploaded' | 'failed'} uploadState
+ * @property {string} name
+ * @property {string | null} importedName The name that came with its file.
+ * @property {string} description
+ * @property {string[]} tags
+ * @property {'private' | 'public' | 'trackable' | 'identifiable'} visibility
+ * @property {number} startedAt Milliseconds since 1970, as are the next three.
+ * @property {number | null} endedAt
+ * @property {number | null} recordedUntilMs When the recorder last saved it.
+ * @property {number | null} killedAtMs When a kill ended its recording, until the user has been told.
+ * @property {number | null} remoteId
+ * @property {'processing' | 'published' | 'gone' | null} remoteStatus
+ * @property {string | null} lastError
+ * @property {string | null} contentHash Of the file that it was imported from.
+ * @property {{ fromSeq: number, toSeq: number } | null} trim The points kept, or null for all.
+ * @property {number[][][]} outline Its line in a few vertices, for the list.
+ * @property {number} storedPointCount With trimmed points.
+ * @property {number} recordedDurationS With trimmed time.
+ * @property {number} pointCount This and its other figures are those of `figuresOf`.
+ */
 
 const COLUMN_OF_FIELD = {
   ownerId: 'owner_id',
@@ -39,7 +69,7 @@ const withoutUndefined = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
 const toColumns = (fields) => {
-  const given = Object.keys(COLUMN_OF_FIELD).filter((field) => fields[field] !== undefined);
+  const given = givenFields(fields, Object.keys(COLUMN_OF_FIELD));
   return {
     columns: given.map((field) => COLUMN_OF_FIELD[field]),
     values: given.map((field) =>
@@ -80,7 +110,8 @@ const selectOneWhere = async (...query) => (await selectWhere(...query))[0] ?? n
 export const selectTrace = (sql, { ownerId, id }) =>
   selectOneWhere(sql, 'owner_id = ? AND id = ?', [ownerId, id]);
 
-export const selectActiveTrace = (sql) => selectOneWhere(sql, "state <> 'finished'");
+export const selectActiveTrace = (sql, ownerId) =>
+  selectOneWhere(sql, "owner_id = ? AND state <> 'finished'", [ownerId]);
 
 export const selectTraceByContent = (sql, ownerId, contentHash) =>
   selectOneWhere(sql, 'owner_id = ? AND content_hash = ? LIMIT 1', [ownerId, contentHash]);

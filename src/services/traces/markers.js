@@ -1,22 +1,19 @@
+import { TOPICS } from '../../rules/topics.js';
 import { deleteMarker, selectMarkers, updateMarker } from '../storage/marker-table.js';
 
-/** The markers of the current owner's traces. Only the recorder and import add any. */
-export const createMarkers = ({ storage, auth }) => {
-  const onOwnTrace =
-    (access, query) =>
-    (traceId, ...values) => {
-      const trace = { ownerId: auth.state.getState().ownerId, id: traceId };
-      return access((sql) => query(sql, trace, ...values));
-    };
-
-  const erase = async (work) => {
-    await storage.change(work);
-    await storage.emptyLog();
-  };
+/** The markers of the owner's traces. Only the recorder and import add any. */
+export const createMarkers = ({ ownerId, storage }) => {
+  const change = (traceId, write, ...values) =>
+    storage.change([TOPICS.markers(traceId)], (sql) =>
+      write(sql, { ownerId, id: traceId }, ...values),
+    );
 
   return {
-    list: onOwnTrace(storage.read, selectMarkers),
-    update: onOwnTrace(storage.change, updateMarker),
-    remove: onOwnTrace(erase, deleteMarker),
+    list: (traceId) => storage.read((sql) => selectMarkers(sql, { ownerId, id: traceId })),
+    update: (traceId, markerId, changes) => change(traceId, updateMarker, markerId, changes),
+    remove: async (traceId, markerId) => {
+      await change(traceId, deleteMarker, markerId);
+      await storage.emptyLog();
+    },
   };
 };

@@ -11,6 +11,14 @@ import { selectMarkers } from '../storage/marker-table.js';
 import { selectPoints } from '../storage/point-table.js';
 import { cutByCircles } from './cut-by-circles.js';
 
+/**
+ * @typedef {object} PublishingPlan
+ * @property {{ fromSeq: number, toSeq: number }[]} ranges The points that may leave, in order.
+ * @property {number} pointCount Of those ranges.
+ * @property {import('../storage/marker-table.js').Marker[]} markers Those that may be shared.
+ * @property {{ ranges, pointCount, distanceM, zones }} withheld What zones hide inside the trim.
+ */
+
 /** Decides what may leave the phone: a trace within its trim and outside today's zones. */
 export const createPublishing = ({ storage, preferences, review }) => {
   /** Whether a cut has parted the point at one end of a range from the rest of its segment. */
@@ -54,7 +62,7 @@ export const createPublishing = ({ storage, preferences, review }) => {
   };
 
   const plan = async (trace) => {
-    const { zones, publishingSecret } = await preferences.load(trace.ownerId);
+    const { zones, publishingSecret } = await preferences.load();
     const circles = zones.map((zone) => publishingCircle(zone, publishingSecret));
     const kept = keptRange(trace);
     const cut = await cutByCircles(storage, trace, kept, circles);

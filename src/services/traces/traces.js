@@ -1,11 +1,11 @@
 import { AppError } from '../../rules/app-error.js';
+import { topicsOfTrace } from '../../rules/topics.js';
 import { MIN_TRACE_POINTS, rangeLength, wholeRange } from '../../rules/track/ranges.js';
 import { insertMarkers } from '../storage/marker-table.js';
 import { refreshOverview } from '../storage/trace-storage.js';
 import {
   insertTrace,
   markUploading,
-  markUploadsFailed,
   selectTrace,
   selectTraceByContent,
   selectTraces,
@@ -44,19 +44,18 @@ const insertImportedTrace = async (sql, { markers, recordedDurationS, ...fields 
   return refreshOverview(sql, { ...trace, trim: trace.trim && checkedTrim(trace, trace.trim) });
 };
 
-/** The current owner's traces. Another account's are out of its reach. */
-export const createTraces = ({ storage, auth, preferences, randomUUID }) => {
-  const currentOwnerId = () => auth.state.getState().ownerId;
-  const own = (id) => ({ ownerId: currentOwnerId(), id });
+/** The owner's traces. Another account's are out of its reach. */
+export const createTraces = ({ ownerId, storage, preferences, randomUUID }) => {
+  const own = (id) => ({ ownerId, id });
   const read = (select, ...values) => storage.read((sql) => select(sql, ...values));
-  const change = (work, ...values) => storage.change((sql) => work(sql, ...values));
+  const change = (write, trace, ...values) =>
+    storage.change(topicsOfTrace(trace.id), (sql) => write(sql, trace, ...values));
 
   const get = (id) => read(selectTrace, own(id));
   const list = ({ limit = DEFAULT_PAGE_LENGTH, ...query } = {}) =>
-    read(selectTraces, currentOwnerId(), { ...query, limit });
+    read(selectTraces, ownerId, { ...query, limit });
 
   const beginImport = () => {
-    const ownerId = currentOwnerId();
     const { key, append, abort } = storage.beginTrack();
     const commit = async ({ id = randomUUID(), markers = [], visibility, ...fields }) =>
       change(insertImportedTrace, {
@@ -64,25 +63,20 @@ export const createTraces = ({ storage, auth, preferences, randomUUID }) => {
         id,
         ownerId,
         trackKey: await key(),
-        visibility: visibility ?? (await preferences.load(ownerId)).settings.defaultVisibility,
+        visibility: visibility ?? (await preferences.load()).settings.defaultVisibility,
         markers: markers.map((marker) => ({ ...marker, id: marker.id ?? randomUUID() })),
       });
     return { append, commit, abort };
   };
 
   return {
-    state: storage.changes,
-    start: storage.sweepUp,
     get,
     list,
     beginImport,
     readPages: storage.readPages,
-    findByContentHash: (hash) => read(selectTraceByContent, currentOwnerId(), hash),
-    /** Work that can outlast a sign-out, such as an upload, names the trace's owner. */
-    update: (id, changes, ownerId = currentOwnerId()) =>
-      change(updateTrace, { ownerId, id }, changes),
+    findByContentHash: (hash) => read(selectTraceByContent, ownerId, hash),
+    update: (id, changes) => change(updateTrace, own(id), changes),
     claimForUpload: (id) => change(markUploading, own(id)),
-    failInterruptedUploads: (lastError) => change(markUploadsFailed, lastError),
     setTrim: (id, range) =>
       change(async (sql, reference) => {
         const trace = await selectTrace(sql, reference);

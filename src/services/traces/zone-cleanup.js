@@ -1,3 +1,4 @@
+import { TOPICS, topicsOfTrace } from '../../rules/topics.js';
 import {
   MIN_TRACE_POINTS,
   rangeLength,
@@ -36,7 +37,7 @@ const movedTrim = (trim, surviving) => {
 };
 
 /** Finds and erases what was stored under a zone before the zone was made. */
-export const createZoneCleanup = ({ storage, auth, recorder }) => {
+export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
   const rangesOutside = async (trace, zone) => {
     const whole = wholeRange(trace);
     // The bounds of a trimmed trace leave out its ends, so they prove nothing.
@@ -46,11 +47,10 @@ export const createZoneCleanup = ({ storage, auth, recorder }) => {
   };
 
   const findCovered = async (zone) => {
-    const { ownerId } = auth.state.getState();
     const allMarkers = await storage.read((sql) => selectOwnerMarkers(sql, ownerId));
     const markers = allMarkers.filter((marker) => isInside(zone, marker));
     const markedIds = new Set(markers.map((marker) => marker.traceId));
-    const covered = { ownerId, markers, traces: [], pointCount: 0 };
+    const covered = { markers, traces: [], pointCount: 0 };
     const listPage = (page) =>
       storage.read((sql) => selectTraces(sql, ownerId, { ...page, withActive: true }));
     for await (const trace of pageThrough(listPage)) {
@@ -74,7 +74,7 @@ export const createZoneCleanup = ({ storage, auth, recorder }) => {
         trackKey: await track.key(),
         trim: trace.trim && movedTrim(trace.trim, surviving),
       };
-      await storage.change(async (sql) =>
+      await storage.change(topicsOfTrace(trace.id), async (sql) =>
         refreshOverview(sql, await updateTrace(sql, trace, changes)),
       );
     } catch (error) {
@@ -102,8 +102,9 @@ export const createZoneCleanup = ({ storage, auth, recorder }) => {
       return { pointCount, markerCount: markers.length, traces, uploadedTraces };
     },
     erase: async (zone, { onProgress } = {}) => {
-      const { ownerId, markers, traces } = await findCovered(zone);
-      await storage.change(async (sql) => {
+      const { markers, traces } = await findCovered(zone);
+      const topics = traces.map((trace) => TOPICS.markers(trace.id));
+      await storage.change(topics, async (sql) => {
         for (const { traceId, id } of markers)
           await deleteMarker(sql, { ownerId, id: traceId }, id);
       });

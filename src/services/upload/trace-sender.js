@@ -8,7 +8,7 @@ export const createTraceSender = ({ language, backend, preferences, sync, traces
   const currentFormat = () =>
     createFormat({ ...preferences.state.getState().settings, ...language.state.getState() });
 
-  const readZones = async ({ ownerId }) => (await preferences.load(ownerId)).zones;
+  const readZones = async () => (await preferences.load()).zones;
 
   // Another device may have added a zone that this one has not heard of.
   const syncZones = async ({ onProgress }) => {
@@ -18,23 +18,20 @@ export const createTraceSender = ({ language, backend, preferences, sync, traces
     });
   };
 
-  const writeFile = async ({ traceId, signal, onProgress }) => {
+  const writeFile = async ({ traceId, onProgress }) => {
     onProgress('preparing', 0);
     const trace = await traces.get(traceId);
     if (!trace) throw new AppError('upload.errors.missing');
     return exporter.writeForUpload(trace, {
-      signal,
       onProgress: (fraction) => onProgress('preparing', fraction),
     });
   };
 
-  const postFile = async (file, { traceId, ownerId, details, signal, onProgress }) => {
+  const postFile = async (file, { traceId, details, onProgress }) => {
     onProgress('sending', 0);
     const reply = await backend
       .sendFile('/traces', file, {
-        ownerId,
         parameters: { ...details, tags: joinTags(details.tags), traceId },
-        signal,
         onProgress: ({ sentBytes, totalBytes }) =>
           sentBytes < totalBytes
             ? onProgress('sending', sentBytes / totalBytes)
@@ -48,14 +45,13 @@ export const createTraceSender = ({ language, backend, preferences, sync, traces
   };
 
   return async (attempt) => {
-    if (attempt.signal.aborted) throw new AppError('upload.errors.interrupted');
     await syncZones(attempt);
     // A long trace takes a while to write; if the zones change meanwhile, it is written again.
     for (;;) {
-      const zones = await readZones(attempt);
+      const zones = await readZones();
       const file = await writeFile(attempt);
       try {
-        if (zones === (await readZones(attempt))) return await postFile(file, attempt);
+        if (zones === (await readZones())) return await postFile(file, attempt);
       } finally {
         // A file that will not go must not cost the trace its id. The next launch clears it.
         await Promise.allSettled([file.remove()]);

@@ -30,6 +30,7 @@ export const toFaultError = (fault) =>
   new AppError(`upload.faults.${fault.reason}`, { ...fault, count: fault.excess });
 
 export const explainSyncFailure = (error) => {
+  if (!(error instanceof AppError)) return error;
   if (['network.offline', 'network.garbled'].includes(error.code)) return error;
   if (error.code === 'network.unauthorized') return new AppError('upload.errors.sessionEnded');
   return new AppError('upload.errors.zonesUnchecked');

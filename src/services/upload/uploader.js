@@ -2,7 +2,6 @@ import { checkTraceDetails, joinTags } from '@treadline/contract/trace-details.j
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { AppError, describeError } from '../../rules/app-error.js';
-import { createTraceSender } from './trace-sender.js';
 import { toFaultError } from './upload-errors.js';
 
 const checkedDetails = (trace) => {
@@ -17,10 +16,17 @@ const checkedDetails = (trace) => {
  *
  * State: `{ progress: { [traceId]: { step, percent } } }`, where `percent` may be null.
  */
-export const createUploader = (parts) => {
-  const { config, language, auth, backend, traces } = parts;
+export const createUploader = ({
+  signal,
+  config,
+  language,
+  auth,
+  backend,
+  traces,
+  send,
+  reportError,
+}) => {
   const { i18n } = language;
-  const send = createTraceSender(parts);
   const state = createStore(() => ({ progress: {} }));
   const queue = new Mutex();
   const jobs = new Map();
@@ -38,28 +44,27 @@ export const createUploader = (parts) => {
     if (finished) state.setState({ progress });
   };
 
-  const attempt = async ({ id, ownerId }, details, signal) => {
+  const attempt = async ({ id }, details) => {
     const onProgress = (step, fraction) => showProgress(id, step, fraction);
     onProgress('waiting');
     try {
-      const remoteId = await queue.runExclusive(() =>
-        send({ traceId: id, ownerId, details, signal, onProgress }),
-      );
+      const remoteId = await queue.runExclusive(() => send({ traceId: id, details, onProgress }));
       return { uploadState: 'uploaded', remoteId, remoteStatus: 'processing' };
     } catch (cause) {
+      reportError(cause);
       const error = signal.aborted ? new AppError('upload.errors.interrupted') : cause;
       return { uploadState: 'failed', lastError: describeError(i18n.t, error) };
     }
   };
 
-  const run = async (traceId, signal) => {
+  const run = async (traceId) => {
     const trace = await traces.get(traceId);
     if (!trace) throw new AppError('upload.errors.missing');
     if (trace.remoteId !== null) return trace;
     const details = checkedDetails(trace);
     if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');
-    const outcome = await attempt(trace, details, signal);
-    await traces.update(traceId, outcome, trace.ownerId);
+    const outcome = await attempt(trace, details);
+    await traces.update(traceId, outcome);
     return { ...trace, lastError: null, ...outcome };
   };
 
@@ -68,12 +73,12 @@ export const createUploader = (parts) => {
    * attempt could begin, as with a missing description. A second call joins the one under way.
    */
   const upload = (traceId) => {
-    if (!jobs.has(traceId)) {
-      const controller = new AbortController();
-      const done = run(traceId, controller.signal).finally(() => forget(traceId));
-      jobs.set(traceId, { controller, done });
-    }
-    return jobs.get(traceId).done;
+    if (!jobs.has(traceId))
+      jobs.set(
+        traceId,
+        run(traceId).finally(() => forget(traceId)),
+      );
+    return jobs.get(traceId);
   };
 
   /** Tries every trace, whatever becomes of the others. Resolves to `[{ trace, reason }]`: failures. */
@@ -90,17 +95,11 @@ export const createUploader = (parts) => {
     return outcomes.filter(({ reason }) => reason);
   };
 
-  /** Nothing goes on leaving the phone once its owner has signed out. */
-  const beforeOwnerChange = (nextUserId) => {
-    if (nextUserId === auth.state.getState().ownerId) return;
-    for (const { controller } of jobs.values()) controller.abort();
-  };
-
   /** An id only means that OpenStreetMap took the file: it imports it later, or drops it. */
-  const refreshRemoteStatus = async ({ id, ownerId, remoteId, remoteStatus }) => {
-    const options = { ownerId, withOsmToken: true };
+  const refreshRemoteStatus = async ({ id, remoteId, remoteStatus }) => {
+    const options = { withOsmToken: true };
     const { status } = await backend.request('GET', `/traces/${remoteId}`, options);
-    if (status !== remoteStatus) await traces.update(id, { remoteStatus: status }, ownerId);
+    if (status !== remoteStatus) await traces.update(id, { remoteStatus: status });
     return status;
   };
 
@@ -111,10 +110,8 @@ export const createUploader = (parts) => {
 
   return {
     state,
-    start: () => traces.failInterruptedUploads(i18n.t('upload.errors.interrupted')),
     upload,
     uploadSeveral,
-    beforeOwnerChange,
     refreshRemoteStatus,
     remotePageUrl,
   };

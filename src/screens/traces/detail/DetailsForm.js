@@ -1,14 +1,15 @@
 import { splitTags } from '@treadline/contract/trace-details.js';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Card from '../../../components/Card.js';
 import FieldNote from '../../../components/FieldNote.js';
 import Row from '../../../components/Row.js';
 import TextField from '../../../components/TextField.js';
 import VisibilitySheet from '../../../components/VisibilitySheet.js';
-import { colors, radii } from '../../../config/theme.js';
+import { radii } from '../../../config/theme.js';
+import { themedStyles } from '../../../context/ThemeContext.js';
 import DescriptionField from '../DescriptionField.js';
 import Suggestions from '../Suggestions.js';
 import { useRecentDetails } from '../use-recent-details.js';
@@ -25,6 +26,7 @@ const refocus = (input) => {
  * to go, and if not, takes the user to the field at fault.
  */
 const DetailsForm = ({ trace, ref }) => {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { fields, errors, change, submit } = useDetailsForm(trace);
   const recent = useRecentDetails();
@@ -95,7 +97,7 @@ const DetailsForm = ({ trace, ref }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   choice: {
     borderRadius: radii.field,
@@ -103,6 +105,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fieldFill,
   },
   invalid: { borderColor: colors.error },
-});
+}));
 
 export default DetailsForm;

@@ -4,8 +4,9 @@ import Banner from '../../../components/Banner.js';
 import Icon from '../../../components/Icon.js';
 import Row from '../../../components/Row.js';
 import { useOpenUrl } from '../../../components/use-open-url.js';
-import { colors, iconSizes } from '../../../config/theme.js';
+import { iconSizes } from '../../../config/theme.js';
 import { useServices } from '../../../context/ServicesContext.js';
+import { useColors } from '../../../context/ThemeContext.js';
 import FooterNotes from '../FooterNotes.js';
 
 const TONES = { processing: 'waiting', gone: 'warning' };
@@ -13,8 +14,8 @@ const FIRST_WAIT_MS = 2_000;
 const LONGEST_WAIT_MS = 60_000;
 
 /** Asks once, and then again, ever less often, for as long as OpenStreetMap is processing. */
-const useStatusChecks = ({ id, ownerId, remoteId, remoteStatus }) => {
-  const { adapters, uploader } = useServices();
+const useStatusChecks = ({ id, remoteId, remoteStatus }) => {
+  const { adapters, uploader, reportError } = useServices();
 
   useEffect(() => {
     let timer;
@@ -22,7 +23,7 @@ const useStatusChecks = ({ id, ownerId, remoteId, remoteStatus }) => {
     const check = async (nextWaitMs) => {
       if (adapters.appState.isForeground()) {
         // Offline, the last known status is the best there is.
-        await uploader.refreshRemoteStatus({ id, ownerId, remoteId, remoteStatus }).catch(() => {});
+        await uploader.refreshRemoteStatus({ id, remoteId, remoteStatus }).catch(reportError);
       }
       if (!isWatching || remoteStatus !== 'processing') return;
       timer = setTimeout(() => check(Math.min(LONGEST_WAIT_MS, nextWaitMs * 1.5)), nextWaitMs);
@@ -32,11 +33,12 @@ const useStatusChecks = ({ id, ownerId, remoteId, remoteStatus }) => {
       isWatching = false;
       clearTimeout(timer);
     };
-  }, [adapters, uploader, id, ownerId, remoteId, remoteStatus]);
+  }, [adapters, uploader, reportError, id, remoteId, remoteStatus]);
 };
 
 /** What has become of an uploaded trace. */
 const RemoteStatus = ({ trace }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { uploader } = useServices();
   const openUrl = useOpenUrl();

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import ConfirmDialog from '../../../components/ConfirmDialog.js';
 import Icon from '../../../components/Icon.js';
@@ -9,19 +8,24 @@ import ProgressBar from '../../../components/ProgressBar.js';
 import Touchable from '../../../components/Touchable.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import Wrap from '../../../components/Wrap.js';
-import { colors, iconSizes, radii, space } from '../../../config/theme.js';
+import { iconSizes, radii, space } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
+import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 
-const ActionTile = ({ icon, label, color = colors.cream, ...touchableProps }) => (
-  <Touchable style={styles.tile} {...touchableProps}>
-    <Icon name={icon} size={iconSizes.bar} color={color} />
-    <AppText variant="label" color={color}>
-      {label}
-    </AppText>
-  </Touchable>
-);
+const ActionTile = ({ icon, label, color, ...touchableProps }) => {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.tile} {...touchableProps}>
+      <Icon name={icon} size={iconSizes.bar} color={color} />
+      <AppText variant="label" color={color}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+};
 
 const TraceActions = ({ trace }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const { exporter, traces } = useServices();
   const navigation = useNavigation();
@@ -97,7 +101,7 @@ const TraceActions = ({ trace }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     minWidth: '30%',
@@ -109,6 +113,6 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-});
+}));
 
 export default TraceActions;

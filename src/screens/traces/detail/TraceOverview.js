@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import AppText from '../../../components/AppText.js';
-import { colors, column, space } from '../../../config/theme.js';
+import { column, space } from '../../../config/theme.js';
 import { useFormat, useServices } from '../../../context/ServicesContext.js';
+import { themedStyles } from '../../../context/ThemeContext.js';
 import ElevationChart from '../ElevationChart.js';
 import HeadlineFigures from '../HeadlineFigures.js';
 import TraceMap from '../TraceMap.js';
@@ -14,6 +15,7 @@ const CHART_HEIGHT = 72;
 
 /** The map, and right under it the chart that moves its dot, so that both are in view at once. */
 const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
+  const styles = useStyles();
   const { review } = useServices();
   const format = useFormat();
   const { height, fontScale } = useWindowDimensions();
@@ -23,7 +25,10 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
   // A new trim, or an erasure under a zone, may cut the picked place away.
   const shape = JSON.stringify([trace.trackKey, trace.trim]);
   const picked = pick?.shape === shape ? pick.sample : null;
-  const dot = usePacedRead(async () => picked && review.readPoint(trace, picked.seq), [picked]);
+  const dot = usePacedRead(
+    ['point', trace.trackKey, picked?.seq],
+    () => picked && review.readPoint(trace, picked.seq),
+  );
 
   return (
     <View style={styles.overview}>
@@ -52,7 +57,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   overview: {
     backgroundColor: colors.card,
     borderBottomWidth: 1,
@@ -66,6 +71,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.xs,
   },
-});
+}));
 
 export default TraceOverview;

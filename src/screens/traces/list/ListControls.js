@@ -4,9 +4,11 @@ import Chip from '../../../components/Chip.js';
 import IconButton from '../../../components/IconButton.js';
 import TextField from '../../../components/TextField.js';
 import Wrap from '../../../components/Wrap.js';
-import { colors, space } from '../../../config/theme.js';
+import { space } from '../../../config/theme.js';
+import { useColors } from '../../../context/ThemeContext.js';
 
 const ListControls = ({ query, isSelecting, onQueryChange, onStartSelecting }) => {
+  const colors = useColors();
   const { t } = useTranslation();
   const change = (patch) => onQueryChange({ ...query, ...patch });
 

@@ -1,16 +1,19 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
 import Touchable from '../../../components/Touchable.js';
-import { colors, iconSizes, radii, space } from '../../../config/theme.js';
+import { iconSizes, radii, space } from '../../../config/theme.js';
 import { useFormat } from '../../../context/ServicesContext.js';
+import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 import UploadProgress from '../UploadProgress.js';
 import UploadStatusChip from '../UploadStatusChip.js';
 import TrackOutline from './TrackOutline.js';
 
 /** A trace in the list. Given `isSelected`, it is a checkbox. */
 const TraceRow = ({ trace, isSelected, onPress }) => {
+  const colors = useColors();
+  const styles = useStyles();
   const format = useFormat();
   const isCheckbox = isSelected !== undefined;
   const isUploading = trace.uploadState === 'uploading';
@@ -43,7 +46,7 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
               <Icon
                 name={isSelected ? 'checkbox' : 'square-outline'}
                 size={iconSizes.bar}
-                color={isSelected ? colors.cream : colors.textFaint}
+                color={isSelected ? colors.accent : colors.textFaint}
               />
             )}
           </View>
@@ -65,7 +68,7 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     gap: space.sm,
     padding: 12,
@@ -74,7 +77,7 @@ const styles = StyleSheet.create({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.cream },
+  selected: { borderColor: colors.accent },
   summary: { flexDirection: 'row', gap: 12 },
   heading: { flexDirection: 'row', gap: space.xs },
   words: { flex: 1, gap: 2 },
@@ -86,6 +89,6 @@ const styles = StyleSheet.create({
     gap: space.xs,
   },
   figures: { flexShrink: 1 },
-});
+}));
 
 export default memo(TraceRow);

@@ -1,39 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { useAsyncRead } from '../../../components/use-async-read.js';
-import { useAppStore, useServices } from '../../../context/ServicesContext.js';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useServices } from '../../../context/ServicesContext.js';
+import { TOPICS } from '../../../rules/topics.js';
 
 const PAGE_LENGTH = 20;
 
-/** Stands still under another screen, where every typed letter is a change. */
-const useRevisionWhileFocused = () => {
-  const isFocused = useIsFocused();
-  const current = useAppStore('traces', (state) => (isFocused ? state.revision : null));
-  const [seen, setSeen] = useState(current);
-  if (current !== null && current !== seen) setSeen(current);
-  return seen;
-};
+const joinPages = ({ pages }) => ({
+  answeredQuery: pages[0].query,
+  rows: pages.flatMap((page) => page.rows),
+});
 
 /** The traces that match, a page at a time. After a change it reads again as far as it had got. */
 export const useTraceList = (query) => {
   const { traces } = useServices();
-  const revision = useRevisionWhileFocused();
-  const queryKey = JSON.stringify(query);
-  const [wanted, setWanted] = useState({ queryKey, count: PAGE_LENGTH });
-  const lastRead = useRef(null);
-  const count = wanted.queryKey === queryKey ? wanted.count : PAGE_LENGTH;
-  const stamp = `${revision} ${queryKey}`;
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    queryKey: [...TOPICS.library, 'list', query],
+    queryFn: async ({ pageParam: after }) => ({
+      query,
+      rows: await traces.list({ ...query, after, limit: PAGE_LENGTH }),
+    }),
+    initialPageParam: null,
+    getNextPageParam: ({ rows }) => rows[PAGE_LENGTH - 1],
+    select: joinPages,
+    placeholderData: keepPreviousData,
+    // It stands still under another screen, where every typed letter is a change.
+    enabled: useIsFocused(),
+  });
 
-  const { data, error, reload } = useAsyncRead(async () => {
-    const kept = lastRead.current?.stamp === stamp ? lastRead.current.rows.slice(0, count) : [];
-    const page = await traces.list({ ...query, after: kept.at(-1), limit: count - kept.length });
-    lastRead.current = { stamp, query, rows: [...kept, ...page] };
-    return lastRead.current;
-  }, [stamp, count]);
-
-  const loadMore = () => {
-    if (data?.rows.length === count) setWanted({ queryKey, count: count + PAGE_LENGTH });
+  return {
+    ...data,
+    error,
+    reload: () => refetch(),
+    loadMore: () => hasNextPage && fetchNextPage({ cancelRefetch: false }),
   };
-
-  return { rows: data?.rows, answeredQuery: data?.query, error, reload, loadMore };
 };

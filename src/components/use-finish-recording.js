@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useServices, useToast } from '../../context/ServicesContext.js';
+import { useServices, useToast } from '../context/ServicesContext.js';
 
 /** Stops the recording. A saved trace goes to `onSaved` or, without that, is told of in a toast. */
 export const useFinishRecording = (onSaved) => {

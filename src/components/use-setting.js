@@ -1,4 +1,4 @@
-import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
+import { useAppStore, useServices, useToast } from '../context/ServicesContext.js';
 
 /** The `value` and `onChange` props of the control for one setting. A failed save is a toast. */
 export const useSetting = (name) => {

@@ -1,6 +1,4 @@
-/** Step N takes the schema from version N to N + 1. A released step never changes. */
-export const MIGRATIONS = [
-  `
+export default `
   -- A track is written first and given to a trace last, so a broken import or erasure shows nothing.
   CREATE TABLE tracks (
     key INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -78,5 +76,4 @@ export const MIGRATIONS = [
     PRIMARY KEY (owner_id, trace_id, id),
     FOREIGN KEY (owner_id, trace_id) REFERENCES traces ON DELETE CASCADE
   );
-  `,
-];
+`;

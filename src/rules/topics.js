@@ -1,0 +1,12 @@
+/**
+ * What a write can change. A read's key starts with the topic that it depends on, and the read runs
+ * again when a write names that topic.
+ */
+export const TOPICS = {
+  library: ['library'],
+  trace: (traceId) => ['trace', traceId],
+  markers: (traceId) => ['markers', traceId],
+};
+
+/** A trace shows on its own screens and in lists. */
+export const topicsOfTrace = (traceId) => [TOPICS.trace(traceId), TOPICS.library];

@@ -1,0 +1,22 @@
+/**
+ * What the services need from a phone. src/device/ has the real ones, and dev/ the stand-ins.
+ * Functions return promises, except those of `appState`, `deviceLanguages`, `randomUUID` and the
+ * clock's readings.
+ *
+ * @typedef {object} Adapters
+ * @property {{ isForeground, subscribe }} appState `subscribe(listener)` returns its undoing.
+ * @property {Function} authorize Opens OpenStreetMap's login page. Gives `{ type, code, ... }`.
+ * @property {{ nowMs, uptimeMs, sleep }} clock `uptimeMs` ignores changes to the time of day.
+ * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
+ * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
+ * @property {typeof fetch} fetch
+ * @property {{ createTemporary, clearTemporary, pick, share, upload }} files
+ * @property {{ tick }} haptics
+ * @property {{ set }} keepAwake
+ * @property {{ getItem, setItem, removeItem }} keyValue AsyncStorage.
+ * @property {{ getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings }} location
+ * @property {Function} openDatabase Gives an expo-sqlite connection.
+ * @property {(url: string) => Promise} openUrl
+ * @property {() => string} randomUUID
+ * @property {{ get, set, remove }} secrets The keychain.
+ */

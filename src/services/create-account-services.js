@@ -1,0 +1,121 @@
+import { createBackendClient } from './account/backend-client.js';
+import { createPreferences } from './account/preferences.js';
+import { createReplicaStorage } from './account/replica-storage.js';
+import { createSync } from './account/sync.js';
+import { createBackup } from './files/backup.js';
+import { createExporter } from './files/exporter.js';
+import { createGpxToTrace } from './files/gpx-to-trace.js';
+import { createImporter } from './files/importer.js';
+import { createPacing } from './files/pacer.js';
+import { createTraceToGpx } from './files/trace-to-gpx.js';
+import { createNearby } from './nearby/nearby.js';
+import { once } from './once.js';
+import { createGpsSwitch } from './recorder/gps-switch.js';
+import { createMarkerInserter } from './recorder/new-marker.js';
+import { createTraceInserter } from './recorder/new-trace.js';
+import { createRecorder } from './recorder/recorder.js';
+import { createMarkers } from './traces/markers.js';
+import { createPublishing } from './traces/publishing.js';
+import { createReview } from './traces/review.js';
+import { createTraces } from './traces/traces.js';
+import { createZoneCleanup } from './traces/zone-cleanup.js';
+import { createTraceSender } from './upload/trace-sender.js';
+import { createUploader } from './upload/uploader.js';
+
+/**
+ * Builds the services of one account, on top of the process's. None of them asks who is signed in:
+ * each works for `ownerId` until `close` aborts their signal. A rejected token closes nothing.
+ */
+export const createAccountServices = (
+  ownerId,
+  { config, adapters, reportError, language, position, auth, storage, phoneFiles, transport },
+) => {
+  const { appState, clock, haptics, keepAwake, keyValue, location, randomUUID } = adapters;
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+
+  const backend = createBackendClient({ signal, auth, transport });
+  const replica = createReplicaStorage({ ownerId, signal, keyValue, randomUUID });
+  const sync = createSync({ signal, auth, backend, replica, appState, reportError });
+  const onEdit = sync.syncInBackground;
+  const preferences = createPreferences({ replica, keyValue, randomUUID, onEdit, reportError });
+
+  const traces = createTraces({ ownerId, storage, preferences, randomUUID });
+  const markers = createMarkers({ ownerId, storage });
+  const review = createReview({ storage });
+  const publishing = createPublishing({ storage, preferences, review });
+
+  const recorder = createRecorder({
+    ownerId,
+    signal,
+    storage,
+    preferences,
+    position,
+    appState,
+    clock,
+    reportError,
+    gps: createGpsSwitch({ location, position, appState, keepAwake, language }),
+    insertNewTrace: createTraceInserter({
+      ownerId,
+      storage,
+      preferences,
+      language,
+      clock,
+      randomUUID,
+    }),
+    insertMarkerHere: createMarkerInserter({ storage, preferences, haptics, randomUUID }),
+  });
+  const zoneCleanup = createZoneCleanup({ ownerId, storage, recorder });
+
+  const startPacing = createPacing({ signal });
+  const traceToGpx = createTraceToGpx({ traces, language });
+  const gpxToTrace = createGpxToTrace({ ownerId, language, preferences, traces });
+  const exporter = createExporter({
+    preferences,
+    sync,
+    publishing,
+    phoneFiles,
+    traceToGpx,
+    startPacing,
+  });
+  const importer = createImporter({ phoneFiles, gpxToTrace, startPacing });
+  const backup = createBackup({ traces, markers, phoneFiles, traceToGpx, startPacing });
+
+  const send = createTraceSender({ language, backend, preferences, sync, traces, exporter });
+  const uploader = createUploader({
+    signal,
+    config,
+    language,
+    auth,
+    backend,
+    traces,
+    send,
+    reportError,
+  });
+  const nearby = createNearby({ signal, backend, reportError });
+
+  return {
+    services: {
+      backend,
+      sync,
+      preferences,
+      traces,
+      markers,
+      review,
+      publishing,
+      recorder,
+      zoneCleanup,
+      exporter,
+      importer,
+      backup,
+      uploader,
+      nearby,
+    },
+    start: once(async () => {
+      await preferences.start();
+      await recorder.start();
+      sync.start();
+    }),
+    close: () => lifetime.abort(),
+  };
+};
