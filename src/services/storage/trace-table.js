@@ -21,7 +21,14 @@ import { givenFields } from './given-fields.js';
  * @property {number | null} killedAtMs When a kill ended its recording, until the user has been told.
  * @property {number | null} remoteId
  * @property {'processing' | 'published' | 'gone' | null} remoteStatus
- * @property {string | null} lastError
+ * @property {string} uploadKey Shaped like a UUID; by default its id. It names the file at
+ *   OpenStreetMap, where one key is one upload.
+ * @property {import('../../rules/receipts.js').Receipt[]} receipts
+ * @property {number | null} unansweredAtMs When an upload last went without a clear answer.
+ * @property {string | null} lastError An AppError's code. With no details it is a message, as
+ *   version 1.0 stored it.
+ * @property {object | null} lastErrorDetails
+ * @property {number | null} editedAtMs When the user last changed its words or its trim.
  * @property {string | null} contentHash Of the file that it was imported from.
  * @property {{ fromSeq: number, toSeq: number } | null} trim The points kept, or null for all.
  * @property {number[][][]} outline Its line in a few vertices, for the list.
@@ -49,13 +56,18 @@ const COLUMN_OF_FIELD = {
   durationMs: 'duration_ms',
   remoteId: 'remote_id',
   remoteStatus: 'remote_status',
+  uploadKey: 'upload_key',
+  receipts: 'receipts',
+  unansweredAtMs: 'unanswered_at_ms',
   lastError: 'last_error',
+  lastErrorDetails: 'last_error_details',
+  editedAtMs: 'edited_at_ms',
   contentHash: 'content_hash',
   trim: 'trim',
   trimmedSummary: 'trimmed_summary',
   outline: 'outline',
 };
-const JSON_FIELDS = ['tags', 'trim', 'trimmedSummary', 'outline'];
+const JSON_FIELDS = ['tags', 'receipts', 'lastErrorDetails', 'trim', 'trimmedSummary', 'outline'];
 const SEARCHED_FIELDS = ['name', 'description', 'tags'];
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
@@ -91,6 +103,7 @@ const toTrace = (row) => {
   const recordedDurationS = Math.round(durationMs / 1000);
   return {
     ...fields,
+    uploadKey: fields.uploadKey ?? fields.id,
     ...figuresOf(trimmedSummary ?? summary, { recordedDurationS, isTrimmed: fields.trim !== null }),
     recordedDurationS,
     storedPointCount: summary?.pointCount ?? 0,
