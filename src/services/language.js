@@ -4,6 +4,7 @@ import { createInstance } from 'i18next';
 import { createStore } from 'zustand/vanilla';
 import * as en from '../locales/en/index.js';
 import * as es from '../locales/es/index.js';
+import { failingAs } from '../rules/app-error.js';
 
 const STORAGE_KEY = 'treadline.language.v1';
 const RESOURCES = { en: { translation: { ...en } }, es: { translation: { ...es } } };
@@ -26,6 +27,11 @@ export const createLanguage = ({ keyValue, deviceLanguages }) => {
     interpolation: { escapeValue: false },
   });
 
+  const readChoice = failingAs('storage.failed', () => keyValue.getItem(STORAGE_KEY));
+  const saveChoice = failingAs('settings.saveFailed', (code) =>
+    keyValue.setItem(STORAGE_KEY, code),
+  );
+
   const apply = async (language) => {
     await i18n.changeLanguage(language);
     state.setState({ language });
@@ -34,11 +40,10 @@ export const createLanguage = ({ keyValue, deviceLanguages }) => {
   return {
     i18n,
     state,
-    start: async () =>
-      apply(firstSupported([await keyValue.getItem(STORAGE_KEY), ...deviceLanguages()])),
+    start: async () => apply(firstSupported([await readChoice(), ...deviceLanguages()])),
     choose: async (language) => {
       await apply(language);
-      await keyValue.setItem(STORAGE_KEY, language);
+      await saveChoice(language);
     },
   };
 };

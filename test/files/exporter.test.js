@@ -39,7 +39,7 @@ const CUT_TRACK = `<trk><name>Hill &amp; dale</name>
 const storeCutTrace = async (services) => {
   const { id } = await storeTrace(services, STEPS, { name: 'Hill & dale', markers: MARKERS });
   await services.preferences.saveZone({ name: 'Home', lat: 48.03, lon: 11, radiusM: 100 });
-  return services.traces.setTrim(id, { fromSeq: 1, toSeq: 5 });
+  return services.traces.setTrim(id, [{ fromSeq: 1, toSeq: 5 }]);
 };
 
 const uploadText = async ({ exporter }, trace) =>

@@ -56,7 +56,7 @@ test('search finds every word in a name, description or tag, whatever its case o
 test('a trim changes the figures, leaves the points alone and can be undone', async () => {
   const { services } = await createTestApp();
   const trace = await storeTrace(services, walk(0, 600));
-  const trimmed = await services.traces.setTrim(trace.id, { fromSeq: 100, toSeq: 550 });
+  const trimmed = await services.traces.setTrim(trace.id, [{ fromSeq: 100, toSeq: 550 }]);
   assert.deepEqual(
     [trimmed.pointCount, trimmed.durationS, trimmed.storedPointCount],
     [451, 450, 601],
@@ -66,7 +66,7 @@ test('a trim changes the figures, leaves the points alone and can be undone', as
     secondsOf(await readAllPoints(services, trimmed, trimmed.trim)),
     secondsOf(walk(100, 550)),
   );
-  await assert.rejects(services.traces.setTrim(trace.id, { fromSeq: 5, toSeq: 5 }), {
+  await assert.rejects(services.traces.setTrim(trace.id, [{ fromSeq: 5, toSeq: 5 }]), {
     code: 'storage.trimTooShort',
   });
   assert.deepEqual(await services.traces.setTrim(trace.id, null), trace);

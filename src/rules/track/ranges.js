@@ -1,9 +1,17 @@
+import { subtractRanges } from './range-sets.js';
+
 /** A line needs two points: a shorter trace is discarded, and a shorter trim refused. */
 export const MIN_TRACE_POINTS = 2;
 
 export const wholeRange = (trace) => ({ fromSeq: 0, toSeq: trace.storedPointCount - 1 });
 
-export const keptRange = (trace) => trace.trim ?? wholeRange(trace);
+/** From the first point that the trim keeps to the last, with any stretches that it leaves out. */
+export const keptRange = (trace) => {
+  const { fromSeq, toSeq } = trace.trim ?? wholeRange(trace);
+  return { fromSeq, toSeq };
+};
+
+export const keptRanges = (trace) => subtractRanges([keptRange(trace)], trace.trim?.leftOut ?? []);
 
 export const rangeLength = ({ fromSeq, toSeq }) => toSeq - fromSeq + 1;
 

@@ -1,8 +1,39 @@
-import { MIN_TRACE_POINTS } from './ranges.js';
+import { mergeRanges, rangesAfterErasure, subtractRanges } from './range-sets.js';
+import { MIN_TRACE_POINTS, keptRanges, totalLength } from './ranges.js';
+
+/**
+ * The points of a trace that its owner has chosen to keep. Read it through `keptRanges`.
+ *
+ * @typedef {object} Trim
+ * @property {number} fromSeq
+ * @property {number} toSeq
+ * @property {{ fromSeq: number, toSeq: number }[]} [leftOut] Stretches between those two, in order.
+ */
 
 const MIN_SPAN = MIN_TRACE_POINTS - 1;
 
 const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
+
+/** The trim that keeps just `ranges` of `pointCount` points. It is null if they are all kept. */
+export const trimKeeping = (ranges, pointCount) => {
+  if (totalLength(ranges) === pointCount) return null;
+  const ends = { fromSeq: ranges[0].fromSeq, toSeq: ranges.at(-1).toSeq };
+  const leftOut = subtractRanges([ends], ranges);
+  return leftOut.length > 0 ? { ...ends, leftOut } : ends;
+};
+
+/** Where a trim, which may be null, lies once only the `surviving` ranges are left. */
+export const trimAfterErasure = (trim, surviving) => {
+  if (!trim) return null;
+  const survivorCount = totalLength(surviving);
+  const kept = mergeRanges(rangesAfterErasure(keptRanges({ trim }), surviving));
+  if (totalLength(kept) >= MIN_TRACE_POINTS) return trimKeeping(kept, survivorCount);
+
+  // Dropping the trim would publish the trimmed ends, so it closes on two points beside the erasure.
+  const countBefore = totalLength(subtractRanges(surviving, [{ ...trim, toSeq: Infinity }]));
+  const toSeq = clamp(countBefore, MIN_SPAN, survivorCount - 1);
+  return trimKeeping([{ fromSeq: toSeq - MIN_SPAN, toSeq }], survivorCount);
+};
 
 // An end that meets the other pushes it along, so a slider's thumb always shows where its end is.
 

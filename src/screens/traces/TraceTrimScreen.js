@@ -45,7 +45,7 @@ const TraceTrim = ({ trace }) => {
     message: t('traces.trim.unsaved'),
   });
   const [handleSave, isSaving] = useBusyAction(async () => {
-    await traces.setTrim(trace.id, range);
+    await traces.setTrim(trace.id, [range]);
     leave();
   });
 

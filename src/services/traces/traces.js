@@ -1,6 +1,8 @@
 import { AppError } from '../../rules/app-error.js';
 import { topicsOfTrace } from '../../rules/topics.js';
-import { MIN_TRACE_POINTS, rangeLength, wholeRange } from '../../rules/track/ranges.js';
+import { intersectRanges, mergeRanges } from '../../rules/track/range-sets.js';
+import { MIN_TRACE_POINTS, totalLength, wholeRange } from '../../rules/track/ranges.js';
+import { trimKeeping } from '../../rules/track/trim.js';
 import { insertMarkers } from '../storage/marker-table.js';
 import { refreshOverview } from '../storage/trace-storage.js';
 import {
@@ -12,6 +14,7 @@ import {
   updateTrace,
 } from '../storage/trace-table.js';
 import { selectTrack } from '../storage/track-table.js';
+import { withoutFragments } from './fragments.js';
 
 const DEFAULT_PAGE_LENGTH = 50;
 const RECENT_TRACE_COUNT = 30;
@@ -20,14 +23,11 @@ const RECENT_VALUE_COUNT = 8;
 const firstDistinct = (values) =>
   [...new Set(values.map((value) => value.trim()))].filter(Boolean).slice(0, RECENT_VALUE_COUNT);
 
-const checkedTrim = (trace, range) => {
-  const whole = wholeRange(trace);
-  const trim = {
-    fromSeq: Math.max(whole.fromSeq, Math.round(range.fromSeq)),
-    toSeq: Math.min(whole.toSeq, Math.round(range.toSeq)),
-  };
-  if (!(rangeLength(trim) >= MIN_TRACE_POINTS)) throw new AppError('storage.trimTooShort');
-  return rangeLength(trim) === rangeLength(whole) ? null : trim;
+const checkedTrim = async (sql, trace, ranges) => {
+  const chosen = intersectRanges(mergeRanges(ranges), [wholeRange(trace)]);
+  const kept = await withoutFragments(sql, trace, chosen);
+  if (totalLength(kept) < MIN_TRACE_POINTS) throw new AppError('storage.trimTooShort');
+  return trimKeeping(kept, trace.storedPointCount);
 };
 
 /** A file has no recording state, so unless it says otherwise its times are those of its points. */
@@ -41,7 +41,7 @@ const insertImportedTrace = async (sql, { markers, recordedDurationS, ...fields 
     durationMs: recordedDurationS === undefined ? summary.spanMs : recordedDurationS * 1000,
   });
   await insertMarkers(sql, trace, markers);
-  return refreshOverview(sql, { ...trace, trim: trace.trim && checkedTrim(trace, trace.trim) });
+  return refreshOverview(sql, trace);
 };
 
 /** The owner's traces. Another account's are out of its reach. */
@@ -77,11 +77,16 @@ export const createTraces = ({ ownerId, storage, preferences, randomUUID }) => {
     findByContentHash: (hash) => read(selectTraceByContent, ownerId, hash),
     update: (id, changes) => change(updateTrace, own(id), changes),
     claimForUpload: (id) => change(markUploading, own(id)),
-    setTrim: (id, range) =>
+    /** Keeps just `ranges`, or everything if that is null. */
+    setTrim: (id, ranges) =>
       change(async (sql, reference) => {
         const trace = await selectTrace(sql, reference);
         return (
-          trace && refreshOverview(sql, { ...trace, trim: range && checkedTrim(trace, range) })
+          trace &&
+          refreshOverview(sql, {
+            ...trace,
+            trim: ranges && (await checkedTrim(sql, trace, ranges)),
+          })
         );
       }, own(id)),
     remove: async (id) => {
