@@ -5,12 +5,13 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
  * the answer, the key starts with that write's topic (rules/topics.js).
  *
  * After a change of key, `data` is the last answer until the new one comes, so screens do not
- * flicker. `isLoading` is true meanwhile.
+ * flicker. `isLoading` is true meanwhile. A long read can take `{ signal }`, which aborts when its
+ * answer is no longer wanted.
  */
 export const useRead = (key, read, options) => {
   const { data, error, isPending, isPlaceholderData, refetch } = useQuery({
     queryKey: key,
-    queryFn: async () => (await read()) ?? null,
+    queryFn: async (query) => (await read(query)) ?? null,
     placeholderData: keepPreviousData,
     ...options,
   });

@@ -33,6 +33,7 @@ export const createAccountServices = (
   const { appState, clock, haptics, keepAwake, keyValue, location, randomUUID } = adapters;
   const lifetime = new AbortController();
   const { signal } = lifetime;
+  const startPacing = createPacing({ signal });
 
   const backend = createBackendClient({ signal, auth, transport });
   const replica = createReplicaStorage({ ownerId, signal, keyValue, randomUUID });
@@ -42,7 +43,7 @@ export const createAccountServices = (
 
   const traces = createTraces({ ownerId, storage, preferences, randomUUID });
   const markers = createMarkers({ ownerId, storage });
-  const review = createReview({ storage });
+  const review = createReview({ storage, startPacing });
   const publishing = createPublishing({ storage, preferences, review });
 
   const recorder = createRecorder({
@@ -67,7 +68,6 @@ export const createAccountServices = (
   });
   const zoneCleanup = createZoneCleanup({ ownerId, storage, recorder });
 
-  const startPacing = createPacing({ signal });
   const traceToGpx = createTraceToGpx({ traces, language });
   const gpxToTrace = createGpxToTrace({ ownerId, language, preferences, traces });
   const exporter = createExporter({

@@ -1,4 +1,5 @@
 import { densify } from '../../dev/town/plane.js';
+import { indexWays } from '../../src/rules/map-check/way-index.js';
 import { START_MS, placeAt } from './journey.js';
 
 const WALKING_MPS = 1.25;
@@ -25,3 +26,18 @@ export const elementsOf = (ways) =>
     ...cornersOf(route).map((corner) => ({ type: 'node', id: String(corner), ...toPlace(corner) })),
     { type: 'way', id, tags, nodes: route.split(' ') },
   ]);
+
+/** The greatest distance from any of the places to lines of [lon, lat], up to 100 km. */
+export const furthestFromLinesM = (places, lines) => {
+  const toWay = (line, id) => ({
+    id,
+    halfWidthM: 0,
+    nodes: line.map(([lon, lat]) => ({ lat, lon })),
+  });
+  const awayM = indexWays(lines.map(toWay));
+  const widen = (place, reachM) =>
+    awayM(place, reachM) < reachM || reachM >= 100_000
+      ? awayM(place, reachM)
+      : widen(place, 10 * reachM);
+  return places.reduce((worstM, place) => Math.max(worstM, widen(place, 10)), 0);
+};

@@ -15,7 +15,8 @@ export const useTraceLine = (trace, ranges, view) => {
 
   const { data } = useRead(
     ['line', traceId, trace?.trackKey, ranges, traceId && snapped?.key],
-    async () => traceId && { traceId, lines: await review.readLine(trace, ranges, snapped) },
+    async ({ signal }) =>
+      traceId && { traceId, lines: await review.readLine(trace, ranges, snapped, { signal }) },
     // Comparing thousands of vertices with the last answer's would cost more than drawing them.
     { structuralSharing: false },
   );

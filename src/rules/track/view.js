@@ -1,9 +1,9 @@
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo.js';
+import { metresPerDegreeEast } from '../geo.js';
 
 /** MapLibre's zoom levels are those of 512-pixel tiles. */
 const TILE_SIZE_PX = 512;
 
-const tileWidthDeg = (zoom) => 360 / 2 ** zoom;
+export const tileWidthDeg = (zoom) => 360 / 2 ** zoom;
 
 /**
  * Widens a map view to a coarse grid. Its `key` stays the same through small moves, so a camera
@@ -20,10 +20,5 @@ export const snapView = (view) => {
   return { bounds, zoom, key: [zoom, ...bounds].join() };
 };
 
-export const metresPerPixel = ({ bounds, zoom }) => {
-  const lat = (bounds[1] + bounds[3]) / 2;
-  return (
-    (tileWidthDeg(zoom) * METRES_PER_DEGREE * Math.abs(Math.cos(lat * RADIANS_PER_DEGREE))) /
-    TILE_SIZE_PX
-  );
-};
+export const metresPerPixel = (lat, zoom) =>
+  (tileWidthDeg(zoom) * metresPerDegreeEast(lat)) / TILE_SIZE_PX;

@@ -1,65 +1,56 @@
 import { boundsOverlap } from '../../rules/geo.js';
-import { POINT_LEVEL, coverRange, runInside } from '../../rules/track/blocks.js';
-import { thinVertices, toCoordinates } from '../../rules/track/line.js';
+import { POINT_LEVEL, runInside } from '../../rules/track/blocks.js';
+import { thinVertices } from '../../rules/track/line.js';
+import { UNSEEN_PX, createSketch } from '../../rules/track/sketch.js';
 import { metresPerPixel } from '../../rules/track/view.js';
-import { selectRun } from '../storage/track-table.js';
+import { selectPieces, selectRun } from '../storage/track-table.js';
 
-/** Half the drawn line's width, so the true track never shows beside it. */
-const MAX_ERROR_PX = 2;
-/** Only many laps of one place reach this, and they are drawn on top of each other. */
-const MAX_VISIBLE_VERTICES = 12_000;
+/** Only many laps of one place, or very many segments, put more than this in one view. */
+const EXACT_VERTICES = 12_000;
+/** So many passes make a band as wide as their GPS error, which hides an error of this size. */
+const CROWDED_ERROR_M = 8;
 const OFF_SCREEN_VERTICES_PER_PIECE = 16;
-/** A camera that follows the user asks for much the same runs again and again. */
-const REMEMBERED_RUNS = 32;
+const OVERVIEW_SCALE = { lat: 0, pixelM: 0, exactVertexCount: Infinity };
 
-const isVisible = (piece, view) => !view || boundsOverlap(piece.summary.bounds, view.bounds);
-
-const nextToRefine = (pieces, view) => {
-  const visible = pieces.filter((piece) => isVisible(piece, view));
-  const vertexCount = visible.reduce((count, { line }) => count + line.vertices.length, 0);
-  if (vertexCount > MAX_VISIBLE_VERTICES) return undefined;
-  const maxErrorM = MAX_ERROR_PX * metresPerPixel(view);
-  return visible
-    .filter(({ level, line }) => level > POINT_LEVEL && line.errorM > maxErrorM)
-    .sort((a, b) => b.line.errorM - a.line.errorM)[0];
+const scaleOf = ({ bounds, zoom }) => {
+  const lat = (Math.max(-90, bounds[1]) + Math.min(90, bounds[3])) / 2;
+  return { lat, pixelM: metresPerPixel(lat, zoom), bounds, exactVertexCount: EXACT_VERTICES };
 };
 
-const verticesToDraw = (piece, view) =>
-  isVisible(piece, view)
-    ? piece.line.vertices
-    : thinVertices(piece.line.vertices, OFF_SCREEN_VERTICES_PER_PIECE);
+/**
+ * Reads ranges of a trace as lines, in as much detail as a map view can show. With no view it
+ * gives the overview that the largest blocks hold.
+ */
+export const createLineReader =
+  ({ storage, startPacing }) =>
+  async ({ trackKey }, ranges, view, { signal } = {}) => {
+    const scale = view ? scaleOf(view) : OVERVIEW_SCALE;
+    const sketch = createSketch(scale);
+    const pace = startPacing({ signal });
+    const read = (select, range) => storage.read((sql) => select(sql, trackKey, range, ['line']));
 
-/** Reads ranges of a trace as lines, in as much detail as a map view can show. */
-export const createLineReader = (storage) => {
-  // Stored points never change and track keys are never reused, so nothing here goes stale.
-  const recentRuns = new Map();
+    const isTooCoarse = ({ level, line }) =>
+      level > POINT_LEVEL &&
+      line.errorM > Math.max(UNSEEN_PX * scale.pixelM, sketch.isCrowded() ? CROWDED_ERROR_M : 0);
 
-  const readRun = async ({ trackKey }, run) => {
-    const key = [trackKey, run.level, run.fromSeq, run.toSeq].join();
-    const pieces =
-      recentRuns.get(key) ?? (await storage.read((sql) => selectRun(sql, trackKey, run, ['line'])));
-    recentRuns.delete(key);
-    recentRuns.set(key, pieces);
-    if (recentRuns.size > REMEMBERED_RUNS) recentRuns.delete(recentRuns.keys().next().value);
-    return pieces;
-  };
+    const draw = async (pen, pieces) => {
+      await pace();
+      for (const piece of pieces) {
+        if (view && !boundsOverlap(piece.summary.bounds, view.bounds)) {
+          pen.add(thinVertices(piece.line.vertices, OFF_SCREEN_VERTICES_PER_PIECE));
+        } else if (view && isTooCoarse(piece)) {
+          await draw(pen, await read(selectRun, runInside(piece)));
+        } else {
+          pen.add(piece.line.vertices);
+        }
+      }
+    };
 
-  const readRange = async (trace, range) =>
-    (await Promise.all(coverRange(range).map((run) => readRun(trace, run)))).flat();
-
-  return async (trace, ranges, view) => {
-    let piecesByRange = [];
-    for (const range of ranges) piecesByRange.push(await readRange(trace, range));
-    while (view) {
-      const coarse = nextToRefine(piecesByRange.flat(), view);
-      if (!coarse) break;
-      const finer = await readRun(trace, runInside(coarse));
-      piecesByRange = piecesByRange.map((pieces) =>
-        pieces.flatMap((piece) => (piece === coarse ? finer : piece)),
-      );
+    const linesByRange = [];
+    for (const range of ranges) {
+      const pen = sketch.startPen();
+      await draw(pen, await read(selectPieces, range));
+      linesByRange.push(pen.finish());
     }
-    return piecesByRange.flatMap((pieces) =>
-      toCoordinates(pieces.flatMap((piece) => verticesToDraw(piece, view))),
-    );
+    return linesByRange.flat();
   };
-};

@@ -9,12 +9,12 @@ import { createLineReader } from './line-reader.js';
 const CHART_SHARES = 160;
 
 /** What the screens draw of a trace. It reads block summaries first, and points only if it must. */
-export const createReview = ({ storage }) => {
+export const createReview = ({ storage, startPacing }) => {
   const readPieces = (trace, range, parts) =>
     storage.read((sql) => selectPieces(sql, trace.trackKey, range, parts));
 
   return {
-    readLine: createLineReader(storage),
+    readLine: createLineReader({ storage, startPacing }),
     readProfile: async (trace) => {
       const samples = joinProfiles(await readPieces(trace, wholeRange(trace), ['profile']));
       return thinProfile(samples, CHART_SHARES).map(([distanceM, ele, seq]) => ({
