@@ -2,30 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createMemoryDatabase } from '../../dev/node/sqlite.js';
 import { createRandom } from '../../dev/seeded-random.js';
-import { bearingRad, destination, distanceM } from '../../src/rules/geo.js';
+import { destination } from '../../src/rules/geo.js';
 import { createTraceStorage } from '../../src/services/storage/trace-storage.js';
 import { createPublishing } from '../../src/services/traces/publishing.js';
+import { FOUND_WITHIN_M, fittingErrorM } from '../helpers/circle-fit.js';
 
 const USER_COUNT = 500;
 const TRACKS_PER_USER = 20;
 const STEP_M = 20;
 const TRACK_LENGTH_M = 480;
-const FOUND_WITHIN_M = 50;
-
-/** Kåsa's least-squares circle fit. Returns how far its centre lies from the home. */
-const fittingErrorM = (home, ends) => {
-  const offsets = ends.map((end) =>
-    [Math.sin, Math.cos].map((part) => distanceM(home, end) * part(bearingRad(home, end))),
-  );
-  const mean = (value) =>
-    offsets.reduce((sum, offset) => sum + value(...offset), 0) / offsets.length;
-  const [meanX, meanY] = [mean((x) => x), mean((_, y) => y)];
-  const moment = (value) => mean((x, y) => value(x - meanX, y - meanY));
-  const [xx, xy, yy] = [moment((x) => x * x), moment((x, y) => x * y), moment((_, y) => y * y)];
-  const [xr, yr] = [moment((x, y) => x * (x * x + y * y)), moment((x, y) => y * (x * x + y * y))];
-  const divisor = 2 * (xx * yy - xy * xy);
-  return Math.hypot(meanX + (xr * yy - yr * xy) / divisor, meanY + (yr * xx - xr * xy) / divisor);
-};
 
 /** From just inside the zone's edge, outward. */
 const walksFrom = (home, random) =>

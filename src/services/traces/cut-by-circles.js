@@ -1,7 +1,6 @@
-import { runInside } from '../../rules/track/blocks.js';
 import { legLengthM } from '../../rules/track/summary.js';
 import { circlesWithin, createZoneFinder, isInside } from '../../rules/zones.js';
-import { selectPieces, selectRun } from '../storage/track-table.js';
+import { visitStretches } from './visit-stretches.js';
 
 /** Wider bounds occur near a pole, where their corners no longer enclose them. */
 const MAX_FLAT_WIDTH_DEG = 1;
@@ -47,18 +46,14 @@ export const cutByCircles = async (storage, trace, range, circles) => {
   const cut = createCut(circles);
   if (circles.length === 0) return { ...cut.result, ranges: [range] };
 
-  const visit = async (pieces) => {
-    for (const piece of pieces) {
-      const { summary, points } = piece;
-      const nearby = circlesWithin(circles, summary.bounds);
-      const around = nearby.find((circle) => encloses(circle, summary.bounds));
-      if (nearby.length === 0 || around) cut.addStretch(summary, around);
-      else if (points) points.forEach(cut.addPoint);
-      else
-        await visit(await storage.read((sql) => selectRun(sql, trace.trackKey, runInside(piece))));
-    }
+  const takeWhole = (summary) => {
+    const nearby = circlesWithin(circles, summary.bounds);
+    const around = nearby.find((circle) => encloses(circle, summary.bounds));
+    const isWhole = nearby.length === 0 || around !== undefined;
+    if (isWhole) cut.addStretch(summary, around);
+    return isWhole;
   };
 
-  await visit(await storage.read((sql) => selectPieces(sql, trace.trackKey, range)));
+  await visitStretches(storage, trace, range, { takeWhole, takePoint: cut.addPoint });
   return cut.result;
 };

@@ -1,4 +1,5 @@
 import { publishingCircle } from '../../rules/publishing-circle.js';
+import { subtractRanges } from '../../rules/track/range-sets.js';
 import {
   gapsBetween,
   keptRange,
@@ -10,6 +11,7 @@ import { createZoneFinder } from '../../rules/zones.js';
 import { selectMarkers } from '../storage/marker-table.js';
 import { selectPoints } from '../storage/point-table.js';
 import { cutByCircles } from './cut-by-circles.js';
+import { findStrays } from './find-strays.js';
 
 /**
  * @typedef {object} PublishingPlan
@@ -66,7 +68,10 @@ export const createPublishing = ({ storage, preferences, review }) => {
     const circles = zones.map((zone) => publishingCircle(zone, publishingSecret));
     const kept = keptRange(trace);
     const cut = await cutByCircles(storage, trace, kept, circles);
-    const ranges = await withoutFragments(trace, cut.ranges);
+    const outside = await withoutFragments(trace, cut.ranges);
+    const strays = await findStrays(storage, trace, outside, circles);
+    for (const { circle } of strays) cut.circles.add(circle);
+    const ranges = subtractRanges(outside, strays);
     const pointCount = totalLength(ranges);
     return {
       ranges,

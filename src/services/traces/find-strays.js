@@ -1,0 +1,80 @@
+import { createTrail } from '../../rules/recording/trail.js';
+import { rangeLength, wholeRange } from '../../rules/track/ranges.js';
+import { circlesWithin, createZoneFinder } from '../../rules/zones.js';
+import { selectPoints } from '../storage/point-table.js';
+import { visitStretches } from './visit-stretches.js';
+
+/** Strays that claim a good accuracy are hundreds of metres off, so this leaves a wide margin. */
+const STRAY_REACH_M = 3000;
+/** An hour of strays in time mode. A longer piece is not even read. */
+const MAX_STRAY_POINTS = 3600;
+const POINTS_PER_READ = 64;
+const POINTS_BESIDE = 64;
+
+/** The pieces of a range that start within a reach. A piece lies in one segment. */
+const findPieces = async (storage, trace, range, reaches) => {
+  const { zoneAt } = createZoneFinder(reaches);
+  const pieces = [];
+  let current = { segment: null };
+
+  const add = (first, last) => {
+    if (first.segment !== current.segment) {
+      current = { segment: first.segment, fromSeq: first.seq, reach: zoneAt(first) };
+      if (current.reach) pieces.push(current);
+    }
+    Object.assign(current, { segment: last.segment, toSeq: last.seq });
+  };
+
+  await visitStretches(storage, trace, range, {
+    takePoint: (point) => add(point, point),
+    takeWhole: ({ first, last, bounds }) => {
+      const isWhole = first.segment === last.segment || circlesWithin(reaches, bounds).length === 0;
+      if (isWhole) add(first, last);
+      return isWhole;
+    },
+  });
+  return pieces;
+};
+
+const showsTravel = async (storage, trace, { segment, fromSeq, toSeq }, besideCount) => {
+  const follow = createTrail();
+  const lastSeq = Math.min(wholeRange(trace).toSeq, toSeq + besideCount);
+  let endMs = null;
+  for (let seq = Math.max(0, fromSeq - besideCount); seq <= lastSeq; seq += POINTS_PER_READ) {
+    const page = { fromSeq: seq, toSeq: Math.min(lastSeq, seq + POINTS_PER_READ - 1) };
+    for (const point of await storage.read((sql) => selectPoints(sql, trace.trackKey, page))) {
+      if (point.segment !== segment) continue;
+      if (point.seq <= toSeq) endMs = point.timeMs;
+      const travel = follow(point);
+      if (travel && point.seq >= fromSeq && travel.sinceMs <= endMs) return true;
+    }
+  }
+  return false;
+};
+
+/** A short piece may be the end of a longer walk, so the points beside it get a say too. */
+const isStray = async (storage, trace, piece) =>
+  rangeLength(piece) <= MAX_STRAY_POINTS &&
+  !(await showsTravel(storage, trace, piece, 0)) &&
+  !(await showsTravel(storage, trace, piece, POINTS_BESIDE));
+
+/**
+ * Finds the stray fixes that lie around a hidden place: pieces of `ranges`, near a circle, that
+ * show no travel. Each has the `circle` that it would point at.
+ */
+export const findStrays = async (storage, trace, ranges, circles) => {
+  if (circles.length === 0) return [];
+  const reaches = circles.map((circle) => ({
+    ...circle,
+    radiusM: circle.radiusM + STRAY_REACH_M,
+    circle,
+  }));
+  const strays = [];
+  for (const range of ranges) {
+    for (const { reach, ...piece } of await findPieces(storage, trace, range, reaches)) {
+      if (!(await isStray(storage, trace, piece))) continue;
+      strays.push({ fromSeq: piece.fromSeq, toSeq: piece.toSeq, circle: reach.circle });
+    }
+  }
+  return strays;
+};
