@@ -17,10 +17,11 @@ test('the dashboard says why nothing is stored, and stale figures go blank', asy
   assert.equal(readLive().problem, 'waitingForGps');
   await journey.live([fixAt(1, 0, { accuracyM: 48 })]);
   assert.deepEqual([readLive().problem, readLive().accuracyM], ['lowAccuracy', 48]);
-  await journey.live([fixAt(2, 0, { speedMs: 1.5 })]);
+  await journey.live([fixAt(1.5, 0), fixAt(2, 0, { speedMs: 1.5 })]);
   assert.deepEqual(readLive(), {
     durationS: 2,
-    speedMs: 1.5,
+    speedMps: 1.5,
+    isResting: false,
     ele: 500,
     accuracyM: 5,
     problem: null,
@@ -28,7 +29,8 @@ test('the dashboard says why nothing is stored, and stale figures go blank', asy
   journey.waitUntilS(20);
   assert.deepEqual(readLive(), {
     durationS: 20,
-    speedMs: null,
+    speedMps: null,
+    isResting: false,
     ele: null,
     accuracyM: null,
     problem: 'waitingForGps',
@@ -38,9 +40,39 @@ test('the dashboard says why nothing is stored, and stale figures go blank', asy
 test('with no speed in the fix, it is that between the last two points, until the user stops', async () => {
   const journey = await startJourney();
   await journey.live([fixAt(0, 0), fixAt(4, 6), fixAt(5, 7)]);
-  assertNear(journey.services.recorder.readLive().speedMs, 1.5, 0.01);
+  assertNear(journey.services.recorder.readLive().speedMps, 1.5, 0.01);
   await journey.live([fixAt(44, 7)]);
-  assertNear(journey.services.recorder.readLive().speedMs, 0, 0.03);
+  assertNear(journey.services.recorder.readLive().speedMps, 0, 0.03);
+});
+
+for (const [kind, fault] of Object.entries({
+  'an approximate fix': { eastM: 900, accuracyM: 2000 },
+  'a poor fix with a speed of its own': { accuracyM: 80, speedMs: 32 },
+  'a spike': { eastM: 900, speedMs: 32 },
+})) {
+  test(`the speed never comes from ${kind}`, async () => {
+    const journey = await startJourney();
+    const { readLive } = journey.services.recorder;
+    await journey.live([...walk(0, 20, { speedMs: 1.4 }), fixAt(22, 31, fault)]);
+    assertNear(readLive().speedMps, 1.4, 0.01);
+    await journey.live([fixAt(40, 56, fault)]);
+    assert.equal(readLive().speedMps, null);
+  });
+}
+
+test('a rest is no problem, strays in it have no speed, and a lost signal is no rest', async () => {
+  const journey = await startJourney({ settings: { recordMode: 'time' } });
+  const read = () => {
+    const { isResting, speedMps, problem } = journey.services.recorder.readLive();
+    return [isResting, speedMps, problem];
+  };
+  await journey.live(walk(0, 30, { speedMs: 0 }));
+  assert.deepEqual(read(), [true, 0, null]);
+  await journey.live(walk(31, 40, { speedMs: 0, eastM: 460 }));
+  assert.deepEqual(read(), [false, null, null]);
+  await journey.live(walk(41, 50, { speedMs: 0 }));
+  journey.waitUntilS(70);
+  assert.deepEqual(read(), [false, null, 'waitingForGps']);
 });
 
 for (const [problem, change] of Object.entries({

@@ -52,7 +52,8 @@ test('live readings go stale by the clock when fixes stop', async (t) => {
   t.mock.timers.tick(1000);
   assert.deepEqual(read(), {
     durationS: 40,
-    speedMs: null,
+    speedMps: null,
+    isResting: false,
     ele: null,
     accuracyM: null,
     problem: 'waitingForGps',

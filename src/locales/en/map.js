@@ -33,6 +33,7 @@ export default {
   controls: { record: 'Record', pause: 'Pause', resume: 'Resume', stop: 'Stop' },
   status: {
     recording: 'Recording',
+    resting: 'Recording · Standing still',
     paused: 'Paused',
     autoPaused: 'Paused: exclusion zone',
     idle: 'Recording stopped',

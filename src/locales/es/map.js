@@ -34,6 +34,7 @@ export default {
   controls: { record: 'Grabar', pause: 'Pausar', resume: 'Reanudar', stop: 'Detener' },
   status: {
     recording: 'Grabando',
+    resting: 'Grabando · Sin movimiento',
     paused: 'En pausa',
     autoPaused: 'En pausa: zona de exclusión',
     idle: 'Grabación detenida',

@@ -30,6 +30,7 @@ export const createAcceptance = ({ periods, lastStored }) => {
   let lastKept = lastStored;
   let lastOffered = lastStored ?? { timeMs: -Infinity };
   let lastTrusted = null;
+  let lastInZone = null;
   let period = null;
   let mustBreak = true;
 
@@ -74,6 +75,7 @@ export const createAcceptance = ({ periods, lastStored }) => {
       // However poor its accuracy or odd its time, no line may join across it.
       endSegment(fix.period && fix);
       if (!fix.period) return;
+      if (isUsable(fix)) lastInZone = fix;
       zoneExit.noteInside(fix, isUsable(fix));
       periods.noteZone(fix, true);
     } else if (isUsable(fix)) {
@@ -111,7 +113,13 @@ export const createAcceptance = ({ periods, lastStored }) => {
       rests.release();
     },
     isResting: rests.isResting,
-    lastSoundFix: () => lastTrusted,
+    lastTrustedFix: () => lastTrusted,
+    /** What the dashboard's speed may rest on. The `fix` is never one that was rejected. */
+    readMotion: () => ({
+      fix: periods.isInZone() ? lastInZone : lastTrusted,
+      isResting: rests.isResting(),
+      extendsLine: !periods.isInZone() && !rests.isHolding(),
+    }),
     unsavedPoints: () => unsaved,
     markSaved: (count) => {
       unsaved = unsaved.slice(count);

@@ -8,10 +8,11 @@ const MIN_BACKGROUND_GAP_MS = 60_000;
 
 export const isGranted = (access) => ['whileUsing', 'always'].includes(access?.permission);
 
-/** The fix's own speed, or else that between the last two points while they are still news. */
-export const displayedSpeedMs = (fix, [previous, last]) => {
+/** The fix's own speed, or else that between the last two points until the user slows down. */
+export const displayedSpeedMps = ({ fix, isResting, extendsLine }, [previous, last]) => {
   if (fix.speedMs !== null) return fix.speedMs;
-  if (!last || previous.segment !== last.segment) return null;
+  if (isResting) return 0;
+  if (!extendsLine || !last || previous.segment !== last.segment) return null;
   const hasSlowed = fix.timeMs - last.timeMs > 2 * (last.timeMs - previous.timeMs);
   return hasSlowed ? speedBetweenMps(last, fix) : speedBetweenMps(previous, last);
 };

@@ -111,6 +111,7 @@ export const createRestHold = (pass) => {
       release();
       rest = null;
     },
+    isHolding: () => held.length > 0,
     isResting: () => rest !== null && radiiAway() <= LIKELY_AWAY_RADII,
   };
 };

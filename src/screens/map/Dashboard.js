@@ -42,13 +42,13 @@ const Dashboard = ({ status, trace }) => {
   const live = useLiveReading();
   return (
     <View role="region" aria-label={t('map.dashboard')} style={styles.dashboard}>
-      <StatusBand status={status} />
+      <StatusBand status={status === 'recording' && live.isResting ? 'resting' : status} />
       <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white">
         {live.problem && <ProblemBanner problem={live.problem} accuracyM={live.accuracyM} />}
         <View style={styles.readings}>
           <Reading name="distance" value={format.distance(trace.distanceM)} />
           <Reading name="time" value={format.duration(live.durationS)} />
-          <Reading name="speed" value={format.speed(live.speedMs)} />
+          <Reading name="speed" value={format.speed(live.speedMps)} />
           <Reading name="elevation" value={format.length(live.ele)} isSmall />
           <Reading name="accuracy" value={format.length(live.accuracyM)} isSmall />
           <Reading name="points" value={format.count(trace.pointCount)} isSmall />

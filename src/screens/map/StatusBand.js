@@ -6,13 +6,10 @@ import { iconSizes, space } from '../../config/theme.js';
 import { useColors } from '../../context/ThemeContext.js';
 
 const PAUSED = { fill: 'warning', color: 'onAccent', iconColor: 'onAccent' };
+const RECORDING = { fill: 'screen', color: 'accent', iconColor: 'stop', icon: 'radio-button-on' };
 const LOOKS = {
-  recording: {
-    fill: 'screen',
-    color: 'accent',
-    iconColor: 'stop',
-    icon: 'radio-button-on',
-  },
+  recording: RECORDING,
+  resting: RECORDING,
   paused: { ...PAUSED, icon: 'pause' },
   autoPaused: { ...PAUSED, icon: 'shield-checkmark' },
 };

@@ -8,7 +8,7 @@ export const createMarkerInserter =
   async (recording) => {
     if (!recording?.isListening()) throw new AppError('recorder.markerNeedsRecording');
     const trace = recording.writer.trace();
-    const fix = recording.soundFix();
+    const fix = recording.trustedFix();
     const { zones } = await preferences.load();
     if (recording.isInZone() || (fix && zones.some((zone) => isInside(zone, fix)))) {
       throw new AppError('recorder.markerInZone');

@@ -8,7 +8,14 @@ import { selectActiveTrace } from '../storage/trace-table.js';
 import { openRecording } from './recording.js';
 
 const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: null };
-const NO_READING = { durationS: 0, speedMs: null, ele: null, accuracyM: null, problem: null };
+const NO_READING = {
+  durationS: 0,
+  speedMps: null,
+  isResting: false,
+  ele: null,
+  accuracyM: null,
+  problem: null,
+};
 /** Android hands fixes over as jobs, which may run minutes after Stop. */
 const LATE_FIX_WINDOW_MS = 5 * 60_000;
 /** Stopping the location task drops the fixes that it has yet to hand over. */

@@ -2,7 +2,7 @@ import { createAcceptance, isAccurateEnough } from '../../rules/recording/accept
 import { createFixTiming } from '../../rules/recording/fix-timing.js';
 import {
   FIX_LIFETIME_MS,
-  displayedSpeedMs,
+  displayedSpeedMps,
   gpsProblem,
 } from '../../rules/recording/live-reading.js';
 import { createPeriods } from '../../rules/recording/periods.js';
@@ -122,14 +122,17 @@ export const openRecording = async (
         throw error;
       }),
     /** Where the user is now, if the GPS is good enough to say. */
-    soundFix: () =>
-      ifFresh(acceptance.lastSoundFix()) ??
+    trustedFix: () =>
+      ifFresh(acceptance.lastTrustedFix()) ??
       (settings && latest && isAccurateEnough(latest, settings) ? freshFix() : null),
     readLive: (access) => {
       const fix = settings && freshFix();
+      const motion = acceptance.readMotion();
+      const isMotionKnown = ifFresh(motion.fix) !== null;
       return {
         durationS: Math.round(durationMs() / 1000),
-        speedMs: fix && displayedSpeedMs(fix, writer.lastPoints(2)),
+        speedMps: isMotionKnown ? displayedSpeedMps(motion, writer.lastPoints(2)) : null,
+        isResting: isMotionKnown && motion.isResting,
         ele: fix?.ele ?? null,
         accuracyM: fix?.accuracyM ?? null,
         problem: fault ?? (periods.isOpen() ? gpsProblem({ access, fix, settings }) : null),
