@@ -4,6 +4,7 @@ import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
 import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
 import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
+import { withoutPush } from './plugins/without-push.js';
 import { palettes } from './src/config/theme.js';
 
 const appId = process.env.APP_ID || 'app.treadline';
@@ -11,6 +12,8 @@ const buildNumber = process.env.BUILD_NUMBER || '1';
 const hasFirebase = hasFirebaseFiles();
 
 if (!/^[1-9]\d*$/.test(buildNumber)) throw new Error('BUILD_NUMBER must be a whole number from 1.');
+
+const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const LOCATION = {
   locationWhenInUsePermission: PERMISSION_TEXTS.en.whenInUse,
@@ -21,7 +24,7 @@ const LOCATION = {
   isIosBackgroundLocationEnabled: true,
   isAndroidBackgroundLocationEnabled: true,
   isAndroidForegroundServiceEnabled: true,
-  androidForegroundServiceIcon: './assets/notification-icon.png',
+  androidForegroundServiceIcon: NOTIFICATION_ICON,
 };
 
 const SPLASH = {
@@ -30,11 +33,16 @@ const SPLASH = {
   backgroundColor: palettes.charcoal.splash,
 };
 
+const IOS_BUILD = {
+  // An app built with Xcode 27 is ended at launch unless it has a scene.
+  enableSceneSupport: true,
+  // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
+  ...(hasFirebase && { useFrameworks: 'dynamic' }),
+};
+
 const FIREBASE_PLUGINS = [
   '@react-native-firebase/app',
   '@react-native-firebase/crashlytics',
-  // Firebase comes through Swift Package Manager, which needs dynamic frameworks.
-  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
   withFirebaseSessionsOff,
 ];
 
@@ -70,21 +78,25 @@ export default ({ config }) => ({
     allowBackup: false,
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
-      // Fixes arrive as persisted jobs, and scheduling one without this crashes (expo/expo#48935).
+      // An alert that is waiting outlasts a restart of the phone.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
     ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.android }),
   },
   plugins: [
     '@maplibre/maplibre-react-native',
+    ['expo-build-properties', { ios: IOS_BUILD }],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-location', LOCATION],
+    withoutPush,
+    ['expo-notifications', { icon: NOTIFICATION_ICON }],
     // Android's phone-to-phone transfer ignores `allowBackup`. This plugin's rules keep the
     // databases out of it.
     ['expo-secure-store', { faceIDPermission: false }],

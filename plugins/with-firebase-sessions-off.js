@@ -1,14 +1,8 @@
 import configPlugins from 'expo/config-plugins.js';
 
-const { AndroidConfig, withAndroidManifest, withInfoPlist } = configPlugins;
+import { withAndroidFlagOff } from './with-android-flag-off.js';
 
-const onAndroid = (config) =>
-  withAndroidManifest(config, (mod) => {
-    const { addMetaDataItemToMainApplication, getMainApplicationOrThrow } = AndroidConfig.Manifest;
-    const application = getMainApplicationOrThrow(mod.modResults);
-    addMetaDataItemToMainApplication(application, 'firebase_sessions_enabled', 'false');
-    return mod;
-  });
+const { withInfoPlist } = configPlugins;
 
 const onIos = (config) =>
   withInfoPlist(config, (mod) => {
@@ -17,4 +11,5 @@ const onIos = (config) =>
   });
 
 /** Crashlytics would otherwise report every launch, and not only crashes. */
-export const withFirebaseSessionsOff = (config) => onIos(onAndroid(config));
+export const withFirebaseSessionsOff = (config) =>
+  onIos(withAndroidFlagOff(config, 'firebase_sessions_enabled'));

@@ -77,11 +77,13 @@ const checkAndroid = async (t, { manifest, read }) => {
         'ACCESS_BACKGROUND_LOCATION',
         'ACCESS_COARSE_LOCATION',
         'ACCESS_FINE_LOCATION',
+        'CAMERA',
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_LOCATION',
         'INTERNET',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
+        'RECORD_AUDIO',
         'VIBRATE',
       ],
     );
@@ -91,6 +93,11 @@ const checkAndroid = async (t, { manifest, read }) => {
     const [activity] = elements(manifest, 'activity');
     assert.deepEqual(attributes(elements(activity, 'data'), 'android:scheme'), ['treadline']);
     assert.ok(metaData(manifest, 'expo.modules.location.foreground_service_icon'));
+  });
+
+  await t.test('Android does not register for pushes', () => {
+    const flag = metaData(manifest, 'firebase_messaging_auto_init_enabled');
+    assert.equal(flag.getAttribute('android:value'), 'false');
   });
 
   await t.test('Android backs up nothing, and transfers no file or database', async () => {
@@ -123,9 +130,21 @@ const checkIos = async (t, { plist, read }) => {
   await t.test('iOS keeps the database out of backups, and readable while locked', async () => {
     assert.match(
       await read('ios/Treadline/AppDelegate.swift'),
-      /"SQLite".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /"SQLite".*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
     );
     assert.doesNotMatch(await read('ios/Treadline/Treadline.entitlements'), /data-protection/);
+  });
+
+  await t.test('iOS has the scene that Xcode 27 requires, and starts the app in it', async () => {
+    const scenes = plistStrings(plist, 'UIApplicationSceneManifest');
+    assert.ok(scenes.includes('EXExpoAppSceneDelegate'));
+    const appDelegate = await read('ios/Treadline/AppDelegate.swift');
+    assert.match(appDelegate, /ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(appDelegate, /startReactNative/);
+  });
+
+  await t.test('iOS cannot register for pushes', async () => {
+    assert.doesNotMatch(await read('ios/Treadline/Treadline.entitlements'), /aps-environment/);
   });
 
   await t.test('iOS installs MapLibre', async () => {
