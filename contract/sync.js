@@ -1,5 +1,11 @@
 import { isListSetting, isValidSetting } from './settings.js';
-import { describeItems, isZone, readItems } from './sync-items.js';
+import {
+  describeItems,
+  fieldTimesOf,
+  forgetOldestDeletions,
+  isZone,
+  readItems,
+} from './sync-items.js';
 import { mergeLists } from './sync-list.js';
 import { describeSender } from './sync-sender.js';
 import { createZone, mergeZone } from './sync-zone.js';
@@ -52,7 +58,7 @@ export const mergeChanges = (document, changes, nowMs) => {
   const devices = origin
     ? rememberDevice(document.devices, origin, sender.appliedSerial)
     : document.devices;
-  return { ...document, items, devices };
+  return { ...document, items: forgetOldestDeletions(items), devices };
 };
 
 export const countExcessZones = ({ items }) =>
@@ -62,12 +68,8 @@ export const countExcessZones = ({ items }) =>
   );
 
 /** The reply to GET and PUT /sync. */
-export const toSyncReply = (document, publishingSecret) => ({
-  ...describeItems(document.items),
-  publishingSecret,
-});
-
-export const MAX_ZONES_EVER = 5000;
-
-export const exceedsZoneLimit = (document) =>
-  countExcessZones(document) > 0 || Object.keys(document.items).length > MAX_ZONES_EVER;
+export const toSyncReply = (document, publishingSecret) => {
+  const body = describeItems(document.items);
+  const zones = body.zones.map((zone) => ({ ...zone, fieldTimes: fieldTimesOf(zone) }));
+  return { ...body, zones, publishingSecret };
+};

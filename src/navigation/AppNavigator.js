@@ -11,6 +11,7 @@ import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import TraceDetailScreen from '../screens/traces/TraceDetailScreen.js';
 import TracesScreen from '../screens/traces/TracesScreen.js';
 import TraceTrimScreen from '../screens/traces/TraceTrimScreen.js';
+import { useReopenDraft } from '../screens/zones/use-kept-draft.js';
 import ZoneEditorScreen from '../screens/zones/ZoneEditorScreen.js';
 import ZonesScreen from '../screens/zones/ZonesScreen.js';
 
@@ -26,6 +27,7 @@ const SCREEN_OPTIONS = {
 const AppNavigator = () => {
   const colors = useColors();
   const status = useAppStore('auth', (auth) => auth.status);
+  const reopenZoneDraft = useReopenDraft();
   const theme = {
     ...DarkTheme,
     colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.accent },
@@ -37,7 +39,7 @@ const AppNavigator = () => {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         {status === 'signedIn' ? (
           <>
-            <Stack.Screen name="Map" component={MapScreen} />
+            <Stack.Screen name="Map" component={MapScreen} listeners={reopenZoneDraft} />
             <Stack.Screen name="Traces" component={TracesScreen} />
             <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
             <Stack.Screen name="TraceTrim" component={TraceTrimScreen} />

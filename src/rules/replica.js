@@ -1,13 +1,26 @@
-// A replica is one phone's copy of one account's settings and zones: the items that the server
-// has confirmed, and on top of them the edits that it has not.
-import { readSettings } from '@treadline/contract/settings.js';
-import { NEVER, describeItems, readItems, writeItems } from '@treadline/contract/sync-items.js';
+import { isListSetting, readSettings } from '@treadline/contract/settings.js';
+import { describeItems, fieldTimesOf, isZone } from '@treadline/contract/sync-items.js';
+import { describeListEdit } from '@treadline/contract/sync-list.js';
 import { syncReplySchema } from '@treadline/contract/sync-schema.js';
+import { packItems, unpackItems } from '@treadline/contract/sync-storage.js';
+import { differingFields, mapFields, ZONE_FIELDS } from '@treadline/contract/zone.js';
 import { z } from 'zod';
 
-const item = z.object({ value: z.unknown(), updatedAt: z.string() });
-const contentsSchema = syncReplySchema.pick({ settings: true, zones: true });
-const replicaSchema = z.object({
+/**
+ * @typedef {object} Replica One phone's copy of one account's settings and zones.
+ * @property {string} deviceId
+ * @property {number} serial That of the phone's last edit.
+ * @property {Record<string, SyncItem>} confirmed Items whose times are on the server's clock.
+ * @property {Record<string, SyncItem & SyncEdit>} pending Edits on top of those, yet to be sent.
+ * @property {string[]} localOnlyKeys Confirmed items that are newer than what the server now has.
+ * @property {?string} publishingSecret
+ * @property {?number} lastSyncedAt
+ * @property {string} [storedSince] Changes each time that the server's copy is erased.
+ * @property {object[]} [lateZones] Zones from the first sync, until they have been applied.
+ */
+
+const item = z.looseObject({ value: z.unknown(), updatedAt: z.string() });
+const replicaSchema = z.looseObject({
   version: z.literal(1),
   deviceId: z.string(),
   serial: z.int(),
@@ -17,9 +30,6 @@ const replicaSchema = z.object({
   publishingSecret: z.string().nullable(),
   lastSyncedAt: z.number().nullable(),
 });
-
-const mapValues = (record, change) =>
-  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value)]));
 
 const readContents = ({ confirmed, pending }) => describeItems({ ...confirmed, ...pending });
 
@@ -34,10 +44,13 @@ export const createReplica = (deviceId) => ({
   lastSyncedAt: null,
 });
 
-/** Throws unless every zone and setting in the text is sound. */
+export const writeReplica = (replica) =>
+  JSON.stringify(packItems(replica, ['confirmed', 'pending']));
+
+/** Throws unless every zone in the text can be read. Whatever else it does not know, it keeps. */
 export const parseReplica = (text) => {
-  const replica = replicaSchema.parse(JSON.parse(text));
-  contentsSchema.parse(readContents(replica));
+  const replica = unpackItems(replicaSchema.parse(JSON.parse(text)));
+  syncReplySchema.shape.zones.parse(readContents(replica).zones);
   return replica;
 };
 
@@ -48,8 +61,22 @@ export const viewReplica = (replica) => {
   return {
     settings: { ...readSettings(settings), updatedAt: settings.updatedAt },
     zones: zones.map(({ fieldTimes: _times, fieldEdits: _edits, ...zone }) => zone),
+    haveZonesArrived: replica.lastSyncedAt !== null,
     publishingSecret: replica.publishingSecret,
   };
+};
+
+const describeZoneEdit = (confirmed, unsent, { value, updatedAt, serial }) => {
+  // Release 1.0.0 did not note which fields it changed, so the server has to work that out.
+  if (unsent?.value && !unsent.fieldEdits) return { replaces: unsent.replaces };
+  const before = (unsent ?? confirmed)?.value;
+  const times = confirmed ? fieldTimesOf(confirmed) : {};
+  const edits = mapFields(before ? differingFields(value, before) : ZONE_FIELDS, (field) => ({
+    updatedAt,
+    serial,
+    replaces: times[field],
+  }));
+  return { fieldEdits: { ...unsent?.fieldEdits, ...edits } };
 };
 
 /** `values` is keyed by setting name or zone id; null deletes a zone. */
@@ -58,56 +85,15 @@ export const editReplica = (replica, values, nowMs) => {
   const updatedAt = new Date(nowMs).toISOString();
   const pending = { ...replica.pending };
   for (const [key, value] of Object.entries(values)) {
-    pending[key] = { value, updatedAt, serial, replaces: replica.confirmed[key]?.updatedAt };
+    const confirmed = replica.confirmed[key];
+    const edit = { value, updatedAt, serial, replaces: confirmed?.updatedAt };
+    pending[key] = {
+      ...edit,
+      ...(isZone(key) && value && describeZoneEdit(confirmed, pending[key], edit)),
+      ...(isListSetting(key) &&
+        describeListEdit(value, viewReplica(replica).settings[key], pending[key])),
+    };
   }
   const localOnlyKeys = replica.localOnlyKeys.filter((key) => !(key in values));
   return { ...replica, serial, pending, localOnlyKeys };
-};
-
-/** The body of PUT /sync, or null if there is nothing to send. */
-export const pendingChanges = ({ deviceId, pending }, nowMs) => {
-  if (Object.keys(pending).length === 0) return null;
-  const edits = mapValues(pending, ({ serial, replaces }) => ({ serial, replaces }));
-  const sentAt = new Date(nowMs).toISOString();
-  return { ...writeItems(pending), sentAt, origin: { deviceId, edits } };
-};
-
-/**
- * Takes in the reply to a request that carried the edits up to `sentSerial`.
- *
- * The server may have less than it once confirmed, because the user erased it or it was restored
- * from a backup. Those items stay in force on the phone, and are listed in `localOnlyKeys`. Sending
- * them again is the user's choice, since it would undo the erasure.
- */
-export const acceptReply = (replica, reply, sentSerial, nowMs) => {
-  const confirmed = Object.fromEntries(readItems(reply));
-  const pending = Object.fromEntries(
-    Object.entries(replica.pending).filter(([, edit]) => edit.serial > sentSerial),
-  );
-  const localOnlyKeys = [];
-  for (const [key, kept] of Object.entries(replica.confirmed)) {
-    const wasSent = replica.pending[key]?.serial <= sentSerial;
-    if (confirmed[key] && (wasSent || confirmed[key].updatedAt >= kept.updatedAt)) continue;
-    confirmed[key] = kept;
-    if (!pending[key]) localOnlyKeys.push(key);
-  }
-  const { publishingSecret } = reply;
-  return { ...replica, confirmed, pending, localOnlyKeys, publishingSecret, lastSyncedAt: nowMs };
-};
-
-/** Keeps the unsent edits in force on this phone, and stops them from being sent. */
-export const withholdPending = (replica) => {
-  const kept = mapValues(replica.pending, ({ value, replaces }) => ({
-    value,
-    updatedAt: replaces ?? NEVER,
-  }));
-  return { ...replica, confirmed: { ...replica.confirmed, ...kept }, pending: {} };
-};
-
-export const hasLocalOnlyItems = ({ confirmed, localOnlyKeys }) =>
-  localOnlyKeys.some((key) => confirmed[key].value !== null);
-
-export const queueLocalOnlyItems = (replica, nowMs) => {
-  const values = replica.localOnlyKeys.map((key) => [key, replica.confirmed[key].value]);
-  return editReplica(replica, Object.fromEntries(values), nowMs);
 };

@@ -1,7 +1,9 @@
 import { createBackendClient } from './account/backend-client.js';
+import { createLateZones } from './account/late-zones.js';
 import { createPreferences } from './account/preferences.js';
 import { createReplicaStorage } from './account/replica-storage.js';
 import { createSync } from './account/sync.js';
+import { createZoneDraft } from './account/zone-draft.js';
 import { createBackup } from './files/backup.js';
 import { createExporter } from './files/exporter.js';
 import { createGpxToTrace } from './files/gpx-to-trace.js';
@@ -37,7 +39,8 @@ export const createAccountServices = (
 
   const backend = createBackendClient({ signal, auth, transport });
   const replica = createReplicaStorage({ ownerId, signal, keyValue, randomUUID });
-  const sync = createSync({ signal, auth, backend, replica, appState, reportError });
+  const onSynced = () => lateZones.apply();
+  const sync = createSync({ signal, auth, backend, replica, appState, onSynced, reportError });
   const onEdit = sync.syncInBackground;
   const preferences = createPreferences({ replica, keyValue, randomUUID, onEdit, reportError });
 
@@ -67,6 +70,8 @@ export const createAccountServices = (
     insertMarkerHere: createMarkerInserter({ storage, preferences, haptics, randomUUID }),
   });
   const zoneCleanup = createZoneCleanup({ ownerId, storage, recorder });
+  const lateZones = createLateZones({ replica, zoneCleanup, reportError });
+  const zoneDraft = createZoneDraft({ ownerId, keyValue });
 
   const traceToGpx = createTraceToGpx({ traces, language });
   const gpxToTrace = createGpxToTrace({ ownerId, language, preferences, traces });
@@ -105,6 +110,8 @@ export const createAccountServices = (
       publishing,
       recorder,
       zoneCleanup,
+      lateZones,
+      zoneDraft,
       exporter,
       importer,
       backup,
@@ -115,6 +122,7 @@ export const createAccountServices = (
       await preferences.start();
       await recorder.start();
       sync.start();
+      lateZones.apply();
     }),
     close: () => lifetime.abort(),
   };

@@ -9,7 +9,7 @@ before(async () => {
 });
 after(() => servers.close());
 
-const SIGNED_OUT = { status: 'signedOut', account: null, ownerId: null };
+const SIGNED_OUT = { status: 'signedOut', account: null, ownerId: null, erasure: null };
 
 const statusOf = (device) => device.services.auth.state.getState().status;
 const callWith = async (token, method, path) => {

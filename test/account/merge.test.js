@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 import { DEFAULT_SETTINGS } from '@treadline/contract/settings.js';
+import { MAX_DELETED_ZONES } from '@treadline/contract/sync-items.js';
 import { syncChangesSchema } from '@treadline/contract/sync-schema.js';
 import {
   EMPTY_SYNC_DOCUMENT,
-  MAX_ZONES_EVER,
-  exceedsZoneLimit,
+  countExcessZones,
   mergeChanges,
   toSyncReply,
 } from '@treadline/contract/sync.js';
-import { MAX_ZONES } from '@treadline/contract/zone.js';
+import { mapFields, MAX_ZONES, ZONE_FIELDS } from '@treadline/contract/zone.js';
 
 const NOW_MS = Date.parse('2026-06-01T12:00:00Z');
 const HOME = { id: randomUUID(), name: 'Home', lat: 51.5, lon: -0.12, radiusM: 200 };
@@ -50,8 +50,9 @@ describe('the newest change wins', () => {
       { settings: { units: 'imperial' }, zones: [], updatedAt: minute(-9) },
     );
     assert.deepEqual([settings.mapStyle, settings.units], ['openTopo', 'imperial']);
+    const fieldTimes = mapFields(ZONE_FIELDS, () => updatedAt);
     assert.deepEqual(zones, [
-      { ...HOME, hasPublishingCircle: true, createdAt: minute(-1), updatedAt: minute(-1) },
+      { ...HOME, hasPublishingCircle: true, createdAt: updatedAt, updatedAt, fieldTimes },
     ]);
     assert.equal(updatedAt, minute(-1));
   });
@@ -121,12 +122,20 @@ describe('wrong clocks and lost replies', () => {
 
 describe('limits', () => {
   const many = (length) => Array.from({ length }, () => ({ ...HOME, id: randomUUID() }));
-  const exceeds = (changes) => exceedsZoneLimit(merge({ ...changes, updatedAt: minute(0) }));
 
-  test('zones, and zones ever made, are counted', () => {
-    assert.equal(exceeds({ zones: many(MAX_ZONES), deletedZones: many(5) }), false);
-    assert.equal(exceeds({ zones: many(MAX_ZONES + 1) }), true);
-    assert.equal(exceeds({ deletedZones: many(MAX_ZONES_EVER + 1) }), true);
+  test('only live zones are counted', () => {
+    const excess = (changes) => countExcessZones(merge({ ...changes, updatedAt: minute(0) }));
+    assert.equal(excess({ zones: many(MAX_ZONES), deletedZones: many(5) }), 0);
+    assert.equal(excess({ zones: many(MAX_ZONES + 2) }), 2);
+  });
+
+  test('past its 5,000th zone, an account forgets its oldest deletions', () => {
+    const { zones, deletedZones } = replyAfter(
+      { zones: [HOME], deletedZones: many(300), updatedAt: minute(-9) },
+      { deletedZones: many(MAX_DELETED_ZONES), updatedAt: minute(-1) },
+    );
+    assert.deepEqual([zones.length, deletedZones.length], [1, MAX_DELETED_ZONES]);
+    assert.ok(deletedZones.every(({ updatedAt }) => updatedAt === minute(-1)));
   });
 
   const faultyField = (changes) =>

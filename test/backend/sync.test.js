@@ -155,6 +155,6 @@ test('a 401 and the next sign-in tell an erasure from a session that merely ende
   assert.deepEqual(await Promise.all([phone, tablet, signedOut].map(toldOfErasure)), [
     true,
     true,
-    undefined,
+    false,
   ]);
 });

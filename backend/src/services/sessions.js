@@ -5,6 +5,8 @@ import { accountErased, ApiError } from '../utils/api-error.js';
 
 const ALGORITHM = 'HS256';
 
+const signInNeeded = (details) => new ApiError('unauthorized', 'Sign in to continue.', details);
+
 /** The app token is a JWT that names a session row, so deleting the row revokes it. */
 export const createSessions = ({ config, sessionModel, vault }) => {
   const signingKey = createSecretKey(Buffer.from(config.JWT_SECRET));
@@ -30,10 +32,11 @@ export const createSessions = ({ config, sessionModel, vault }) => {
     /** Resolves to the live session that the token names, or throws a 401. */
     authenticate: async (accessToken) => {
       const sessionId = readSessionId(accessToken);
-      const session = sessionId && (await sessionModel.findLive(sessionId));
+      if (!sessionId) throw signInNeeded();
+      const session = await sessionModel.findLive(sessionId);
       if (session) return session;
-      if (sessionId && (await sessionModel.wasErased(sessionId))) throw accountErased();
-      throw new ApiError('unauthorized', 'Sign in to continue.');
+      if (await sessionModel.wasErased(sessionId)) throw accountErased();
+      throw signInNeeded({ wasErased: false });
     },
 
     ownsOsmToken: (session, osmToken) => session.osmTokenHash === vault.fingerprint(osmToken),

@@ -35,7 +35,12 @@ export default {
     endsRecording: 'This also stops the trace that you are recording, and saves it.',
   },
   sync: {
-    states: { synced: 'Settings and zones synced', syncing: 'Syncing…', failed: 'Not synced' },
+    states: {
+      synced: 'Settings and zones synced',
+      partly: 'Partly synced',
+      syncing: 'Syncing…',
+      failed: 'Not synced',
+    },
     last: 'Last synced {{time}}',
     never: 'Never synced on this phone',
     waiting_one: '{{count}} change is waiting on this phone',
@@ -57,7 +62,6 @@ export default {
     message:
       'This erases all that Treadline’s server holds about you, and signs you out on every device.',
     kept: 'Your phones keep their traces, zones and settings. Uploaded traces stay on OpenStreetMap.',
-    done: 'Your data was deleted from the server.',
   },
   restore: {
     action: 'Use the server’s copy',

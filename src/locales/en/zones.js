@@ -65,5 +65,8 @@ export default {
   },
   unreadable:
     'Your zones and settings could not be read. Until they can be, nothing is recorded or uploaded.',
-  tooMany: 'An account can have {{limit}} zones. Delete one first.',
+  contents: 'Still on this phone, inside the zone: {{things}}.',
+  draftUnreadable: 'Treadline could not check for an unsaved zone.',
+  tooMany_one: 'An account can have {{limit}} zones. Delete one first.',
+  tooMany_other: 'An account can have {{limit}} zones. Delete {{count}} first.',
 };

@@ -38,6 +38,7 @@ export default {
   sync: {
     states: {
       synced: 'Ajustes y zonas al día',
+      partly: 'Sincronizado en parte',
       syncing: 'Sincronizando…',
       failed: 'Sin sincronizar',
     },
@@ -63,7 +64,6 @@ export default {
     message:
       'Se borra todo lo que el servidor de Treadline guarda sobre ti y se cierra tu sesión en todos los dispositivos.',
     kept: 'Tus teléfonos conservan sus trazas, zonas y ajustes. Las trazas subidas siguen en OpenStreetMap.',
-    done: 'Tus datos se han eliminado del servidor.',
   },
   restore: {
     action: 'Usar la copia del servidor',

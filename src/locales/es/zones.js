@@ -72,5 +72,9 @@ export default {
   },
   unreadable:
     'No se han podido leer tus zonas y ajustes. Hasta que se pueda, no se graba ni se sube nada.',
-  tooMany: 'Una cuenta puede tener {{limit}} zonas. Elimina una antes.',
+  contents: 'Aún en este teléfono, dentro de la zona: {{things}}.',
+  draftUnreadable: 'Treadline no pudo comprobar si había una zona sin guardar.',
+  tooMany_one: 'Una cuenta puede tener {{limit}} zonas. Elimina una antes.',
+  tooMany_many: 'Una cuenta puede tener {{limit}} zonas. Elimina {{count}} antes.',
+  tooMany_other: 'Una cuenta puede tener {{limit}} zonas. Elimina {{count}} antes.',
 };

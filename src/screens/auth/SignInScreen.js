@@ -13,6 +13,7 @@ import { column, sizes, space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import OngoingRecording from './OngoingRecording.js';
+import SessionNotice from './SessionNotice.js';
 
 const SHORT_SCREEN_HEIGHT = 650;
 
@@ -43,9 +44,7 @@ const SignInScreen = () => {
     <Screen scrolls={false}>
       <KeyboardScroll alwaysBounceVertical={false} contentStyle={styles.column}>
         <LanguagePill style={styles.language} />
-        {hasSessionEnded && (
-          <Banner tone="warning" title={t('auth.ended.title')} message={t('auth.ended.message')} />
-        )}
+        <SessionNotice />
         {hasSessionEnded && <OngoingRecording />}
         <Welcome />
         <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />

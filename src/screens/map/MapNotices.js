@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
+import SyncNotice from '../../components/SyncNotice.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useFormat, useServices } from '../../context/ServicesContext.js';
@@ -79,6 +80,7 @@ const MapNotices = ({ nearbyNotice, children }) => (
   <>
     <RecorderNotice />
     <AccessNotice />
+    <SyncNotice />
     {nearbyNotice && <Banner icon="people-outline" message={nearbyNotice} />}
     {children}
   </>

@@ -4,17 +4,17 @@ import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import Row from '../../components/Row.js';
+import SyncNotice from '../../components/SyncNotice.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useFinishRecording } from '../../components/use-finish-recording.js';
-import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
-import LocalOnlyBanner from './LocalOnlyBanner.js';
+import { useAppStore, useServices } from '../../context/ServicesContext.js';
 import Section from './Section.js';
 import SyncStatus from './SyncStatus.js';
+import UnsyncedNotice from './UnsyncedNotice.js';
 
 const AccountSection = () => {
   const { t } = useTranslation();
   const { auth, sync } = useServices();
-  const toast = useToast();
   const finishRecording = useFinishRecording();
   const displayName = useAppStore('auth', ({ account }) => account?.displayName);
   const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
@@ -26,10 +26,9 @@ const AccountSection = () => {
     await auth.signOut();
   });
 
-  const [handleErase, isErasing] = useBusyAction(async () => {
-    await sync.deleteServerData();
-    toast.show(t('settings.erase.done'));
-  });
+  const [handleErase, isErasing] = useBusyAction(() =>
+    sync.deleteServerData().finally(handleClose),
+  );
 
   const recordingWarning = isRecording && (
     <Banner tone="warning" message={t('settings.account.endsRecording')} />
@@ -39,7 +38,8 @@ const AccountSection = () => {
     <Section title={t('settings.account.title')}>
       <Row isPlain icon="person-outline" title={displayName} detail={t('settings.account.kind')} />
       <SyncStatus />
-      <LocalOnlyBanner />
+      <SyncNotice />
+      <UnsyncedNotice />
       <Button
         variant="secondary"
         icon="log-out-outline"

@@ -12,9 +12,11 @@ const PrivacySection = () => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useAppStore('preferences', ({ zones }) => zones.length);
+  const haveZonesArrived = useAppStore('preferences', (state) => state.haveZonesArrived);
   const { value: visibility, onChange } = useSetting('defaultVisibility');
   const [isPicking, setIsPicking] = useState(false);
   const label = t('settings.privacy.defaultVisibility');
+  const noZones = haveZonesArrived ? t('settings.privacy.noZones') : t('sync.notArrived.short');
 
   return (
     <Section title={t('settings.privacy.title')}>
@@ -22,7 +24,7 @@ const PrivacySection = () => {
         isPlain
         icon="shield-outline"
         title={t('zones.title')}
-        detail={count > 0 ? t('settings.privacy.zones', { count }) : t('settings.privacy.noZones')}
+        detail={count > 0 ? t('settings.privacy.zones', { count }) : noZones}
         onPress={() => navigation.navigate('Zones')}
       />
       <Row

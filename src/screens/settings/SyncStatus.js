@@ -11,6 +11,7 @@ import { describeError } from '../../rules/app-error.js';
 const ICONS = {
   synced: { name: 'cloud-done-outline', color: 'success' },
   syncing: { name: 'cloud-outline', color: 'info' },
+  partly: { name: 'cloud-outline', color: 'warning' },
   failed: { name: 'cloud-offline-outline', color: 'error' },
 };
 
@@ -19,9 +20,11 @@ const SyncStatus = () => {
   const { t } = useTranslation();
   const format = useFormat();
   const { sync } = useServices();
-  const { isSyncing, lastSyncedAt, error, pendingCount } = useAppStore('sync');
+  const { isSyncing, lastSyncedAt, error, pendingCount, refusedCount, hasLocalOnly } =
+    useAppStore('sync');
   const [handleSync] = useBusyAction(sync.syncNow);
-  const outcome = error ? 'failed' : 'synced';
+  const extent = refusedCount > 0 || hasLocalOnly ? 'partly' : 'synced';
+  const outcome = error ? 'failed' : extent;
   const status = isSyncing ? 'syncing' : outcome;
 
   return (

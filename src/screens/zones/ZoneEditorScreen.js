@@ -20,7 +20,9 @@ import { useAppStore, useFormat, useServices, useToast } from '../../context/Ser
 import { themedStyles } from '../../context/ThemeContext.js';
 import { AppError } from '../../rules/app-error.js';
 import { useEraseOffer } from './use-erase-offer.js';
+import { useKeepDraft } from './use-kept-draft.js';
 import { isPlaced, useZoneDraft } from './use-zone-draft.js';
+import ZoneContents from './ZoneContents.js';
 import ZoneMap from './ZoneMap.js';
 
 const RADIUS_STEP_M = 10;
@@ -42,9 +44,14 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
   const toast = useToast();
   const { preferences } = useServices();
   const zones = useAppStore('preferences', (state) => state.zones);
-  const [original] = useState(() => zones.find(({ id }) => id === params.zoneId));
+  const findZone = (zoneId) => zones.find(({ id }) => id === zoneId);
+  const [original] = useState(() => params.kept?.original ?? findZone(params.zoneId));
+  const current = findZone(original?.id);
   const [defaultName] = useState(() => original?.name || firstFreeName(t, zones));
-  const { draft, camera, isLocating, ...actions } = useZoneDraft(original, params);
+  const { draft, camera, isLocating, ...actions } = useZoneDraft(
+    params.kept?.draft ?? original,
+    params,
+  );
   const { offerErase, eraseDialog } = useEraseOffer();
   const [isRadiusValid, setIsRadiusValid] = useState(true);
   const [isSaved, setIsSaved] = useState(false);
@@ -59,12 +66,17 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
       : { title: t('zones.discard.newTitle'), message: t('zones.discard.newMessage') },
   );
 
+  useKeepDraft(isChanged && !isSaved ? { original, draft } : null);
+
   const [handleSave, isSaving] = useBusyAction(async () => {
     if (!isPlaced(draft)) throw new AppError('zones.editor.placeHint');
     if (!isNameValid) throw new AppError('zones.editor.checkName');
     if (!isRadiusValid) throw new AppError('zones.editor.checkRadius');
     Keyboard.dismiss();
-    const zone = await preferences.saveZone({ ...draft, name: draft.name.trim() || defaultName });
+    const zone = await preferences.saveZone(
+      { ...draft, name: draft.name.trim() || defaultName },
+      original,
+    );
     setIsSaved(true);
     const hasErased = coversNewGround(zone, original) && (await offerErase([zone]));
     if (!hasErased) toast.show(t('zones.editor.saved'));
@@ -86,6 +98,7 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
         style={styles.map}
       />
       <KeyboardScroll alwaysBounceVertical={false} style={styles.card} contentStyle={styles.fields}>
+        {current && !isSaved && <ZoneContents zone={current} />}
         <TextField
           label={t('zones.editor.name')}
           placeholder={defaultName}

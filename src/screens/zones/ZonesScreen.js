@@ -6,11 +6,12 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import EmptyState from '../../components/EmptyState.js';
 import Screen from '../../components/Screen.js';
+import SyncNotice from '../../components/SyncNotice.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { column, space } from '../../config/theme.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
-import LocalOnlyBanner from '../settings/LocalOnlyBanner.js';
 import PreferencesUnavailable from '../settings/PreferencesUnavailable.js';
+import UnsyncedNotice from '../settings/UnsyncedNotice.js';
 import ZoneRow from './ZoneRow.js';
 
 const Introduction = () => {
@@ -18,7 +19,8 @@ const Introduction = () => {
   return (
     <View style={styles.introduction}>
       <AppText variant="secondary">{t('zones.purpose')}</AppText>
-      <LocalOnlyBanner />
+      <SyncNotice />
+      <UnsyncedNotice />
     </View>
   );
 };
@@ -34,10 +36,25 @@ const NoZones = () => {
   );
 };
 
+const ZonesNotArrived = () => {
+  const { t } = useTranslation();
+  const { sync } = useServices();
+  const [handleSync] = useBusyAction(sync.syncNow);
+  return (
+    <EmptyState
+      icon="cloud-offline-outline"
+      title={t('sync.notArrived.title')}
+      message={t('sync.notArrived.message')}
+      actionLabel={t('settings.sync.now')}
+      onAction={handleSync}
+    />
+  );
+};
+
 const ZonesScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { preferences } = useServices();
-  const { isLoaded, zones } = useAppStore('preferences');
+  const { isLoaded, haveZonesArrived, zones } = useAppStore('preferences');
   // The name outlasts the question, so that the dialog keeps its title while it fades.
   const [deletion, setDeletion] = useState({ isAsking: false, id: null, name: '' });
   const closeDialog = () => setDeletion({ ...deletion, isAsking: false });
@@ -85,7 +102,7 @@ const ZonesScreen = ({ navigation }) => {
         indicatorStyle="white"
         contentContainerStyle={styles.list}
         ListHeaderComponent={zones.length > 0 ? Introduction : null}
-        ListEmptyComponent={NoZones}
+        ListEmptyComponent={haveZonesArrived ? NoZones : ZonesNotArrived}
       />
       <ConfirmDialog
         visible={deletion.isAsking}

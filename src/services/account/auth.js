@@ -9,6 +9,8 @@ const grantSchema = z.object({
   displayName: z.string(),
   accessToken: z.string().min(1),
   osmToken: z.string().min(1),
+  storedSince: z.iso.datetime().optional(),
+  serverTime: z.iso.datetime().optional(),
 });
 
 const LOGIN_PAGE_ERRORS = {
@@ -17,7 +19,15 @@ const LOGIN_PAGE_ERRORS = {
   failed: 'auth.failed',
 };
 
-/** Who is signed in, and who owns the data on show. The owner outlasts a rejected token. */
+const settleErasure = (erasure, wasErased) => {
+  if (wasErased) return 'done';
+  return erasure === 'unknown' && wasErased === false ? 'notDone' : erasure;
+};
+
+/**
+ * Who is signed in, and who owns the data on show. The owner outlasts a rejected token. `erasure`
+ * is what the user has yet to be told about deleting their server data.
+ */
 export const createAuth = ({
   config,
   authorize,
@@ -27,14 +37,19 @@ export const createAuth = ({
   crashReports,
   beforeOwnerChange,
 }) => {
-  const state = createStore(() => ({ status: 'loading', account: null, ownerId: null }));
+  const state = createStore(() => ({
+    status: 'loading',
+    account: null,
+    ownerId: null,
+    erasure: null,
+  }));
   const storage = createSessionStorage({ keyValue, secrets });
   // Guards storage and state together, so that nobody reads one user's tokens as another's.
   const mutex = new Mutex();
   let signingIn = null;
 
-  const publish = ({ account, ownerId }) => {
-    state.setState({ status: account ? 'signedIn' : 'signedOut', account, ownerId });
+  const publish = ({ account, ownerId, erasure = null }) => {
+    state.setState({ status: account ? 'signedIn' : 'signedOut', account, ownerId, erasure });
     crashReports.setUserId(account?.userId ?? null);
   };
 
@@ -53,13 +68,22 @@ export const createAuth = ({
     });
 
   /** The owner stays, so that a recording goes on and its draft is there after signing in again. */
-  const expire = (account) =>
+  const expire = (account, { wasErased } = {}) =>
     mutex.runExclusive(async () => {
       if (state.getState().account !== account) return;
-      const record = { account: null, ownerId: account.userId };
+      const erasure = settleErasure(state.getState().erasure, wasErased);
+      const record = { account: null, ownerId: account.userId, erasure };
       // If this cannot be saved, the next launch meets the same 401.
       await Promise.allSettled([storage.writeRecord(record), storage.removeTokens()]);
       publish(record);
+    });
+
+  const noteErasure = (erasure) =>
+    mutex.runExclusive(async () => {
+      const { account, ownerId } = state.getState();
+      // A full disk must not keep the user from deleting their data.
+      await Promise.allSettled([storage.writeRecord({ account, ownerId, erasure })]);
+      state.setState({ erasure });
     });
 
   const withTokens = async (send) => {
@@ -68,7 +92,7 @@ export const createAuth = ({
     try {
       return await send(tokens);
     } catch (error) {
-      if (error.code === 'network.unauthorized') await expire(account);
+      if (error.code === 'network.unauthorized') await expire(account, error.details);
       throw error;
     }
   };
@@ -85,9 +109,11 @@ export const createAuth = ({
   };
 
   const signIn = async () => {
-    const { userId, displayName, ...tokens } = await obtainGrant();
+    const { userId, displayName, storedSince, serverTime, ...tokens } = await obtainGrant();
+    const clockOffsetMs = serverTime && Date.parse(serverTime) - Date.now();
     if (userId !== state.getState().ownerId) await beforeOwnerChange();
-    const account = { userId, displayName, signedInAt: new Date().toISOString() };
+    const signedInAt = new Date().toISOString();
+    const account = { userId, displayName, signedInAt, storedSince, clockOffsetMs };
     // Ended first, so that a kill halfway cannot leave the old account with the new tokens.
     if (state.getState().account) await expire(state.getState().account);
     await mutex.runExclusive(async () => {
@@ -100,12 +126,12 @@ export const createAuth = ({
 
   const getToken = async () => (await readSession()).tokens?.accessToken ?? null;
 
-  const signOutLocally = async () => {
+  const signOutLocally = async (erasure) => {
     await beforeOwnerChange();
     await mutex.runExclusive(async () => {
-      await storage.writeRecord({ account: null, ownerId: null });
+      await storage.writeRecord({ account: null, ownerId: null, erasure });
       await storage.removeTokens();
-      publish({ account: null, ownerId: null });
+      publish({ account: null, ownerId: null, erasure });
     });
   };
 
@@ -130,6 +156,7 @@ export const createAuth = ({
     },
     signOut,
     signOutLocally,
+    noteErasure,
     getToken,
     withTokens,
   };

@@ -1,6 +1,12 @@
+import { replaceEqualDeep } from '@tanstack/query-core';
 import { DEFAULT_SETTINGS, settingsPatchSchema } from '@treadline/contract/settings.js';
-import { MAX_ZONES, zoneFieldsSchema, zoneIdSchema } from '@treadline/contract/zone.js';
-import { shallow } from 'zustand/vanilla/shallow';
+import {
+  differingFields,
+  MAX_ZONES,
+  pickFields,
+  zoneFieldsSchema,
+  zoneIdSchema,
+} from '@treadline/contract/zone.js';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../rules/app-error.js';
 import { editReplica, viewReplica } from '../../rules/replica.js';
@@ -9,6 +15,7 @@ const NOT_LOADED = {
   isLoaded: false,
   settings: DEFAULT_SETTINGS,
   zones: [],
+  haveZonesArrived: false,
   publishingSecret: null,
   error: null,
 };
@@ -20,18 +27,6 @@ const check = (schema, input) => {
   if (!error) return data;
   const [{ path, keys }] = error.issues;
   throw new AppError('settings.invalid', { field: path[0] ?? keys?.[0] ?? 'id' });
-};
-
-/** Keeps the identity of what a sync left unchanged, so that nothing is redrawn or cut again. */
-const reuseUnchanged = (next, previous) => {
-  const hasSameZones =
-    next.zones.length === previous.zones.length &&
-    next.zones.every((zone, index) => shallow(zone, previous.zones[index]));
-  return {
-    ...next,
-    settings: shallow(next.settings, previous.settings) ? previous.settings : next.settings,
-    zones: hasSameZones ? previous.zones : next.zones,
-  };
 };
 
 /** The owner's settings and zones. A change shows only once it has been saved. */
@@ -48,7 +43,8 @@ export const createPreferences = ({
   const viewOf = (replica) => {
     if (!views.has(replica)) {
       const view = { ...viewReplica(replica), isLoaded: true, error: null };
-      views.set(replica, reuseUnchanged(view, state.getState()));
+      // What a sync left unchanged keeps its identity, so that nothing is redrawn or cut again.
+      views.set(replica, replaceEqualDeep(state.getState(), view));
     }
     return views.get(replica);
   };
@@ -71,16 +67,23 @@ export const createPreferences = ({
     return viewOf(saved);
   };
 
-  const saveZone = async (zone) => {
+  /** Saves only what differs from `original`, the zone as it was when the user began to edit it. */
+  const saveZone = async (zone, original) => {
     const id = check(zoneIdSchema, zone.id ?? randomUUID());
     const fields = check(zoneFieldsSchema, zone);
     const findIn = ({ zones }) => zones.find((other) => other.id === id);
     const saved = await edit((view) => {
       const existing = findIn(view);
-      if (!existing && view.zones.length >= MAX_ZONES) {
-        throw new AppError('zones.tooMany', { limit: MAX_ZONES });
+      if (existing) {
+        const changed = pickFields(fields, differingFields(fields, original ?? existing));
+        const { id: _id, updatedAt: _updatedAt, ...unchanged } = existing;
+        return Object.keys(changed).length > 0 ? { [id]: { ...unchanged, ...changed } } : {};
       }
-      return { [id]: { ...fields, createdAt: existing?.createdAt ?? new Date().toISOString() } };
+      if (view.zones.length >= MAX_ZONES) {
+        const count = view.zones.length + 1 - MAX_ZONES;
+        throw new AppError('zones.tooMany', { limit: MAX_ZONES, count });
+      }
+      return { [id]: { ...fields, createdAt: new Date().toISOString() } };
     });
     return findIn(saved);
   };

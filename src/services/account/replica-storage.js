@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { ZodError } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { AppError, failingAs } from '../../rules/app-error.js';
-import { createReplica, parseReplica } from '../../rules/replica.js';
+import { createReplica, parseReplica, writeReplica } from '../../rules/replica.js';
 
 const parseStored = (text) => {
   try {
@@ -30,9 +30,10 @@ export const createReplicaStorage = ({ ownerId, signal, keyValue, randomUUID }) 
   };
 
   const save = async (replica) => {
+    if (replica === loaded.getState()) return replica;
     // The owner may have signed in again, and that account's copy is the newer one.
     if (signal.aborted) throw new AppError('network.cancelled');
-    await writeText(key, JSON.stringify(replica));
+    await writeText(key, writeReplica(replica));
     loaded.setState(replica, true);
     return replica;
   };

@@ -9,8 +9,15 @@ const recordSchema = z.object({
   version: z.literal(1),
   ownerId: z.int().nullable(),
   account: z
-    .object({ userId: z.int(), displayName: z.string(), signedInAt: z.string() })
+    .object({
+      userId: z.int(),
+      displayName: z.string(),
+      signedInAt: z.string(),
+      storedSince: z.string().optional(),
+      clockOffsetMs: z.number().optional(),
+    })
     .nullable(),
+  erasure: z.enum(['unknown', 'done', 'notDone']).nullable().catch(null),
 });
 
 /** A missing or damaged record means signing in again, which finds the user's data as it was. */
@@ -18,7 +25,7 @@ const parseRecord = (text) => {
   try {
     return recordSchema.parse(JSON.parse(text));
   } catch {
-    return { ownerId: null, account: null };
+    return { ownerId: null, account: null, erasure: null };
   }
 };
 
@@ -30,8 +37,8 @@ export const createSessionStorage = ({ keyValue, secrets }) => ({
   readRecord: failingAs('auth.unreadable', async () =>
     parseRecord(await keyValue.getItem(RECORD_KEY)),
   ),
-  writeRecord: failingAs('settings.saveFailed', ({ ownerId, account }) =>
-    keyValue.setItem(RECORD_KEY, JSON.stringify({ version: 1, ownerId, account })),
+  writeRecord: failingAs('settings.saveFailed', (record) =>
+    keyValue.setItem(RECORD_KEY, JSON.stringify({ version: 1, ...record })),
   ),
   readTokens: failingAs('auth.keychainFailed', async () => ({
     accessToken: await secrets.get(ACCESS_TOKEN_KEY),

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Banner from '../../components/Banner.js';
+import { useDescribeCovered } from '../../components/use-describe-covered.js';
+import { useRead } from '../../components/use-read.js';
+import { useServices } from '../../context/ServicesContext.js';
+import { describeError } from '../../rules/app-error.js';
+import { TOPICS } from '../../rules/topics.js';
+import EraseDialog from './EraseDialog.js';
+import UploadedTraces from './UploadedTraces.js';
+
+/** What a saved zone came too late for: points on this phone, and uploads that cross it. */
+const ZoneContents = ({ zone }) => {
+  const { t } = useTranslation();
+  const { zoneCleanup } = useServices();
+  const describeCovered = useDescribeCovered();
+  const [askedAbout, setAskedAbout] = useState(null);
+  const key = [...TOPICS.library, 'underZone', zone.lat, zone.lon, zone.radiusM];
+  const { data: survey, error, reload } = useRead(key, () => zoneCleanup.survey(zone));
+
+  const handleAnswered = (hasErased) => {
+    setAskedAbout(null);
+    // Erasing only markers changes no trace.
+    if (hasErased) reload();
+  };
+
+  if (error) {
+    return (
+      <Banner
+        tone="error"
+        message={describeError(t, error)}
+        actionLabel={t('common.retry')}
+        onAction={reload}
+      />
+    );
+  }
+  if (!survey) return null;
+
+  const things = describeCovered(survey);
+  return (
+    <>
+      {things && (
+        <Banner
+          icon="phone-portrait-outline"
+          message={t('zones.contents', { things })}
+          actionLabel={t('zones.erase.confirm')}
+          onAction={() => setAskedAbout(survey)}
+        />
+      )}
+      <UploadedTraces traces={survey.uploadedTraces} />
+      {askedAbout && <EraseDialog zone={zone} survey={askedAbout} onAnswered={handleAnswered} />}
+    </>
+  );
+};
+
+export default ZoneContents;
