@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createServices } from '../../src/services/create-services.js';
+import { createDiskReserve } from './disk-reserve.js';
 import { createFiles } from './files.js';
 import { createServerlessAccounts } from './serverless-account.js';
 import { createMemoryDatabase } from './sqlite.js';
@@ -36,6 +37,7 @@ const storageAdapters = (phone, life) => {
         runAsync: step('runAsync'),
         getAllAsync: step('getAllAsync'),
       }),
+    diskReserve: whileAlive(life, createDiskReserve(phone.database.disk)),
     keyValue: whileAlive(life, {
       getItem: unless('reading', (key) => phone.values.get(key) ?? null),
       setItem: unless('writing', (key, value) => phone.values.set(key, value)),

@@ -92,6 +92,7 @@ export const createFileDatabase = (fileBytes = '') => {
   fs.writeFileSync(path, fileBytes);
   const disk = {
     freeBytes: Infinity,
+    reservedBytes: 0,
     writtenBytes: 0,
     syncCount: 0,
     /** The database file and its log, one after the other. */

@@ -16,6 +16,7 @@
  * @property {{ getItem, setItem, removeItem }} keyValue AsyncStorage.
  * @property {{ getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings }} location
  * @property {Function} openDatabase Gives an expo-sqlite connection.
+ * @property {{ hold: Function, release: Function }} diskReserve Room for deleting on a full disk.
  * @property {(url: string) => Promise} openUrl
  * @property {() => string} randomUUID
  * @property {{ get, set, remove }} secrets The keychain.

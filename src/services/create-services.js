@@ -21,11 +21,11 @@ import { failInterruptedUploads } from './upload/interrupted-uploads.js';
  */
 export const createServices = ({ config, adapters }) => {
   const { appState, authorize, clock, crashReports, deviceLanguages, fetch, files } = adapters;
-  const { keyValue, location, openDatabase, secrets } = adapters;
+  const { diskReserve, keyValue, location, openDatabase, secrets } = adapters;
   let account = null;
 
   const reportError = createErrorReporter({ crashReports });
-  const storage = createTraceStorage({ openDatabase, reportError });
+  const storage = createTraceStorage({ openDatabase, diskReserve, reportError });
   const phoneFiles = createPhoneFiles({ files });
   const language = createLanguage({ keyValue, deviceLanguages });
   const position = createPosition({ location, appState, clock });

@@ -1,10 +1,12 @@
+import { allStoredPoints } from '../helpers/stored-points.js';
 import { createWalker, launchApp, loadEntry } from './native/app.js';
 import { createPhone } from './native/phone.js';
 
 let phone;
 let walk;
 
-const storedSegments = () => phone.storage.rows('SELECT segment FROM points ORDER BY seq').flat();
+const storedSegments = async () =>
+  (await allStoredPoints(phone.storage)).map((point) => point.segment);
 const traceStates = () => phone.storage.rows('SELECT state FROM traces').flat();
 
 const startRecording = async () => {
@@ -34,10 +36,10 @@ test('with no screens and the phone locked, a batch is stored before its task en
 
   await phone.gps.deliver(locations);
 
-  const columns = 'time_ms, lat_e7, lon_e7, ele_cm / 100, accuracy_cm, speed_cm_s';
-  expect(phone.storage.rows(`SELECT ${columns} FROM points ORDER BY seq`)).toEqual([
-    [locations[0].timestamp, 515_000_600, -1_200_000, 20, 500, 140],
-    [locations[1].timestamp, 515_001_200, -1_200_000, 20, 500, 140],
+  const fields = { lon: -0.12, ele: expect.closeTo(20, 0), accuracyM: 5, speedMs: 1.4 };
+  expect(await allStoredPoints(phone.storage)).toMatchObject([
+    { ...fields, timeMs: locations[0].timestamp, lat: 51.50006 },
+    { ...fields, timeMs: locations[1].timestamp, lat: 51.50012 },
   ]);
   expect(traceStates()).toEqual(['recording']);
   expect(phone.storage.openedDatabases).toHaveLength(1);
@@ -48,7 +50,7 @@ test('with no screens and the phone locked, a batch is stored before its task en
     phone.gps.deliverError(),
     phone.gps.deliver(batch.slice(1)),
   ]);
-  expect(storedSegments()).toEqual([0, 0, 0, 0, 0, 0]);
+  expect(await storedSegments()).toEqual([0, 0, 0, 0, 0, 0]);
 });
 
 test('after a kill, a delivery pauses the trace and stops the GPS; Resume carries on', async () => {
@@ -58,7 +60,7 @@ test('after a kill, a delivery pauses the trace and stops the GPS; Resume carrie
   loadEntry(phone, { state: 'background' });
   await phone.gps.deliver(await walk(2));
 
-  expect(storedSegments()).toEqual([0, 0, 0]);
+  expect(await storedSegments()).toEqual([0, 0, 0]);
   expect(traceStates()).toEqual(['paused']);
   expect(phone.gps.tasks.size).toBe(0);
 
@@ -66,7 +68,7 @@ test('after a kill, a delivery pauses the trace and stops the GPS; Resume carrie
   expect(screen.getByText('Recording was interrupted')).toBeTruthy();
   await tap('Resume');
   await act(async () => phone.gps.deliver(await walk(2)));
-  expect(storedSegments()).toEqual([0, 0, 0, 1, 1]);
+  expect(await storedSegments()).toEqual([0, 0, 0, 1, 1]);
   screen.unmount();
 });
 
@@ -83,6 +85,6 @@ test('with "while using" access the screen stays on, and the GPS stops in the ba
   act(() => phone.setAppState('active'));
   await settle();
   await act(async () => phone.gps.deliver(await walk(2)));
-  expect(storedSegments()).toEqual([0, 0, 1, 1]);
+  expect(await storedSegments()).toEqual([0, 0, 1, 1]);
   screen.unmount();
 });

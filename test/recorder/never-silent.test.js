@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { assertNear } from '../helpers/assert-near.js';
 import { fixAt, segmentSizes, startJourney, walk } from '../helpers/journey.js';
 import { createTestApp } from '../helpers/test-app.js';
+import { allStoredPoints } from '../helpers/stored-points.js';
 
 const accessWith = (changes) => ({
   permission: 'always',
@@ -150,7 +151,7 @@ test('the dot follows the user while idle, and none of it is stored', async () =
   await new Promise(setImmediate);
   phone.onWatchedFix(fixAt(0, 0));
   assert.deepEqual(await located, fixAt(0, 0));
-  assert.deepEqual(await phone.database.getAllAsync('SELECT * FROM points'), []);
+  assert.deepEqual(await allStoredPoints(phone.database), []);
   await phone.setForeground(false);
   assert.equal(phone.onWatchedFix, null);
 });

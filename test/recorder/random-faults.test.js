@@ -5,6 +5,7 @@ import { distanceM } from '../../src/rules/geo.js';
 import { assertNear } from '../helpers/assert-near.js';
 import { START_MS, placeAt, walk } from '../helpers/journey.js';
 import { createTestApp, readAllPoints } from '../helpers/test-app.js';
+import { allStoredPoints } from '../helpers/stored-points.js';
 
 const MIN_RUN_COUNT = 1000;
 const ACTIONS_PER_SCRIPT = 9;
@@ -45,19 +46,13 @@ const perform = ({ services, phone }, { name, fixCount }, zones) => {
 };
 
 const storedTimes = async ({ database }) =>
-  (
-    await database.getAllAsync(
-      'SELECT time_ms FROM points JOIN traces USING (track_key) ORDER BY time_ms',
-    )
-  ).map((row) => row.time_ms);
+  (await allStoredPoints(database, 'key IN (SELECT track_key FROM traces)')).map(
+    ({ timeMs }) => timeMs,
+  );
 
 /** A lone point may go when its trace is discarded as too short; any other must stay. */
 const promisedTimes = async ({ database }) =>
-  (
-    await database.getAllAsync(
-      'SELECT time_ms FROM points WHERE track_key IN (SELECT track_key FROM points WHERE seq = 1)',
-    )
-  ).map((row) => row.time_ms);
+  (await allStoredPoints(database, "summary ->> 'pointCount' > 1")).map(({ timeMs }) => timeMs);
 
 const assertSound = async ({ services, phone }, zones) => {
   const traces = await services.traces.list({ withActive: true });

@@ -132,7 +132,7 @@ describe('states', () => {
       const journey = await startJourney();
       await journey.live(walk(1, pointCount));
       assert.deepEqual(await journey.services.recorder.stop(), { trace: null, isDiscarded: true });
-      for (const table of ['traces', 'tracks', 'points'])
+      for (const table of ['traces', 'tracks', 'packs'])
         assert.equal(await countRows(journey.phone, table), 0);
     });
   }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createDiskReserve } from '../../dev/node/disk-reserve.js';
 import { createMemoryDatabase } from '../../dev/node/sqlite.js';
 import { createRandom } from '../../dev/seeded-random.js';
 import { destination } from '../../src/rules/geo.js';
@@ -25,7 +26,10 @@ const walksFrom = (home, random) =>
 
 test('fitting a circle to published track ends finds few homes; a centred circle gives all away', async (context) => {
   const random = createRandom(2018);
-  const storage = createTraceStorage({ openDatabase: createMemoryDatabase });
+  const storage = createTraceStorage({
+    openDatabase: createMemoryDatabase,
+    diskReserve: createDiskReserve(),
+  });
   const foundCount = { offset: 0, centred: 0 };
 
   for (let user = 0; user < USER_COUNT; user += 1) {

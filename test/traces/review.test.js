@@ -23,7 +23,7 @@ const { review } = services;
 
 test('points come back exactly as they went in', () => {
   assert.deepEqual(
-    stored.map(({ lap, levelM, ...point }) => point),
+    stored.map(({ wrapCount, levelM, eleAccuracyM, ...point }) => point),
     POINTS,
   );
 });

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createDiskReserve } from '../../dev/node/disk-reserve.js';
 import { createMemoryDatabase } from '../../dev/node/sqlite.js';
 import { createRandom } from '../../dev/seeded-random.js';
 import { destination, distanceM } from '../../src/rules/geo.js';
@@ -60,7 +61,10 @@ const isFound = (home, points) => fittingErrorM(home, startsOf(points)) <= FOUND
 
 test('a circle fitted to nights at home finds few homes; one fitted to their strays finds all', async (context) => {
   const random = createRandom(460);
-  const storage = createTraceStorage({ openDatabase: createMemoryDatabase });
+  const storage = createTraceStorage({
+    openDatabase: createMemoryDatabase,
+    diskReserve: createDiskReserve(),
+  });
   const foundCount = { published: 0, strays: 0 };
 
   for (let user = 0; user < USER_COUNT; user += 1) {

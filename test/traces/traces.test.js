@@ -7,7 +7,7 @@ import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js
 const namesOf = (traces) => traces.map((trace) => trace.name);
 
 const countAllRows = async ({ database }) => {
-  const counts = ['traces', 'tracks', 'points', 'blocks', 'markers'].map(
+  const counts = ['traces', 'tracks', 'packs', 'blocks', 'markers'].map(
     (table) => `(SELECT count(*) FROM ${table})`,
   );
   return (await database.getAllAsync(`SELECT ${counts.join('+')} AS count`))[0].count;
@@ -95,7 +95,7 @@ test('deleting erases every row, then empties the log that still holds them', as
   phone.beforeSql = (text) => statements.push(text);
   await services.traces.remove(trace.id);
   assert.equal(await countAllRows(phone), 0);
-  assert.equal(statements.at(-1), 'PRAGMA wal_checkpoint(TRUNCATE)');
+  assert.equal(statements[statements.lastIndexOf('COMMIT') + 1], 'PRAGMA wal_checkpoint(TRUNCATE)');
   await assert.rejects(readAllPoints(services, trace), { code: 'storage.traceChanged' });
 });
 

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { assertNear } from '../helpers/assert-near.js';
 import { placeAt, secondsOf, segmentSizes, startJourney, walk } from '../helpers/journey.js';
 import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
+import { allStoredPoints } from '../helpers/stored-points.js';
 
 const ZONE = { ...placeAt(300), radiusM: 100 };
 
@@ -35,9 +36,7 @@ test('a new zone counts what it covers, names uploaded traces, and erases only t
     secondsOf(walk(70, 90)),
   );
   assert.equal((await markers.list(cut.id)).length, 1);
-  assert.deepEqual(await phone.database.getAllAsync('SELECT count(*) AS count FROM points'), [
-    { count: 68 + 11 },
-  ]);
+  assert.equal((await allStoredPoints(phone.database)).length, 68 + 11);
   assert.equal((await zoneCleanup.survey(ZONE)).traces.length, 0);
 });
 

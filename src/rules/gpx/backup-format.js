@@ -73,20 +73,22 @@ export const readTraceRecord = (text) => readRecord(traceRecordSchema, text);
 export const readMarkerRecord = (text) => readRecord(markerRecordSchema, text);
 
 /** Fills in the fields of a point that GPX has no element for. */
-export const readFix = ({ lon, accuracyM, speedMs }, point) => {
+export const readFix = ({ lon, accuracyM, eleAccuracyM, speedMs }, point) => {
   if (lon === '180' && point.lon === -180) point.lon = 180;
   if (accuracyM !== undefined) point.accuracyM = +accuracyM;
+  point.eleAccuracyM = eleAccuracyM === undefined ? null : +eleAccuracyM;
   if (speedMs !== undefined) point.speedMs = +speedMs;
-  if (!Number.isFinite(point.accuracyM + point.speedMs)) throw damagedBackup();
+  if (!Number.isFinite(point.accuracyM + point.eleAccuracyM + point.speedMs)) throw damagedBackup();
 };
 
 const extensions = (content) => `<extensions>${content}</extensions>`;
 
-const writeFix = ({ lon, accuracyM, speedMs }) => {
+const writeFix = ({ lon, accuracyM, eleAccuracyM, speedMs }) => {
   const attributes =
     // The `trkpt` itself has to say -180.
     (lon === 180 ? ' lon="180"' : '') +
     (accuracyM === null ? '' : ` accuracyM="${accuracyM}"`) +
+    (eleAccuracyM === null ? '' : ` eleAccuracyM="${eleAccuracyM}"`) +
     (speedMs === null ? '' : ` speedMs="${speedMs}"`);
   return attributes && extensions(`<${BACKUP_ELEMENTS.fix}${attributes}/>`);
 };

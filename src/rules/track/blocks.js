@@ -15,19 +15,6 @@ const TOP_LEVEL = BLOCK_LEVELS.length - 1;
 /** Below the smallest blocks lie the points themselves. */
 export const POINT_LEVEL = -1;
 
-export const blockRange = (level, position) => {
-  const { pointCount } = BLOCK_LEVELS[level];
-  return { fromSeq: position * pointCount, toSeq: (position + 1) * pointCount - 1 };
-};
-
-/** The blocks that fill up as a track grows from one length to another, smallest first. */
-export const blocksFilled = (countBefore, countAfter) =>
-  BLOCK_LEVELS.flatMap(({ pointCount }, level) => {
-    const firstPosition = Math.floor(countBefore / pointCount);
-    const length = Math.floor(countAfter / pointCount) - firstPosition;
-    return Array.from({ length }, (_, index) => ({ level, position: firstPosition + index }));
-  });
-
 /** Splits a range, in order, into runs of the largest whole blocks that fit. */
 export const coverRange = ({ fromSeq, toSeq }, level = TOP_LEVEL) => {
   if (fromSeq > toSeq) return [];

@@ -1,40 +1,65 @@
 import { NO_CLIMB, nextClimb } from './climb.js';
 
+/**
+ * @typedef {object} Point A point as it is stored.
+ * @property {number} seq Its place in its track, from 0.
+ * @property {number} segment From 0. No line joins two segments.
+ * @property {number} timeMs
+ * @property {number} lat
+ * @property {number} lon
+ * @property {number | null} ele Metres above sea level.
+ * @property {number | null} accuracyM
+ * @property {number | null} eleAccuracyM
+ * @property {number | null} speedMs Metres a second, as the receiver gave it.
+ * @property {number} wrapCount Crossings of 180°, so that `lon + 360 * wrapCount` never leaps.
+ * @property {number | null} levelM The altitude without its noise. See climb.js.
+ */
+
 /** OpenStreetMap keeps seven decimals of a degree, which is about a centimetre. */
 export const UNITS_PER_DEGREE = 1e7;
+/** Values are stored as differences, so one beyond this would spoil its neighbours' last digits. */
+const MAX_METRES = 1e12;
 
-export const roundDegrees = (degrees) => Math.round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
+const { round } = Math;
 
-const roundMetres = (metres) => (Number.isFinite(metres) ? Math.round(metres * 100) / 100 : null);
+export const roundDegrees = (degrees) => round(degrees * UNITS_PER_DEGREE) / UNITS_PER_DEGREE;
 
-/**
- * Numbers and rounds the points that follow `last`. A point's `lap` counts crossings of 180°, so
- * that `lon + 360 * lap` never leaps.
- */
+export const roundMetres = (metres, stepsPerMetre = 100) =>
+  typeof metres === 'number' && metres < MAX_METRES && metres > -MAX_METRES
+    ? round(metres * stepsPerMetre) / stepsPerMetre
+    : null;
+
+/** Numbers and rounds the points that follow `last`. */
 export const toStoredPoints = (points, { last, climb: startClimb, startsSegment }) => {
   let previous = last;
   let climb = startClimb;
-  const stored = points.map((point) => {
+  const stored = [];
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
     const isJoined = !startsSegment(point) && previous !== null;
     const ele = roundMetres(point.ele);
+    const eleAccuracyM = roundMetres(point.eleAccuracyM, 10);
     if (!isJoined) climb = NO_CLIMB;
-    const elapsedMs = isJoined ? point.timeMs - previous.timeMs : 0;
-    if (ele !== null) climb = nextClimb(climb, ele, elapsedMs, point.eleAccuracyM);
+    if (ele !== null) {
+      climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0, eleAccuracyM);
+    }
     previous = {
       seq: previous ? previous.seq + 1 : 0,
       segment: previous ? previous.segment + (isJoined ? 0 : 1) : 0,
-      timeMs: Math.round(point.timeMs),
+      timeMs: round(point.timeMs),
       lat: roundDegrees(point.lat),
       lon: roundDegrees(point.lon),
       ele,
       accuracyM: roundMetres(point.accuracyM),
+      eleAccuracyM,
       speedMs: roundMetres(point.speedMs),
-      lap: previous ? previous.lap + Math.round((previous.lon - point.lon) / 360) : 0,
+      wrapCount: previous ? previous.wrapCount + round((previous.lon - point.lon) / 360) : 0,
       levelM: roundMetres(climb.levelM),
     };
-    return previous;
-  });
+    stored[index] = previous;
+  }
   return { stored, climb };
 };
 
-export const unwrappedLon = ({ lon, lap }) => (lap === 0 ? lon : roundDegrees(lon + 360 * lap));
+export const unwrappedLon = ({ lon, wrapCount }) =>
+  wrapCount === 0 ? lon : roundDegrees(lon + 360 * wrapCount);

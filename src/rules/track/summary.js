@@ -2,7 +2,7 @@ import { BigNumber } from 'bignumber.js';
 import { distanceM, joinBounds } from '../geo.js';
 import { unwrappedLon } from './stored-points.js';
 
-const MIN_MOVING_SPEED_MS = 0.3;
+const MIN_MOVING_SPEED_MPS = 0.3;
 /** Over less time than this, rounding makes a leg's speed meaningless. */
 const MIN_SPEED_LEG_MS = 900;
 const PLAIN_SUMS = [
@@ -28,12 +28,12 @@ const addLeg = (sums, from, to) => {
   const elapsedMs = to.timeMs - from.timeMs;
   if (elapsedMs <= 0) return;
   sums.spanMs += elapsedMs;
-  const speedMs = (1000 * lengthM) / elapsedMs;
-  if (speedMs < MIN_MOVING_SPEED_MS) return;
+  const speedMps = (1000 * lengthM) / elapsedMs;
+  if (speedMps < MIN_MOVING_SPEED_MPS) return;
   sums.movingMs += elapsedMs;
   sums.movingM += lengthM;
-  if (to.speedMs === null && elapsedMs >= MIN_SPEED_LEG_MS && speedMs > sums.topSpeedMs) {
-    sums.topSpeedMs = speedMs;
+  if (to.speedMs === null && elapsedMs >= MIN_SPEED_LEG_MS && speedMps > sums.topSpeedMps) {
+    sums.topSpeedMps = speedMps;
   }
 };
 
@@ -52,7 +52,7 @@ export const summarize = (points) => {
     spanMs: 0,
     movingMs: 0,
     movingM: 0,
-    topSpeedMs: 0,
+    topSpeedMps: 0,
   };
   let previous = null;
   for (const point of points) {
@@ -61,7 +61,7 @@ export const summarize = (points) => {
     if (point.lat < bounds[1]) bounds[1] = point.lat;
     if (lon > bounds[2]) bounds[2] = lon;
     if (point.lat > bounds[3]) bounds[3] = point.lat;
-    if (point.speedMs > summary.topSpeedMs) summary.topSpeedMs = point.speedMs;
+    if (point.speedMs > summary.topSpeedMps) summary.topSpeedMps = point.speedMs;
     if (previous?.segment === point.segment) addLeg(summary, previous, point);
     else summary.segmentCount += 1;
     previous = point;
@@ -77,7 +77,7 @@ export const mergeSummaries = (earlier, later) => {
     last: later.last,
     bounds: joinBounds(earlier.bounds, later.bounds),
     distanceM: later.distanceM,
-    topSpeedMs: Math.max(earlier.topSpeedMs, later.topSpeedMs),
+    topSpeedMps: Math.max(earlier.topSpeedMps, later.topSpeedMps),
   };
   for (const name of PLAIN_SUMS) merged[name] = earlier[name] + later[name];
   if (earlier.last.segment === later.first.segment) {
@@ -104,7 +104,7 @@ export const figuresOf = (summary, { recordedDurationS, isTrimmed }) => {
     ascentM: Math.round(sums.ascentM * 100) / 100,
     descentM: Math.round(sums.descentM * 100) / 100,
     averageSpeedMs,
-    topSpeedMs: Math.max(sums.topSpeedMs, averageSpeedMs),
+    topSpeedMs: Math.max(sums.topSpeedMps, averageSpeedMs),
     bounds: summary?.bounds ?? null,
   };
 };

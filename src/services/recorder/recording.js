@@ -45,7 +45,7 @@ export const openRecording = async (
   let fault = null;
   let { recordedUntilMs } = trace;
 
-  const durationMs = () => trace.recordedDurationS * 1000 + periods.durationMs(steadyClock.nowMs());
+  const durationMs = () => writer.earlierDurationMs() + periods.durationMs(steadyClock.nowMs());
 
   const queueFixes = (fixes, arrivedAtMs) => {
     for (const fix of fixes) {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { AppError } from '../../rules/app-error.js';
+import { AppError, failingAs } from '../../rules/app-error.js';
 import { MIGRATIONS } from './migrations/index.js';
 
 // With synchronous = NORMAL, a flat battery could cost the last commits.
@@ -10,6 +10,9 @@ const PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
 `;
+// Gives deleted pages back to the disk. It takes effect only in an empty file, or with a VACUUM.
+const SHRINK_ON_DELETE = 'PRAGMA auto_vacuum = FULL';
+const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 const SQLITE_FULL_TEXT = 'disk is full';
 
 const inTransaction = async (sql, work) => {
@@ -25,9 +28,10 @@ const inTransaction = async (sql, work) => {
   }
 };
 
-const migrate = async (sql) => {
+const prepare = async (sql) => {
   const [{ user_version: storedVersion }] = await sql.all('PRAGMA user_version');
   if (storedVersion > MIGRATIONS.length) throw new AppError('storage.tooNew');
+  await sql.exec(storedVersion === 0 ? `${SHRINK_ON_DELETE}; ${PRAGMAS}` : PRAGMAS);
   for (let version = storedVersion; version < MIGRATIONS.length; version += 1) {
     await inTransaction(sql, () =>
       sql.exec(`${MIGRATIONS[version]}; PRAGMA user_version = ${version + 1}`),
@@ -39,7 +43,7 @@ const migrate = async (sql) => {
  * The one connection to SQLite. All access waits in a queue, since expo-sqlite's own transactions
  * take no lock. A database that will not open is reported and left as it is.
  */
-export const createDatabase = ({ openDatabase }) => {
+export const createDatabase = ({ openDatabase, diskReserve }) => {
   const queue = new Mutex();
   let connection = null;
   let isReady = false;
@@ -61,21 +65,49 @@ export const createDatabase = ({ openDatabase }) => {
     all: (text, values = []) => callSqlite(() => connection.getAllAsync(text, values)),
   };
 
+  /** Even deleting starts by writing to the log, so on a full disk it needs the room set aside. */
+  const evenIfFull = async (work) => {
+    try {
+      return await work();
+    } catch (error) {
+      // With no room for the log's index, opening fails with a plain I/O error.
+      if (!['storage.full', 'storage.cannotOpen'].includes(error.code)) throw error;
+      await failingAs(error.code, diskReserve.release)();
+      await sql.exec(EMPTY_LOG);
+      return work();
+    }
+  };
+
   const enqueue = (work) =>
     queue.runExclusive(async () => {
       if (!isReady) {
         connection ??= await callSqlite(openDatabase);
-        await sql.exec(PRAGMAS);
-        await migrate(sql);
+        await evenIfFull(() => prepare(sql));
         isReady = true;
       }
       return work(sql);
     });
 
+  const setRoomAside = failingAs('storage.failed', diskReserve.hold);
+
+  /** Deleted rows live on in the write-ahead log until it is emptied. Every deletion ends so. */
+  const emptyLog = () => enqueue(() => evenIfFull(() => sql.exec(EMPTY_LOG)).then(setRoomAside));
+
+  /** A file that the first release made does not shrink until it has been rebuilt, once. */
+  const makeShrinkable = async () => {
+    const [{ auto_vacuum: isShrinkable }] = await enqueue(() => sql.all('PRAGMA auto_vacuum'));
+    if (isShrinkable) return;
+    const rebuild = () => sql.exec(`${SHRINK_ON_DELETE}; VACUUM`);
+    await enqueue(() => evenIfFull(rebuild)).finally(emptyLog);
+  };
+
   return {
     read: enqueue,
     write: (work) => enqueue(() => inTransaction(sql, work)),
-    /** Deleted rows live on in the write-ahead log until it is emptied. */
-    emptyLog: () => enqueue(() => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)')),
+    /** A transaction that frees room, and so must work on a full disk. Empty the log afterwards. */
+    erase: (work) => enqueue(() => evenIfFull(() => inTransaction(sql, work))),
+    emptyLog,
+    makeShrinkable,
+    setRoomAside,
   };
 };

@@ -4,18 +4,20 @@ import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
 import { keptRange, wholeRange } from '../../rules/track/ranges.js';
 import { createDatabase } from './database.js';
-import { deleteFirstPoints, selectPoints } from './point-table.js';
-import { deleteTrace, updateTrace } from './trace-table.js';
+import { packSomeOldPoints } from './old-point-table.js';
+import { selectPoints } from './point-table.js';
+import { deleteTrace, selectTrace, updateTrace } from './trace-table.js';
 import {
+  TrackNotPacked,
   appendToTrack,
-  deleteEmptiedTrack,
+  deleteSomeOfTrack,
   insertTrack,
   selectPieces,
   selectUnownedTrackKeys,
+  selectUnpackedTrackKeys,
 } from './track-table.js';
 
 const POINTS_PER_PAGE = 1024;
-const POINTS_PER_DELETE = 20_000;
 const OUTLINE_VERTICES = 48;
 
 /** Stores what the list shows of a trace, so that listing reads no points. */
@@ -32,31 +34,57 @@ export const refreshOverview = async (sql, trace) => {
   });
 };
 
+const repeatUntilDone = async (step) => {
+  let isDone = false;
+  while (!isDone) isDone = await step();
+};
+
 /**
  * The database, and the jobs on it that take many transactions. Those go a page at a time, so a
  * recording's fixes never wait long behind them.
  */
-export const createTraceStorage = ({ openDatabase, reportError }) => {
-  const database = createDatabase({ openDatabase });
+export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) => {
+  const database = createDatabase({ openDatabase, diskReserve });
   const changes = createStore(() => ({ topics: [] }));
   const announceChange = (topics) => changes.setState({ topics });
 
-  /** A transaction whose result the screens may be showing. `topics` are from rules/topics.js. */
-  const change = async (topics, work) => {
-    const result = await database.write(work);
+  const packTrack = (trackKey) =>
+    repeatUntilDone(() => database.erase((sql) => packSomeOldPoints(sql, trackKey)));
+
+  /** A track that is needed before its turn to be packed is packed at once. */
+  const packingFirst = (access) => {
+    const attempt = (work) =>
+      access(work).catch(async (error) => {
+        if (!(error instanceof TrackNotPacked)) throw error;
+        await packTrack(error.trackKey);
+        return attempt(work);
+      });
+    return attempt;
+  };
+  const [read, write, erase] = [database.read, database.write, database.erase].map(packingFirst);
+
+  const announcing = (access) => async (topics, work) => {
+    const result = await access(work);
     announceChange(topics);
     return result;
   };
+  /** A transaction whose result the screens may be showing. `topics` are from rules/topics.js. */
+  const change = announcing(write);
+  /** The same for one that deletes, which works on a full disk. Empty the log afterwards. */
+  const remove = announcing(erase);
 
   const eraseTrack = async (trackKey) => {
-    let hadPoints = true;
-    while (hadPoints) {
-      hadPoints = await database.write((sql) =>
-        deleteFirstPoints(sql, trackKey, POINTS_PER_DELETE),
-      );
-    }
-    await database.write((sql) => deleteEmptiedTrack(sql, trackKey));
+    await repeatUntilDone(() => erase((sql) => deleteSomeOfTrack(sql, trackKey)));
     await database.emptyLog();
+  };
+
+  const tidyUp = async (unownedTrackKeys) => {
+    await database.setRoomAside().catch(reportError);
+    for (const trackKey of unownedTrackKeys) await eraseTrack(trackKey).catch(reportError);
+    for (const trackKey of await read(selectUnpackedTrackKeys)) {
+      await packTrack(trackKey).catch(reportError);
+    }
+    await database.makeShrinkable();
   };
 
   /** A track that belongs to no trace yet. A change of `segment` starts a new one. */
@@ -84,27 +112,37 @@ export const createTraceStorage = ({ openDatabase, reportError }) => {
     const { fromSeq, toSeq } = range ?? wholeRange(trace);
     for (let start = fromSeq; start <= toSeq; start += POINTS_PER_PAGE) {
       const page = { fromSeq: start, toSeq: Math.min(toSeq, start + POINTS_PER_PAGE - 1) };
-      yield await database.read((sql) => selectPoints(sql, trace.trackKey, page));
+      yield await read((sql) => selectPoints(sql, trace.trackKey, page));
     }
   }
 
   return {
-    ...database,
+    read,
+    write,
+    emptyLog: database.emptyLog,
     changes,
     announceChange,
     change,
+    remove,
     beginTrack,
     eraseTrack,
     readPages,
-    eraseTrace: async (trace) => {
-      await change(topicsOfTrace(trace.id), (sql) => deleteTrace(sql, trace));
+    eraseTrace: async (reference) => {
+      const trace = await remove(topicsOfTrace(reference.id), async (sql) => {
+        // An erasure may have given it another track since the caller read it.
+        const current = await selectTrace(sql, reference);
+        await deleteTrace(sql, reference);
+        return current;
+      });
       // The trace is gone whatever happens now, and the next launch sweeps up what is left.
-      await eraseTrack(trace.trackKey).catch(reportError);
+      if (trace) await eraseTrack(trace.trackKey).then(database.makeShrinkable).catch(reportError);
     },
-    /** Erases what a kill left of an import or a deletion. Launch neither waits nor fails for it. */
+    /**
+     * Erases what a kill left of an import or a deletion, and packs what the first release stored.
+     * Launch neither waits nor fails for it.
+     */
     sweepUp: async () => {
-      const trackKeys = await database.read(selectUnownedTrackKeys);
-      for (const trackKey of trackKeys) eraseTrack(trackKey).catch(reportError);
+      tidyUp(await read(selectUnownedTrackKeys)).catch(reportError);
     },
   };
 };

@@ -92,28 +92,41 @@ const toColumns = (fields) => {
   };
 };
 
+/** The fields of a trace that follow from its points and its duration. */
+export const measuredFields = ({ summary, durationMs, trimmedSummary = null }) => {
+  const recordedDurationS = Math.round(durationMs / 1000);
+  const isTrimmed = trimmedSummary !== null;
+  return {
+    ...figuresOf(trimmedSummary ?? summary, { recordedDurationS, isTrimmed }),
+    recordedDurationS,
+    storedPointCount: summary?.pointCount ?? 0,
+  };
+};
+
 const toTrace = (row) => {
-  const { searchText, trimmedSummary, durationMs, ...fields } = Object.fromEntries(
+  const stored = Object.fromEntries(
     Object.entries(COLUMN_OF_FIELD).map(([field, column]) => [
       field,
       JSON_FIELDS.includes(field) ? JSON.parse(row[column]) : row[column],
     ]),
   );
-  const summary = JSON.parse(row.summary);
-  const recordedDurationS = Math.round(durationMs / 1000);
+  // While it is recorded, its newest times are in its track's row.
+  const { searchText, trimmedSummary, durationMs, ...fields } = {
+    ...stored,
+    ...JSON.parse(row.progress),
+  };
   return {
     ...fields,
     uploadKey: fields.uploadKey ?? fields.id,
-    ...figuresOf(trimmedSummary ?? summary, { recordedDurationS, isTrimmed: fields.trim !== null }),
-    recordedDurationS,
-    storedPointCount: summary?.pointCount ?? 0,
+    ...measuredFields({ summary: JSON.parse(row.summary), durationMs, trimmedSummary }),
   };
 };
 
 const selectWhere = async (sql, clause, values) =>
   (
     await sql.all(
-      `SELECT traces.*, tracks.summary FROM traces JOIN tracks ON tracks.key = track_key WHERE ${clause}`,
+      `SELECT traces.*, tracks.summary, tracks.progress
+       FROM traces JOIN tracks ON tracks.key = track_key WHERE ${clause}`,
       values,
     )
   ).map(toTrace);

@@ -1,128 +1,118 @@
 import { AppError } from '../../rules/app-error.js';
-import {
-  BLOCK_LEVELS,
-  POINT_LEVEL,
-  blockOfBlocks,
-  blockOfPoints,
-  blockRange,
-  blocksFilled,
-  coverRange,
-} from '../../rules/track/blocks.js';
 import { NO_CLIMB } from '../../rules/track/climb.js';
-import { lineOfPoints } from '../../rules/track/line.js';
-import { profileOfPoints } from '../../rules/track/profile.js';
-import { rangeLength } from '../../rules/track/ranges.js';
-import { toStoredPoints } from '../../rules/track/stored-points.js';
-import { mergeSummaries, summarize } from '../../rules/track/summary.js';
-import { insertPoints, selectPoints } from './point-table.js';
+import { NOTHING_ERASED } from '../../rules/track/slots.js';
+import { packOf } from './pack-table.js';
+import { decodePoints, encodePoints } from './track-codec.js';
+import { readPieces } from './track-reader.js';
+import { extendTrack } from './track-writer.js';
 
-const PART_OF_POINTS = { line: lineOfPoints, profile: profileOfPoints };
+/**
+ * @typedef {object} Track The points of a trace, or of an import that is under way.
+ * @property {number} key Stands for these points under these numbers. An erasure gives a new one.
+ * @property {number} contentsKey Names its packs and blocks, which outlast an erasure.
+ * @property {import('../../rules/track/slots.js').Stretch[]} stretches
+ * @property {object | null} summary
+ * @property {object} climb
+ * @property {import('../../rules/track/stored-points.js').Point[]} tail Those after its last pack.
+ */
 
-const selectBlocks = async (sql, trackKey, run, parts) => {
-  const columns = ['summary', ...parts];
-  const rows = await sql.all(
-    `SELECT ${columns} FROM blocks
-     WHERE track_key = ? AND level = ? AND from_seq BETWEEN ? AND ? ORDER BY from_seq`,
-    [trackKey, run.level, run.fromSeq, run.toSeq],
+/** Thrown for a track that is still as the first schema had it. Storage packs it and tries again. */
+export class TrackNotPacked extends Error {
+  constructor(trackKey) {
+    super('The track is not packed yet');
+    this.trackKey = trackKey;
+  }
+}
+
+export const pointCountOf = (track) => track.summary?.pointCount ?? 0;
+
+export const tailPackOf = (track) => packOf(track, pointCountOf(track));
+
+/** Returns the key of a new track: an empty one, or one that takes over another's contents. */
+export const insertTrack = async (sql, contentsKey = null) => {
+  const { lastInsertRowId } = await sql.run(
+    'INSERT INTO tracks (contents_key, stretches, climb) VALUES (?, ?, ?)',
+    [contentsKey, JSON.stringify(NOTHING_ERASED), JSON.stringify(NO_CLIMB)],
   );
-  if (rows.length * BLOCK_LEVELS[run.level].pointCount < rangeLength(run)) {
-    throw new AppError('storage.traceChanged');
-  }
-  return rows.map((row) => ({
-    level: run.level,
-    ...Object.fromEntries(columns.map((column) => [column, JSON.parse(row[column])])),
-  }));
+  return lastInsertRowId;
 };
 
-const selectLoosePoints = async (sql, trackKey, run, parts) => {
-  const points = await selectPoints(sql, trackKey, run);
-  const piece = { level: POINT_LEVEL, points, summary: summarize(points) };
-  for (const part of parts) piece[part] = PART_OF_POINTS[part](points);
-  return [piece];
+/** @returns {Promise<Track>} */
+export const selectTrack = async (sql, key) => {
+  const [row] = await sql.all('SELECT * FROM tracks WHERE key = ?', [key]);
+  if (!row) throw new AppError('storage.traceChanged');
+  if (row.stretches === null) throw new TrackNotPacked(key);
+  const track = {
+    key,
+    contentsKey: row.contents_key ?? key,
+    stretches: JSON.parse(row.stretches),
+    summary: JSON.parse(row.summary),
+    climb: JSON.parse(row.climb),
+  };
+  return { ...track, tail: row.tail ? decodePoints(row.tail, tailPackOf(track)) : [] };
 };
+
+/** `progress` holds fields of the track's trace that are newer than the trace's own row. */
+export const updateTrack = async (sql, track, progress = null) => {
+  const { changes } = await sql.run(
+    'UPDATE tracks SET stretches = ?, summary = ?, climb = ?, progress = ?, tail = ? WHERE key = ?',
+    [
+      ...[track.stretches, track.summary, track.climb, progress].map((part) =>
+        JSON.stringify(part),
+      ),
+      encodePoints(track.tail, tailPackOf(track)),
+      track.key,
+    ],
+  );
+  if (changes === 0) throw new AppError('storage.traceChanged');
+};
+
+export const deleteTrackRow = (sql, key) => sql.run('DELETE FROM tracks WHERE key = ?', [key]);
 
 /**
- * The pieces of one run from `coverRange`. Each has its `level`, its `summary` and the `parts`
- * asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too.
+ * Covers a range with as few pieces as possible. Each has its `level`, its `summary` and the
+ * `parts` asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too.
  */
-export const selectRun = (sql, trackKey, run, parts = []) =>
-  (run.level === POINT_LEVEL ? selectLoosePoints : selectBlocks)(sql, trackKey, run, parts);
+export const selectPieces = async (sql, trackKey, range, parts) =>
+  readPieces(sql, await selectTrack(sql, trackKey), range, parts);
 
-/** Covers a range with as few pieces as possible. */
-export const selectPieces = async (sql, trackKey, range, parts) => {
-  const pieces = [];
-  for (const run of coverRange(range)) pieces.push(...(await selectRun(sql, trackKey, run, parts)));
-  return pieces;
-};
+/** The same for a run, such as `runInside` gives: no piece is above the run's `level`. */
+export const selectRun = selectPieces;
 
-const buildBlock = async (sql, trackKey, { level, range, newPoints }) => {
-  if (level > 0) {
-    const run = { ...range, level: level - 1 };
-    return blockOfBlocks(level, await selectBlocks(sql, trackKey, run, ['line', 'profile']));
-  }
-  const firstNewSeq = newPoints[0].seq;
-  const olderPoints =
-    range.fromSeq < firstNewSeq
-      ? await selectPoints(sql, trackKey, { fromSeq: range.fromSeq, toSeq: firstNewSeq - 1 })
-      : [];
-  const start = Math.max(0, range.fromSeq - firstNewSeq);
-  return blockOfPoints(olderPoints.concat(newPoints.slice(start, range.toSeq - firstNewSeq + 1)));
-};
-
-const insertFilledBlocks = async (sql, trackKey, newPoints) => {
-  const countBefore = newPoints[0].seq;
-  for (const { level, position } of blocksFilled(countBefore, countBefore + newPoints.length)) {
-    const range = blockRange(level, position);
-    const { summary, profile, line } = await buildBlock(sql, trackKey, { level, range, newPoints });
-    await sql.run(
-      'INSERT INTO blocks (track_key, level, from_seq, summary, profile, line) VALUES (?, ?, ?, ?, ?, ?)',
-      [
-        trackKey,
-        level,
-        range.fromSeq,
-        ...[summary, profile, line].map((part) => JSON.stringify(part)),
-      ],
-    );
-  }
-};
-
-export const insertTrack = async (sql) =>
-  (await sql.run('INSERT INTO tracks (climb) VALUES (?)', [JSON.stringify(NO_CLIMB)]))
-    .lastInsertRowId;
-
-export const selectTrack = async (sql, trackKey) => {
-  const [row] = await sql.all('SELECT summary, climb FROM tracks WHERE key = ?', [trackKey]);
-  return { summary: JSON.parse(row.summary), climb: JSON.parse(row.climb) };
-};
-
-/**
- * The only way that points are stored. Call it in a transaction: it also writes the blocks that
- * they fill and the track's totals. Returns the points as stored.
- */
+/** Call it in a transaction. Returns the points as stored. */
 export const appendToTrack = async (sql, trackKey, points, startsSegment) => {
-  if (points.length === 0) return [];
-  const { summary, climb: climbSoFar } = await selectTrack(sql, trackKey);
-  const { stored, climb } = toStoredPoints(points, {
-    last: summary?.last ?? null,
-    climb: climbSoFar,
-    startsSegment,
-  });
-  await insertPoints(sql, trackKey, stored);
-  await insertFilledBlocks(sql, trackKey, stored);
-  await sql.run('UPDATE tracks SET summary = ?, climb = ? WHERE key = ?', [
-    JSON.stringify(mergeSummaries(summary, summarize(stored))),
-    JSON.stringify(climb),
-    trackKey,
-  ]);
+  const before = await selectTrack(sql, trackKey);
+  const { track, stored } = await extendTrack(sql, before, points, startsSegment);
+  await updateTrack(sql, track);
   return stored;
 };
 
-export const selectUnownedTrackKeys = async (sql) =>
-  (await sql.all('SELECT key FROM tracks WHERE key NOT IN (SELECT track_key FROM traces)')).map(
+const selectKeysWhere = async (sql, condition) =>
+  (await sql.all(`SELECT key FROM tracks WHERE ${condition} ORDER BY key DESC`)).map(
     (row) => row.key,
   );
 
-export const deleteEmptiedTrack = async (sql, trackKey) => {
-  await sql.run('DELETE FROM blocks WHERE track_key = ?', [trackKey]);
-  await sql.run('DELETE FROM tracks WHERE key = ?', [trackKey]);
+export const selectUnownedTrackKeys = (sql) =>
+  selectKeysWhere(sql, 'key NOT IN (SELECT track_key FROM traces)');
+
+export const selectUnpackedTrackKeys = (sql) => selectKeysWhere(sql, 'stretches IS NULL');
+
+const CONTENTS = 'contents_key = (SELECT coalesce(contents_key, key) FROM tracks WHERE key = ?1)';
+// Deleted pages are overwritten by way of the log, so each of these stops at about half a megabyte.
+const PARTIAL_DELETIONS = [
+  `packs WHERE rowid IN (SELECT rowid FROM packs WHERE ${CONTENTS} LIMIT 600)`,
+  `blocks WHERE rowid IN (SELECT rowid FROM blocks WHERE ${CONTENTS} LIMIT 150)`,
+  `old_points WHERE track_key = ?1
+     AND seq < 10000 + (SELECT min(seq) FROM old_points WHERE track_key = ?1)`,
+  'old_blocks WHERE rowid IN (SELECT rowid FROM old_blocks WHERE track_key = ?1 LIMIT 40)',
+];
+
+/** Deletes part of a track, or its row once nothing else is left. Says whether it is gone. */
+export const deleteSomeOfTrack = async (sql, trackKey) => {
+  let deletedCount = 0;
+  for (const rows of PARTIAL_DELETIONS) {
+    deletedCount += (await sql.run(`DELETE FROM ${rows}`, [trackKey])).changes;
+  }
+  if (deletedCount === 0) await deleteTrackRow(sql, trackKey);
+  return deletedCount === 0;
 };

@@ -2,6 +2,10 @@ import initSqlJs from 'sql.js';
 
 const loadingSqlite = initSqlJs();
 
+/** The native module hands a blob over as an ArrayBuffer. */
+const toNativeRow = (row) =>
+  row.map((value) => (ArrayBuffer.isView(value) ? Uint8Array.from(value).buffer : value));
+
 /** expo-sqlite's native classes on a real SQLite. The data outlives the process. */
 const createSqliteModule = (database, opened) => ({
   defaultDatabaseDirectory: '/documents/SQLite',
@@ -15,15 +19,15 @@ const createSqliteModule = (database, opened) => ({
     prepareAsync = async (statement, text) => void (statement.prepared = database.prepare(text));
   },
   NativeStatement: class {
-    runAsync = async (_database, values) => {
-      this.prepared.bind(Object.values(values));
-      const firstRowValues = this.prepared.step() ? [...this.prepared.get()] : [];
+    runAsync = async (_database, values, blobs) => {
+      this.prepared.bind(Object.values({ ...values, ...blobs }));
+      const firstRowValues = this.prepared.step() ? toNativeRow(this.prepared.get()) : [];
       const [[lastInsertRowId]] = database.exec('SELECT last_insert_rowid()')[0].values;
       return { firstRowValues, lastInsertRowId, changes: database.getRowsModified() };
     };
     getAllAsync = async () => {
       const rows = [];
-      while (this.prepared.step()) rows.push(this.prepared.get());
+      while (this.prepared.step()) rows.push(toNativeRow(this.prepared.get()));
       return rows;
     };
     getColumnNamesAsync = async () => this.prepared.getColumnNames();
@@ -66,6 +70,12 @@ export const createStorage = async () => {
     openedDatabases: [],
     /** Reads the database behind the app's back. Each row is an array. */
     rows: (query) => database.exec(query)[0]?.values ?? [],
+    getAllAsync: async (query, parameters) =>
+      database
+        .exec(query, parameters)
+        .flatMap(({ columns, values }) =>
+          values.map((row) => Object.fromEntries(columns.map((name, index) => [name, row[index]]))),
+        ),
     install: ({ addExpoModule, addTurboModule }) => {
       addExpoModule('ExpoSQLite', createSqliteModule(database, storage.openedDatabases));
       addExpoModule('ExpoSecureStore', createSecureStoreModule(storage));

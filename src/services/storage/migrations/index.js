@@ -2,6 +2,13 @@ import firstSchema from './01-first-schema.js';
 import activeTracePerOwner from './02-active-trace-per-owner.js';
 import uploadReceipts from './03-upload-receipts.js';
 import lastNearbyArea from './04-last-nearby-area.js';
+import packedPoints from './05-packed-points.js';
 
 /** Step N takes the schema to version N. A released step never changes. */
-export const MIGRATIONS = [firstSchema, activeTracePerOwner, uploadReceipts, lastNearbyArea];
+export const MIGRATIONS = [
+  firstSchema,
+  activeTracePerOwner,
+  uploadReceipts,
+  lastNearbyArea,
+  packedPoints,
+];
