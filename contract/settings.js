@@ -40,6 +40,7 @@ export const FIRST_SETTINGS = {
  */
 const SETTINGS = {
   ...FIRST_SETTINGS,
+  showOwnTraces: setting(z.boolean(), true),
 };
 
 export const SETTING_NAMES = Object.keys(SETTINGS);

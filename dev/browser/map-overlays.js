@@ -17,7 +17,7 @@ export const createOverlays = (map) => {
     }
     if (JSON.stringify(layers) !== JSON.stringify(drawn.layers)) {
       drawn.layers.forEach(({ id }) => map.removeLayer(id));
-      layers.forEach((layer) => map.addLayer(layer));
+      layers.forEach(({ beforeId, ...layer }) => map.addLayer(layer, beforeId));
     }
     drawn = { sources, layers };
   };

@@ -1,4 +1,5 @@
 import { isGranted } from '../../src/rules/recording/live-reading.js';
+import { createCompass } from './compass.js';
 
 const answered = (state) =>
   new Promise((resolve) => {
@@ -58,6 +59,7 @@ export const createSimulatedAdapters = ({ state, clock, gps }) => {
 
   return {
     clock: { nowMs: clock.nowMs, uptimeMs: clock.uptimeMs, sleep: clock.sleep },
+    compass: createCompass(gps),
     location: createLocation({ state, gps }),
     appState: {
       isForeground: () => !state.getState().isBackground,

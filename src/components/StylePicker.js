@@ -10,7 +10,9 @@ import topoVector from '../../assets/styles/topoVector.png';
 import transport from '../../assets/styles/transport.png';
 import RadioList from './RadioList.js';
 import Sheet from './Sheet.js';
+import SwitchRow from './SwitchRow.js';
 import { useBusyAction } from './use-busy-action.js';
+import { useSetting } from './use-setting.js';
 import { radii } from '../config/theme.js';
 import { useMapKit } from '../context/MapContext.js';
 import { useAppStore, useServices } from '../context/ServicesContext.js';
@@ -30,6 +32,7 @@ const StylePicker = ({ visible, onClose }) => {
   const { preferences } = useServices();
   const { mapStyles } = useMapKit();
   const current = useAppStore('preferences', ({ settings }) => settings.mapStyle);
+  const showOwnTraces = useSetting('showOwnTraces');
 
   const [handleChange] = useBusyAction(async (mapStyle) => {
     await preferences.changeSettings({ mapStyle });
@@ -46,6 +49,11 @@ const StylePicker = ({ visible, onClose }) => {
 
   return (
     <Sheet visible={visible} title={t('map.styles.title')} onClose={onClose}>
+      <SwitchRow
+        label={t('map.ownTraces.label')}
+        hint={t('map.ownTraces.hint')}
+        {...showOwnTraces}
+      />
       <RadioList
         label={t('map.styles.title')}
         isLabelHidden

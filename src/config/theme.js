@@ -44,6 +44,8 @@ export const mapColors = {
   casing: '#ffffff',
   darkCasing: '#1c1c1c',
   track: '#e5231b',
+  ownTrace: '#c2185b',
+  unmapped: '#ffe100',
   withheld: '#5b3fc4',
   trimmed: '#6f6b66',
   start: '#2e9e44',

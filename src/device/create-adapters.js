@@ -10,6 +10,7 @@ import { createAlerts } from './alerts.js';
 import { appState } from './app-state.js';
 import { createAuthorize } from './authorize.js';
 import { clock } from './clock.js';
+import { compass } from './compass.js';
 import { createCrashReports } from './crash-reports.js';
 import { openDatabase } from './database.js';
 import { diskReserve } from './disk-reserve.js';
@@ -41,6 +42,7 @@ export const createAdapters = () => {
     appState,
     authorize: createAuthorize({ redirectUri: `${scheme}://auth` }),
     clock,
+    compass,
     deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
     diskReserve,
     fetch: (url, init) => fetch(url, init),

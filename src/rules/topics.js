@@ -6,6 +6,8 @@ export const TOPICS = {
   library: ['library'],
   trace: (traceId) => ['trace', traceId],
   markers: (traceId) => ['markers', traceId],
+  mapCheck: (traceId) => ['mapCheck', traceId],
+  tiles: ['tiles'],
 };
 
 /** A trace shows on its own screens and in lists. */

@@ -10,6 +10,11 @@ import { createGpxToTrace } from './files/gpx-to-trace.js';
 import { createImporter } from './files/importer.js';
 import { createPacing } from './files/pacer.js';
 import { createTraceToGpx } from './files/trace-to-gpx.js';
+import { createHeading } from './map/heading.js';
+import { createMapCheck } from './map/map-check.js';
+import { createMapServer } from './map/map-server.js';
+import { createOsmMap } from './map/osm-map.js';
+import { createOwnTraces } from './map/own-traces.js';
 import { createNearby } from './nearby/nearby.js';
 import { once } from './once.js';
 import { createGpsSwitch } from './recorder/gps-switch.js';
@@ -32,7 +37,8 @@ export const createAccountServices = (
   ownerId,
   { config, adapters, reportError, language, position, auth, storage, phoneFiles, transport },
 ) => {
-  const { appState, clock, haptics, keepAwake, keyValue, location, randomUUID } = adapters;
+  const { appState, clock, compass, fetch, haptics, keepAwake, keyValue, location, randomUUID } =
+    adapters;
   const lifetime = new AbortController();
   const { signal } = lifetime;
   const startPacing = createPacing({ signal });
@@ -99,6 +105,21 @@ export const createAccountServices = (
   });
   const nearby = createNearby({ signal, backend, reportError });
 
+  const mapServer = createMapServer({ config, fetch });
+  const heading = createHeading({ compass, appState, position });
+  const ownTraces = createOwnTraces({ ownerId, storage, startPacing });
+  const mapCheck = createMapCheck({
+    config,
+    clock,
+    storage,
+    sync,
+    traces,
+    review,
+    publishing,
+    startPacing,
+    osmMap: createOsmMap({ signal, config, fetch, clock }),
+  });
+
   return {
     services: {
       backend,
@@ -117,6 +138,10 @@ export const createAccountServices = (
       backup,
       uploader,
       nearby,
+      mapServer,
+      heading,
+      ownTraces,
+      mapCheck,
     },
     start: once(async () => {
       await preferences.start();

@@ -12,11 +12,13 @@ const ROUND = { 'line-cap': 'round', 'line-join': 'round' };
 const TRACK_PAINTS = {
   track: { 'line-color': mapColors.track, 'line-width': 4 },
   highlight: { 'line-color': mapColors.highlight, 'line-width': 4 },
+  unmapped: { 'line-color': mapColors.unmapped, 'line-width': 6 },
   withheld: { 'line-color': mapColors.withheld, 'line-width': 4, 'line-dasharray': [0.1, 1.7] },
   trimmed: { 'line-color': mapColors.trimmed, 'line-width': 2, 'line-dasharray': [2, 2.5] },
 };
+const CASING_COLORS = { unmapped: mapColors.darkCasing };
 
-const feature = (type, coordinates, properties = {}) => ({
+export const feature = (type, coordinates, properties = {}) => ({
   type: 'Feature',
   properties,
   geometry: { type, coordinates },
@@ -24,7 +26,7 @@ const feature = (type, coordinates, properties = {}) => ({
 
 const pointFeature = ({ lat, lon }, properties) => feature('Point', [lon, lat], properties);
 
-const overlay = (id, features, layers) => ({
+export const overlay = (id, features, layers) => ({
   sources: { [id]: JSON.stringify({ type: 'FeatureCollection', features }) },
   layers: Object.entries(layers).map(([part, layer]) => ({
     id: `${id}-${part}`,
@@ -33,9 +35,10 @@ const overlay = (id, features, layers) => ({
   })),
 });
 
-const lineLayer = (paint) => ({ type: 'line', layout: ROUND, paint });
+export const lineLayer = (paint) => ({ type: 'line', layout: ROUND, paint });
 
-const casingLayer = (width) => lineLayer({ 'line-color': mapColors.casing, 'line-width': width });
+const casingLayer = (width, color = mapColors.casing) =>
+  lineLayer({ 'line-color': color, 'line-width': width });
 
 const discLayer = (color, radius, strokeWidth = 0, strokeColor = mapColors.casing) => ({
   type: 'circle',
@@ -52,7 +55,7 @@ export const trackOverlay = (lines, { variant = 'track', id = variant } = {}) =>
   const paint = TRACK_PAINTS[variant];
   const drawable = lines.filter((line) => line.length > 1);
   return overlay(id, drawable.length > 0 ? [feature('MultiLineString', drawable)] : [], {
-    casing: casingLayer(paint['line-width'] + 3),
+    casing: casingLayer(paint['line-width'] + 3, CASING_COLORS[variant]),
     line: lineLayer(paint),
   });
 };

@@ -2,6 +2,14 @@ export default {
   label: 'Mapa',
   credits: 'Créditos del mapa',
   reloadStyle: 'Volver a cargarlo',
+  server: {
+    unreachable: 'Sin acceso al servidor del mapa. Solo salen los lugares ya vistos.',
+    refused: 'El servidor del mapa no lo envía (error {{status}}). Prueba otro estilo.',
+  },
+  ownTraces: {
+    label: 'Mis trazas',
+    hint: 'Muestra por dónde has ido. Toca una línea para abrirla.',
+  },
   styleProblems: {
     failed: '{{name}} no se ha cargado, así que el mapa está en blanco.',
     missingKey:

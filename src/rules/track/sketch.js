@@ -9,7 +9,7 @@ const MAX_CELLS_PER_LEG = 512;
 /** Cell numbers repeat only this many cells away, which is further than any sketch reaches. */
 const CELL_MASK = 2 ** 15 - 1;
 
-const boundsOfLeg = ([fromLon, fromLat], [toLon, toLat]) => [
+export const boundsOfLeg = ([fromLon, fromLat], [toLon, toLat]) => [
   Math.min(fromLon, toLon),
   Math.min(fromLat, toLat),
   Math.max(fromLon, toLon),

@@ -25,7 +25,7 @@ const readReply = ({ status, body }) => {
  * Runs `send(signal, allowMs)` until it answers, its time runs out or one of `signals` aborts.
  * `allowMs` starts the wait again.
  */
-const withDeadline = async ({ timeoutMs, signals = [] }, send) => {
+export const withDeadline = async ({ timeoutMs, signals = [] }, send) => {
   if (signals.some((signal) => signal.aborted)) throw new AppError('network.cancelled');
   const controller = new AbortController();
   let timer;

@@ -2,7 +2,6 @@ const UNUSED_MODULES = [
   'Network',
   'Location',
   'StaticMap',
-  'Offline',
   'Images',
   'VectorSource',
   'GeoJSONSource',
@@ -20,6 +19,7 @@ export const createMapModules = () => {
     headers: {},
     cameraStops: [],
     log: null,
+    cacheBytes: null,
     install: ({ addTurboModule }) => {
       for (const name of UNUSED_MODULES) addTurboModule(`MLRN${name}Module`, {});
       addTurboModule('MLRNMapViewModule', { getViewState: async () => FIRST_VIEW });
@@ -28,6 +28,10 @@ export const createMapModules = () => {
       });
       addTurboModule('MLRNTransformRequestModule', {
         addHeader: (_id, _match, name, value) => (map.headers[name] = value),
+      });
+      addTurboModule('MLRNOfflineModule', {
+        getPacks: async () => [],
+        setMaximumAmbientCacheSize: async (bytes) => (map.cacheBytes = bytes),
       });
       addTurboModule('MLRNLogModule', {
         setLogLevel: () => {},
