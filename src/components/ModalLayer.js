@@ -3,12 +3,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
 import ToastHost from './ToastHost.js';
+import { useTapGuard } from './use-tap-guard.js';
 
 /** The dimmed window of a dialog or sheet. A tap outside, or Android's back button, closes it. */
 const ModalLayer = ({ visible, label, onClose, style, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const handleClose = () => onClose?.();
+  const handleBackdropPress = useTapGuard(onClose);
   return (
     <Modal
       transparent
@@ -29,7 +31,7 @@ const ModalLayer = ({ visible, label, onClose, style, children }) => {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={handleClose}
+          onPress={handleBackdropPress}
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>

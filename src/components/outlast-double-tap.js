@@ -1,5 +1,4 @@
-/** Android and iOS both allow about 300 ms between the two taps. */
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '../rules/double-tap.js';
 
 /**
  * Gives the result of `work` no sooner than a double tap is over. A control that stays busy until

@@ -5,6 +5,7 @@ import { findAccessibilityFaults } from './accessibility.js';
 import { watchConsole } from './console-problems.js';
 import { createMapHandle } from './map-handle.js';
 import { townPoints } from './town-trace.js';
+import { paceTaps } from './unhurried-taps.js';
 
 const SCREENSHOT_FOLDER = path.join(import.meta.dirname, '../../../test-results/screenshots');
 const SIMULATOR_COMMANDS = [
@@ -116,6 +117,7 @@ export const openPhone = async (browser, { appUrl }, { controls, ...contextOptio
     (saved) => localStorage.setItem(saved.key, localStorage.getItem(saved.key) ?? saved.value),
     { key: SAVED_STATE_KEY, value },
   );
+  await page.addInitScript(paceTaps);
   const phone = createHandle(page);
   await page.goto(appUrl + PATHS.phone);
   await phone.whenStarted().catch((cause) => {
