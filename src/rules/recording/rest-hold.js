@@ -12,6 +12,7 @@ const CENTRE_FIX_COUNT = 600;
 const LIKELY_AWAY_RADII = 0.4;
 /** An altitude that drifted during a rest takes about this long to recover. */
 const ALTITUDE_RECOVERY_MS = 90_000;
+const MIN_ALTITUDE_DRIFT_M = 2;
 
 const radiiFrom = (centre, fix) =>
   distanceM(centre, fix) / driftRadiusM(Math.max(centre.accuracyM, fix.accuracyM));
@@ -47,7 +48,8 @@ export const createRestHold = (pass) => {
 
   const passMoving = ({ fix, isBreak }) => {
     const { errorM, untilMs } = altitudeDrift;
-    const isRecovering = fix.timeMs < untilMs && errorM > (fix.eleAccuracyM ?? 1);
+    const isRecovering =
+      fix.timeMs < untilMs && errorM > Math.max(MIN_ALTITUDE_DRIFT_M, fix.eleAccuracyM);
     pass(isRecovering ? { ...fix, eleAccuracyM: errorM } : fix, isBreak);
   };
 
@@ -84,7 +86,7 @@ export const createRestHold = (pass) => {
     const radii = radiiAway();
     const isFar = radii > 1;
     const hasLeft = travel?.isBrisk ? radii > radiiBefore : travel && isFar && radiiBefore > 1;
-    const hasFallenBack = radiiBefore > 1 && radii < LIKELY_AWAY_RADII;
+    const hasFallenBack = !isFar && radiiBefore > Math.max(1, 2 * radii);
     const isOverdue = fix.timeMs - held[0].fix.timeMs > MAX_HOLD_MS;
 
     if (hasLeft) moveOff();

@@ -5,6 +5,7 @@ const DRIFT_RADIUS = { accuracies: 5, minM: 15, maxM: 100 };
 const ASSUMED_ACCURACY_M = 15;
 /** A way that is mostly one leap may be a stray fix. */
 const MAX_PART_OF_ONE_STEP = 0.35;
+/** A leap is longer than the drift radius, and this many times as long as the steps before it. */
 const LEAP_FACTOR = 5;
 /** How many drift radii a walk must cover. The receiver's own speed is the stronger evidence. */
 const REPORTED_WALK = { minRadii: 0.3 };
