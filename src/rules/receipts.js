@@ -32,6 +32,31 @@ export const isUnanswered = (trace) => trace.remoteId === null && trace.unanswer
 export const mayBeOnline = (trace) =>
   isUnanswered(trace) || (trace.remoteId !== null && trace.remoteStatus !== 'gone');
 
+/** One of the upload states, or `unanswered`, `earlierVersion` or `gone`. */
+export const uploadStatusOf = (trace) => {
+  if (trace.remoteStatus === 'gone') return 'gone';
+  if (trace.receipts[0]?.isEarlierVersion) return 'earlierVersion';
+  return trace.uploadState !== 'uploading' && isUnanswered(trace)
+    ? 'unanswered'
+    : trace.uploadState;
+};
+
+/** A trace that was sent before there were receipts has a blank one. */
+export const receiptsOf = (trace) =>
+  trace.receipts.length === 0 && (trace.remoteId !== null || isUnanswered(trace))
+    ? [BLANK_RECEIPT]
+    : trace.receipts;
+
+/** Attempts that sent the same thing are shown as one. */
+export const receiptsToShow = (trace) => {
+  if (trace.uploadState === 'uploading') return [];
+  const byContent = receiptsOf(trace).map((it) => [
+    JSON.stringify([it.details, it.ranges, it.pointCount]),
+    it,
+  ]);
+  return [...new Map(byContent).values()];
+};
+
 /** The points that went or may have gone, or null if that is not known. */
 export const sentRanges = ({ receipts }) =>
   receipts.length > 0 && receipts.every(({ ranges }) => ranges)

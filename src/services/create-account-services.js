@@ -26,7 +26,9 @@ import { createPublishing } from './traces/publishing.js';
 import { createReview } from './traces/review.js';
 import { createTraces } from './traces/traces.js';
 import { createZoneCleanup } from './traces/zone-cleanup.js';
+import { createOnlineTraces } from './upload/online-traces.js';
 import { createTraceSender } from './upload/trace-sender.js';
+import { createUploadLog } from './upload/upload-log.js';
 import { createUploader } from './upload/uploader.js';
 
 /**
@@ -92,15 +94,24 @@ export const createAccountServices = (
   const importer = createImporter({ phoneFiles, gpxToTrace, startPacing });
   const backup = createBackup({ traces, markers, phoneFiles, traceToGpx, startPacing });
 
-  const send = createTraceSender({ language, backend, preferences, sync, traces, exporter });
-  const uploader = createUploader({
-    signal,
+  const uploadLog = createUploadLog({ ownerId, storage, publishing, clock, randomUUID });
+  const send = createTraceSender({
+    backend,
+    preferences,
+    sync,
+    traces,
+    exporter,
+    uploadLog,
+    clock,
+  });
+  const uploader = createUploader({ signal, traces, uploadLog, send, reportError });
+  const onlineTraces = createOnlineTraces({
     config,
-    language,
     auth,
     backend,
     traces,
-    send,
+    uploadLog,
+    clock,
     reportError,
   });
   const nearby = createNearby({ signal, backend, reportError });
@@ -137,6 +148,7 @@ export const createAccountServices = (
       importer,
       backup,
       uploader,
+      onlineTraces,
       nearby,
       mapServer,
       heading,
@@ -147,6 +159,7 @@ export const createAccountServices = (
       await preferences.start();
       await recorder.start();
       sync.start();
+      onlineTraces.start();
       lateZones.apply();
     }),
     close: () => lifetime.abort(),

@@ -57,7 +57,7 @@ export const createServices = ({ config, adapters }) => {
     findOwner,
     once(language.start),
     once(storage.sweepUp),
-    once(() => failInterruptedUploads({ storage, language })),
+    once(() => failInterruptedUploads({ storage, clock })),
     once(phoneFiles.clearLeftovers),
     once(position.start),
   ];

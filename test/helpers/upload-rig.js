@@ -1,4 +1,6 @@
 import { after, before, beforeEach } from 'node:test';
+import { createFormat } from '../../src/rules/format.js';
+import { describeUploadError } from '../../src/rules/upload-error.js';
 import { walk } from './journey.js';
 import { startServers } from './servers.js';
 import { createTestApp, storeTrace } from './test-app.js';
@@ -37,11 +39,25 @@ export const setUpUploadRig = (serverOptions) => {
   return rig;
 };
 
-/** Puts `handle(send)` between a phone and one path of the backend. Returns its removal. */
+/** Why a trace's upload failed, as the screens would word it now. */
+export const reasonShown = ({ phone, services: { language } }, trace) => {
+  const format = createFormat({ units: 'metric', ...language.state.getState() });
+  return describeUploadError(trace, { t: language.i18n.t, format, nowMs: phone.nowMs });
+};
+
+/** Lets an upload reach the backend, and loses its reply. Returns its removal. */
+export const loseReplies = (phone) =>
+  intercept(phone, '/traces', async (send) => {
+    await send();
+    throw new TypeError('fetch failed');
+  });
+
+/** Puts `handle(send)` between a phone and one path, but for look-ups. Returns its removal. */
 export const intercept = (phone, path, handle) => {
   phone.fetch = (url, init) => {
     const send = () => fetch(url, init);
-    return url.endsWith(path) ? handle(send) : send();
+    const isLookUp = path === '/traces' && init.method === 'GET';
+    return url.endsWith(path) && !isLookUp ? handle(send) : send();
   };
   return () => {
     phone.fetch = fetch;

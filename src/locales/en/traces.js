@@ -5,6 +5,8 @@ export default {
     uploading: 'Uploading',
     uploaded: 'Uploaded',
     failed: 'Failed',
+    unanswered: 'May already be online',
+    earlierVersion: 'Earlier version online',
     gone: 'No longer on OSM',
   },
   list: {
@@ -65,8 +67,6 @@ export default {
     tagsHint: 'Optional. Separate them with commas.',
     recentTags: 'Recent tags',
     visibilityHint: 'Changes the visibility',
-    sentTitle: 'Sent to OpenStreetMap',
-    sentHint: 'To change these, edit the trace on the OpenStreetMap site.',
   },
   upload: {
     action: 'Upload',
@@ -134,8 +134,6 @@ export default {
     title: 'Delete this trace?',
     message: '“{{name}}” will be erased from this phone for good.',
     anyCopy: 'Uploaded copies must be removed on the OpenStreetMap site.',
-    onlineCopy:
-      'Its online copy, trace {{id}}, is not deleted. Uploaded copies must be removed on the OpenStreetMap site.',
     done: 'Trace deleted',
   },
 };

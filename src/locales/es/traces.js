@@ -5,6 +5,8 @@ export default {
     uploading: 'Subiendo',
     uploaded: 'Subida',
     failed: 'Fallida',
+    unanswered: 'Quizá ya en línea',
+    earlierVersion: 'Versión anterior en línea',
     gone: 'Ya no está en OSM',
   },
   list: {
@@ -70,8 +72,6 @@ export default {
     tagsHint: 'Opcionales. Sepáralas con comas.',
     recentTags: 'Etiquetas recientes',
     visibilityHint: 'Cambia la visibilidad',
-    sentTitle: 'Enviado a OpenStreetMap',
-    sentHint: 'Para cambiar estos datos, edita la traza en el sitio de OpenStreetMap.',
   },
   upload: {
     action: 'Subir',
@@ -146,8 +146,6 @@ export default {
     title: '¿Eliminar esta traza?',
     message: '«{{name}}» se borrará de este teléfono para siempre.',
     anyCopy: 'Las copias subidas deben eliminarse en el sitio de OpenStreetMap.',
-    onlineCopy:
-      'Su copia en línea, la traza {{id}}, no se elimina. Las copias subidas deben eliminarse en el sitio de OpenStreetMap.',
     done: 'Traza eliminada',
   },
 };

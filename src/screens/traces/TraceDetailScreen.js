@@ -8,20 +8,22 @@ import { useRead } from '../../components/use-read.js';
 import { column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
+import { mayBeOnline, mayBeOnlineOutside } from '../../rules/receipts.js';
 import { TOPICS } from '../../rules/topics.js';
 import DetailsForm from './detail/DetailsForm.js';
 import MarkersCard from './detail/MarkersCard.js';
+import Receipts from './detail/Receipts.js';
 import RenameButton from './detail/RenameButton.js';
 import StatisticsCard from './detail/StatisticsCard.js';
 import TraceActions from './detail/TraceActions.js';
 import TraceOverview from './detail/TraceOverview.js';
 import UploadBar from './detail/UploadBar.js';
-import UploadedDetails from './detail/UploadedDetails.js';
 import { useIsCramped } from './detail/use-is-cramped.js';
 import WithheldNotice from './detail/WithheldNotice.js';
 import TraceGate from './TraceGate.js';
 import { useCut } from './use-cut.js';
 import { useEndProtection } from './use-end-protection.js';
+import { useOnlineRefresh } from './use-online-refresh.js';
 
 const TraceDetail = ({ trace }) => {
   const { t } = useTranslation();
@@ -33,8 +35,12 @@ const TraceDetail = ({ trace }) => {
   const [editedMarker, setEditedMarker] = useState(null);
   const cut = useCut(trace);
   const markers = useRead(TOPICS.markers(trace.id), () => services.markers.list(trace.id));
+  useOnlineRefresh(trace.id);
 
-  const isUploaded = trace.remoteId !== null;
+  // Just after an erasure, the last plan still has the points' old numbers.
+  const plan = cut.data?.trace.trackKey === trace.trackKey ? cut.data.plan : null;
+  // Where hidden points may have gone all the same, the receipt says so instead.
+  const isHiddenPartUnsent = plan && !mayBeOnlineOutside(trace, plan.ranges);
   const trimmedCount = trace.storedPointCount - trace.pointCount;
   const failedRead = [cut, markers].find(({ error }) => error);
 
@@ -68,8 +74,8 @@ const TraceDetail = ({ trace }) => {
             onAction={failedRead.reload}
           />
         )}
-        {cut.data && <WithheldNotice plan={cut.data.plan} isUploaded={isUploaded} />}
-        {trimmedCount > 0 && (
+        {isHiddenPartUnsent && <WithheldNotice plan={plan} isUploaded={mayBeOnline(trace)} />}
+        {isHiddenPartUnsent && trimmedCount > 0 && (
           <Banner
             icon="cut-outline"
             message={t('traces.trim.note', {
@@ -79,11 +85,8 @@ const TraceDetail = ({ trace }) => {
           />
         )}
         <TraceActions trace={trace} />
-        {isUploaded ? (
-          <UploadedDetails trace={trace} />
-        ) : (
-          <DetailsForm ref={detailsForm} trace={trace} />
-        )}
+        <Receipts trace={trace} plan={plan} />
+        {trace.remoteId === null && <DetailsForm ref={detailsForm} trace={trace} />}
         <StatisticsCard trace={trace} />
         {markers.data?.length > 0 && (
           <MarkersCard markers={markers.data} onMarkerPress={setEditedMarker} />

@@ -14,6 +14,7 @@ import {
 import { useTraceLine } from '../../components/map/use-trace-line.js';
 import { sizes, space } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
+import { subtractRanges } from '../../rules/track/range-sets.js';
 import { gapsBetween, keptRange, wholeRange } from '../../rules/track/ranges.js';
 import { framedBounds } from '../../rules/track/drawing.js';
 
@@ -28,13 +29,26 @@ const cameraOn = (bounds, durationMs) => ({
   durationMs,
 });
 
-const useTrackOverlay = (variant, trace, ranges, view) => {
+const useTrackOverlay = (variant, trace, ranges, view, id = variant) => {
   const lines = useTraceLine(trace, ranges, view);
-  return useMemo(() => trackOverlay(lines, { variant }), [lines, variant]);
+  return useMemo(() => trackOverlay(lines, { variant, id }), [lines, variant, id]);
 };
 
-/** A trace on the map, with the parts that its `cut` withholds or trims drawn differently. */
-const TraceMap = ({ bounds, cut, markers = NO_MARKERS, dot, onMarkerPress, style }) => {
+/**
+ * A trace on the map, with the parts that its `cut` withholds or trims drawn differently. Given the
+ * ranges that were `sent`, those are the red ones. What the cut keeps besides then looks trimmed
+ * or, while Retry could still send it, stands out.
+ */
+const TraceMap = ({
+  bounds,
+  cut,
+  sent,
+  canRetry,
+  markers = NO_MARKERS,
+  dot,
+  onMarkerPress,
+  style,
+}) => {
   const { t } = useTranslation();
   const zones = useAppStore('preferences', (state) => state.zones);
   const [camera, setCamera] = useState(() => cameraOn(bounds, 0));
@@ -43,11 +57,13 @@ const TraceMap = ({ bounds, cut, markers = NO_MARKERS, dot, onMarkerPress, style
 
   const { trace, plan, ends } = cut ?? {};
   const trimmedRanges = trace && gapsBetween([keptRange(trace)], wholeRange(trace));
+  const unsentRanges = sent ? subtractRanges(plan.ranges, sent) : [];
   const overlays = [
     useMemo(() => zonesOverlay(zones), [zones]),
     useTrackOverlay('trimmed', trace, trimmedRanges, view),
     useTrackOverlay('withheld', trace, plan?.withheld.ranges, view),
-    useTrackOverlay('track', trace, plan?.ranges, view),
+    useTrackOverlay(canRetry ? 'highlight' : 'trimmed', trace, unsentRanges, view, 'unsent'),
+    useTrackOverlay('track', trace, sent || plan?.ranges, view),
     useMemo(() => endsOverlay(ends?.[0], ends?.[1]), [ends]),
     useMemo(() => markersOverlay(markers), [markers]),
     useMemo(() => dotOverlay(dot, { id: 'chart-dot' }), [dot]),

@@ -12,6 +12,7 @@ import { useDiscardQuestion } from '../../components/use-discard-question.js';
 import { column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { themedStyles } from '../../context/ThemeContext.js';
+import { mayBeOnline } from '../../rules/receipts.js';
 import { keptRange, rangeLength, wholeRange } from '../../rules/track/ranges.js';
 import { withEndAt, withStartAt } from '../../rules/track/trim.js';
 import ElevationChart from './ElevationChart.js';
@@ -95,7 +96,7 @@ const TraceTrim = ({ trace }) => {
         />
         <HeadlineFigures figures={cut?.figures ?? trace} />
         <AppText variant="caption">
-          {trace.remoteId === null ? t('traces.trim.hint') : t('traces.trim.hintAfterUpload')}
+          {mayBeOnline(trace) ? t('traces.trim.hintAfterUpload') : t('traces.trim.hint')}
         </AppText>
       </ScrollView>
       {discardDialog}

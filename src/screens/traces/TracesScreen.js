@@ -8,13 +8,14 @@ import Screen from '../../components/Screen.js';
 import { column, space } from '../../config/theme.js';
 import { useServices, useToast } from '../../context/ServicesContext.js';
 import ImportButton from '../files/ImportButton.js';
-import FailureReport from './list/FailureReport.js';
+import FailureReport, { describeFailedBatch } from './list/FailureReport.js';
 import ListControls from './list/ListControls.js';
 import ListPlaceholder from './list/ListPlaceholder.js';
 import SelectionBar from './list/SelectionBar.js';
 import TraceRow from './list/TraceRow.js';
 import { useTraceList } from './list/use-trace-list.js';
 import { useEndProtection } from './use-end-protection.js';
+import { useOnlineRefresh } from './use-online-refresh.js';
 
 const isNarrowed = ({ search, onlyNotUploaded }) => search !== '' || onlyNotUploaded;
 
@@ -31,6 +32,7 @@ const TracesScreen = ({ navigation }) => {
   const [query, setQuery] = useState({ search: '', onlyNotUploaded: false });
   const [selected, setSelected] = useState(null);
   const [failures, setFailures] = useState([]);
+  useOnlineRefresh();
 
   const isSelecting = selected !== null;
   const { rows, answeredQuery, error, reload, loadMore } = useTraceList(
@@ -57,8 +59,7 @@ const TracesScreen = ({ navigation }) => {
     const failed = await uploader.uploadSeveral(selected);
     setFailures(failed);
     if (failed.length === 0) toast.show(t('traces.upload.done', { count: selected.length }));
-    else if (!navigation.isFocused())
-      toast.show(t('traces.select.failed', { count: failed.length }));
+    else if (!navigation.isFocused()) toast.show(describeFailedBatch(t, failed));
   };
 
   const footer = isSelecting ? (

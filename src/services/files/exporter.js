@@ -60,9 +60,15 @@ export const createExporter = ({
   };
 
   return {
+    planFor,
+
     /** The caller removes the file. It has no markers: OSM would only publish their notes. */
-    writeForUpload: async (trace, pacing) =>
-      write(trace, { ...(await planFor(trace)), markers: [], name: ownName(trace) }, pacing),
+    writeForUpload: async (trace, { plan, ...pacing } = {}) =>
+      write(
+        trace,
+        { ...(plan ?? (await planFor(trace))), markers: [], name: ownName(trace) },
+        pacing,
+      ),
 
     share: async (trace, pacing) => {
       await ensureZonesAreKnown();

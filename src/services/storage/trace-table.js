@@ -193,16 +193,10 @@ export const deleteTrace = (sql, { ownerId, id }) =>
 
 export const markUploading = async (sql, { ownerId, id }) => {
   const { changes } = await sql.run(
-    `UPDATE traces SET upload_state = 'uploading', last_error = NULL
+    `UPDATE traces SET upload_state = 'uploading', last_error = NULL, last_error_details = NULL
      WHERE owner_id = ? AND id = ? AND state = 'finished' AND remote_id IS NULL
        AND upload_state IN ('local', 'failed')`,
     [ownerId, id],
   );
   return changes > 0;
 };
-
-export const markUploadsFailed = (sql, lastError) =>
-  sql.run(
-    "UPDATE traces SET upload_state = 'failed', last_error = ? WHERE upload_state = 'uploading'",
-    [lastError],
-  );

@@ -1,57 +1,83 @@
 import { joinTags } from '@treadline/contract/trace-details.js';
+import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { AppError } from '../../rules/app-error.js';
-import { createFormat } from '../../rules/format.js';
-import { explainSendFailure, explainSyncFailure } from './upload-errors.js';
+import { explainSendFailure, explainSyncFailure, isClearRefusal } from './upload-errors.js';
 
-/** One attempt at an upload: sync the zones, write the cut file, post it. Resolves to its id. */
-export const createTraceSender = ({ language, backend, preferences, sync, traces, exporter }) => {
-  const currentFormat = () =>
-    createFormat({ ...preferences.state.getState().settings, ...language.state.getState() });
-
+/**
+ * One attempt at an upload: sync the zones, write the cut file, store its receipt, post it.
+ * Resolves to the uploaded trace.
+ */
+export const createTraceSender = ({
+  backend,
+  preferences,
+  sync,
+  traces,
+  exporter,
+  uploadLog,
+  clock,
+}) => {
   const readZones = async () => (await preferences.load()).zones;
 
   // Another device may have added a zone that this one has not heard of.
   const syncZones = async ({ onProgress }) => {
     onProgress('syncing');
     await sync.syncNow().catch((error) => {
-      throw explainSyncFailure(error);
+      throw explainSyncFailure(error, clock.nowMs());
     });
   };
 
-  const writeFile = async ({ traceId, onProgress }) => {
-    onProgress('preparing', 0);
-    const trace = await traces.get(traceId);
-    if (!trace) throw new AppError('upload.errors.missing');
-    return exporter.writeForUpload(trace, {
-      onProgress: (fraction) => onProgress('preparing', fraction),
-    });
+  const planWithinLimit = async (trace) => {
+    const plan = await exporter.planFor(trace);
+    if (plan.pointCount <= MAX_TRACE_POINTS) return plan;
+    throw new AppError('upload.errors.tooManyPoints', { limit: MAX_TRACE_POINTS });
   };
 
-  const postFile = async (file, { traceId, details, onProgress }) => {
+  const postFile = async (file, trace, { receiptId, details, onProgress }) => {
     onProgress('sending', 0);
-    const reply = await backend
-      .sendFile('/traces', file, {
-        parameters: { ...details, tags: joinTags(details.tags), traceId },
+    try {
+      const reply = await backend.sendFile('/traces', file, {
+        parameters: {
+          ...details,
+          tags: joinTags(details.tags),
+          traceId: trace.uploadKey,
+          receiptId,
+        },
         onProgress: ({ sentBytes, totalBytes }) =>
           sentBytes < totalBytes
             ? onProgress('sending', sentBytes / totalBytes)
             : onProgress('confirming'),
-      })
-      .catch((error) => {
-        throw explainSendFailure(error, currentFormat());
       });
-    if (!Number.isSafeInteger(reply?.remoteId)) throw new AppError('network.garbled');
-    return reply.remoteId;
+      if (!Number.isSafeInteger(reply?.remoteId)) throw new AppError('network.garbled');
+      return reply;
+    } catch (error) {
+      if (isClearRefusal(error)) await uploadLog.noteRefused(trace, receiptId);
+      else await uploadLog.noteUnanswered(trace.id);
+      throw explainSendFailure(error, clock.nowMs());
+    }
   };
 
   return async (attempt) => {
+    const { traceId, details, onProgress } = attempt;
     await syncZones(attempt);
-    // A long trace takes a while to write; if the zones change meanwhile, it is written again.
+    // A long trace takes a while to write. If its zones or points change meanwhile, it is written
+    // again.
     for (;;) {
+      onProgress('preparing', 0);
       const zones = await readZones();
-      const file = await writeFile(attempt);
+      const trace = await traces.get(traceId);
+      if (!trace) throw new AppError('upload.errors.missing');
+      if (trace.remoteId !== null) return trace;
+      const plan = await planWithinLimit(trace);
+      const file = await exporter.writeForUpload(trace, {
+        plan,
+        onProgress: (fraction) => onProgress('preparing', fraction),
+      });
       try {
-        if (zones === (await readZones())) return await postFile(file, attempt);
+        const receiptId =
+          zones === (await readZones()) && (await uploadLog.noteSending(trace, details, plan));
+        if (!receiptId) continue;
+        const reply = await postFile(file, trace, { ...attempt, receiptId });
+        return await uploadLog.noteUploaded(traceId, reply);
       } finally {
         // A file that will not go must not cost the trace its id. The next launch clears it.
         await Promise.allSettled([file.remove()]);

@@ -1,35 +1,26 @@
-import { checkTraceDetails, joinTags } from '@treadline/contract/trace-details.js';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
-import { AppError, describeError } from '../../rules/app-error.js';
-import { toFaultError } from './upload-errors.js';
+import { AppError } from '../../rules/app-error.js';
+import { asFailed, checkDetailsOf } from '../../rules/upload-outcomes.js';
+import { isRateLimit, toFaultError } from './upload-errors.js';
 
 const checkedDetails = (trace) => {
-  const { details, faults } = checkTraceDetails({ ...trace, tags: joinTags(trace.tags) });
+  const { details, faults } = checkDetailsOf(trace);
   if (!details) throw toFaultError(faults[0]);
   return details;
 };
 
 /**
  * Moves traces through local → uploading → uploaded or failed, one at a time. The backend keys each
- * upload on the trace's id, so sending again after any failure cannot make a second copy.
+ * upload on `uploadKey`, so sending again after any failure cannot make a second copy.
  *
  * State: `{ progress: { [traceId]: { step, percent } } }`, where `percent` may be null.
  */
-export const createUploader = ({
-  signal,
-  config,
-  language,
-  auth,
-  backend,
-  traces,
-  send,
-  reportError,
-}) => {
-  const { i18n } = language;
+export const createUploader = ({ signal, traces, uploadLog, send, reportError }) => {
   const state = createStore(() => ({ progress: {} }));
   const queue = new Mutex();
   const jobs = new Map();
+  let lastRateLimit = null;
 
   const showProgress = (traceId, step, fraction = null) => {
     const { progress } = state.getState();
@@ -44,17 +35,22 @@ export const createUploader = ({
     if (finished) state.setState({ progress });
   };
 
-  const attempt = async ({ id }, details) => {
-    const onProgress = (step, fraction) => showProgress(id, step, fraction);
-    onProgress('waiting');
-    try {
-      const remoteId = await queue.runExclusive(() => send({ traceId: id, details, onProgress }));
-      return { uploadState: 'uploaded', remoteId, remoteStatus: 'processing' };
-    } catch (cause) {
-      reportError(cause);
-      const error = signal.aborted ? new AppError('upload.errors.interrupted') : cause;
-      return { uploadState: 'failed', lastError: describeError(i18n.t, error) };
-    }
+  const toStoredError = (error) => {
+    reportError(error);
+    if (signal.aborted) return new AppError('upload.errors.interrupted');
+    return error instanceof AppError ? error : new AppError('storage.unexpected');
+  };
+
+  /** A 429 also holds back every upload that was already waiting behind it. */
+  const sendInTurn = (attempt) => {
+    const earlierRateLimit = lastRateLimit;
+    return queue.runExclusive(() => {
+      if (lastRateLimit !== earlierRateLimit) throw lastRateLimit;
+      return send(attempt).catch((error) => {
+        if (isRateLimit(error)) lastRateLimit = error;
+        throw error;
+      });
+    });
   };
 
   const run = async (traceId) => {
@@ -63,9 +59,13 @@ export const createUploader = ({
     if (trace.remoteId !== null) return trace;
     const details = checkedDetails(trace);
     if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');
-    const outcome = await attempt(trace, details);
-    await traces.update(traceId, outcome);
-    return { ...trace, lastError: null, ...outcome };
+    const onProgress = (step, fraction) => showProgress(traceId, step, fraction);
+    onProgress('waiting');
+    const settled = await sendInTurn({ traceId, details, onProgress }).catch((error) =>
+      uploadLog.noteFailed(traceId, toStoredError(error)),
+    );
+    if (!settled) throw new AppError('upload.errors.missing');
+    return settled;
   };
 
   /**
@@ -81,38 +81,15 @@ export const createUploader = ({
     return jobs.get(traceId);
   };
 
-  /** Tries every trace, whatever becomes of the others. Resolves to `[{ trace, reason }]`: failures. */
+  /** Resolves to the traces that did not go, each with the `lastError` that says why. */
   const uploadSeveral = async (chosen) => {
     const outcomes = await Promise.all(
-      chosen.map(async (trace) => ({
-        trace,
-        reason: await upload(trace.id).then(
-          ({ lastError }) => lastError,
-          (error) => describeError(i18n.t, error),
-        ),
-      })),
+      chosen.map((trace) =>
+        upload(trace.id).catch((error) => ({ ...trace, ...asFailed(toStoredError(error)) })),
+      ),
     );
-    return outcomes.filter(({ reason }) => reason);
+    return outcomes.filter(({ uploadState }) => uploadState === 'failed');
   };
 
-  /** An id only means that OpenStreetMap took the file: it imports it later, or drops it. */
-  const refreshRemoteStatus = async ({ id, remoteId, remoteStatus }) => {
-    const options = { withOsmToken: true };
-    const { status } = await backend.request('GET', `/traces/${remoteId}`, options);
-    if (status !== remoteStatus) await traces.update(id, { remoteStatus: status });
-    return status;
-  };
-
-  const remotePageUrl = ({ remoteId }) => {
-    const { displayName } = auth.state.getState().account;
-    return `${config.osmUrl}/user/${encodeURIComponent(displayName)}/traces/${remoteId}`;
-  };
-
-  return {
-    state,
-    upload,
-    uploadSeveral,
-    refreshRemoteStatus,
-    remotePageUrl,
-  };
+  return { state, upload, uploadSeveral };
 };

@@ -1,4 +1,3 @@
-import { readRetryAfterS } from '@treadline/contract/retry-after.js';
 import { ApiError } from '../../utils/api-error.js';
 
 const MAX_REASON_LENGTH = 500;
@@ -15,6 +14,13 @@ export const osmUnreadable = (cause) =>
 /** The API explains itself in plain text. An HTML page comes from something in front of it. */
 const readReason = ({ headers, text }) =>
   headers.get('content-type')?.includes('html') ? '' : text.trim().slice(0, MAX_REASON_LENGTH);
+
+/** The header holds seconds or a date. Without one, no wait is made up. */
+const readRetryAfterS = ({ headers }) => {
+  const header = headers.get('retry-after');
+  const waitS = /^\d+$/.test(header) ? Number(header) : (Date.parse(header) - Date.now()) / 1000;
+  return waitS > 0 ? Math.ceil(waitS) : undefined;
+};
 
 /** Turns a reply other than 200 into the error that our own client gets. */
 export const describeFailure = (reply) => {
@@ -34,7 +40,7 @@ export const describeFailure = (reply) => {
     case 429:
     case 509:
       return new ApiError('osm_rate_limited', 'OpenStreetMap asks for fewer requests.', {
-        retryAfterS: readRetryAfterS(reply.headers.get('retry-after')),
+        retryAfterS: readRetryAfterS(reply),
       });
     case 503:
       return new ApiError('osm_unavailable', 'OpenStreetMap is unavailable. Try again later.');

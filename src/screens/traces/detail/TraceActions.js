@@ -11,6 +11,7 @@ import Wrap from '../../../components/Wrap.js';
 import { iconSizes, radii, space } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../../context/ThemeContext.js';
+import OnlineCopyNote from './OnlineCopyNote.js';
 
 const ActionTile = ({ icon, label, color, ...touchableProps }) => {
   const styles = useStyles();
@@ -91,11 +92,7 @@ const TraceActions = ({ trace }) => {
         onConfirm={handleDelete}
         onClose={() => setIsConfirmingDelete(false)}
       >
-        <AppText color={trace.remoteId === null ? colors.textSecondary : colors.warning}>
-          {trace.remoteId === null
-            ? t('traces.remove.anyCopy')
-            : t('traces.remove.onlineCopy', { id: trace.remoteId })}
-        </AppText>
+        <OnlineCopyNote trace={trace} />
       </ConfirmDialog>
     </>
   );

@@ -4,6 +4,7 @@ import AppText from '../../../components/AppText.js';
 import { column, space } from '../../../config/theme.js';
 import { useFormat, useServices } from '../../../context/ServicesContext.js';
 import { themedStyles } from '../../../context/ThemeContext.js';
+import { isUnanswered, mayBeOnline, sentRanges } from '../../../rules/receipts.js';
 import ElevationChart from '../ElevationChart.js';
 import HeadlineFigures from '../HeadlineFigures.js';
 import TraceMap from '../TraceMap.js';
@@ -35,6 +36,8 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
       <TraceMap
         bounds={trace.bounds}
         cut={cut}
+        sent={mayBeOnline(trace) && cut?.trace.trackKey === trace.trackKey && sentRanges(trace)}
+        canRetry={isUnanswered(trace)}
         markers={markers}
         dot={dot.data}
         onMarkerPress={onMarkerPress}

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import Banner from '../../../components/Banner.js';
 import Button from '../../../components/Button.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import { sizes } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
+import { uploadStatusOf } from '../../../rules/receipts.js';
 import ExposedEndsNotice from '../ExposedEndsNotice.js';
 import FooterNotes from '../FooterNotes.js';
 import UploadProgress from '../UploadProgress.js';
+import { useUploadError } from '../use-upload-error.js';
 import RemoteStatus from './RemoteStatus.js';
+import UploadFailure from './UploadFailure.js';
 
 /** Pinned under the trace: Upload, then its progress, then Retry or what became of it. */
 const UploadBar = ({ trace, protection, submitDetails }) => {
@@ -17,15 +19,20 @@ const UploadBar = ({ trace, protection, submitDetails }) => {
   const { uploader } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
+  const describeFailure = useUploadError();
   const hasFailed = trace.uploadState === 'failed';
+
+  const describeOutcome = (settled) => {
+    const status = uploadStatusOf(settled);
+    if (status === 'uploaded') return t('traces.upload.done', { count: 1 });
+    if (status !== 'failed') return t(`traces.status.${status}`);
+    return t('traces.upload.failedBecause', { reason: describeFailure(settled) });
+  };
 
   const [handleUpload, isBusy] = useBusyAction(async () => {
     if (!(await submitDetails())) return;
     Keyboard.dismiss();
-    const { lastError } = await uploader.upload(trace.id);
-    const outcome = lastError
-      ? t('traces.upload.failedBecause', { reason: lastError })
-      : t('traces.upload.done', { count: 1 });
+    const outcome = describeOutcome(await uploader.upload(trace.id));
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(outcome);
     else toast.show(outcome);
   });
@@ -42,7 +49,7 @@ const UploadBar = ({ trace, protection, submitDetails }) => {
     <>
       {(hasFailed || protection.isNeeded) && (
         <FooterNotes>
-          {hasFailed && <Banner tone="error" message={trace.lastError} />}
+          {hasFailed && <UploadFailure trace={trace} />}
           {protection.isNeeded && <ExposedEndsNotice traces={[trace]} protection={protection} />}
         </FooterNotes>
       )}

@@ -8,6 +8,7 @@ import { useFormat } from '../../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 import UploadProgress from '../UploadProgress.js';
 import UploadStatusChip from '../UploadStatusChip.js';
+import { useUploadError } from '../use-upload-error.js';
 import TrackOutline from './TrackOutline.js';
 
 /** A trace in the list. Given `isSelected`, it is a checkbox. */
@@ -15,6 +16,8 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
   const colors = useColors();
   const styles = useStyles();
   const format = useFormat();
+  const describeFailure = useUploadError();
+  const { description } = (trace.remoteId !== null && trace.receipts[0]?.details) || trace;
   const isCheckbox = isSelected !== undefined;
   const isUploading = trace.uploadState === 'uploading';
 
@@ -35,9 +38,9 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
               <AppText variant="strong" numberOfLines={2}>
                 {trace.name}
               </AppText>
-              {trace.description.trim() !== '' && (
+              {description.trim() !== '' && (
                 <AppText variant="secondary" color={colors.text} numberOfLines={1}>
-                  {trace.description}
+                  {description}
                 </AppText>
               )}
               <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
@@ -60,8 +63,8 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
       </View>
       {isUploading && <UploadProgress traceId={trace.id} />}
       {trace.uploadState === 'failed' && (
-        <AppText variant="secondary" color={colors.error} numberOfLines={2}>
-          {trace.lastError}
+        <AppText variant="secondary" color={colors.error} numberOfLines={3}>
+          {describeFailure(trace)}
         </AppText>
       )}
     </Touchable>
