@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertNear } from '../helpers/assert-near.js';
-import { walk } from '../helpers/journey.js';
-import { accept, go, noisyJourney } from '../helpers/noisy-journey.js';
+import { importContent } from '../helpers/gpx-files.js';
+import { placeAt, startJourney, walk } from '../helpers/journey.js';
+import { accept, go, noisyJourney, rest } from '../helpers/noisy-journey.js';
+import { createTestApp } from '../helpers/test-app.js';
 
 for (const gpsQuality of ['openSky', 'town']) {
   test(`with ${gpsQuality} altitudes, level ground has no ascent and hills have theirs`, () => {
@@ -35,4 +37,24 @@ test('a climb counts in full although its accuracy keeps changing', () => {
     }));
     assertNear(accept(fixes).summary.ascentM, 300, 15);
   }
+});
+
+test('ascent is the same live, saved and restored, also after a zone is erased', async () => {
+  const climbOf = ({ ascentM, descentM }) => ({ ascentM, descentM });
+  const journey = await startJourney();
+  const restore = async () => {
+    await journey.services.backup.exportAll();
+    const other = await createTestApp();
+    await importContent(other.services, journey.phone.sharedFiles.at(-1).bytes);
+    return climbOf((await other.services.traces.list())[0]);
+  };
+  const stages = [go(600, 1.4, { riseM: 60 }), rest(300, { gpsQuality: 'indoors' }), go(1200, 1.4)];
+  await journey.live(noisyJourney(stages, { gpsQuality: 'town', everyS: 2 }));
+  const live = climbOf(journey.state().trace);
+  assertNear(live.ascentM, 60, 25);
+  assert.deepEqual(climbOf((await journey.finish()).trace), live);
+  assert.deepEqual(await restore(), live);
+
+  await journey.services.zoneCleanup.erase({ ...placeAt(400), radiusM: 80 });
+  assert.deepEqual(await restore(), climbOf((await journey.services.traces.list())[0]));
 });

@@ -49,14 +49,16 @@ export const nextClimb = (climb, ele, elapsedMs, eleAccuracyM) => {
   const twiceM = climb.twiceM + weight * (onceM - climb.twiceM);
   const noiseM = Math.max(ownNoiseM, climb.noiseM + weight * (ownNoiseM - climb.noiseM));
 
+  // Going indoors at a hilltop must not carry the climb on, so a worse altitude needs a margin.
+  const marginM = Math.max(0, noiseM - climb.extremeNoiseM);
   const stepM = onceM - climb.extremeM;
   const isNewExtreme =
-    stepM * climb.trend > 0 || Math.abs(stepM) > Math.max(noiseM, climb.extremeNoiseM);
+    stepM * climb.trend > marginM || Math.abs(stepM) > Math.max(noiseM, climb.extremeNoiseM);
   const trend = isNewExtreme ? Math.sign(stepM) : climb.trend;
   const estimateM = 2 * onceM - twiceM + climb.shiftM;
   return {
     ele,
-    levelM: (estimateM - climb.levelM) * trend > 0 ? estimateM : climb.levelM,
+    levelM: (estimateM - climb.levelM) * trend > marginM ? estimateM : climb.levelM,
     shiftM: climb.shiftM,
     onceM,
     twiceM,

@@ -29,7 +29,10 @@ export const roundMetres = (metres, stepsPerMetre = 100) =>
     ? round(metres * stepsPerMetre) / stepsPerMetre
     : null;
 
-/** Numbers and rounds the points that follow `last`. */
+/**
+ * Numbers and rounds the points that follow `last`. A backup gives each change of level as
+ * `restoredLevelM`, because a level may rest on points that have since been erased.
+ */
 export const toStoredPoints = (points, { last, climb: startClimb, startsSegment }) => {
   let previous = last;
   let climb = startClimb;
@@ -40,7 +43,9 @@ export const toStoredPoints = (points, { last, climb: startClimb, startsSegment 
     const ele = roundMetres(point.ele);
     const eleAccuracyM = roundMetres(point.eleAccuracyM, 10);
     if (!isJoined) climb = NO_CLIMB;
-    if (ele !== null) {
+    if (point.restoredLevelM !== undefined) {
+      climb = { levelM: point.restoredLevelM, isRestored: true };
+    } else if (ele !== null && !climb.isRestored) {
       climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0, eleAccuracyM);
     }
     previous = {
