@@ -8,7 +8,7 @@ export const VISIBILITIES = ['private', 'public', 'trackable', 'identifiable'];
 export const UPLOADABLE_VISIBILITIES = ['trackable', 'identifiable'];
 
 /** In code points, for a description and for each tag. */
-const MAX_TEXT_LENGTH = 255;
+export const MAX_TEXT_LENGTH = 255;
 
 /** Our own limit; OpenStreetMap has none. */
 export const MAX_TAG_COUNT = 100;

@@ -1,20 +1,35 @@
-const pickFile = () =>
+const lend = (file) => ({
+  name: file.name,
+  sizeBytes: file.size,
+  read: async (offsetBytes, lengthBytes) =>
+    new Uint8Array(await file.slice(offsetBytes, offsetBytes + lengthBytes).arrayBuffer()),
+  release: async () => {},
+});
+
+const pick = () =>
   new Promise((resolve) => {
-    const input = Object.assign(document.createElement('input'), { type: 'file' });
-    input.addEventListener('change', () => resolve(input.files[0]));
-    input.addEventListener('cancel', () => resolve(null));
+    const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+    input.addEventListener('change', () => resolve([...input.files].map(lend)));
+    input.addEventListener('cancel', () => resolve([]));
     input.click();
   });
 
-const pick = async () => {
-  const file = await pickFile();
-  if (!file) return null;
+/** Dropping files on the page stands for "Open with". */
+const createDropTarget = () => {
+  const dropped = [];
+  let listener = null;
+  window.addEventListener('dragover', (event) => event.preventDefault());
+  window.addEventListener('drop', (event) => {
+    event.preventDefault();
+    if (dropped.push(...event.dataTransfer.files) > 0) listener?.();
+  });
   return {
-    name: file.name,
-    sizeBytes: file.size,
-    read: async (offsetBytes, lengthBytes) =>
-      new Uint8Array(await file.slice(offsetBytes, offsetBytes + lengthBytes).arrayBuffer()),
-    release: async () => {},
+    watchOpened: (onOpened) => {
+      listener = onOpened;
+      if (dropped.length > 0) onOpened();
+      return () => void (listener = null);
+    },
+    takeOpened: async () => dropped.splice(0).map(lend),
   };
 };
 
@@ -64,5 +79,12 @@ export const createFiles = ({ simulatorState }) => {
       request.send(toForm(file, fields));
     });
 
-  return { createTemporary, clearTemporary: async () => {}, share, pick, upload };
+  return {
+    createTemporary,
+    clearTemporary: async () => {},
+    share,
+    pick,
+    upload,
+    ...createDropTarget(),
+  };
 };

@@ -7,8 +7,7 @@ const DEFAULT_ACCURACY_M = 5;
 
 const fromGpx = (text) => {
   const reader = createGpxReader();
-  const points = reader.write(text);
-  reader.end();
+  const points = reader.write(text).concat(reader.end());
   return points.map((point) => [{ ...point, accuracyM: point.accuracyM ?? DEFAULT_ACCURACY_M }]);
 };
 

@@ -1,5 +1,7 @@
 import { access, readFile, writeFile } from 'node:fs/promises';
+import { format, parse } from 'node:path';
 import { AppError, describeError } from '../../src/rules/app-error.js';
+import { describeFlaw, LEFT_OUT_COUNTS } from '../../src/rules/import/result.js';
 import { figuresOf } from '../../src/rules/track/summary.js';
 import { pickedPath } from '../node/files.js';
 import { createNodePhone, launchSignedIn } from '../node/phone.js';
@@ -21,12 +23,35 @@ const record = async ({ recorder }, phone, { path, startMs }) => {
   return recorder.stop();
 };
 
-const importFile = async ({ importer }, _phone, { path }) => {
-  const { traces, failures, untimedCount, inZoneCount } = await importer.importFile(
-    await pickedPath(path),
-  );
-  if (failures.length > 0) throw failures[0].error;
-  return { trace: traces[0], traceCount: traces.length, untimedCount, inZoneCount };
+const importFile = async ({ importer, language }, _phone, { path }) => {
+  const { t } = language.i18n;
+  const { traces, failures, flaws, ...counts } = await importer.importFile(await pickedPath(path));
+  const notes = [
+    ...failures.map(({ name, error }) => `${name}: ${describeError(t, error)}`),
+    ...flaws.map((flaw) => `${flaw.name}: ${describeFlaw(t, flaw)}`),
+  ];
+  if (traces.length === 0) throw new Error(notes.join('\n'));
+  const [trace, ...laterTraces] = traces;
+  return {
+    trace,
+    laterTraces,
+    description: trace.description,
+    tags: trace.tags,
+    traceCount: traces.length,
+    skippedFileCount: failures.length,
+    ...Object.fromEntries(LEFT_OUT_COUNTS.map((name) => [name, counts[name]])),
+    notes,
+  };
+};
+
+/** Writes the first trace to x.gpx, the second to x-2.gpx, and so on. */
+const writeUploads = async (exporter, traces, outPath) => {
+  const { dir, name, ext } = parse(outPath);
+  for (const [index, trace] of traces.entries()) {
+    const file = await exporter.writeForUpload(trace);
+    const path = index === 0 ? outPath : format({ dir, name: `${name}-${index + 1}`, ext });
+    await writeFile(path, await readFile(file.path));
+  }
 };
 
 const describeTrace = async (services, trace) => ({
@@ -42,19 +67,16 @@ const play = async (services, phone, options) => {
   const { preferences, traces, exporter } = services;
   await preferences.changeSettings(options.settings);
   for (const zone of options.zones) await preferences.saveZone(zone);
-  const { trace: stored, ...outcome } = await (options.isImport ? importFile : record)(
-    services,
-    phone,
-    options,
-  );
+  const {
+    trace: stored,
+    laterTraces = [],
+    ...outcome
+  } = await (options.isImport ? importFile : record)(services, phone, options);
   if (!stored) return { ...NO_FIGURES, ...outcome };
 
   for (const zone of options.laterZones) await preferences.saveZone(zone);
   const trace = await traces.update(stored.id, { name: options.name });
-  if (options.outPath) {
-    const file = await exporter.writeForUpload(trace);
-    await writeFile(options.outPath, await readFile(file.path));
-  }
+  if (options.outPath) await writeUploads(exporter, [trace, ...laterTraces], options.outPath);
   return { ...(await describeTrace(services, trace)), ...outcome };
 };
 

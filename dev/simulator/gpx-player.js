@@ -9,8 +9,7 @@ const LONGEST_WAIT_S = 120;
  */
 export const createGpxPlayer = (gpxText) => {
   const reader = createGpxReader();
-  const points = reader.write(gpxText);
-  reader.end();
+  const points = reader.write(gpxText).concat(reader.end());
   if (points.length === 0) throw new Error('The file has no track points with a time.');
   let next = 0;
   let waitS = 0;

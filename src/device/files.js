@@ -1,29 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
+import { File, FileMode, UploadType } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
+import { cacheFolder, deleteIfPresent, withHandle } from './file-system.js';
+import { createIncomingFiles, INCOMING_FOLDERS } from './incoming-files.js';
 
 const OWN_FOLDER = 'temporary';
 const SHARED_FOLDER = 'shared';
-// A new photo, a picked file's copy and, on iOS, an upload's body. A kill leaves them behind.
-const LIBRARY_FOLDERS = ['Camera', 'DocumentPicker', 'uploads'];
+// A new photo and, on iOS, an upload's body. A kill leaves them behind.
+const LIBRARY_FOLDERS = ['Camera', 'uploads'];
 const SHARED_FILE_LIFE_MS = 60 * 60 * 1000;
-
-const cacheFolder = (...names) => new Directory(Paths.cache, ...names);
-
-const deleteIfPresent = (entry) => {
-  if (entry.exists) entry.delete();
-};
-
-const withHandle = (file, mode, work) => {
-  const handle = file.open(mode);
-  try {
-    return work(handle);
-  } finally {
-    handle.close();
-  }
-};
 
 // On a full disk, `file.write` with `append` raises an exception in iOS that nothing can catch.
 const append = (file, content) =>
@@ -62,27 +48,9 @@ const deleteOldSharedFiles = () => {
 };
 
 const clearTemporary = async () => {
-  for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) deleteIfPresent(cacheFolder(name));
+  const names = [OWN_FOLDER, ...LIBRARY_FOLDERS, ...Object.values(INCOMING_FOLDERS)];
+  for (const name of names) deleteIfPresent(cacheFolder(name));
   deleteOldSharedFiles();
-};
-
-const readBytes = (file, offsetBytes, lengthBytes) =>
-  withHandle(file, FileMode.ReadOnly, (handle) => {
-    handle.offset = offsetBytes;
-    return handle.readBytes(lengthBytes);
-  });
-
-const pick = async () => {
-  // Neither system knows a type for GPX, so any filter would grey out the very files wanted.
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  if (canceled) return null;
-  const copy = new File(assets[0].uri);
-  return {
-    name: assets[0].name,
-    sizeBytes: copy.size,
-    read: async (offsetBytes, lengthBytes) => readBytes(copy, offsetBytes, lengthBytes),
-    release: async () => deleteIfPresent(copy),
-  };
 };
 
 const upload = async ({ uri }, url, { onProgress, ...options }) => {
@@ -114,5 +82,5 @@ export const createFiles = ({ appState }) => {
   // Async, so that a failure to tidy up is a rejection and not a crash in mid-recording.
   appState.subscribe(async () => deleteOldSharedFiles());
 
-  return { createTemporary, clearTemporary, share, pick, upload };
+  return { createTemporary, clearTemporary, share, upload, ...createIncomingFiles() };
 };

@@ -6,9 +6,11 @@ import { createSync } from './account/sync.js';
 import { createZoneDraft } from './account/zone-draft.js';
 import { createBackup } from './files/backup.js';
 import { createExporter } from './files/exporter.js';
-import { createGpxToTrace } from './files/gpx-to-trace.js';
 import { createImporter } from './files/importer.js';
+import { createJourneyCopies } from './files/journey-copies.js';
+import { createJourneyImport } from './files/journey-import.js';
 import { createPacing } from './files/pacer.js';
+import { createRestore } from './files/restore.js';
 import { createTraceToGpx } from './files/trace-to-gpx.js';
 import { createHeading } from './map/heading.js';
 import { createMapCheck } from './map/map-check.js';
@@ -82,7 +84,6 @@ export const createAccountServices = (
   const zoneDraft = createZoneDraft({ ownerId, keyValue });
 
   const traceToGpx = createTraceToGpx({ traces, language });
-  const gpxToTrace = createGpxToTrace({ ownerId, language, preferences, traces });
   const exporter = createExporter({
     preferences,
     sync,
@@ -91,7 +92,10 @@ export const createAccountServices = (
     traceToGpx,
     startPacing,
   });
-  const importer = createImporter({ phoneFiles, gpxToTrace, startPacing });
+  const journeyCopies = createJourneyCopies({ ownerId, storage, randomUUID, reportError });
+  const importJourneys = createJourneyImport({ preferences, traces, journeyCopies, clock });
+  const restore = createRestore({ ownerId, language, preferences, traces });
+  const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing });
   const backup = createBackup({ traces, markers, phoneFiles, traceToGpx, startPacing });
 
   const uploadLog = createUploadLog({ ownerId, storage, publishing, clock, randomUUID });

@@ -34,8 +34,8 @@ export const readGpx = (text, pieceLength = 8192) => {
   for (let at = 0; at < text.length; at += pieceLength) {
     points.push(...reader.write(text.slice(at, at + pieceLength)));
   }
-  reader.end();
-  return { ...reader.found, points };
+  points.push(...reader.end());
+  return { ...reader.found, points, trackName: points[0]?.track.name };
 };
 
 export const zipOf = (contents, options) =>

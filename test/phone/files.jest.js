@@ -65,16 +65,63 @@ test('clearing removes what a killed process left, picked copies included', asyn
 });
 
 test('a picked file is read in pieces, and its copy is released', async () => {
-  expect(await files.pick()).toBeNull();
+  expect(await files.pick()).toEqual([]);
   offerToPicker('abcdef');
 
-  const picked = await files.pick();
+  const [picked] = await files.pick();
 
   expect(picked).toMatchObject({ name: 'Walk.GPX', sizeBytes: 6 });
   expect(String.fromCharCode(...(await picked.read(4, 10)))).toBe('ef');
   expect(String.fromCharCode(...(await picked.read(1, 2)))).toBe('bc');
   await picked.release();
   expect(cachedTexts()).toEqual([]);
+});
+
+describe('Open with', () => {
+  const putInInbox = () => {
+    const file = new disk.File(disk.Paths.document, 'Inbox', 'Año 1.gpx');
+    file.create({ intermediates: true });
+    file.write('abcdef');
+    return file.uri;
+  };
+  const watch = async () => {
+    const onOpened = jest.fn();
+    files.watchOpened(onOpened);
+    await new Promise(setImmediate);
+    return onOpened;
+  };
+
+  onIos('a file waits for the screens, and leaves the Inbox when it is taken', async () => {
+    phone.openLink('treadline://auth?code=1');
+    phone.openLink(putInInbox());
+    expect(await watch()).toHaveBeenCalledTimes(1);
+
+    const [opened, ...others] = await files.takeOpened();
+
+    expect([opened.name, opened.sizeBytes, others]).toEqual(['Año 1.gpx', 6, []]);
+    expect(filesUnder(disk.Paths.document)).toEqual([]);
+    await opened.release();
+    expect(cachedTexts()).toEqual([]);
+  });
+
+  onAndroid('the file that launched the app is copied, once', async () => {
+    const url = 'content://media/external/downloads/31';
+    phone.launchUrl = url;
+    const copy = jest.spyOn(disk.File.prototype, 'copy').mockImplementation(async (folder) => {
+      new disk.File(folder, 'Ridge.gpx').create();
+    });
+    expect(await watch()).toHaveBeenCalledTimes(1);
+
+    expect(await files.takeOpened()).toMatchObject([{ name: 'Ridge.gpx' }]);
+
+    expect(copy.mock.contexts[0].uri).toBe(url);
+    expect(await watch()).not.toHaveBeenCalled();
+  });
+
+  test("a link to one of the app's own files opens nothing", async () => {
+    phone.openLink(new disk.File(disk.Paths.document, 'SQLite', 'treadline.db').uri);
+    expect(await watch()).not.toHaveBeenCalled();
+  });
 });
 
 test('a double tap opens one share sheet, on a readable file with its own name', async () => {

@@ -16,28 +16,38 @@ export default {
   import: {
     cannotRead: 'No se pudo abrir el archivo. Guárdalo en este teléfono e inténtalo de nuevo.',
     empty: 'Este archivo está vacío.',
-    notGpx: 'Este archivo no es GPX. Elige un archivo .gpx, .gpx.gz o .zip.',
-    notUtf8:
-      'Este archivo no es GPX en texto UTF-8. Si es un archivo GPX, guárdalo como UTF-8 e inténtalo de nuevo.',
+    notGpx:
+      'Este archivo no es GPX. Expórtalo o conviértelo antes a GPX: Treadline lee .gpx, .gpx.gz y zips con ellos.',
+    wrongEncoding:
+      'Este archivo dice que su texto es {{encoding}}, pero no lo es. Vuelve a exportarlo o corrige la codificación en su primera línea.',
+    unknownEncoding:
+      'Este archivo está en «{{encoding}}», una codificación que Treadline no conoce. Expórtalo como UTF-8.',
+    tooDeep: 'El XML de este archivo supera el límite de {{limit}} niveles anidados.',
+    tooLong:
+      'Cerca de la línea {{line}}, un texto y sus etiquetas superan el límite de {{limit, number}} caracteres.',
     cutOff:
-      'Este archivo está cortado: termina antes que su GPX. Vuelve a exportarlo o descargarlo.',
+      'Este archivo está cortado antes de que empiece su traza. Vuelve a exportarlo o descargarlo.',
     malformed: 'Este archivo GPX está dañado: su XML está mal formado cerca de la línea {{line}}.',
     badPosition:
       'El punto de la línea {{line}} no tiene una posición válida («{{value}}»). Necesita lat y lon en grados decimales, como 51.5.',
-    badElevation:
-      'La altitud «{{value}}» de la línea {{line}} no es un número simple de metros, como 1250.5.',
     badTime:
       'La hora «{{value}}» de la línea {{line}} no es una fecha con hora, como 2026-05-01T08:30:00Z.',
     noTrack:
       'Este archivo no tiene puntos de traza con hora. Las rutas planificadas y los puntos de interés sueltos no pueden ir a OpenStreetMap.',
     noTimes:
       'Ningún punto de este archivo tiene hora, así que no puede ir a OpenStreetMap. Exporta la actividad grabada, no una ruta planificada.',
-    onePoint: 'Este archivo solo tiene un punto con hora. Una traza necesita al menos dos.',
+    madeUpTimes:
+      'Las horas de este archivo no pueden ser reales, así que no puede ir a OpenStreetMap. Exporta la actividad grabada, no una ruta planificada.',
+    noPositions: 'Los puntos de este archivo están en 0, 0, lo que escribe un GPS sin señal.',
+    onePoint: 'Este archivo solo tiene un punto válido con hora. Una traza necesita al menos dos.',
     allInZones: 'Esta traza está dentro de tus zonas de exclusión, así que no se guardó nada.',
     tooManyPoints:
       'Este archivo tiene más de {{limit, number}} puntos, el límite de una traza. Divídelo en archivos más pequeños.',
     tooManyWaypoints:
       'Este archivo tiene más de {{limit, number}} puntos de interés, el límite de una traza.',
+    tooManyOutings:
+      'Este archivo supera el límite de {{limit, number}} salidas. Divídelo en archivos más pequeños.',
+    attachmentTooLarge: 'Una foto o nota de voz supera el límite de {{limit}} MB.',
     tooLarge: 'Este archivo GPX supera el límite de {{limit, number}} GB.',
     tooManyFiles: 'Este zip supera el límite de {{limit, number}} archivos.',
     packedTooTightly:
@@ -56,29 +66,54 @@ export default {
     importing: 'Importando',
     reading: 'Leyendo puntos',
     failed: 'No se pudo importar',
-    nothingNew: 'Ya se había importado',
+    stopped: 'Importación detenida',
+    nothingAdded: 'No se añadió nada.',
+    left: 'La importación se detuvo al salir. Trazas añadidas: {{number, number}}.',
+    nothingNew: 'Nada nuevo',
     imported_one: 'Se importó 1 traza',
     imported_many: 'Se importaron {{count, number}} de trazas',
     imported_other: 'Se importaron {{count, number}} trazas',
-    oneTrace: '«{{name}}» ya está en tus trazas, con {{count, number}} puntos.',
-    severalTraces: 'Ya están en tus trazas, con {{count, number}} puntos en total.',
-    duplicates_one: '1 traza ya está en este teléfono, así que no se añadió de nuevo.',
-    duplicates_many:
-      '{{count, number}} de trazas ya están en este teléfono, así que no se añadieron de nuevo.',
-    duplicates_other:
-      '{{count, number}} trazas ya están en este teléfono, así que no se añadieron de nuevo.',
-    untimed_one: 'Se omitió 1 punto sin hora. OpenStreetMap solo acepta puntos con hora.',
-    untimed_many:
-      'Se omitieron {{count, number}} de puntos sin hora. OpenStreetMap solo acepta puntos con hora.',
-    untimed_other:
-      'Se omitieron {{count, number}} puntos sin hora. OpenStreetMap solo acepta puntos con hora.',
-    inZones_one: 'Se omitió 1 punto dentro de tus zonas de exclusión.',
-    inZones_many: 'Se omitieron {{count, number}} de puntos dentro de tus zonas de exclusión.',
-    inZones_other: 'Se omitieron {{count, number}} puntos dentro de tus zonas de exclusión.',
-    fileFailed: 'No se importó {{name}}',
-    moreFailed_one: 'No se importó 1 archivo más.',
-    moreFailed_many: 'No se importaron {{count, number}} de archivos más.',
-    moreFailed_other: 'No se importaron {{count, number}} archivos más.',
+    oneTrace: '«{{name}}» se añadió a tus trazas, con {{count, number}} puntos.',
+    severalTraces: 'Se añadieron a tus trazas, con {{count, number}} puntos en total.',
+    completed_one: 'Se completó 1 traza que tenías solo en parte.',
+    completed_many: 'Se completaron {{count, number}} de trazas que tenías solo en parte.',
+    completed_other: 'Se completaron {{count, number}} trazas que tenías solo en parte.',
+    duplicates_one: '1 traza estaba repetida: este teléfono ya la tenía.',
+    duplicates_many: '{{count, number}} de trazas estaban repetidas: este teléfono ya las tenía.',
+    duplicates_other: '{{count, number}} trazas estaban repetidas: este teléfono ya las tenía.',
+    unread_one:
+      'Quedó 1 archivo sin terminar. Importa de nuevo para traer el resto; nada se duplica.',
+    unread_many:
+      'Quedaron {{count, number}} de archivos sin terminar. Importa de nuevo para traer el resto; nada se duplica.',
+    unread_other:
+      'Quedaron {{count, number}} archivos sin terminar. Importa de nuevo para traer el resto; nada se duplica.',
+    shorterCopies: 'El archivo tiene más puntos que tu copia',
+    shorterCopiesHint:
+      'Se conservó tu copia. Para tener la del archivo, elimina la tuya e importa de nuevo.',
+    leftOut: 'Se omitió',
+    counts: {
+      inZoneCount: 'Puntos en tus zonas de exclusión',
+      untimedCount: 'Puntos sin hora',
+      wrongTimeCount: 'Puntos con hora errónea',
+      noPositionCount: 'Puntos sin posición',
+      spikeCount: 'Puntos muy lejos de la traza',
+      noHeightCount: 'Altitudes falsas de 0',
+    },
+    flawed: 'Importado en parte',
+    flaws: {
+      cutOff: 'Está cortado. Se conservaron todos los puntos enteros antes del corte.',
+      damaged: 'Está dañado cerca de la línea {{line}}. Se conservó el resto.',
+      position:
+        'Puntos con posición ilegible: {{count, number}}. El primero es «{{value}}», en la línea {{line}}.',
+      time: 'Puntos con hora ilegible: {{count, number}}. El primero es «{{value}}», en la línea {{line}}.',
+      elevation:
+        'Altitudes ilegibles: {{count, number}}. La primera es «{{value}}», en la línea {{line}}.',
+    },
+    notImported_one: 'No se importó 1 archivo',
+    notImported_many: 'No se importaron {{count, number}} de archivos',
+    notImported_other: 'No se importaron {{count, number}} archivos',
+    showTraces: 'Ver mis trazas',
+    showMore: 'Mostrar más',
   },
   backup: {
     title: 'Copia de seguridad',
@@ -90,6 +125,8 @@ export default {
     exportAll: 'Exportar todo',
     restore: 'Restaurar',
     writing: 'Escribiendo la copia',
+    cancelled: 'Cancelado. No se hizo ninguna copia.',
+    left: 'No se hizo ninguna copia, porque saliste antes de que terminara.',
     nothing: 'Aún no hay trazas que copiar.',
     done_one: 'La copia contiene 1 traza. Guárdala fuera de este teléfono.',
     done_many: 'La copia contiene {{count, number}} de trazas. Guárdala fuera de este teléfono.',

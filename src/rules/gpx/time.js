@@ -49,3 +49,35 @@ export const readTime = (text) => {
     (parts[7] ? +parts[7].slice(0, 3).padEnd(3, '0') : 0)
   );
 };
+
+const UP_TO_SECONDS = /^\d{4}.{12}:[0-5]\d(\.\d+)?/;
+
+/**
+ * Gives a `readTime` for the points of one file. Neighbours differ only in their seconds, so the
+ * rest of a time is read once a minute.
+ */
+export const createTimeReader = () => {
+  let length = -1;
+  let secondsEnd = 0;
+  let minuteText = '';
+  let offsetText = '';
+  let minuteStartMs = 0;
+
+  return (text) => {
+    if (text.length === length && text.startsWith(minuteText) && text.endsWith(offsetText)) {
+      const seconds = +text.slice(MINUTE_LENGTH, secondsEnd);
+      // Times are cut to the millisecond, and 1.001 × 1000 falls a little short of 1001.
+      if (seconds >= 0 && seconds < 60) return minuteStartMs + ((seconds * 1000 + 1e-7) | 0);
+    }
+    const timeMs = readTime(text.trim());
+    const match = UP_TO_SECONDS.exec(text);
+    if (timeMs >= 0 && match !== null) {
+      length = text.length;
+      secondsEnd = match[0].length;
+      minuteText = text.slice(0, MINUTE_LENGTH);
+      offsetText = text.slice(secondsEnd);
+      minuteStartMs = timeMs - (timeMs % MINUTE_MS);
+    }
+    return timeMs;
+  };
+};

@@ -1,10 +1,19 @@
+import {
+  createHeldXmlCounter,
+  MAX_HELD_XML_CHARACTERS,
+  MAX_XML_DEPTH,
+} from '@treadline/contract/xml-limits.js';
 import { SaxesParser } from 'saxes';
 import { AppError } from '../app-error.js';
-import { MAX_CHARACTERS_BETWEEN_TAGS, MAX_DEPTH } from './limits.js';
 
 const ROOT_NAME = /^([^:]+:)?gpx$/;
-const CLOSES_ROOT = /<\/([^<>:]+:)?gpx\s*>\s*$/;
-const TAIL_LENGTH = 200;
+
+/** Thrown through the parser, which has no other way to stop in the middle of a piece. */
+const STOP = Symbol('stop');
+
+const stop = () => {
+  throw STOP;
+};
 
 /** GPX elements may carry the root's prefix. Under any other, the same name is a vendor's own. */
 const compile = ({ open = null, text = null, close = null, children = {} }, prefix) => {
@@ -18,23 +27,36 @@ const compile = ({ open = null, text = null, close = null, children = {} }, pref
 
 const IGNORED = compile({});
 
+/** After an element that was never closed, every later point would pass for part of it. */
+const isMisplacedPoint = ({ name, attributes }) =>
+  name === 'trkpt' && 'lat' in attributes && 'lon' in attributes;
+
 /**
- * Walks a `<gpx>` document as its text arrives, and refuses one that is malformed or cut off.
+ * Walks a `<gpx>` document as its text arrives, up to its end or its first error.
  *
  * @param root What to do at each element: `{ open(attributes), text(content), close(), children }`,
  *   where `children` holds the same for each name. Other elements are skipped, with all inside.
+ * @param openNames For text that starts in mid-document, the elements around it, outermost first.
  */
-export const createXmlWalker = (root) => {
+export const createXmlWalker = (root, openNames = []) => {
   const parser = new SaxesParser();
+  const held = createHeldXmlCounter();
   const ancestors = [];
+  let depth = 0;
   let node = IGNORED;
   let content = '';
-  let tagLine = 0;
-  let sawTag = false;
-  let charactersSinceTag = 0;
-  let tail = '';
+  let writtenLength = 0;
+  let tagEnd = 0;
+  let tagLine = 1;
 
-  const malformed = (line) => new AppError('files.import.malformed', { line });
+  const walker = {
+    hasReadTag: false,
+    isComplete: false,
+    isStopped: false,
+    /** What came after the last opening tag that was read without fault. */
+    textSinceTag: '',
+    line: () => tagLine,
+  };
 
   const openRoot = (name) => {
     const match = ROOT_NAME.exec(name);
@@ -42,51 +64,67 @@ export const createXmlWalker = (root) => {
     return compile(root, match[1] ?? '');
   };
 
+  const enter = (name) => {
+    ancestors[depth] = node;
+    node = depth === 0 ? openRoot(name) : (node.byName.get(name) ?? IGNORED);
+    depth += 1;
+  };
+
+  for (const name of openNames) {
+    enter(name);
+    parser.write(`<${name}>`);
+    writtenLength += name.length + '<>'.length;
+    tagEnd = writtenLength;
+  }
+
   const collect = (text) => {
     if (node.text !== null) content += text;
   };
 
   parser.on('opentag', (tag) => {
-    const depth = ancestors.push(node);
-    if (depth > MAX_DEPTH) throw malformed(parser.line);
-    node = depth === 1 ? openRoot(tag.name) : (node.byName.get(tag.name) ?? IGNORED);
+    enter(tag.name);
+    if (node === IGNORED) {
+      if (isMisplacedPoint(tag)) stop();
+      if (depth > MAX_XML_DEPTH)
+        throw new AppError('files.import.tooDeep', { limit: MAX_XML_DEPTH });
+    }
+    tagEnd = parser.position;
     tagLine = parser.line;
-    sawTag = true;
+    held.noteOpenTag(depth, tagEnd);
     if (node.open !== null) node.open(tag.attributes);
   });
   parser.on('closetag', () => {
     if (node.text !== null) {
-      node.text(content.trim());
+      node.text(content);
       content = '';
     } else if (node.close !== null) node.close();
-    node = ancestors.pop();
+    depth -= 1;
+    node = ancestors[depth];
+    if (depth === 0) {
+      walker.isComplete = true;
+      stop();
+    }
   });
   parser.on('text', collect);
   parser.on('cdata', collect);
-  parser.on('error', () => {
-    throw tagLine === 0 ? new AppError('files.import.notGpx') : malformed(parser.line);
-  });
+  parser.on('error', stop);
 
-  const write = (piece) => {
-    // Strict XML allows nothing before its declaration, yet some exporters indent it.
-    const text = tail === '' ? piece.trimStart() : piece;
-    sawTag = false;
-    parser.write(text);
-    tail = (tail + text.slice(-TAIL_LENGTH)).slice(-TAIL_LENGTH);
-    charactersSinceTag = sawTag ? 0 : charactersSinceTag + piece.length;
-    if (Math.max(charactersSinceTag, content.length) > MAX_CHARACTERS_BETWEEN_TAGS) {
-      throw tagLine === 0 ? new AppError('files.import.notGpx') : malformed(tagLine);
+  walker.write = (text) => {
+    try {
+      parser.write(text);
+    } catch (error) {
+      if (error !== STOP) throw error;
+      walker.isStopped = true;
     }
+    if (tagEnd > writtenLength) {
+      walker.hasReadTag = true;
+      walker.textSinceTag = text.slice(tagEnd - writtenLength);
+    } else walker.textSinceTag += text;
+    writtenLength += text.length;
   };
 
-  const end = () => {
-    if (tail === '') throw new AppError('files.import.empty');
-    parser.on('error', () => {
-      // A bare & or an unclosed quote swallows the rest of a file that is all there.
-      throw CLOSES_ROOT.test(tail) ? malformed(tagLine || 1) : new AppError('files.import.cutOff');
-    });
-    parser.close();
-  };
+  walker.holdsTooMuch = () =>
+    held.isOverLimit(depth, writtenLength) || content.length > MAX_HELD_XML_CHARACTERS;
 
-  return { write, end, line: () => tagLine };
+  return walker;
 };

@@ -6,10 +6,11 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
-import { useAppStore, useServices } from '../../context/ServicesContext.js';
+import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
 import ImportDialog from './ImportDialog.js';
 import { useFileJob } from './use-file-job.js';
+import { useImportJob } from './use-import-job.js';
 
 const Outcome = ({ job: { result, error, close } }) => {
   const { t } = useTranslation();
@@ -24,8 +25,11 @@ const BackupSection = () => {
   const { t } = useTranslation();
   const { backup, importer } = useServices();
   const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
-  const exporting = useFileJob(backup.exportAll);
-  const restoring = useFileJob(importer.pickAndImport);
+  const toast = useToast();
+  const exporting = useFileJob(backup.exportAll, {
+    onLeft: (result) => result ?? toast.show(t('files.backup.left')),
+  });
+  const restoring = useImportJob(importer.pickAndImport);
 
   const handleRestore = () => {
     exporting.close();
@@ -60,6 +64,9 @@ const BackupSection = () => {
         </ButtonRow>
       )}
       {(exporting.result || exporting.error) && <Outcome job={exporting} />}
+      {exporting.wasCancelled && (
+        <Banner message={t('files.backup.cancelled')} onDismiss={exporting.close} />
+      )}
       <ImportDialog job={restoring} />
     </Card>
   );

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
 import { useServices } from '../../context/ServicesContext.js';
 import ImportDialog from './ImportDialog.js';
-import { useFileJob } from './use-file-job.js';
+import { useImportJob } from './use-import-job.js';
 
 const ImportButton = () => {
   const { t } = useTranslation();
-  const job = useFileJob(useServices().importer.pickAndImport);
+  const job = useImportJob(useServices().importer.pickAndImport);
   return (
     <>
       <IconButton

@@ -1,81 +1,58 @@
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import Dialog from '../../components/Dialog.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
 import { describeError } from '../../rules/app-error.js';
+import ImportReport from './ImportReport.js';
 
-const LISTED_FAILURES = 5;
-
-const describeResult = (t, { traces, duplicateCount }) => {
-  if (traces.length === 0) {
-    return {
-      icon: 'copy-outline',
-      title: t('files.result.nothingNew'),
-      message: t('files.result.duplicates', { count: duplicateCount }),
-    };
-  }
+const describeAdded = (t, traces) => {
   const count = traces.reduce((sum, trace) => sum + trace.storedPointCount, 0);
+  return traces.length === 1
+    ? t('files.result.oneTrace', { name: traces[0].name, count })
+    : t('files.result.severalTraces', { count });
+};
+
+const summarize = (t, { traces, completedCount, duplicateCount, stoppedBy, unreadCount }) =>
+  [
+    stoppedBy && describeError(t, stoppedBy),
+    stoppedBy && traces.length > 1 && `${t('files.result.imported', { count: traces.length })}.`,
+    traces.length > 0 && describeAdded(t, traces),
+    completedCount > 0 && t('files.result.completed', { count: completedCount }),
+    duplicateCount > 0 && t('files.result.duplicates', { count: duplicateCount }),
+    unreadCount > 0 && t('files.result.unread', { count: unreadCount }),
+  ]
+    .filter(Boolean)
+    .join(' ') || t('files.result.nothingAdded');
+
+const stopped = (t) => ({ icon: 'stop-circle-outline', title: t('files.result.stopped') });
+const failed = (t) => ({ icon: 'alert-circle-outline', title: t('files.result.failed') });
+
+const headline = (t, { traces, completedCount, duplicateCount, stoppedBy }) => {
+  const count = traces.length + completedCount;
+  if (stoppedBy) return stopped(t);
+  if (count > 0)
+    return { icon: 'checkmark-circle-outline', title: t('files.result.imported', { count }) };
+  return duplicateCount > 0
+    ? { icon: 'copy-outline', title: t('files.result.nothingNew') }
+    : failed(t);
+};
+
+const describeJob = (t, { result, error, wasCancelled }) => {
+  if (result) return { ...headline(t, result), message: summarize(t, result) };
+  if (wasCancelled) return { ...stopped(t), message: t('files.result.nothingAdded') };
+  if (!error) return { icon: 'download-outline', title: t('files.result.importing') };
   return {
-    icon: 'checkmark-circle-outline',
-    title: t('files.result.imported', { count: traces.length }),
-    message:
-      traces.length === 1
-        ? t('files.result.oneTrace', { name: traces[0].name, count })
-        : t('files.result.severalTraces', { count }),
+    ...failed(t),
+    message: [error.fileName, describeError(t, error)].filter(Boolean).join('\n'),
   };
 };
 
-const describeJob = (t, { status, result, error }) => {
-  if (status === 'done') return describeResult(t, result);
-  if (status === 'running') return { icon: 'download-outline', title: t('files.result.importing') };
-  return {
-    icon: 'alert-circle-outline',
-    title: t('files.result.failed'),
-    message: describeError(t, error),
-  };
-};
-
-const LeftOut = ({ traces, duplicateCount, untimedCount, inZoneCount, failures }) => {
-  const { t } = useTranslation();
-  const unlistedCount = failures.length - LISTED_FAILURES;
-  return (
-    <>
-      {traces.length > 0 && duplicateCount > 0 && (
-        <Banner
-          icon="copy-outline"
-          message={t('files.result.duplicates', { count: duplicateCount })}
-        />
-      )}
-      {inZoneCount > 0 && (
-        <Banner
-          icon="shield-checkmark-outline"
-          message={t('files.result.inZones', { count: inZoneCount })}
-        />
-      )}
-      {untimedCount > 0 && (
-        <Banner tone="warning" message={t('files.result.untimed', { count: untimedCount })} />
-      )}
-      {failures.slice(0, LISTED_FAILURES).map(({ name, error }, index) => (
-        <Banner
-          key={index}
-          tone="error"
-          title={t('files.result.fileFailed', { name })}
-          message={describeError(t, error)}
-        />
-      ))}
-      {unlistedCount > 0 && (
-        <Banner tone="error" message={t('files.result.moreFailed', { count: unlistedCount })} />
-      )}
-    </>
-  );
-};
-
-const OpenDialog = ({ job }) => {
+const OpenDialog = ({ job, onShowTraces }) => {
   const { t } = useTranslation();
   const words = describeJob(t, job);
   const isRunning = job.status === 'running';
+  const canShowTraces = Boolean(onShowTraces && job.result);
   useAnnouncement(words.title);
 
   return (
@@ -85,23 +62,29 @@ const OpenDialog = ({ job }) => {
       // A stray tap beside the dialog must not throw away minutes of work.
       onClose={isRunning ? undefined : job.close}
       footer={
-        <Button
-          label={isRunning ? t('common.cancel') : t('common.close')}
-          variant={isRunning ? 'secondary' : 'primary'}
-          onPress={job.close}
-        />
+        <>
+          {canShowTraces && <Button label={t('files.result.showTraces')} onPress={onShowTraces} />}
+          <Button
+            // A second tap on Cancel must not close the report of what was done.
+            key={job.status}
+            label={isRunning ? t('common.cancel') : t('common.close')}
+            variant={isRunning || canShowTraces ? 'secondary' : 'primary'}
+            onPress={job.close}
+          />
+        </>
       }
     >
       {isRunning && <ProgressBar label={t('files.result.reading')} fraction={job.fraction} />}
-      {job.result && <LeftOut {...job.result} />}
+      {job.result && <ImportReport result={job.result} />}
     </Dialog>
   );
 };
 
 /** An import's progress, then what came of it. It stays away while the file picker is open. */
-const ImportDialog = ({ job }) => {
+const ImportDialog = ({ job, onShowTraces }) => {
   const isPicking = job.status === 'running' && job.fraction === null;
-  return job.status === 'idle' || isPicking ? null : <OpenDialog job={job} />;
+  if (isPicking || (job.status === 'idle' && !job.wasCancelled)) return null;
+  return <OpenDialog job={job} onShowTraces={onShowTraces} />;
 };
 
 export default ImportDialog;

@@ -1,7 +1,8 @@
 // A stream here is an async generator of `{ bytes, fraction }`: a piece small enough to parse in a
-// few milliseconds, and how much of the source lies behind it.
+// few milliseconds, and how much of the source lies behind it. The last piece of a gzip file that
+// ends too soon has `isCutOff`.
 import CRC32 from 'crc-32';
-import { Gunzip, Inflate } from 'fflate';
+import { FlateErrorCode, Gunzip, Inflate } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { MAX_GPX_BYTES, MAX_PACKING_RATIO } from '../../rules/gpx/limits.js';
 
@@ -95,7 +96,7 @@ export async function* gunzip(stream, packedBytes) {
   let checksum = createChecksum();
   let trailer = new Uint8Array(GZIP_TRAILER_BYTES);
 
-  yield* unpack(stream, packedBytes, (onBytes) => {
+  const createDecoder = (onBytes) => {
     const decoder = new Gunzip((bytes) => {
       checksum.add(bytes);
       onBytes(bytes);
@@ -109,8 +110,16 @@ export async function* gunzip(stream, packedBytes) {
         decoder.push(bytes, isLast);
       },
     };
-  });
+  };
 
+  try {
+    yield* unpack(stream, packedBytes, createDecoder);
+  } catch (error) {
+    if (error.cause?.code !== FlateErrorCode.UnexpectedEOF) throw error;
+    // What came before the cut is as good as in a plain file.
+    yield { bytes: new Uint8Array(0), fraction: 1, isCutOff: true };
+    return;
+  }
   const fields = new DataView(trailer.buffer);
   checksum.assertMatches({ crc: fields.getUint32(0, true), sizeBytes: fields.getUint32(4, true) });
 }

@@ -1,55 +1,99 @@
 import { Mutex } from 'async-mutex';
+import { AppError } from '../../rules/app-error.js';
+import { addToResult, createResult } from '../../rules/import/result.js';
+import { openGpx } from './gpx-pages.js';
 import { findGpxSources } from './gpx-sources.js';
 
 /** A full disk or a sign-out would fail every file that follows, too. */
 const isFaultOfFile = (error) => /^files\.import\./.test(error?.code);
 
+/** Damaged packing unpacks to nonsense, which is noticed long before the checksum is. */
+const FAULTS_OF_NONSENSE = /\.(notGpx|malformed|tooDeep|damagedBackup|\w+Encoding)$/;
+
 /** Brings GPX files, plain or packed, and backups into the owner's traces. */
-export const createImporter = ({ phoneFiles, gpxToTrace, startPacing }) => {
+export const createImporter = ({ phoneFiles, importJourneys, restore, startPacing }) => {
   // One at a time, or two imports of one file would each find no copy of it.
   const queue = new Mutex();
 
-  const importAll = async (file, { onProgress, signal } = {}) => {
-    const paceAll = startPacing({ onProgress, signal });
-    const sources = await findGpxSources(file, paceAll);
-    const totalBytes = sources.reduce((sum, source) => sum + source.packedBytes, 0) || 1;
-    const result = { traces: [], duplicateCount: 0, untimedCount: 0, inZoneCount: 0, failures: [] };
-    let doneBytes = 0;
+  const importSource = async (source, pace, report) => {
+    if (source.refusal) throw source.refusal;
+    let doneFraction = 0;
+    const paceReading = (fraction) => pace((doneFraction = Math.max(doneFraction, fraction)));
+    try {
+      const opened = await openGpx(source, paceReading);
+      if (opened.found.backup) report(await restore(opened, paceReading));
+      else await importJourneys(opened, { pause: () => pace(doneFraction), report });
+    } catch (error) {
+      if (source.hasChecksum && FAULTS_OF_NONSENSE.test(error.code)) {
+        for await (const { fraction } of source.readBytes()) await paceReading(fraction);
+      }
+      throw error;
+    }
+  };
 
-    for (const source of sources) {
+  const findSources = async (files, pause) => {
+    const sources = [];
+    for (const file of files) {
+      const inFile = await findGpxSources(file, pause).catch((refusal) => {
+        if (!isFaultOfFile(refusal)) throw refusal;
+        return [{ name: file.name, packedBytes: 0, refusal }];
+      });
+      sources.push(inFile);
+    }
+    return sources.flat();
+  };
+
+  const importAll = async (files, { onProgress, signal } = {}) => {
+    const paceAll = startPacing({ onProgress, signal });
+    const sources = await findSources(files, () => paceAll(0));
+    const totalBytes = sources.reduce((sum, source) => sum + source.packedBytes, 0) || 1;
+    const result = createResult();
+    let hasOutcome = false;
+    let doneBytes = 0;
+    const report = (part) => {
+      hasOutcome = true;
+      addToResult(result, part);
+    };
+
+    for (const [index, source] of sources.entries()) {
       const pace = (fraction) => paceAll((doneBytes + fraction * source.packedBytes) / totalBytes);
       try {
-        const stored = await gpxToTrace(source, pace);
-        if (stored) {
-          result.traces.push(stored.trace);
-          result.untimedCount += stored.untimedCount;
-          result.inZoneCount += stored.inZoneCount;
-        } else result.duplicateCount += 1;
+        await pace(0);
+        await importSource(source, pace, report);
       } catch (error) {
-        if (!isFaultOfFile(error)) throw error;
-        result.failures.push({ name: source.name, error });
+        if (isFaultOfFile(error) && sources.length > 1) {
+          report({ failures: [{ name: source.name, error }] });
+        } else if (error instanceof AppError && hasOutcome) {
+          return { ...result, stoppedBy: error, unreadCount: sources.length - index };
+        } else throw isFaultOfFile(error) ? Object.assign(error, { fileName: source.name }) : error;
       }
-      await pace(1);
       doneBytes += source.packedBytes;
     }
-    if (result.failures.length === sources.length) throw result.failures[0].error;
     onProgress?.(1);
     return result;
   };
 
   /**
-   * Resolves to `{ traces, duplicateCount, untimedCount, inZoneCount, failures }`. A bad file in a
-   * zip does not stop the rest, and is among the `failures` as `{ name, error }`. If every file is
-   * bad, it rejects with the first one's error.
+   * One bad file among several does not stop the rest. It rejects only with nothing done: when the
+   * one file is refused, with its `fileName` on the error, or when stopped during the first.
+   *
+   * @returns {Promise<ImportResult>}
    */
-  const importFile = (file, pacing) => queue.runExclusive(() => importAll(file, pacing));
+  const importFiles = (files, pacing) => queue.runExclusive(() => importAll(files, pacing));
 
-  /** Resolves to null if the user picks nothing. Progress starts once they have picked. */
-  const pickAndImport = ({ onProgress, signal } = {}) =>
-    phoneFiles.withPicked((file) => {
-      onProgress?.(0);
-      return importFile(file, { onProgress, signal });
-    });
+  /** Resolves to null if there are no files. Progress starts once there are. */
+  const importLent =
+    (withFiles) =>
+    (pacing = {}) =>
+      withFiles((files) => {
+        pacing.onProgress?.(0);
+        return importFiles(files, pacing);
+      });
 
-  return { importFile, pickAndImport };
+  return {
+    importFile: (file, pacing) => importFiles([file], pacing),
+    pickAndImport: importLent(phoneFiles.withPicked),
+    importOpened: importLent(phoneFiles.withOpened),
+    watchOpened: phoneFiles.watchOpened,
+  };
 };

@@ -34,17 +34,25 @@ export const createPhoneFiles = ({ files }) => {
     }
   };
 
-  /** Lets the user pick a file, and lends it to `work`. Resolves to null if they pick none. */
-  const withPicked = async (work) => {
-    const reading = failingAs('files.import.cannotRead', (call) => call());
-    const file = await reading(() => files.pick());
-    if (!file) return null;
+  /** Lends the files that `take` gives to `work`. Resolves to null if there are none. */
+  const lend = (take) => async (work) => {
+    const taken = await failingAs('files.import.cannotRead', take)();
+    if (taken.length === 0) return null;
     try {
-      return await work({ ...file, read: (...stretch) => reading(() => file.read(...stretch)) });
+      return await work(
+        taken.map((file) => ({ ...file, read: failingAs('files.import.cannotRead', file.read) })),
+      );
     } finally {
-      await tidyUp(() => file.release());
+      for (const file of taken) await tidyUp(() => file.release());
     }
   };
 
-  return { clearLeftovers, write, share, withPicked };
+  return {
+    clearLeftovers,
+    write,
+    share,
+    withPicked: lend(() => files.pick()),
+    withOpened: lend(() => files.takeOpened()),
+    watchOpened: (listener) => files.watchOpened(listener),
+  };
 };

@@ -66,7 +66,7 @@ export const createTraces = ({ ownerId, storage, preferences, randomUUID }) => {
         visibility: visibility ?? (await preferences.load()).settings.defaultVisibility,
         markers: markers.map((marker) => ({ ...marker, id: marker.id ?? randomUUID() })),
       });
-    return { append, commit, abort };
+    return { key, append, commit, abort };
   };
 
   return {
