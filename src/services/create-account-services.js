@@ -26,6 +26,7 @@ import { createRecorder } from './recorder/recorder.js';
 import { createMarkers } from './traces/markers.js';
 import { createPublishing } from './traces/publishing.js';
 import { createReview } from './traces/review.js';
+import { createShownZones } from './traces/shown-zones.js';
 import { createTraces } from './traces/traces.js';
 import { createZoneCleanup } from './traces/zone-cleanup.js';
 import { createOnlineTraces } from './upload/online-traces.js';
@@ -84,9 +85,11 @@ export const createAccountServices = (
   const zoneDraft = createZoneDraft({ ownerId, keyValue });
 
   const traceToGpx = createTraceToGpx({ traces, language });
+  const noteShownZones = createShownZones({ storage, preferences });
   const exporter = createExporter({
-    preferences,
     sync,
+    traces,
+    noteShownZones,
     publishing,
     phoneFiles,
     traceToGpx,
@@ -108,7 +111,7 @@ export const createAccountServices = (
     uploadLog,
     clock,
   });
-  const uploader = createUploader({ signal, traces, uploadLog, send, reportError });
+  const uploader = createUploader({ signal, traces, uploadLog, send, noteShownZones, reportError });
   const onlineTraces = createOnlineTraces({
     config,
     auth,

@@ -116,7 +116,7 @@ test('sharing needs one sync on this phone, and works offline from then on', asy
   await (await phone.relaunch()).auth.signIn();
   let { services } = phone;
   const trace = await storeTrace(services, STEPS);
-  await assert.rejects(services.exporter.share(trace), { code: 'files.export.needsSync' });
+  await assert.rejects(services.exporter.share(trace), { code: 'sync.zonesNeeded' });
   assert.equal(phone.sharedFiles.length, 0);
 
   phone.fetch = workingFetch;

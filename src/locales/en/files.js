@@ -7,8 +7,6 @@ export default {
       'Nothing is left to publish: this trace lies in or near your zone “{{zone}}”. To publish any part outside the zone, edit the zone and switch off its publishing circle.',
     allInZone: 'Nothing is left to publish: this trace lies inside your zone “{{zone}}”.',
     tooFewPoints: 'Nothing is left to publish: no part of this trace has two points in a row.',
-    needsSync:
-      'This phone has not fetched your exclusion zones yet. Connect to the internet, then share again.',
     cannotWrite: 'The file could not be written. Free some storage space and try again.',
     cannotShare: 'The phone could not share the file. Try again.',
   },

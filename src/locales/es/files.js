@@ -8,8 +8,6 @@ export default {
     allInZone: 'No queda nada que publicar: esta traza está dentro de tu zona «{{zone}}».',
     tooFewPoints:
       'No queda nada que publicar: ningún tramo de esta traza tiene dos puntos seguidos.',
-    needsSync:
-      'Este teléfono aún no ha descargado tus zonas de exclusión. Conéctate a internet y vuelve a compartir.',
     cannotWrite: 'No se pudo escribir el archivo. Libera espacio e inténtalo de nuevo.',
     cannotShare: 'El teléfono no pudo compartir el archivo. Inténtalo de nuevo.',
   },

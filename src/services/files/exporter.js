@@ -18,8 +18,9 @@ const nothingLeftError = ({ zones }) => {
 
 /** Writes the files that other people get to see, cut by today's zones and the trim. */
 export const createExporter = ({
-  preferences,
   sync,
+  traces,
+  noteShownZones,
   publishing,
   phoneFiles,
   traceToGpx,
@@ -47,18 +48,6 @@ export const createExporter = ({
     return file;
   };
 
-  /** A new phone does not know the user's zones until it has synced, which brings the secret too. */
-  const ensureZonesAreKnown = async () => {
-    if (preferences.state.getState().publishingSecret) return;
-    try {
-      await sync.syncNow();
-    } catch (cause) {
-      throw cause instanceof AppError
-        ? new AppError('files.export.needsSync', {}, { cause })
-        : cause;
-    }
-  };
-
   return {
     planFor,
 
@@ -70,9 +59,14 @@ export const createExporter = ({
         pacing,
       ),
 
-    share: async (trace, pacing) => {
-      await ensureZonesAreKnown();
+    share: async ({ id }, pacing) => {
+      const checkStillHidden = noteShownZones();
+      await sync.requireKnownZones();
+      // A phone's first sync can erase points.
+      const trace = await traces.get(id);
+      if (!trace) throw new AppError('upload.errors.missing');
       const plan = await planFor(trace);
+      await checkStillHidden(trace, plan);
       const name = plan.pointCount === trace.storedPointCount ? trace.name : ownName(trace);
       await phoneFiles.share(await write(trace, { ...plan, name }, pacing), GPX_MIME_TYPE);
     },

@@ -5,13 +5,13 @@ import { isInside } from '../../rules/zones.js';
 import { cutByCircles } from './cut-by-circles.js';
 
 /**
- * Gives `noteShownZones`, to call as the user taps Upload or Share. It resolves to a check that
+ * Gives `noteShownZones`, to call as the user taps Upload or Share. It returns a check that
  * throws if a later plan gives away anything that the zones on show at that tap were hiding.
  */
 export const createShownZones =
   ({ storage, preferences }) =>
-  async () => {
-    const shown = await preferences.load();
+  () => {
+    const shown = preferences.state.getState();
 
     return async (trace, { ranges, markers }) => {
       const { zones, publishingSecret } = await preferences.load();

@@ -57,7 +57,7 @@ export const createTraceSender = ({
   };
 
   return async (attempt) => {
-    const { traceId, details, onProgress } = attempt;
+    const { traceId, details, checkStillHidden, onProgress } = attempt;
     await syncZones(attempt);
     // A long trace takes a while to write. If its zones or points change meanwhile, it is written
     // again.
@@ -68,6 +68,7 @@ export const createTraceSender = ({
       if (!trace) throw new AppError('upload.errors.missing');
       if (trace.remoteId !== null) return trace;
       const plan = await planWithinLimit(trace);
+      await checkStillHidden(trace, { ...plan, markers: [] });
       const file = await exporter.writeForUpload(trace, {
         plan,
         onProgress: (fraction) => onProgress('preparing', fraction),

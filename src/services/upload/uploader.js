@@ -16,7 +16,14 @@ const checkedDetails = (trace) => {
  *
  * State: `{ progress: { [traceId]: { step, percent } } }`, where `percent` may be null.
  */
-export const createUploader = ({ signal, traces, uploadLog, send, reportError }) => {
+export const createUploader = ({
+  signal,
+  traces,
+  uploadLog,
+  send,
+  noteShownZones,
+  reportError,
+}) => {
   const state = createStore(() => ({ progress: {} }));
   const queue = new Mutex();
   const jobs = new Map();
@@ -58,11 +65,12 @@ export const createUploader = ({ signal, traces, uploadLog, send, reportError })
     if (!trace) throw new AppError('upload.errors.missing');
     if (trace.remoteId !== null) return trace;
     const details = checkedDetails(trace);
+    const checkStillHidden = noteShownZones();
     if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');
     const onProgress = (step, fraction) => showProgress(traceId, step, fraction);
     onProgress('waiting');
-    const settled = await sendInTurn({ traceId, details, onProgress }).catch((error) =>
-      uploadLog.noteFailed(traceId, toStoredError(error)),
+    const settled = await sendInTurn({ traceId, details, checkStillHidden, onProgress }).catch(
+      (error) => uploadLog.noteFailed(traceId, toStoredError(error)),
     );
     if (!settled) throw new AppError('upload.errors.missing');
     return settled;
