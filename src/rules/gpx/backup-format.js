@@ -5,7 +5,7 @@ import { AppError } from '../app-error.js';
 import { MARKER_PRESETS } from '../markers.js';
 import { jsonElement } from './xml-text.js';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const NAMESPACE = 'xmlns:treadline="urn:treadline:backup"';
 
 export const BACKUP_ELEMENTS = {
@@ -16,6 +16,19 @@ export const BACKUP_ELEMENTS = {
 
 const count = z.int().nonnegative();
 
+const range = z.object({ fromSeq: count, toSeq: count });
+
+const receiptSchema = z.object({
+  id: z.guid().nullable(),
+  sentAtMs: z.number().nullable(),
+  details: z
+    .object({ description: z.string(), tags: z.array(z.string()), visibility: z.string() })
+    .nullable(),
+  ranges: z.array(range).nullable(),
+  pointCount: count.nullable(),
+  isEarlierVersion: z.boolean(),
+});
+
 const traceSchema = z.object({
   id: z.guid(),
   name: z.string(),
@@ -23,7 +36,7 @@ const traceSchema = z.object({
   startedAt: z.number(),
   endedAt: z.number(),
   recordedDurationS: z.number(),
-  trim: z.object({ fromSeq: count, toSeq: count }).nullable(),
+  trim: range.extend({ leftOut: z.array(range).optional() }).nullable(),
   description: z.string(),
   tags: z.array(z.string()),
   visibility: z.enum(VISIBILITIES),
@@ -32,18 +45,31 @@ const traceSchema = z.object({
   remoteStatus: z.enum(['processing', 'published', 'gone']).nullable(),
   lastError: z.string().nullable(),
   contentHash: z.string().nullable(),
+  // Version 1 has none of the rest.
+  uploadKey: z.guid().optional(),
+  receipts: z.array(receiptSchema).default([]),
+  unansweredAtMs: z.number().nullish(),
+  lastErrorDetails: z.looseObject({}).nullable().default(null),
+  editedAtMs: z.number().nullable().default(null),
 });
+
+const areInOrderBelow = (pointCount, ranges) =>
+  ranges.every(
+    ({ fromSeq, toSeq }, index) =>
+      fromSeq <= toSeq && toSeq < (ranges[index + 1]?.fromSeq ?? pointCount),
+  );
 
 const traceRecordSchema = z
   .object({
-    version: z.literal(FORMAT_VERSION),
+    version: z.int().min(1).max(FORMAT_VERSION),
     ownerId: count,
     pointCount: count,
     trace: traceSchema,
   })
-  .refine(
-    ({ pointCount, trace: { trim } }) =>
-      trim === null || (trim.fromSeq <= trim.toSeq && trim.toSeq < pointCount),
+  .refine(({ pointCount, trace: { trim, receipts } }) =>
+    [trim && [trim], trim?.leftOut, ...receipts.map(({ ranges }) => ranges)].every((ranges) =>
+      areInOrderBelow(pointCount, ranges ?? []),
+    ),
   );
 
 const markerRecordSchema = z.object({

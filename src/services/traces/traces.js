@@ -1,4 +1,5 @@
 import { AppError } from '../../rules/app-error.js';
+import { EDITED_FIELDS } from '../../rules/restored-trace.js';
 import { topicsOfTrace } from '../../rules/topics.js';
 import { intersectRanges, mergeRanges } from '../../rules/track/range-sets.js';
 import { MIN_TRACE_POINTS, totalLength, wholeRange } from '../../rules/track/ranges.js';
@@ -75,12 +76,15 @@ export const createTraces = ({ ownerId, storage, preferences, randomUUID }) => {
     beginImport,
     readPages: storage.readPages,
     findByContentHash: (hash) => read(selectTraceByContent, ownerId, hash),
-    update: (id, changes) => change(updateTrace, own(id), changes),
+    update: (id, changes) => {
+      const editedAtMs = EDITED_FIELDS.some((field) => field in changes) ? Date.now() : undefined;
+      return change(updateTrace, own(id), { editedAtMs, ...changes });
+    },
     claimForUpload: (id) => change(markUploading, own(id)),
     /** Keeps just `ranges`, or everything if that is null. */
     setTrim: (id, ranges) =>
       change(async (sql, reference) => {
-        const trace = await selectTrace(sql, reference);
+        const trace = await updateTrace(sql, reference, { editedAtMs: Date.now() });
         return (
           trace &&
           refreshOverview(sql, {
