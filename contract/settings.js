@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ownPresetsSchema } from './own-presets.js';
 import { VISIBILITIES } from './trace-details.js';
 
 export const UNITS = ['metric', 'imperial'];
@@ -40,6 +41,7 @@ export const FIRST_SETTINGS = {
  */
 const SETTINGS = {
   ...FIRST_SETTINGS,
+  ownPresets: setting(ownPresetsSchema, []),
   showOwnTraces: setting(z.boolean(), true),
 };
 

@@ -29,6 +29,8 @@ export const chromiumOptions = () => ({
     // Nothing that is scripted may depend on the internet, or reach it.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     '--no-proxy-server',
+    // A test picture for a camera, and beeps for a microphone.
+    '--use-fake-device-for-media-stream',
     `--disable-features=${UNWANTED_FEATURES.join()}`,
   ],
 });

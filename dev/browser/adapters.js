@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAuthorize } from '../../src/device/authorize.js';
 import { openDatabase } from '../../src/device/database.js';
+import { attachmentFiles } from './attachment-files.js';
+import { camera } from './camera.js';
 import { createFiles } from './files.js';
+import { microphone } from './microphone.js';
 import { PATHS } from './paths.js';
+import { speaker } from './speaker.js';
 
 const secretKey = (key) => `treadline.secret.${key}`;
 
@@ -21,6 +25,10 @@ export const createBrowserAdapters = (simulator) => ({
   keyValue: AsyncStorage,
   authorize: createAuthorize({ redirectUri: window.location.origin + PATHS.authRedirect }),
   secrets,
+  attachmentFiles,
+  camera,
+  microphone,
+  speaker,
   files: createFiles({ simulatorState: simulator.state }),
   randomUUID: () => crypto.randomUUID(),
   deviceLanguages: () => [...navigator.languages],

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createServices } from '../../src/services/create-services.js';
 import { createDiskReserve } from './disk-reserve.js';
+import { createAttachmentFiles } from './attachment-files.js';
 import { createFiles } from './files.js';
 import { createServerlessAccounts } from './serverless-account.js';
 import { createMemoryDatabase } from './sqlite.js';
@@ -38,6 +39,7 @@ const storageAdapters = (phone, life) => {
         getAllAsync: step('getAllAsync'),
       }),
     diskReserve: whileAlive(life, createDiskReserve(phone.database.disk)),
+    attachmentFiles: whileAlive(life, createAttachmentFiles(phone)),
     keyValue: whileAlive(life, {
       getItem: unless('reading', (key) => phone.values.get(key) ?? null),
       setItem: unless('writing', (key, value) => phone.values.set(key, value)),
@@ -114,11 +116,12 @@ export const createNodePhone = async ({
     database: await createMemoryDatabase(),
     /** Called with each SQL text before it runs. It may throw, or kill the app. */
     beforeSql: null,
-    /** What fails: 'reading' or 'writing' key-value storage, or the 'keychain'. */
+    /** What fails: 'reading' or 'writing' key-value storage, 'attachments', or the 'keychain'. */
     broken: new Set(),
     errorReports: [],
     values: new Map(),
     secrets: new Map(),
+    attachments: new Map(),
     temporaryFiles: new Set(),
     sharedFiles: [],
     fileToPick: null,

@@ -93,3 +93,6 @@ export const MARKER_IMAGE_SCALE = 3;
 
 /** Android's resource names take only lower-case letters and digits. */
 export const characterImageName = (character) => `character${character.charCodeAt(0)}`;
+
+/** A preset made in a later version may name an icon that this one lacks. */
+export const knownIcon = (name) => (Object.hasOwn(MARKER_ICONS, name) ? name : 'star');

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 
-// plugins/with-data-out-of-backups.js names this folder too.
+// plugins/with-database-out-of-backups.js names this folder too.
 const FOLDER = 'attachments';
 
 const fileNamed = (name) => new File(Paths.document, FOLDER, name);

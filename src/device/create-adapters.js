@@ -8,7 +8,9 @@ import { Linking } from 'react-native';
 
 import { createAlerts } from './alerts.js';
 import { appState } from './app-state.js';
+import { attachmentFiles } from './attachment-files.js';
 import { createAuthorize } from './authorize.js';
+import { camera } from './camera.js';
 import { clock } from './clock.js';
 import { compass } from './compass.js';
 import { createCrashReports } from './crash-reports.js';
@@ -16,7 +18,9 @@ import { openDatabase } from './database.js';
 import { diskReserve } from './disk-reserve.js';
 import { createFiles } from './files.js';
 import { createLocation } from './location.js';
+import { microphone } from './microphone.js';
 import { secrets } from './secrets.js';
+import { speaker } from './speaker.js';
 
 const KEEP_AWAKE_TAG = 'recording';
 
@@ -40,7 +44,9 @@ export const createAdapters = () => {
     crashReports: createCrashReports(extra),
     alerts: createAlerts(),
     appState,
+    attachmentFiles,
     authorize: createAuthorize({ redirectUri: `${scheme}://auth` }),
+    camera,
     clock,
     compass,
     deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
@@ -51,9 +57,11 @@ export const createAdapters = () => {
     keepAwake,
     keyValue: AsyncStorage,
     location: createLocation(),
+    microphone,
     openDatabase,
     openUrl: (url) => Linking.openURL(url),
     randomUUID,
     secrets,
+    speaker,
   };
 };

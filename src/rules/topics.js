@@ -6,6 +6,7 @@ export const TOPICS = {
   library: ['library'],
   trace: (traceId) => ['trace', traceId],
   markers: (traceId) => ['markers', traceId],
+  recentPresets: ['recentPresets'],
   mapCheck: (traceId) => ['mapCheck', traceId],
   tiles: ['tiles'],
 };

@@ -5,7 +5,9 @@
  *
  * @typedef {object} Adapters
  * @property {{ isForeground, subscribe }} appState `subscribe(listener)` returns its undoing.
+ * @property {{ write, read, remove, uriOf }} attachmentFiles By name. `read` gives bytes or null.
  * @property {Function} authorize Opens OpenStreetMap's login page. Gives `{ type, code, ... }`.
+ * @property {{ requestAccess, Viewfinder }} camera The component's ref has `takeJpeg()`.
  * @property {{ nowMs, uptimeMs, sleep }} clock `uptimeMs` ignores changes to the time of day.
  * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
  * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
@@ -15,9 +17,11 @@
  * @property {{ set }} keepAwake
  * @property {{ getItem, setItem, removeItem }} keyValue AsyncStorage.
  * @property {{ getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings }} location
+ * @property {{ requestAccess, Listener }} microphone The component listens while it is mounted.
  * @property {Function} openDatabase Gives an expo-sqlite connection.
  * @property {{ hold: Function, release: Function }} diskReserve Room for deleting on a full disk.
  * @property {(url: string) => Promise} openUrl
  * @property {() => string} randomUUID
  * @property {{ get, set, remove }} secrets The keychain.
+ * @property {{ play }} speaker `play(uri, onEnd)` gives the function that stops it.
  */

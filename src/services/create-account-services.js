@@ -5,6 +5,7 @@ import { createReplicaStorage } from './account/replica-storage.js';
 import { createSync } from './account/sync.js';
 import { createZoneDraft } from './account/zone-draft.js';
 import { createBackup } from './files/backup.js';
+import { createEditorExport } from './files/editor-export.js';
 import { createExporter } from './files/exporter.js';
 import { createImporter } from './files/importer.js';
 import { createJourneyCopies } from './files/journey-copies.js';
@@ -27,6 +28,7 @@ import { createMarkers } from './traces/markers.js';
 import { createPublishing } from './traces/publishing.js';
 import { createReview } from './traces/review.js';
 import { createShownZones } from './traces/shown-zones.js';
+import { createSpot } from './traces/spot.js';
 import { createTraces } from './traces/traces.js';
 import { createZoneCleanup } from './traces/zone-cleanup.js';
 import { createOnlineTraces } from './upload/online-traces.js';
@@ -40,7 +42,18 @@ import { createUploader } from './upload/uploader.js';
  */
 export const createAccountServices = (
   ownerId,
-  { config, adapters, reportError, language, position, auth, storage, phoneFiles, transport },
+  {
+    config,
+    adapters,
+    reportError,
+    language,
+    position,
+    auth,
+    storage,
+    attachments,
+    phoneFiles,
+    transport,
+  },
 ) => {
   const { appState, clock, compass, fetch, haptics, keepAwake, keyValue, location, randomUUID } =
     adapters;
@@ -56,7 +69,14 @@ export const createAccountServices = (
   const preferences = createPreferences({ replica, keyValue, randomUUID, onEdit, reportError });
 
   const traces = createTraces({ ownerId, storage, preferences, randomUUID });
-  const markers = createMarkers({ ownerId, storage });
+  const markers = createMarkers({
+    ownerId,
+    storage,
+    attachments,
+    preferences,
+    haptics,
+    randomUUID,
+  });
   const review = createReview({ storage, startPacing });
   const publishing = createPublishing({ storage, preferences, review });
 
@@ -80,6 +100,7 @@ export const createAccountServices = (
     }),
     insertMarkerHere: createMarkerInserter({ storage, preferences, haptics, randomUUID }),
   });
+  const spot = createSpot({ position, preferences, recorder, markers, clock, signal });
   const zoneCleanup = createZoneCleanup({ ownerId, storage, recorder });
   const lateZones = createLateZones({ replica, zoneCleanup, reportError });
   const zoneDraft = createZoneDraft({ ownerId, keyValue });
@@ -98,6 +119,13 @@ export const createAccountServices = (
   const journeyCopies = createJourneyCopies({ ownerId, storage, randomUUID, reportError });
   const importJourneys = createJourneyImport({ preferences, traces, journeyCopies, clock });
   const restore = createRestore({ ownerId, language, preferences, traces });
+  const editorExport = createEditorExport({
+    markers,
+    attachments,
+    phoneFiles,
+    traceToGpx,
+    startPacing,
+  });
   const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing });
   const backup = createBackup({ traces, markers, phoneFiles, traceToGpx, startPacing });
 
@@ -148,10 +176,12 @@ export const createAccountServices = (
       review,
       publishing,
       recorder,
+      spot,
       zoneCleanup,
       lateZones,
       zoneDraft,
       exporter,
+      editorExport,
       importer,
       backup,
       uploader,

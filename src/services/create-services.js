@@ -7,6 +7,7 @@ import { createPhoneFiles } from './files/phone-files.js';
 import { createLanguage } from './language.js';
 import { once } from './once.js';
 import { createPosition } from './recorder/position.js';
+import { createAttachments } from './storage/attachments.js';
 import { createTraceStorage } from './storage/trace-storage.js';
 import { failInterruptedUploads } from './upload/interrupted-uploads.js';
 
@@ -22,10 +23,12 @@ import { failInterruptedUploads } from './upload/interrupted-uploads.js';
 export const createServices = ({ config, adapters }) => {
   const { appState, authorize, clock, crashReports, deviceLanguages, fetch, files } = adapters;
   const { diskReserve, keyValue, location, openDatabase, secrets } = adapters;
+  const { attachmentFiles, randomUUID } = adapters;
   let account = null;
 
   const reportError = createErrorReporter({ crashReports });
   const storage = createTraceStorage({ openDatabase, diskReserve, reportError });
+  const attachments = createAttachments({ storage, attachmentFiles, randomUUID, reportError });
   const phoneFiles = createPhoneFiles({ files });
   const language = createLanguage({ keyValue, deviceLanguages });
   const position = createPosition({ location, appState, clock });
@@ -46,7 +49,7 @@ export const createServices = ({ config, adapters }) => {
   auth.state.subscribe(({ ownerId }, previous) => {
     if (ownerId === previous.ownerId) return;
     account?.close();
-    const shared = { ...processServices, storage, phoneFiles, transport };
+    const shared = { ...processServices, storage, attachments, phoneFiles, transport };
     account = ownerId === null ? null : createAccountServices(ownerId, shared);
     scope.setState({ ...processServices, ownerId, ...account?.services }, true);
   });
@@ -58,6 +61,7 @@ export const createServices = ({ config, adapters }) => {
     once(language.start),
     once(storage.sweepUp),
     once(() => failInterruptedUploads({ storage, clock })),
+    once(attachments.deleteLoose),
     once(phoneFiles.clearLeftovers),
     once(position.start),
   ];

@@ -20,7 +20,7 @@ const MARKERS = [
 const HEAD = `<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Treadline" xmlns="http://www.topografix.com/GPX/1/1">
 `;
-const WAYPOINTS = `<wpt lat="48.0100000" lon="11.0000000"><time>2026-06-01T09:01:00Z</time><name>Gate</name><desc>Locked &amp; rusty</desc><type>gate</type></wpt>
+const WAYPOINTS = `<wpt lat="48.0100000" lon="11.0000000"><time>2026-06-01T09:01:00Z</time><name>Gate</name><cmt>barrier=gate</cmt><desc>Locked &amp; rusty</desc><type>gate</type></wpt>
 <wpt lat="48.0500000" lon="11.0000000"><time>2026-06-01T09:05:00Z</time><name>Muddy</name></wpt>
 `;
 const CUT_TRACK = `<trk><name>Hill &amp; dale</name>

@@ -52,5 +52,5 @@ test('more entries than a restore would take are refused', async () => {
   const zip = createZipWriter(() => {}, noPause);
   const empty = new Uint8Array(0);
   for (let count = 0; count < MAX_ARCHIVE_ENTRIES; count += 1) await zip.addFile('a', empty);
-  await assert.rejects(zip.addFile('a', empty), { code: 'files.export.tooManyFiles' });
+  await assert.rejects(zip.addFile('a', empty), { code: 'markers.errors.tooManyFiles' });
 });

@@ -6,6 +6,7 @@ export { default as mapCheck } from './map-check.js';
 export { default as markers } from './markers.js';
 export { default as nearby } from './nearby.js';
 export { default as network } from './network.js';
+export { default as presets } from './presets.js';
 export { default as recorder } from './recorder.js';
 export { default as settings } from './settings.js';
 export { default as storage } from './storage.js';

@@ -1,5 +1,5 @@
 import { createTimeWriter } from './time.js';
-import { textElement } from './xml-text.js';
+import { attributeText, textElement } from './xml-text.js';
 
 export const GPX_CREATOR = 'Treadline';
 export const GPX_MIME_TYPE = 'application/gpx+xml';
@@ -14,6 +14,9 @@ const place = ({ lat, lon, ele }) =>
   (ele !== null && ele < LARGEST_DECIMAL && ele > -LARGEST_DECIMAL
     ? `<ele>${ele.toFixed(2)}</ele>`
     : '');
+
+const linkElement = ({ href, type }) =>
+  `<link href="${attributeText(href)}">${textElement('type', type)}</link>`;
 
 /**
  * Writes one GPX 1.1 track, a piece at a time: `begin`, `points` for each page, then `end`. Each
@@ -31,7 +34,9 @@ export const createGpxWriter = (extension = null) => {
     `<wpt ${place(waypoint)}` +
     (waypoint.timeMs === null ? '' : `<time>${writeTime(waypoint.timeMs)}</time>`) +
     textElement('name', waypoint.name) +
+    textElement('cmt', waypoint.comment) +
     textElement('desc', waypoint.description) +
+    (waypoint.link ? linkElement(waypoint.link) : '') +
     textElement('type', waypoint.type) +
     `${extension?.waypoint(waypoint) ?? ''}</wpt>\n`;
 
@@ -63,5 +68,7 @@ export const createGpxWriter = (extension = null) => {
     return text;
   };
 
-  return { begin, points, endSegment, end: () => `${endSegment()}</trk>\n</gpx>\n` };
+  const nextTrack = (name) => `${endSegment()}</trk>\n<trk>${textElement('name', name)}\n`;
+
+  return { begin, points, endSegment, nextTrack, end: () => `${endSegment()}</trk>\n</gpx>\n` };
 };

@@ -8,6 +8,9 @@ export const ATTACHMENT_KINDS = {
 
 export const MAX_VOICE_NOTE_S = 300;
 
+/** For progress bars: packing a photo takes about as long as packing this many points. */
+export const POINTS_PER_ATTACHMENT = 1000;
+
 export const isFileOfKind = (kind, bytes) =>
   ATTACHMENT_KINDS[kind].signature.test(strFromU8(bytes.subarray(0, 12), true));
 

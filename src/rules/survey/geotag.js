@@ -5,9 +5,17 @@ import piexif from 'piexifjs';
 const { ExifIFD, GPSIFD, ImageIFD } = piexif;
 
 // piexifjs works on text with one character for each byte, which is slow to make. So it is given
-// only the start of the file, where a camera puts what describes the picture.
-const HEAD_BYTES = 256 * 1024;
+// only the segments that describe the picture, up to the mark at which the picture itself starts.
+const START_OF_SCAN = 0xda;
 const toByteText = (bytes) => strFromU8(bytes, true);
+
+const headOf = (jpeg) => {
+  let at = 2;
+  while (at + 3 < jpeg.length && jpeg[at + 1] !== START_OF_SCAN) {
+    at += 2 + jpeg[at + 2] * 256 + jpeg[at + 3];
+  }
+  return toByteText(jpeg.subarray(0, at + 2));
+};
 
 /** A ten-thousandth of a second of arc is 3 mm. */
 const PARTS_PER_SECOND = 10_000;
@@ -46,7 +54,7 @@ const universalTimeTags = (timeMs) => {
 /** A JPEG with a marker's place, time and note in its EXIF. Of the old EXIF it keeps the rotation. */
 export const geotagJpeg = (jpeg, marker) => {
   const { timeMs, note } = marker;
-  const head = toByteText(jpeg.subarray(0, HEAD_BYTES));
+  const head = headOf(jpeg);
   const exif = piexif.dump({
     '0th': {
       [ImageIFD.Orientation]: piexif.load(head)['0th'][ImageIFD.Orientation] ?? 1,
@@ -60,7 +68,7 @@ export const geotagJpeg = (jpeg, marker) => {
     GPS: { ...placeTags(marker), ...(timeMs !== null && universalTimeTags(timeMs)) },
   });
   const newHead = strToU8(piexif.insert(exif, head), true);
-  const rest = jpeg.subarray(HEAD_BYTES);
+  const rest = jpeg.subarray(head.length);
   const tagged = new Uint8Array(newHead.length + rest.length);
   tagged.set(newHead);
   tagged.set(rest, newHead.length);

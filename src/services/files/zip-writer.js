@@ -92,7 +92,7 @@ export const createZipWriter = (append, pause) => {
     const entry = { name, method, crc, sizeBytes, packedBytes: sizeBytes, offsetBytes, writtenAt };
     // A backup with more could not be restored.
     if (entries.push(entry) > MAX_ARCHIVE_ENTRIES) {
-      throw new AppError('files.export.tooManyFiles', { limit: MAX_ARCHIVE_ENTRIES });
+      throw new AppError('markers.errors.tooManyFiles', { limit: MAX_ARCHIVE_ENTRIES });
     }
     await writeFields([u32(SIGNATURES.localHeader), entryFields(entry), u16(0), [...name]]);
     return entry;

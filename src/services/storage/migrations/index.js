@@ -3,6 +3,7 @@ import activeTracePerOwner from './02-active-trace-per-owner.js';
 import uploadReceipts from './03-upload-receipts.js';
 import lastNearbyArea from './04-last-nearby-area.js';
 import packedPoints from './05-packed-points.js';
+import surveyMarkers from './06-survey-markers.js';
 
 /** Step N takes the schema to version N. A released step never changes. */
 export const MIGRATIONS = [
@@ -11,4 +12,5 @@ export const MIGRATIONS = [
   uploadReceipts,
   lastNearbyArea,
   packedPoints,
+  surveyMarkers,
 ];
