@@ -11,6 +11,9 @@ import { selectMapCheck, updateMapCheck } from '../storage/map-check-table.js';
 
 const EDITOR_ZOOM = 18;
 
+const isNarrowed = (trace, narrowing) =>
+  JSON.stringify(narrowing?.after) === JSON.stringify(keptRanges(trace));
+
 /** Compares the part of a trace that would be published with OpenStreetMap's ways. */
 export const createMapCheck = ({
   config,
@@ -114,6 +117,7 @@ export const createMapCheck = ({
     readUnmappedRanges,
     /** What is known of the part that would be published now, or null if nothing is. */
     read: async (trace) => {
+      if ((await readStored(trace)).passes.length === 0) return null;
       const { narrowing, findings } = await readFindings(trace);
       return (
         findings && {
@@ -121,18 +125,25 @@ export const createMapCheck = ({
           stretches: findings.stretches,
           unchecked:
             findings.unchecked.length > 0 ? await measure(trace, findings.unchecked) : null,
-          isNarrowed: JSON.stringify(narrowing?.after) === JSON.stringify(keptRanges(trace)),
+          isNarrowed: isNarrowed(trace, narrowing),
         }
       );
     },
     /** Trims the trace to its stretches, and remembers the trim that it had. */
     narrow: async (trace) => {
-      const narrowed = await traces.setTrim(trace.id, await readUnmappedRanges(trace));
-      const narrowing = { before: keptRanges(trace), after: keptRanges(narrowed) };
-      await store(trace, () => ({ narrowing }));
+      const after = mergeRanges(await readUnmappedRanges(trace));
+      await store(trace, ({ narrowing }) => ({
+        narrowing: {
+          before: isNarrowed(trace, narrowing) ? narrowing.before : keptRanges(trace),
+          after,
+        },
+      }));
+      await traces.setTrim(trace.id, after);
     },
     undoNarrowing: async (trace) => {
-      await traces.setTrim(trace.id, (await readStored(trace)).narrowing.before);
+      const { narrowing } = await readStored(trace);
+      if (!isNarrowed(trace, narrowing)) return;
+      await traces.setTrim(trace.id, narrowing.before);
       await store(trace, () => ({ narrowing: null }));
     },
     editorUrl: ({ middle: { lat, lon } }) =>

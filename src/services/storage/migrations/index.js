@@ -4,6 +4,7 @@ import uploadReceipts from './03-upload-receipts.js';
 import lastNearbyArea from './04-last-nearby-area.js';
 import packedPoints from './05-packed-points.js';
 import surveyMarkers from './06-survey-markers.js';
+import mapChecksAndTiles from './07-map-checks-and-tiles.js';
 
 /** Step N takes the schema to version N. A released step never changes. */
 export const MIGRATIONS = [
@@ -13,4 +14,5 @@ export const MIGRATIONS = [
   lastNearbyArea,
   packedPoints,
   surveyMarkers,
+  mapChecksAndTiles,
 ];
