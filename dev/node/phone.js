@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { createServices } from '../../src/services/create-services.js';
 import { createDiskReserve } from './disk-reserve.js';
 import { createAttachmentFiles } from './attachment-files.js';
+import { createAlertSystem } from '../simulator/alerts.js';
+import { createTimers } from '../simulator/timers.js';
 import { createFiles } from './files.js';
 import { createServerlessAccounts } from './serverless-account.js';
 import { createMemoryDatabase } from './sqlite.js';
@@ -59,14 +61,23 @@ const systemAdapters = (phone, life) => {
     clock: {
       nowMs: () => phone.nowMs,
       uptimeMs: () => phone.uptimeMs,
+      ticksInBackground: phone.ticksInBackground,
       sleep: async () => phone.onSleep?.(),
+      every: life.timers.every,
+      nextTurn: () => new Promise(setImmediate),
     },
     location: whileAlive(life, {
       getAccess: () => ({ ...phone.access }),
-      requestAccess: () => ({
-        ...Object.assign(phone.access, { permission: phone.permissionAnswer }),
-      }),
-      startUpdates: (notification) => set({ notification }),
+      requestAccess: (wanted) => {
+        const { access, permissionAnswer: answer } = phone;
+        const isAsked = access.permission === 'undetermined' || wanted === 'always';
+        if (isAsked) access.permission = answer === 'always' ? wanted : answer;
+        return { ...access };
+      },
+      startUpdates: (notification) => {
+        if (!phone.isForeground) throw new Error('Cannot start from the background');
+        set({ notification });
+      },
       stopUpdates: () => set({ notification: null }),
       watchPosition: (onFix) => {
         set({ onWatchedFix: onFix });
@@ -101,6 +112,13 @@ export const createNodePhone = async ({
   ...condition
 } = {}) => {
   let life = { isOver: true, foregroundListeners: new Set() };
+  const nowMs = () => phone.nowMs;
+  const alerts = createAlertSystem({
+    nowMs,
+    onShown: (alert) => phone.soundedAlerts.push(alert),
+    onTray: (alertsOnShow) => Object.assign(phone, { alertsOnShow }),
+  });
+  const areFrozen = () => life.isOver || !(phone.isForeground || phone.ticksInBackground);
   const phone = {
     login: 'alice',
     languages: ['en-GB'],
@@ -110,6 +128,11 @@ export const createNodePhone = async ({
     isOffline: false,
     access: { permission: 'always', isPrecise: true, isEnabled: true },
     permissionAnswer: 'always',
+    /** These two are as on Android. iOS is the other way round. */
+    ticksInBackground: false,
+    wakesKilledApp: true,
+    soundedAlerts: [],
+    alertsOnShow: [],
     /** The recording notification's texts while the location task runs. */
     notification: null,
     tickCount: 0,
@@ -135,9 +158,22 @@ export const createNodePhone = async ({
     get services() {
       return phone.runtime.scope.getState();
     },
+    isAlive: () => !life.isOver,
+    /** Moves the clock alone. */
     passTime: (elapsedMs) => {
       phone.nowMs += elapsedMs;
       phone.uptimeMs += elapsedMs;
+    },
+    /** Moves the clock, and lets the timers and alerts fire that have come due. */
+    wait: async (elapsedMs) => {
+      phone.passTime(elapsedMs);
+      await life.timers.runDue();
+      alerts.showDue();
+    },
+    /** As the location task does, whether or not the app still runs. */
+    deliverFixes: async (fixes) => {
+      if (life.isOver && phone.wakesKilledApp) await phone.launch();
+      if (!life.isOver) await phone.runtime.receiveFixes(fixes);
     },
     setForeground: (isForeground) => {
       phone.isForeground = isForeground;
@@ -152,7 +188,8 @@ export const createNodePhone = async ({
     /** Kills any running app and builds its services afresh, not yet started. */
     launch: async () => {
       await phone.kill();
-      life = { isOver: false, foregroundListeners: new Set() };
+      const timers = createTimers({ nowMs: () => phone.uptimeMs, areFrozen });
+      life = { isOver: false, foregroundListeners: new Set(), timers };
       const network = whileAlive(life, {
         fetch: (...request) =>
           phone.isOffline ? Promise.reject(new TypeError('fetch failed')) : phone.fetch(...request),
@@ -168,6 +205,7 @@ export const createNodePhone = async ({
           ...storageAdapters(phone, life),
           ...systemAdapters(phone, life),
           ...network,
+          alerts: whileAlive(life, alerts.adapter),
           files: createFiles(phone, network.fetch),
         },
       });

@@ -4,11 +4,13 @@
  * clock's readings.
  *
  * @typedef {object} Adapters
+ * @property {{ prepare, schedule, withdraw, isWaiting }} alerts Local notifications, by id.
  * @property {{ isForeground, subscribe }} appState `subscribe(listener)` returns its undoing.
  * @property {{ write, read, remove, uriOf }} attachmentFiles By name. `read` gives bytes or null.
  * @property {Function} authorize Opens OpenStreetMap's login page. Gives `{ type, code, ... }`.
  * @property {{ requestAccess, Viewfinder }} camera The component's ref has `takeJpeg()`.
- * @property {{ nowMs, uptimeMs, sleep }} clock `uptimeMs` ignores changes to the time of day.
+ * @property {{ nowMs, uptimeMs, sleep, every, nextTurn, ticksInBackground }} clock `uptimeMs`
+ *   ignores changes to the time of day.
  * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
  * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
  * @property {typeof fetch} fetch
@@ -16,7 +18,8 @@
  * @property {{ tick }} haptics
  * @property {{ set }} keepAwake
  * @property {{ getItem, setItem, removeItem }} keyValue AsyncStorage.
- * @property {{ getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings }} location
+ * @property {{ getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings,
+ *   hasBatterySettings }} location
  * @property {{ requestAccess, Listener }} microphone The component listens while it is mounted.
  * @property {Function} openDatabase Gives an expo-sqlite connection.
  * @property {{ hold: Function, release: Function }} diskReserve Room for deleting on a full disk.

@@ -31,7 +31,7 @@ export const createServices = ({ config, adapters }) => {
   const attachments = createAttachments({ storage, attachmentFiles, randomUUID, reportError });
   const phoneFiles = createPhoneFiles({ files });
   const language = createLanguage({ keyValue, deviceLanguages });
-  const position = createPosition({ location, appState, clock });
+  const position = createPosition({ location, appState, clock, keyValue });
   const transport = createTransport({ config, fetch, files });
   const auth = createAuth({
     config,
