@@ -8,7 +8,8 @@ import { visitStretches } from './visit-stretches.js';
 const STRAY_REACH_M = 3000;
 /** An hour of strays in time mode. A longer piece is not even read. */
 const MAX_STRAY_POINTS = 3600;
-const POINTS_PER_READ = 64;
+const PAGE_LENGTH = 128;
+const KEPT_PAGES = 3;
 const POINTS_BESIDE = 64;
 
 /** The pieces of a range that start within a reach. A piece lies in one segment. */
@@ -36,13 +37,38 @@ const findPieces = async (storage, trace, range, reaches) => {
   return pieces;
 };
 
-const showsTravel = async (storage, trace, { segment, fromSeq, toSeq }, besideCount) => {
+/** Gives a function that yields a range in pages. Small pieces share a page, so a few are kept. */
+const createPager = (storage, trace) => {
+  const whole = wholeRange(trace);
+  const kept = [];
+
+  const readPage = async (index) => {
+    const fromSeq = index * PAGE_LENGTH;
+    const slot = index % KEPT_PAGES;
+    if (kept[slot]?.[0].seq !== fromSeq) {
+      const page = { fromSeq, toSeq: Math.min(whole.toSeq, fromSeq + PAGE_LENGTH - 1) };
+      kept[slot] = await storage.read((sql) => selectPoints(sql, trace.trackKey, page));
+    }
+    return kept[slot];
+  };
+
+  return async function* (fromSeq, toSeq) {
+    const lastIndex = Math.min(whole.toSeq, toSeq) / PAGE_LENGTH;
+    for (
+      let index = Math.floor(Math.max(0, fromSeq) / PAGE_LENGTH);
+      index <= lastIndex;
+      index += 1
+    ) {
+      yield (await readPage(index)).filter(({ seq }) => seq >= fromSeq && seq <= toSeq);
+    }
+  };
+};
+
+const showsTravel = async (pagesOf, { segment, fromSeq, toSeq }, besideCount) => {
   const follow = createTrail();
-  const lastSeq = Math.min(wholeRange(trace).toSeq, toSeq + besideCount);
   let endMs = null;
-  for (let seq = Math.max(0, fromSeq - besideCount); seq <= lastSeq; seq += POINTS_PER_READ) {
-    const page = { fromSeq: seq, toSeq: Math.min(lastSeq, seq + POINTS_PER_READ - 1) };
-    for (const point of await storage.read((sql) => selectPoints(sql, trace.trackKey, page))) {
+  for await (const points of pagesOf(fromSeq - besideCount, toSeq + besideCount)) {
+    for (const point of points) {
       if (point.segment !== segment) continue;
       if (point.seq <= toSeq) endMs = point.timeMs;
       const travel = follow(point);
@@ -53,10 +79,10 @@ const showsTravel = async (storage, trace, { segment, fromSeq, toSeq }, besideCo
 };
 
 /** A short piece may be the end of a longer walk, so the points beside it get a say too. */
-const isStray = async (storage, trace, piece) =>
+const isStray = async (pagesOf, piece) =>
   rangeLength(piece) <= MAX_STRAY_POINTS &&
-  !(await showsTravel(storage, trace, piece, 0)) &&
-  !(await showsTravel(storage, trace, piece, POINTS_BESIDE));
+  !(await showsTravel(pagesOf, piece, 0)) &&
+  !(await showsTravel(pagesOf, piece, POINTS_BESIDE));
 
 /**
  * Finds the stray fixes that lie around a hidden place: pieces of `ranges`, near a circle, that
@@ -69,10 +95,11 @@ export const findStrays = async (storage, trace, ranges, circles) => {
     radiusM: circle.radiusM + STRAY_REACH_M,
     circle,
   }));
+  const pagesOf = createPager(storage, trace);
   const strays = [];
   for (const range of ranges) {
     for (const { reach, ...piece } of await findPieces(storage, trace, range, reaches)) {
-      if (!(await isStray(storage, trace, piece))) continue;
+      if (!(await isStray(pagesOf, piece))) continue;
       strays.push({ fromSeq: piece.fromSeq, toSeq: piece.toSeq, circle: reach.circle });
     }
   }
