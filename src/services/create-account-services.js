@@ -78,7 +78,7 @@ export const createAccountServices = (
     randomUUID,
   });
   const review = createReview({ storage, startPacing });
-  const publishing = createPublishing({ storage, preferences, review });
+  const publishing = createPublishing({ storage, preferences });
 
   const recorder = createRecorder({
     ownerId,
@@ -108,8 +108,10 @@ export const createAccountServices = (
   const traceToGpx = createTraceToGpx({ traces, language });
   const noteShownZones = createShownZones({ storage, preferences });
   const exporter = createExporter({
+    language,
     sync,
     traces,
+    review,
     noteShownZones,
     publishing,
     phoneFiles,

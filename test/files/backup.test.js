@@ -185,7 +185,7 @@ test('points under a newer zone are restored, and still cut from what is publish
 
   const { traces } = await importContent(newPhone.services, await backUp(oldPhone));
   assert.deepEqual(await everythingOn(newPhone), await everythingOn(oldPhone));
-  const { ranges, markers } = await newPhone.services.publishing.plan(traces[0]);
+  const { ranges, markers } = await newPhone.services.publishing.planShare(traces[0]);
   assert.ok(ranges[0].fromSeq >= 17);
   assert.deepEqual(markers, []);
 });

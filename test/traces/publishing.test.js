@@ -20,7 +20,7 @@ const planWith = async (points, zones, fields) => {
   const { services } = await createTestApp();
   const trace = await storeTrace(services, points, fields);
   for (const zone of zones) await services.preferences.saveZone(zone);
-  return services.publishing.plan(trace);
+  return services.publishing.planShare(trace);
 };
 
 test('with no zones all is published, a segment of one point too', async () => {

@@ -69,7 +69,7 @@ export const summarize = (points) => {
   return summary;
 };
 
-/** The summary of two stretches that follow each other. `earlier` may be null. */
+/** The summary of two stretches in order, joined unless points lie between. `earlier` may be null. */
 export const mergeSummaries = (earlier, later) => {
   if (earlier === null) return later;
   const merged = {
@@ -80,7 +80,7 @@ export const mergeSummaries = (earlier, later) => {
     topSpeedMps: Math.max(earlier.topSpeedMps, later.topSpeedMps),
   };
   for (const name of PLAIN_SUMS) merged[name] = earlier[name] + later[name];
-  if (earlier.last.segment === later.first.segment) {
+  if (earlier.last.seq + 1 === later.first.seq && earlier.last.segment === later.first.segment) {
     merged.segmentCount -= 1;
     addLeg(merged, earlier.last, later.first);
   }

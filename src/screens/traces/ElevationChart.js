@@ -1,15 +1,14 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
-import { useRead } from '../../components/use-read.js';
 import { space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { elevationExtent, samplesWithin } from '../../rules/track/drawing.js';
-import { keptRange } from '../../rules/track/ranges.js';
+import { keptRanges } from '../../rules/track/ranges.js';
 import ElevationPlot from './ElevationPlot.js';
+import { usePacedRead } from './use-paced-read.js';
 
 const SCREEN_READER_STEPS = 20;
 const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -20,15 +19,16 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
   const { t } = useTranslation();
   const { review } = useServices();
   const format = useFormat();
-  const { data: profile, error } = useRead(
-    ['profile', trace.trackKey, trace.storedPointCount],
-    () => review.readProfile(trace),
+  const { data, error } = usePacedRead(
+    ['profile', trace.trackKey, trace.storedPointCount, trace.trim],
+    async () => {
+      const samples = await review.readProfile(trace);
+      const runs = keptRanges(trace).map((range) => samplesWithin(samples, range));
+      return { profile: samples, keptRuns: runs.filter((run) => run.length > 0) };
+    },
   );
-  const { fromSeq, toSeq } = keptRange(trace);
-  const kept = useMemo(
-    () => samplesWithin(profile ?? [], { fromSeq, toSeq }),
-    [profile, fromSeq, toSeq],
-  );
+  const { profile, keptRuns = [] } = data ?? {};
+  const kept = keptRuns.flat();
 
   if (error) return <AppText variant="secondary">{describeError(t, error)}</AppText>;
   if (profile?.length === 0) return <AppText variant="secondary">{t('traces.chart.none')}</AppText>;
@@ -37,7 +37,7 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
       <View style={styles.chart}>
         <AppText variant="secondary">{t('traces.chart.title')}</AppText>
         <View style={{ height }}>
-          {profile && <ElevationPlot profile={profile} kept={kept} height={height} />}
+          {profile && <ElevationPlot profile={profile} keptRuns={keptRuns} height={height} />}
         </View>
       </View>
     );
@@ -90,7 +90,7 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
       </AppText>
       <ElevationPlot
         profile={profile}
-        kept={kept}
+        keptRuns={keptRuns}
         picked={picked}
         height={height}
         onPick={onPick}

@@ -10,8 +10,8 @@ const DOT_RADIUS = 5;
 const MARGIN = DOT_RADIUS + 2;
 const ROUND_LINE = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' };
 
-/** The whole `profile` as a faint line, with its `kept` samples filled in. A drag picks one. */
-const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
+/** The whole `profile` as a faint line, with its `keptRuns` of samples filled in. A drag picks one. */
+const ElevationPlot = ({ profile, keptRuns, picked, height, onPick }) => {
   const colors = useColors();
   const [width, setWidth] = useState(0);
 
@@ -28,11 +28,11 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
           strokeWidth={1.5}
           {...ROUND_LINE}
         />
-        {kept.length > 0 && (
+        {keptRuns.length > 0 && (
           <>
-            <Path d={layout.areaPath(kept)} fill={colors.selectedFill} />
+            <Path d={keptRuns.map(layout.areaPath).join('')} fill={colors.selectedFill} />
             <Path
-              d={layout.linePath(kept)}
+              d={keptRuns.map(layout.linePath).join('')}
               stroke={colors.accent}
               strokeWidth={2}
               {...ROUND_LINE}
@@ -41,7 +41,7 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
         )}
       </>
     ),
-    [layout, profile, kept, colors],
+    [layout, profile, keptRuns, colors],
   );
   const [x, y] = picked ? layout.placeOf(picked) : [];
 
@@ -51,7 +51,7 @@ const ElevationPlot = ({ profile, kept, picked, height, onPick }) => {
       style={[styles.plot, { height }]}
     >
       {width > 0 && (
-        <Scrubber onScrub={(atX) => onPick?.(layout.nearestTo(atX, kept))}>
+        <Scrubber onScrub={(atX) => onPick?.(layout.nearestTo(atX, keptRuns.flat()))}>
           <Svg aria-hidden width={width} height={height}>
             {terrain}
             {picked && (

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import IconButton from '../../components/IconButton.js';
 import BaseMap from '../../components/map/BaseMap.js';
 import { markerAt } from '../../components/map/marker-at.js';
@@ -15,7 +16,7 @@ import { useTraceLine } from '../../components/map/use-trace-line.js';
 import { sizes, space } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import { subtractRanges } from '../../rules/track/range-sets.js';
-import { gapsBetween, keptRange, wholeRange } from '../../rules/track/ranges.js';
+import { gapsBetween, keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { framedBounds } from '../../rules/track/drawing.js';
 
 const NO_MARKERS = [];
@@ -56,7 +57,7 @@ const TraceMap = ({
   const [hasMoved, setHasMoved] = useState(false);
 
   const { trace, plan, ends } = cut ?? {};
-  const trimmedRanges = trace && gapsBetween([keptRange(trace)], wholeRange(trace));
+  const trimmedRanges = trace && gapsBetween(keptRanges(trace), wholeRange(trace));
   const unsentRanges = sent ? subtractRanges(plan.ranges, sent) : [];
   const overlays = [
     useMemo(() => zonesOverlay(zones), [zones]),
@@ -78,6 +79,13 @@ const TraceMap = ({
     setCamera(cameraOn(bounds, REFRAME_MS));
     setHasMoved(false);
   };
+
+  // A trim, or its undoing, changes what there is to frame.
+  const [framed, setFramed] = useState(bounds);
+  if (!shallow(framed, bounds)) {
+    setFramed(bounds);
+    handleReframe();
+  }
 
   return (
     <View style={style}>

@@ -1,7 +1,6 @@
-import { useState } from 'react';
+import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
-import { shallow } from 'zustand/vanilla/shallow';
 import AppText from '../../components/AppText.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
@@ -13,14 +12,17 @@ import { column, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { themedStyles } from '../../context/ThemeContext.js';
 import { mayBeOnline } from '../../rules/receipts.js';
-import { keptRange, rangeLength, wholeRange } from '../../rules/track/ranges.js';
+import { wholeRange } from '../../rules/track/ranges.js';
 import { withEndAt, withStartAt } from '../../rules/track/trim.js';
 import ElevationChart from './ElevationChart.js';
 import HeadlineFigures from './HeadlineFigures.js';
 import TraceGate from './TraceGate.js';
 import TraceMap from './TraceMap.js';
 import EndSlider from './trim/EndSlider.js';
+import PartChips from './trim/PartChips.js';
+import { useTrimDraft } from './trim/use-trim-draft.js';
 import { useCut } from './use-cut.js';
+import { usePacedRead } from './use-paced-read.js';
 
 const CHART_HEIGHT = 56;
 /** On a shorter window the map and the sliders need all the room. */
@@ -32,21 +34,29 @@ const TraceTrim = ({ trace }) => {
   const { review, traces } = useServices();
   const format = useFormat();
   const { height, fontScale } = useWindowDimensions();
-  const [range, setRange] = useState(keptRange(trace));
+  const draft = useTrimDraft(trace);
+  const part = draft.parts[draft.index];
+  const isStretch = draft.index > 0;
 
   const whole = wholeRange(trace);
   const lastSeq = whole.toSeq;
-  const preview = { ...trace, trim: range };
+  const preview = { ...trace, trim: draft.trim };
   const { data: cut } = useCut(preview);
   const untrimmed = useRead(['figures', trace.trackKey, whole], () =>
     review.readFigures(trace, whole),
   );
 
-  const { discardDialog, leave } = useDiscardQuestion(!shallow(range, keptRange(trace)), {
+  const { data: partEnds } = usePacedRead(['ends', trace.trackKey, part], () =>
+    Promise.all([part.fromSeq, part.toSeq].map((seq) => review.readPoint(trace, seq))),
+  );
+  const writeTime = isSameDay(trace.startedAt, trace.endedAt) ? format.time : format.dateTime;
+
+  const isUnsaved = JSON.stringify(draft.trim) !== JSON.stringify(trace.trim);
+  const { discardDialog, leave } = useDiscardQuestion(isUnsaved, {
     message: t('traces.trim.unsaved'),
   });
   const [handleSave, isSaving] = useBusyAction(async () => {
-    await traces.setTrim(trace.id, [range]);
+    await traces.setTrim(trace.id, draft.ranges);
     leave();
   });
 
@@ -60,8 +70,8 @@ const TraceTrim = ({ trace }) => {
           <Button
             variant="secondary"
             label={t('traces.trim.reset')}
-            disabled={rangeLength(range) === trace.storedPointCount}
-            onPress={() => setRange(whole)}
+            disabled={draft.trim === null}
+            onPress={draft.reset}
           />
           <Button label={t('common.save')} isBusy={isSaving} onPress={handleSave} />
         </ButtonRow>
@@ -79,20 +89,22 @@ const TraceTrim = ({ trace }) => {
         {height / fontScale >= MIN_HEIGHT_FOR_CHART && (
           <ElevationChart trace={preview} height={CHART_HEIGHT} />
         )}
+        <PartChips draft={draft} />
         <EndSlider
-          fillsFromEnd
-          label={t('traces.trim.start')}
-          valueText={format.time(cut?.ends[0].timeMs)}
-          seq={range.fromSeq}
+          fillsFromEnd={!isStretch}
+          label={isStretch ? t('traces.trim.leaveFrom') : t('traces.trim.start')}
+          valueText={writeTime(partEnds?.[0].timeMs)}
+          seq={part.fromSeq}
           lastSeq={lastSeq}
-          onChange={(seq) => setRange((now) => withStartAt(now, seq, lastSeq))}
+          onChange={(seq) => draft.move((now) => withStartAt(now, seq, lastSeq))}
         />
         <EndSlider
-          label={t('traces.trim.end')}
-          valueText={format.time(cut?.ends[1].timeMs)}
-          seq={range.toSeq}
+          fillsFromEnd={isStretch}
+          label={isStretch ? t('traces.trim.leaveUntil') : t('traces.trim.end')}
+          valueText={writeTime(partEnds?.[1].timeMs)}
+          seq={part.toSeq}
           lastSeq={lastSeq}
-          onChange={(seq) => setRange((now) => withEndAt(now, seq, lastSeq))}
+          onChange={(seq) => draft.move((now) => withEndAt(now, seq, lastSeq))}
         />
         <HeadlineFigures figures={cut?.figures ?? trace} />
         <AppText variant="caption">

@@ -1,5 +1,4 @@
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
-import { keptRange } from '../../rules/track/ranges.js';
 import { usePacedRead } from './use-paced-read.js';
 
 /**
@@ -10,10 +9,9 @@ export const useCut = (trace) => {
   const { publishing, review } = useServices();
   const zones = useAppStore('preferences', (state) => state.zones);
   const secret = useAppStore('preferences', (state) => state.publishingSecret);
-  const kept = keptRange(trace);
 
-  return usePacedRead(['cut', trace.trackKey, kept, zones, secret], async () => {
-    const { ends, ...figures } = await review.readFigures(trace, kept);
+  return usePacedRead(['cut', trace.trackKey, trace.trim, zones, secret], async () => {
+    const { ends, ...figures } = await review.readKeptFigures(trace);
     return { trace, plan: await publishing.plan(trace), ends, figures };
   });
 };

@@ -1,12 +1,7 @@
 import { AppError } from '../../rules/app-error.js';
 import { gpxFileName } from '../../rules/gpx/file-name.js';
 import { GPX_MIME_TYPE } from '../../rules/gpx/writer.js';
-
-/**
- * A name that came with an imported file was not written for publication: other apps put the time
- * of setting off in it, or "Home to work". It is left out until the user renames the trace.
- */
-const ownName = (trace) => (trace.name === trace.importedName ? '' : trace.name);
+import { publishedTraceName } from '../../rules/trace-name.js';
 
 const nothingLeftError = ({ zones }) => {
   if (zones.length === 0) return new AppError('files.export.tooFewPoints');
@@ -16,20 +11,28 @@ const nothingLeftError = ({ zones }) => {
     : new AppError('files.export.allInZone', { zone: zones[0].name });
 };
 
+const requirePoints = (plan) => {
+  if (plan.pointCount === 0) throw nothingLeftError(plan.withheld);
+  return plan;
+};
+
 /** Writes the files that other people get to see, cut by today's zones and the trim. */
 export const createExporter = ({
+  language,
   sync,
   traces,
+  review,
   noteShownZones,
   publishing,
   phoneFiles,
   traceToGpx,
   startPacing,
 }) => {
-  const planFor = async (trace) => {
-    const plan = await publishing.plan(trace);
-    if (plan.pointCount === 0) throw nothingLeftError(plan.withheld);
-    return plan;
+  const planFor = async (trace) => requirePoints(await publishing.plan(trace));
+
+  const readPublishedName = async (trace, ranges) => {
+    const { timeMs } = await review.readPoint(trace, ranges[0].fromSeq);
+    return publishedTraceName(language.i18n.t, trace, timeMs);
   };
 
   const write = async (
@@ -52,12 +55,11 @@ export const createExporter = ({
     planFor,
 
     /** The caller removes the file. It has no markers: OSM would only publish their notes. */
-    writeForUpload: async (trace, { plan, ...pacing } = {}) =>
-      write(
-        trace,
-        { ...(plan ?? (await planFor(trace))), markers: [], name: ownName(trace) },
-        pacing,
-      ),
+    writeForUpload: async (trace, { plan: givenPlan, ...pacing } = {}) => {
+      const plan = givenPlan ?? (await planFor(trace));
+      const name = await readPublishedName(trace, plan.ranges);
+      return write(trace, { ...plan, markers: [], name }, pacing);
+    },
 
     share: async ({ id }, pacing) => {
       const checkStillHidden = noteShownZones();
@@ -65,9 +67,10 @@ export const createExporter = ({
       // A phone's first sync can erase points.
       const trace = await traces.get(id);
       if (!trace) throw new AppError('upload.errors.missing');
-      const plan = await planFor(trace);
+      const plan = requirePoints(await publishing.planShare(trace));
       await checkStillHidden(trace, plan);
-      const name = plan.pointCount === trace.storedPointCount ? trace.name : ownName(trace);
+      const isWhole = plan.pointCount === trace.storedPointCount;
+      const name = isWhole ? trace.name : await readPublishedName(trace, plan.ranges);
       await phoneFiles.share(await write(trace, { ...plan, name }, pacing), GPX_MIME_TYPE);
     },
   };

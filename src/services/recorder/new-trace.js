@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns/lightFormat';
+import { defaultTraceName } from '../../rules/trace-name.js';
 import { insertTrace } from '../storage/trace-table.js';
 import { insertTrack } from '../storage/track-table.js';
 
@@ -7,17 +7,13 @@ export const createTraceInserter =
   async () => {
     const { settings } = await preferences.load();
     const startedAt = Math.round(clock.nowMs());
-    // The name is published, and a time of day would tell how long the withheld start took.
-    const name = language.i18n.t('recorder.defaultName', {
-      date: lightFormat(startedAt, 'yyyy-MM-dd'),
-    });
     return storage.write(async (sql) =>
       insertTrace(sql, {
         ownerId,
         id: randomUUID(),
         trackKey: await insertTrack(sql),
         state: 'recording',
-        name,
+        name: defaultTraceName(language.i18n.t, startedAt),
         visibility: settings.defaultVisibility,
         startedAt,
         recordedUntilMs: startedAt,

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { topicsOfTrace } from '../../rules/topics.js';
 import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
-import { keptRange, wholeRange } from '../../rules/track/ranges.js';
+import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { createDatabase } from './database.js';
 import { packSomeOldPoints } from './old-point-table.js';
 import { selectPoints } from './point-table.js';
@@ -20,17 +20,25 @@ import {
 const POINTS_PER_PAGE = 1024;
 const OUTLINE_VERTICES = 48;
 
+/** One kept range's part of the outline, which has vertices in proportion to its points. */
+const outlineOf = (pieces, keptPointCount) => {
+  const { bounds, pointCount } = summaryOfPieces(pieces);
+  const vertexCount = Math.max(2, Math.round((OUTLINE_VERTICES * pointCount) / keptPointCount));
+  const line = joinLines(pieces.map((piece) => piece.line));
+  return toCoordinates(simplifyLine(line, bounds, vertexCount).vertices);
+};
+
 /** Stores what the list shows of a trace, so that listing reads no points. */
 export const refreshOverview = async (sql, trace) => {
-  const pieces = await selectPieces(sql, trace.trackKey, keptRange(trace), ['line']);
-  const summary = summaryOfPieces(pieces);
-  const line = joinLines(pieces.map((piece) => piece.line));
+  const piecesByRange = [];
+  for (const range of keptRanges(trace)) {
+    piecesByRange.push(await selectPieces(sql, trace.trackKey, range, ['line']));
+  }
+  const summary = summaryOfPieces(piecesByRange.flat());
   return updateTrace(sql, trace, {
     trim: trace.trim,
     trimmedSummary: trace.trim ? summary : null,
-    outline: summary
-      ? toCoordinates(simplifyLine(line, summary.bounds, OUTLINE_VERTICES).vertices)
-      : [],
+    outline: piecesByRange.flatMap((pieces) => outlineOf(pieces, summary.pointCount)),
   });
 };
 

@@ -30,8 +30,9 @@ import { givenFields } from './given-fields.js';
  * @property {object | null} lastErrorDetails
  * @property {number | null} editedAtMs When the user last changed its words or its trim.
  * @property {string | null} contentHash Of the file that it was imported from.
- * @property {{ fromSeq: number, toSeq: number } | null} trim The points kept, or null for all.
+ * @property {import('../../rules/track/trim.js').Trim | null} trim The points kept, or null for all.
  * @property {number[][][]} outline Its line in a few vertices, for the list.
+ * @property {number} keptStartedAt When the part that its trim keeps began.
  * @property {number} storedPointCount With trimmed points.
  * @property {number} recordedDurationS With trimmed time.
  * @property {number} pointCount This and its other figures are those of `figuresOf`.
@@ -118,6 +119,7 @@ const toTrace = (row) => {
   return {
     ...fields,
     uploadKey: fields.uploadKey ?? fields.id,
+    keptStartedAt: fields.trim?.fromSeq > 0 ? trimmedSummary?.first.timeMs : fields.startedAt,
     ...measuredFields({ summary: JSON.parse(row.summary), durationMs, trimmedSummary }),
   };
 };

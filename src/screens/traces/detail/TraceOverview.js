@@ -52,7 +52,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
         />
         <HeadlineFigures figures={trace} />
         <View style={styles.byline}>
-          <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
+          <AppText variant="secondary">{format.dateTime(trace.keptStartedAt)}</AppText>
           <UploadStatusChip trace={trace} />
         </View>
       </View>
