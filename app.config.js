@@ -27,6 +27,15 @@ const LOCATION = {
   androidForegroundServiceIcon: NOTIFICATION_ICON,
 };
 
+const microphonePermission = PERMISSION_TEXTS.en.microphone;
+const AUDIO = { microphonePermission, enableBackgroundPlayback: false };
+// The scanner is Google's ML Kit. Android leaves it out only if package.json builds from source.
+const CAMERA = {
+  cameraPermission: PERMISSION_TEXTS.en.camera,
+  microphonePermission,
+  barcodeScannerEnabled: false,
+};
+
 const SPLASH = {
   image: './assets/splash.png',
   imageWidth: 200,
@@ -92,13 +101,15 @@ export default ({ config }) => ({
   plugins: [
     '@maplibre/maplibre-react-native',
     ['expo-build-properties', { ios: IOS_BUILD }],
+    ['expo-audio', AUDIO],
+    ['expo-camera', CAMERA],
     ['expo-dev-client', { addGeneratedScheme: false }],
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     ['expo-location', LOCATION],
     withoutPush,
     ['expo-notifications', { icon: NOTIFICATION_ICON }],
     // Android's phone-to-phone transfer ignores `allowBackup`. This plugin's rules keep the
-    // databases out of it.
+    // databases and photos out of it.
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', SPLASH],
     withBuildSettingsCheck,

@@ -1,14 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { extname } from 'node:path';
+import { dirname, extname } from 'node:path';
 import { createGpxReader } from '../../src/rules/gpx/reader.js';
 import { readTime } from '../../src/rules/gpx/time.js';
+import { readMarker } from './markers.js';
 
 const DEFAULT_ACCURACY_M = 5;
 
 const fromGpx = (text) => {
   const reader = createGpxReader();
   const points = reader.write(text).concat(reader.end());
-  return points.map((point) => [{ ...point, accuracyM: point.accuracyM ?? DEFAULT_ACCURACY_M }]);
+  return points.map((point) => ({
+    fixes: [{ ...point, accuracyM: point.accuracyM ?? DEFAULT_ACCURACY_M }],
+  }));
 };
 
 /** A quoted number counts, which is also the only way to write NaN in JSON. */
@@ -27,10 +30,14 @@ const toFix = (entry) => {
   };
 };
 
-const fromJsonLines = (text) =>
+const fromJsonLines = (text, folder) =>
   text.split('\n').flatMap((line, index) => {
     try {
-      return line.trim() === '' ? [] : [[JSON.parse(line)].flat().map(toFix)];
+      if (line.trim() === '') return [];
+      const entry = JSON.parse(line);
+      return entry?.marker === undefined
+        ? { fixes: [entry].flat().map(toFix) }
+        : { fixes: [], marker: readMarker(entry.marker, folder), lineNumber: index + 1 };
     } catch (error) {
       throw new Error(
         `Line ${index + 1}: ${error instanceof SyntaxError ? 'this is not JSON' : error.message}.`,
@@ -40,12 +47,12 @@ const fromJsonLines = (text) =>
 
 const READERS = { '.gpx': fromGpx, '.jsonl': fromJsonLines };
 
-/** A file's fixes, in the groups in which they are delivered. */
+/** A file's fixes, in the groups in which they are delivered, and the markers between them. */
 export const readDeliveries = async (path) => {
   const read = READERS[extname(path).toLowerCase()];
   if (!read) throw new Error('Give a .gpx or a .jsonl file.');
-  const deliveries = read(new TextDecoder().decode(await readFile(path)));
-  if (deliveries.every((fixes) => fixes.length === 0))
+  const deliveries = read(new TextDecoder().decode(await readFile(path)), dirname(path));
+  if (deliveries.every(({ fixes }) => fixes.length === 0))
     throw new Error('The file has no points with a time.');
   return deliveries;
 };

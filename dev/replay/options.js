@@ -4,7 +4,8 @@ import { ZONE_RADIUS_LIMITS_M, zoneFieldsSchema } from '@treadline/contract/zone
 import { readTime } from '../../src/rules/gpx/time.js';
 
 const USAGE = `Usage: npm run -s replay -- FILE.gpx|FILE.jsonl [--distance M | --interval S] [--max-accuracy M]
-  [--start ISO] [--zone LAT,LON,R] [--zone-after LAT,LON,R] [--name TEXT] [--import] [--out FILE]`;
+  [--start ISO] [--zone LAT,LON,R] [--zone-after LAT,LON,R] [--name TEXT] [--import] [--out FILE]
+  [--export FILE.zip]`;
 
 const TEXT = { type: 'string' };
 const TEXTS = { ...TEXT, multiple: true, default: [] };
@@ -18,6 +19,7 @@ const OPTIONS = {
   name: TEXT,
   import: { type: 'boolean', default: false },
   out: TEXT,
+  export: TEXT,
 };
 const SETTING_OF_OPTION = {
   distance: 'distanceM',
@@ -82,5 +84,6 @@ export const readOptions = (args) => {
     name: values.name,
     isImport: values.import,
     outPath: values.out,
+    exportPath: values.export,
   };
 };

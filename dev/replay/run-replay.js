@@ -11,16 +11,33 @@ import { scheduleDeliveries } from './schedule.js';
 
 const NO_FIGURES = figuresOf(null, { recordedDurationS: 0 });
 
-const record = async ({ recorder }, phone, { path, startMs }) => {
+/** Gives a note if the app refuses the marker, as it does in a zone or with no fresh fix. */
+const dropMarker = async ({ recorder, spot, markers, language }, { marker, lineNumber }) => {
+  try {
+    await markers.add(recorder.state.getState().trace.id, await spot.here(), marker);
+    return [];
+  } catch (error) {
+    if (!(error instanceof AppError)) throw error;
+    return [`Line ${lineNumber}: ${describeError(language.i18n.t, error)}`];
+  }
+};
+
+const record = async (services, phone, { path, startMs }) => {
+  const { recorder } = services;
+  const notes = [];
   const deliveries = await readDeliveries(path);
-  const { recordAtMs, waitsMs } = scheduleDeliveries(deliveries, startMs);
+  const { recordAtMs, waitsMs } = scheduleDeliveries(
+    deliveries.map(({ fixes }) => fixes),
+    startMs,
+  );
   phone.nowMs = recordAtMs;
   await recorder.record();
-  for (const [index, fixes] of deliveries.entries()) {
+  for (const [index, delivery] of deliveries.entries()) {
     phone.passTime(waitsMs[index]);
-    await recorder.receiveFixes(fixes);
+    if (delivery.marker) notes.push(...(await dropMarker(services, delivery)));
+    else await recorder.receiveFixes(delivery.fixes);
   }
-  return recorder.stop();
+  return { ...(await recorder.stop()), notes };
 };
 
 const importFile = async ({ importer, language }, _phone, { path }) => {
@@ -77,6 +94,10 @@ const play = async (services, phone, options) => {
   for (const zone of options.laterZones) await preferences.saveZone(zone);
   const trace = await traces.update(stored.id, { name: options.name });
   if (options.outPath) await writeUploads(exporter, [trace, ...laterTraces], options.outPath);
+  if (options.exportPath) {
+    await services.editorExport.share(trace);
+    await writeFile(options.exportPath, phone.sharedFiles.at(-1).bytes);
+  }
   return { ...(await describeTrace(services, trace)), ...outcome };
 };
 

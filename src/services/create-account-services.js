@@ -4,6 +4,7 @@ import { createPreferences } from './account/preferences.js';
 import { createReplicaStorage } from './account/replica-storage.js';
 import { createSync } from './account/sync.js';
 import { createZoneDraft } from './account/zone-draft.js';
+import { createBackupAttachments } from './files/backup-attachments.js';
 import { createBackup } from './files/backup.js';
 import { createEditorExport } from './files/editor-export.js';
 import { createExporter } from './files/exporter.js';
@@ -120,7 +121,8 @@ export const createAccountServices = (
   });
   const journeyCopies = createJourneyCopies({ ownerId, storage, randomUUID, reportError });
   const importJourneys = createJourneyImport({ preferences, traces, journeyCopies, clock });
-  const restore = createRestore({ ownerId, language, preferences, traces });
+  const backupAttachments = createBackupAttachments({ attachments });
+  const restore = createRestore({ backupAttachments, ownerId, language, preferences, traces });
   const editorExport = createEditorExport({
     markers,
     attachments,
@@ -129,7 +131,14 @@ export const createAccountServices = (
     startPacing,
   });
   const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing });
-  const backup = createBackup({ traces, markers, phoneFiles, traceToGpx, startPacing });
+  const backup = createBackup({
+    backupAttachments,
+    traces,
+    markers,
+    phoneFiles,
+    traceToGpx,
+    startPacing,
+  });
 
   const uploadLog = createUploadLog({ ownerId, storage, publishing, clock, randomUUID });
   const send = createTraceSender({

@@ -3,11 +3,12 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 import { createServerlessAccounts } from '../../dev/node/serverless-account.js';
-import { MARKER_PRESETS } from '../../src/rules/markers.js';
+import { PRESET_IDS } from '../../src/rules/survey/presets.js';
 import { roundDegrees } from '../../src/rules/track/stored-points.js';
 import { gpxOf, importContent, SAMPLE_GPX, zipOf } from '../helpers/gpx-files.js';
 import { fixAt, ORIGIN, secondsOf, startJourney, walk } from '../helpers/journey.js';
 import { seededPoints } from '../helpers/seeded-points.js';
+import { addMarkerHere } from '../helpers/survey.js';
 import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
 
 const WALK = walk(0, 200, { segment: 0 });
@@ -63,7 +64,7 @@ const anyPoint = fc.record({
 const anyMarker = fc.record({
   ...place,
   timeMs: fc.option(timeMs),
-  preset: fc.option(fc.constantFrom(...MARKER_PRESETS)),
+  preset: fc.option(fc.constantFrom(...PRESET_IDS)),
   note: oddText,
 });
 const anyUpload = fc.oneof(
@@ -114,13 +115,13 @@ test('a real recording, and an import whose times run backwards, come back the s
   const [oldPhone, newPhone] = await Promise.all([startJourney(), createTestApp()]);
   const { recorder } = oldPhone.services;
   await oldPhone.live(walk(0, 20));
-  await recorder.dropMarker();
+  await addMarkerHere(oldPhone.services);
   await recorder.pause();
   oldPhone.waitUntilS(99);
   await recorder.resume();
   await oldPhone.live(walk(100, 120));
   await oldPhone.finish();
-  await importContent(oldPhone.services, gpxOf(WALK.toReversed()));
+  await importContent(oldPhone.services, gpxOf(walk(9000, 9040).toReversed()));
 
   assert.equal((await importContent(newPhone.services, await backUp(oldPhone))).traces.length, 2);
   assert.deepEqual(await everythingOn(newPhone), await everythingOn(oldPhone));

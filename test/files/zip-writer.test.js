@@ -4,7 +4,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { MAX_ARCHIVE_ENTRIES } from '../../src/rules/gpx/limits.js';
 import { findEntryOffset, readZipEntries } from '../../src/services/files/zip-directory.js';
 import { createZipWriter } from '../../src/services/files/zip-writer.js';
-import { photoBytes } from '../helpers/attachments.js';
+import { photoBytes } from '../helpers/survey.js';
 
 const noPause = () => {};
 

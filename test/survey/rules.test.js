@@ -11,7 +11,7 @@ import { writeOsmLayer } from '../../src/rules/survey/osm-layer.js';
 import { PRESET_IDS } from '../../src/rules/survey/presets.js';
 import { readTags } from '../../src/rules/survey/tags.js';
 import { loudnessOf, writeWav } from '../../src/rules/survey/wav.js';
-import { exifr, photoBytes, toneBuffer } from '../helpers/attachments.js';
+import { exifr, photoBytes, toneBuffer } from '../helpers/survey.js';
 import { EAST_RAD, ORIGIN, START_MS, placeAt } from '../helpers/journey.js';
 
 const AWKWARD_TEXT = 'Café "El Río" <b>&amp;</b> 🚲\n\tsecond line';

@@ -87,6 +87,7 @@ export default {
       noPositionCount: 'Points with no position',
       spikeCount: 'Points far off the track',
       noHeightCount: 'False heights of 0',
+      missingFileCount: 'Photos and voice notes missing from the backup',
     },
     flawed: 'Imported in part',
     flaws: {

@@ -96,6 +96,7 @@ export default {
       noPositionCount: 'Puntos sin posición',
       spikeCount: 'Puntos muy lejos de la traza',
       noHeightCount: 'Altitudes falsas de 0',
+      missingFileCount: 'Fotos y notas de voz que faltan en la copia',
     },
     flawed: 'Importado en parte',
     flaws: {

@@ -1,8 +1,10 @@
 // What a backup adds to plain GPX, in `extensions` that other apps skip. See doc/files.md.
+import { ownPresetSchema } from '@treadline/contract/own-presets.js';
 import { VISIBILITIES } from '@treadline/contract/trace-details.js';
 import { z } from 'zod';
 import { AppError } from '../app-error.js';
-import { MARKER_PRESETS } from '../markers.js';
+import { MAX_HOUSE_NUMBER_LENGTH, SIDES } from '../survey/house-numbers.js';
+import { PRESETS, PRESET_IDS } from '../survey/presets.js';
 import { jsonElement } from './xml-text.js';
 
 const FORMAT_VERSION = 2;
@@ -72,15 +74,26 @@ const traceRecordSchema = z
     ),
   );
 
-const markerRecordSchema = z.object({
-  id: z.string().min(1),
-  // Markers are stored with more decimals than their `wpt` shows.
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-  ele: z.number().nullable(),
-  preset: z.enum(MARKER_PRESETS).nullable(),
-  note: z.string(),
-});
+const fileName = z.string().regex(/^[\w-]+\.\w+$/);
+
+const markerRecordSchema = z
+  .object({
+    id: z.string().min(1),
+    // Markers are stored with more decimals than their `wpt` shows.
+    lat: z.number().min(-90).max(90),
+    lon: z.number().min(-180).max(180),
+    ele: z.number().nullable(),
+    preset: z.enum(PRESET_IDS).nullable(),
+    note: z.string(),
+    // Version 1 has none of the rest.
+    value: z.string().nullish(),
+    ownPreset: ownPresetSchema.nullish(),
+    houseNumber: z.string().max(MAX_HOUSE_NUMBER_LENGTH).nullish(),
+    side: z.enum(SIDES).nullish(),
+    photo: fileName.nullish(),
+    audio: fileName.nullish(),
+  })
+  .refine(({ preset, value }) => !value || PRESETS[preset]?.values?.includes(value));
 
 export const damagedBackup = (cause) => new AppError('files.import.damagedBackup', {}, { cause });
 

@@ -180,7 +180,8 @@ export const createGpxReader = () => {
       desc: placeWords('description'),
       type: placeWords('type'),
       extensions: extensions(BACKUP_ELEMENTS.marker, {
-        text: (text) => (place.record = readMarkerRecord(text)),
+        // A record names files, which only a restore brings along.
+        text: (text) => (place.record = found.backup && readMarkerRecord(text)),
       }),
     },
   };

@@ -10,6 +10,7 @@
  * @property {number} wrongTimeCount
  * @property {number} spikeCount
  * @property {number} noHeightCount Heights of 0 that were taken as unknown.
+ * @property {number} missingFileCount Photos and voice notes that a backup names and lacks.
  * @property {{ name: string, kind: string }[]} flaws Of files that were imported; see `flawsOf`.
  * @property {{ name: string, error: AppError }[]} failures The files that were not.
  * @property {?AppError} stoppedBy Why the import ended early, such as Cancel or a full disk.
@@ -23,6 +24,7 @@ export const LEFT_OUT_COUNTS = [
   'noPositionCount',
   'spikeCount',
   'noHeightCount',
+  'missingFileCount',
 ];
 
 /** @returns {ImportResult} */

@@ -1,52 +1,21 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { createBackupExtension } from '../../rules/gpx/backup-format.js';
 import { gpxFileName } from '../../rules/gpx/file-name.js';
+import { POINTS_PER_ATTACHMENT } from '../../rules/survey/attachments.js';
 import { wholeRange } from '../../rules/track/ranges.js';
 import { pageThrough } from '../traces/page-through.js';
-
-const ZIP_MIME_TYPE = 'application/zip';
-const DEFLATE_BYTES = 16 * 1024;
-// On GPX this takes half the time of the default level, for a file 4% larger. Left to choose
-// `mem`, fflate would set up a table of 2 MB for every trace.
-const DEFLATE_OPTIONS = { level: 1, mem: 4 };
-
-/** Writes a zip through `append`, one entry after another, holding only the piece in hand. */
-const createZipWriter = (append, pause) => {
-  const output = [];
-  const zip = new Zip((error, bytes) => {
-    if (error) throw error;
-    if (bytes.length > 0) output.push(bytes);
-  });
-  const flush = async () => {
-    for (const bytes of output.splice(0)) await append(bytes);
-    await pause();
-  };
-
-  const addEntry = async (name, fill) => {
-    const entry = new ZipDeflate(name, DEFLATE_OPTIONS);
-    zip.add(entry);
-    await fill(async (text) => {
-      const bytes = strToU8(text);
-      for (let at = 0; at < bytes.length; at += DEFLATE_BYTES) {
-        entry.push(bytes.subarray(at, at + DEFLATE_BYTES));
-        await flush();
-      }
-    });
-    entry.push(new Uint8Array(0), true);
-  };
-
-  const end = async () => {
-    zip.end();
-    await flush();
-  };
-
-  return { addEntry, end };
-};
+import { ZIP_MIME_TYPE, createZipWriter } from './zip-writer.js';
 
 /** Shares every finished trace, uncut, as one zip of GPX files. The importer restores it. */
-export const createBackup = ({ traces, markers, phoneFiles, traceToGpx, startPacing }) => {
+export const createBackup = ({
+  traces,
+  markers,
+  backupAttachments,
+  phoneFiles,
+  traceToGpx,
+  startPacing,
+}) => {
   const readContents = async (trace) => ({
     ranges: [wholeRange(trace)],
     name: trace.name,
@@ -64,6 +33,7 @@ export const createBackup = ({ traces, markers, phoneFiles, traceToGpx, startPac
       await pace(0);
     }
     if (totalPoints === 0) throw new AppError('files.backup.nothing');
+    totalPoints += POINTS_PER_ATTACHMENT * (await markers.countAttachments());
 
     let traceCount = 0;
     let writtenPoints = 0;
@@ -78,6 +48,9 @@ export const createBackup = ({ traces, markers, phoneFiles, traceToGpx, startPac
           return write(text);
         }),
       );
+      await backupAttachments.addTo(zip, contents.markers, () => {
+        writtenPoints += POINTS_PER_ATTACHMENT;
+      });
     };
 
     const name = `treadline-backup-${lightFormat(Date.now(), 'yyyy-MM-dd')}.zip`;

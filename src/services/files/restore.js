@@ -4,7 +4,7 @@ import { createRestoring } from '../../rules/gpx/restoring.js';
  * Gives a function that stores one opened file of a backup as one trace, whole or not at all. It
  * resolves to that file's part of an ImportResult.
  */
-export const createRestore = ({ ownerId, language, preferences, traces }) => {
+export const createRestore = ({ ownerId, language, preferences, traces, backupAttachments }) => {
   const findCopy = async ({ id, contentHash }) =>
     (await traces.get(id)) || (contentHash && traces.findByContentHash(contentHash));
 
@@ -41,8 +41,13 @@ export const createRestore = ({ ownerId, language, preferences, traces }) => {
         const kept = restoring.admit(page);
         if (kept.length > 0) await draft.append(kept);
       }
-      const trace = await draft.commit(withSettledUpload(restoring.finish()));
-      return { traces: [trace], inZoneCount: found.pointCount - trace.storedPointCount };
+      const fields = withSettledUpload(restoring.finish());
+      const files = { source, markers: fields.markers, pause: () => pace(1) };
+      return await backupAttachments.restore(files, async (markers, missingFileCount) => {
+        const trace = await draft.commit({ ...fields, markers });
+        const inZoneCount = found.pointCount - trace.storedPointCount;
+        return { traces: [trace], inZoneCount, missingFileCount };
+      });
     } catch (error) {
       await draft.abort();
       throw error;

@@ -9,6 +9,10 @@ import { cutByCircles } from './cut-by-circles.js';
 import { erasePointsOutside } from './erase-points.js';
 import { pageThrough } from './page-through.js';
 
+/** Such a trace is erased whole, with all its markers. */
+const isLeftTooShort = (trace, surviving) =>
+  trace.state === 'finished' && totalLength(surviving) < MIN_TRACE_POINTS;
+
 /** Finds and erases what was stored under a zone before the zone was made. */
 export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
   const queue = new Mutex();
@@ -33,6 +37,10 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
       const count = trace.storedPointCount - totalLength(outside);
       if (mayBeOnlineOutside(trace, outside)) covered.uploadedTraces.push(trace);
       covered.pointCount += count;
+      if (count > 0 && isLeftTooShort(trace, outside)) {
+        const isAlsoLost = (marker) => marker.traceId === trace.id && !isInside(zone, marker);
+        markers.push(...allMarkers.filter(isAlsoLost));
+      }
       if (count > 0 || markedIds.has(trace.id)) covered.traces.push(trace);
     }
     return covered;
@@ -44,8 +52,7 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
     const surviving = await rangesOutside(trace, zone);
     const survivorCount = totalLength(surviving);
     if (survivorCount === trace.storedPointCount) return;
-    if (trace.state === 'finished' && survivorCount < MIN_TRACE_POINTS)
-      await storage.eraseTrace(trace);
+    if (isLeftTooShort(trace, surviving)) await storage.eraseTrace(trace);
     else await erasePointsOutside(storage, trace, surviving, onProgress);
   };
 

@@ -20,3 +20,10 @@ export const toneBuffer = (amplitude = 8000) => ({
 });
 
 export const voiceBytes = () => writeWav([toneBuffer()]);
+
+/** Does what a capture button does, and gives the marker as it was stored. */
+export const addMarkerHere = async ({ recorder, spot, markers }, details) => {
+  const traceId = recorder.state.getState().trace?.id;
+  await markers.add(traceId, await spot.here(), details);
+  return (await markers.list(traceId)).at(-1);
+};
