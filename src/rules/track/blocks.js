@@ -46,8 +46,19 @@ const toBlock = (level, summary, line, profile) => ({
 export const summaryOfPieces = (pieces) =>
   pieces.reduce((merged, piece) => mergeSummaries(merged, piece.summary), null);
 
-export const blockOfPoints = (points) =>
-  toBlock(0, summarize(points), lineOfPoints(points), profileOfPoints(points));
+/** Points as a piece like a block, with its summary and the `parts` named, in full detail. */
+export const pieceOfPoints = (points, parts = []) => {
+  const alongM = [];
+  const piece = { level: POINT_LEVEL, points, summary: summarize(points, alongM) };
+  if (parts.includes('line')) piece.line = lineOfPoints(points);
+  if (parts.includes('profile')) piece.profile = profileOfPoints(points, alongM);
+  return piece;
+};
+
+export const blockOfPoints = (points) => {
+  const { summary, line, profile } = pieceOfPoints(points, ['line', 'profile']);
+  return toBlock(0, summary, line, profile);
+};
 
 export const blockOfBlocks = (level, blocks) =>
   toBlock(

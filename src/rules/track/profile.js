@@ -4,13 +4,13 @@ import { legLengthM } from './summary.js';
 
 const toDecimetre = (metres) => Math.round(metres * 10) / 10;
 
-export const profileOfPoints = (points) => {
+/** `alongM` holds the distance to each point, as `summarize` gives it. */
+export const profileOfPoints = (points, alongM) => {
   const samples = [];
-  let alongM = 0;
-  points.forEach((point, index) => {
-    if (index > 0) alongM += legLengthM(points[index - 1], point);
-    if (point.ele !== null) samples.push([toDecimetre(alongM), point.ele, point.seq]);
-  });
+  for (let index = 0; index < points.length; index += 1) {
+    const { ele, seq } = points[index];
+    if (ele !== null) samples.push([toDecimetre(alongM[index]), ele, seq]);
+  }
   return samples;
 };
 

@@ -37,8 +37,8 @@ const addLeg = (sums, from, to) => {
   }
 };
 
-/** Sums and bounds of one or more consecutive stored points. */
-export const summarize = (points) => {
+/** Sums and bounds of consecutive stored points. `alongM`, if given, gets the distance to each. */
+export const summarize = (points, alongM = null) => {
   const bounds = [Infinity, Infinity, -Infinity, -Infinity];
   const summary = {
     first: points[0],
@@ -55,7 +55,8 @@ export const summarize = (points) => {
     topSpeedMps: 0,
   };
   let previous = null;
-  for (const point of points) {
+  for (let index = 0; index < points.length; index += 1) {
+    const point = points[index];
     const lon = unwrappedLon(point);
     if (lon < bounds[0]) bounds[0] = lon;
     if (point.lat < bounds[1]) bounds[1] = point.lat;
@@ -64,6 +65,7 @@ export const summarize = (points) => {
     if (point.speedMs > summary.topSpeedMps) summary.topSpeedMps = point.speedMs;
     if (previous?.segment === point.segment) addLeg(summary, previous, point);
     else summary.segmentCount += 1;
+    if (alongM) alongM[index] = summary.distanceM;
     previous = point;
   }
   return summary;

@@ -16,13 +16,17 @@ const FIRST_COLUMN_FIELD = 2;
 // take three calls for each.
 
 const toDifferences = (rows, { key, scale, isSteady }, offset) => {
-  const differences = [];
-  let [previous, step, usedLength] = [0, 0, 0];
-  for (let index = 0; index < rows.length; index += 1) {
+  const { length } = rows;
+  const differences = new Array(length);
+  const { round } = Math;
+  let previous = 0;
+  let step = 0;
+  let usedLength = 0;
+  for (let index = 0; index < length; index += 1) {
     const value = rows[index][key];
     let code = 0;
     if (value !== null) {
-      code = Math.round(value * scale) - offset;
+      code = round(value * scale) - offset;
       if (code >= 0) code += 1;
     }
     const difference = code - previous - step;
@@ -38,7 +42,8 @@ const toDifferences = (rows, { key, scale, isSteady }, offset) => {
 
 const toValues = (differences, rowCount, { scale, isSteady }, offset) => {
   const values = [];
-  let [previous, step] = [0, 0];
+  let previous = 0;
+  let step = 0;
   for (let index = 0; index < rowCount; index += 1) {
     const zigzag = index < differences.length ? differences[index] : 0;
     const code = previous + step + (zigzag % 2 === 1 ? (zigzag + 1) / -2 : zigzag / 2);

@@ -1,16 +1,11 @@
 // Reads a track's points and blocks. It throws if any is missing, so a trace that is deleted in
 // mid-export never yields part of a file.
 import { AppError } from '../../rules/app-error.js';
-import { POINT_LEVEL, coverRange } from '../../rules/track/blocks.js';
-import { lineOfPoints } from '../../rules/track/line.js';
-import { profileOfPoints } from '../../rules/track/profile.js';
+import { POINT_LEVEL, coverRange, pieceOfPoints } from '../../rules/track/blocks.js';
 import { rangeLength } from '../../rules/track/ranges.js';
 import { seqFrom, slotOf } from '../../rules/track/slots.js';
-import { summarize } from '../../rules/track/summary.js';
 import { selectBlocks } from './block-table.js';
 import { selectPackedPoints } from './pack-table.js';
-
-const PART_OF_POINTS = { line: lineOfPoints, profile: profileOfPoints };
 
 /** Points go missing in good order only while a track that has lost its trace is being erased. */
 export const missingPointsError = async (sql, trackKey) => {
@@ -32,12 +27,9 @@ export const readBlocks = async (sql, track, run, parts) => {
   return blocks;
 };
 
-const readLoosePoints = async (sql, track, run, parts) => {
-  const points = await readPoints(sql, track, run);
-  const piece = { level: POINT_LEVEL, points, summary: summarize(points) };
-  for (const part of parts) piece[part] = PART_OF_POINTS[part](points);
-  return [piece];
-};
+const readLoosePoints = async (sql, track, run, parts) => [
+  pieceOfPoints(await readPoints(sql, track, run), parts),
+];
 
 /** Covers a range with as few pieces as possible, none above the range's `level` if it has one. */
 export const readPieces = async (sql, track, range, parts = []) => {

@@ -2,6 +2,7 @@ import {
   BLOCK_LEVELS,
   blockOfBlocks,
   blockOfPoints,
+  pieceOfPoints,
   summaryOfPieces,
 } from '../../rules/track/blocks.js';
 import { rangeLength } from '../../rules/track/ranges.js';
@@ -56,7 +57,7 @@ export const writeStoredPoints = async (sql, track, stored) => {
 const summarizeUsing = (blocks, points) => {
   const whole = blocks.filter(({ group }) => group.fromSeq >= points[0].seq);
   if (whole.length === 0) return summarize(points);
-  const pieceOf = (some) => (some.length > 0 ? [{ summary: summarize(some) }] : []);
+  const pieceOf = (some) => (some.length > 0 ? [pieceOfPoints(some)] : []);
   return summaryOfPieces([
     ...pieceOf(points.slice(0, whole[0].group.fromSeq - points[0].seq)),
     ...whole,
