@@ -54,6 +54,11 @@ export const createServices = ({ config, adapters }) => {
     scope.setState({ ...processServices, ownerId, ...account?.services }, true);
   });
 
+  // This holds up every read, so it waits until no screen is showing.
+  appState.subscribe(
+    (isForeground) => isForeground || storage.removeStaleCopies().catch(reportError),
+  );
+
   // Clearing up after a kill is safe only before any new work has begun, so no step runs twice.
   const findOwner = once(auth.start);
   const startUpSteps = [

@@ -93,21 +93,33 @@ export const createDatabase = ({ openDatabase, diskReserve }) => {
   /** Deleted rows live on in the write-ahead log until it is emptied. Every deletion ends so. */
   const emptyLog = () => enqueue(() => evenIfFull(() => sql.exec(EMPTY_LOG)).then(setRoomAside));
 
-  /** A file that the first release made does not shrink until it has been rebuilt, once. */
-  const makeShrinkable = async () => {
-    const [{ auto_vacuum: isShrinkable }] = await enqueue(() => sql.all('PRAGMA auto_vacuum'));
-    if (isShrinkable) return;
-    const rebuild = () => sql.exec(`${SHRINK_ON_DELETE}; VACUUM`);
+  /** A transaction that frees room, and so must work on a full disk. Empty the log afterwards. */
+  const erase = (work) => {
+    const workAndNote = async () => {
+      await sql.run('INSERT OR IGNORE INTO pending_rebuild VALUES (1)');
+      return work(sql);
+    };
+    return enqueue(() => evenIfFull(() => inTransaction(sql, workAndNote)));
+  };
+
+  const rebuildIfAny = async (rows) => {
+    if ((await enqueue(() => sql.all(`SELECT 1 FROM ${rows}`))).length === 0) return;
+    const rebuild = () => sql.exec(`${SHRINK_ON_DELETE}; VACUUM; DELETE FROM pending_rebuild`);
     await enqueue(() => evenIfFull(rebuild)).finally(emptyLog);
   };
 
   return {
     read: enqueue,
     write: (work) => enqueue(() => inTransaction(sql, work)),
-    /** A transaction that frees room, and so must work on a full disk. Empty the log afterwards. */
-    erase: (work) => enqueue(() => evenIfFull(() => inTransaction(sql, work))),
+    erase,
     emptyLog,
-    makeShrinkable,
     setRoomAside,
+    /** A file that the first release made does not shrink until it has been rebuilt, once. */
+    makeShrinkable: () => rebuildIfAny('pragma_auto_vacuum WHERE auto_vacuum = 0'),
+    /**
+     * SQLite overwrites a deleted row, but not the stale copy that is now and then left in a page's
+     * spare room when rows move. Only rebuilding the file removes those, and all else waits for it.
+     */
+    removeStaleCopies: () => rebuildIfAny('pending_rebuild'),
   };
 };

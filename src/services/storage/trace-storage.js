@@ -92,7 +92,7 @@ export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) =
     for (const trackKey of await read(selectUnpackedTrackKeys)) {
       await packTrack(trackKey).catch(reportError);
     }
-    await database.makeShrinkable();
+    await database.removeStaleCopies();
   };
 
   /** A track that belongs to no trace yet. A change of `segment` starts a new one. */
@@ -128,6 +128,7 @@ export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) =
     read,
     write,
     emptyLog: database.emptyLog,
+    removeStaleCopies: database.removeStaleCopies,
     changes,
     announceChange,
     change,

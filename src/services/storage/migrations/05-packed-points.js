@@ -30,4 +30,7 @@ export default `
     profile BLOB NOT NULL,
     PRIMARY KEY (contents_key, level, position)
   );
+
+  -- Has its one row from a deletion until the file is next rebuilt.
+  CREATE TABLE pending_rebuild (id INTEGER PRIMARY KEY);
 `;
