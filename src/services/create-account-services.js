@@ -12,6 +12,7 @@ import { createImporter } from './files/importer.js';
 import { createJourneyCopies } from './files/journey-copies.js';
 import { createJourneyImport } from './files/journey-import.js';
 import { createPacing } from './files/pacer.js';
+import { createRestoreOver } from './files/restore-over.js';
 import { createRestore } from './files/restore.js';
 import { createTraceToGpx } from './files/trace-to-gpx.js';
 import { createHeading } from './map/heading.js';
@@ -122,7 +123,8 @@ export const createAccountServices = (
   const journeyCopies = createJourneyCopies({ ownerId, storage, randomUUID, reportError });
   const importJourneys = createJourneyImport({ preferences, traces, journeyCopies, clock });
   const backupAttachments = createBackupAttachments({ attachments });
-  const restore = createRestore({ backupAttachments, ownerId, language, preferences, traces });
+  const restoreOver = createRestoreOver({ storage });
+  const restore = createRestore({ ownerId, preferences, traces, restoreOver, backupAttachments });
   const editorExport = createEditorExport({
     markers,
     attachments,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
+import { describeError } from '../../src/rules/app-error.js';
 import { mayBeOnline, receiptsToShow, uploadStatusOf } from '../../src/rules/receipts.js';
 import { ORIGIN } from '../helpers/journey.js';
 import { createReleasedPhone } from '../helpers/released-stores.js';
@@ -174,4 +175,11 @@ test('uploads from before receipts claim nothing, and failed ones are in doubt',
   assert.deepEqual([details, ranges, pointCount], [null, null, null]);
   assert.equal(uploadStatusOf(inState('failed')), 'unanswered');
   assert.equal(reasonShown({ phone, services }, inState('failed')), 'No connection');
+});
+
+test("a blocked user who signs in sees OpenStreetMap's message", async () => {
+  const { auth, language } = (await rig.phoneWithTrace()).services;
+  rig.osm.fault('user', 'status', { status: 403, message: 'You have an urgent message.' });
+  const error = await auth.signIn().then(assert.fail, (reason) => reason);
+  assert.match(describeError(language.i18n.t, error), /sign in: You have an urgent message\.$/);
 });

@@ -61,6 +61,14 @@ export default {
     published: 'Its online copy, trace {{id}}, is not deleted.',
     gone: 'Trace {{id}} is no longer on OpenStreetMap, so this may be your only copy.',
   },
+  restored: {
+    updated_one: '1 trace took newer words, a newer trim or news of its upload from the backup.',
+    updated_other:
+      '{{count, number}} traces took newer words, a newer trim or news of their upload from the backup.',
+    kept_one: 'The backup has other words or another trim for 1 trace. This phone’s were kept.',
+    kept_other:
+      'The backup has other words or another trim for {{count, number}} traces. This phone’s were kept.',
+  },
   steps: {
     waiting: 'Waiting its turn',
     syncing: 'Checking your zones',

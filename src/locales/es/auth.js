@@ -17,6 +17,7 @@ export default {
   cancelled: 'Se ha cancelado el inicio de sesión.',
   denied: 'Acceso denegado. Treadline necesita tu permiso para subir trazas en tu nombre.',
   failed: 'El inicio de sesión no se ha completado. Inténtalo de nuevo.',
+  blocked: 'OpenStreetMap no permite iniciar sesión con esta cuenta: {{message}}',
   refused: 'El servidor no ha aceptado este inicio de sesión. Inténtalo de nuevo.',
   unreadable: 'Treadline no ha podido leer la sesión. Desbloquea el teléfono e inténtalo de nuevo.',
   keychainFailed:

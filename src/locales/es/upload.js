@@ -63,6 +63,19 @@ export default {
     published: 'Su copia en línea, la traza {{id}}, no se elimina.',
     gone: 'La traza {{id}} ya no está en OpenStreetMap, así que esta puede ser tu única copia.',
   },
+  restored: {
+    updated_one: '1 traza tomó de la copia un texto, un recorte o una subida más recientes.',
+    updated_many:
+      '{{count, number}} de trazas tomaron de la copia un texto, un recorte o una subida más recientes.',
+    updated_other:
+      '{{count, number}} trazas tomaron de la copia un texto, un recorte o una subida más recientes.',
+    kept_one:
+      'La copia tiene otro texto u otro recorte para 1 traza. Se conservan los de este teléfono.',
+    kept_many:
+      'La copia tiene otro texto u otro recorte para {{count, number}} de trazas. Se conservan los de este teléfono.',
+    kept_other:
+      'La copia tiene otro texto u otro recorte para {{count, number}} trazas. Se conservan los de este teléfono.',
+  },
   steps: {
     waiting: 'Esperando su turno',
     syncing: 'Comprobando tus zonas',

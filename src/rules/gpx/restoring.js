@@ -1,5 +1,6 @@
 import { AppError } from '../app-error.js';
 import { markersOutside } from '../import/details.js';
+import { withRestoredUpload } from '../restored-trace.js';
 import { intersectRanges } from '../track/range-sets.js';
 import { keptRanges, MIN_TRACE_POINTS, totalLength } from '../track/ranges.js';
 import { trimAfterErasure } from '../track/trim.js';
@@ -42,7 +43,7 @@ export const createRestoring = (found, { zones: ownersZones, ownerId }) => {
       );
       if (totalLength(inTrim) < MIN_TRACE_POINTS) throw new AppError('files.import.allInZones');
       return {
-        ...trace,
+        ...withRestoredUpload(trace, surviving),
         trim: trimAfterErasure(trace.trim, surviving),
         visibility: isOwn ? trace.visibility : undefined,
         markers: markersOutside(zones, found),

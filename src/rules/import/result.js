@@ -3,6 +3,8 @@
  * @property {Trace[]} traces Those that were added.
  * @property {number} completedCount Traces that took the points of a fuller copy.
  * @property {number} duplicateCount Journeys that the phone already had.
+ * @property {number} updatedCount Traces that took newer edits, or news of an upload, from a backup.
+ * @property {number} keptCount Duplicates whose words or trim still differ from the backup's.
  * @property {string[]} shorterCopies The names of those whose file holds more than the phone does.
  * @property {number} inZoneCount Points left out, as are the next four.
  * @property {number} untimedCount
@@ -32,6 +34,8 @@ export const createResult = () => ({
   traces: [],
   completedCount: 0,
   duplicateCount: 0,
+  updatedCount: 0,
+  keptCount: 0,
   shorterCopies: [],
   ...Object.fromEntries(LEFT_OUT_COUNTS.map((name) => [name, 0])),
   flaws: [],

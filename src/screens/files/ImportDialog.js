@@ -13,13 +13,18 @@ const describeAdded = (t, traces) => {
     : t('files.result.severalTraces', { count });
 };
 
-const summarize = (t, { traces, completedCount, duplicateCount, stoppedBy, unreadCount }) =>
+const summarize = (
+  t,
+  { traces, completedCount, duplicateCount, updatedCount, keptCount, stoppedBy, unreadCount },
+) =>
   [
     stoppedBy && describeError(t, stoppedBy),
     stoppedBy && traces.length > 1 && `${t('files.result.imported', { count: traces.length })}.`,
     traces.length > 0 && describeAdded(t, traces),
     completedCount > 0 && t('files.result.completed', { count: completedCount }),
     duplicateCount > 0 && t('files.result.duplicates', { count: duplicateCount }),
+    updatedCount > 0 && t('upload.restored.updated', { count: updatedCount }),
+    keptCount > 0 && t('upload.restored.kept', { count: keptCount }),
     unreadCount > 0 && t('files.result.unread', { count: unreadCount }),
   ]
     .filter(Boolean)
@@ -28,8 +33,8 @@ const summarize = (t, { traces, completedCount, duplicateCount, stoppedBy, unrea
 const stopped = (t) => ({ icon: 'stop-circle-outline', title: t('files.result.stopped') });
 const failed = (t) => ({ icon: 'alert-circle-outline', title: t('files.result.failed') });
 
-const headline = (t, { traces, completedCount, duplicateCount, stoppedBy }) => {
-  const count = traces.length + completedCount;
+const headline = (t, { traces, completedCount, updatedCount, duplicateCount, stoppedBy }) => {
+  const count = traces.length + completedCount + updatedCount;
   if (stoppedBy) return stopped(t);
   if (count > 0)
     return { icon: 'checkmark-circle-outline', title: t('files.result.imported', { count }) };

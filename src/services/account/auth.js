@@ -101,7 +101,9 @@ export const createAuth = ({
     const { type, ...body } = await authorize({ osmUrl: config.osmUrl, clientId: config.clientId });
     if (type !== 'success') throw new AppError(LOGIN_PAGE_ERRORS[type]);
     const reply = await transport.request('POST', '/auth/callback', { body }).catch((error) => {
-      throw [400, 401, 403].includes(error.details.status) ? new AppError('auth.refused') : error;
+      const { status, code, message } = error.details;
+      if (code === 'osm_forbidden') throw new AppError('auth.blocked', { message });
+      throw [400, 401, 403].includes(status) ? new AppError('auth.refused') : error;
     });
     const { data, error } = grantSchema.safeParse(reply);
     if (error) throw new AppError('network.garbled');

@@ -42,7 +42,9 @@ export const createRestoreOver = ({ storage }) => {
    * Reads all of the backup's `pages` of points before it changes anything, since an archive's
    * checksum is known only at its end. Resolves to the outcome that `mergeRestored` names.
    */
-  return async (copy, { trace: backedUp, pointCount }, pages) => {
+  return async (copy, { ownerId, trace, pointCount }, pages) => {
+    // Another account's backup does not choose this one's visibility.
+    const backedUp = ownerId === copy.ownerId ? trace : { ...trace, visibility: undefined };
     const bringsNothing =
       pointCount === copy.storedPointCount &&
       mergeRestored(copy, backedUp, [wholeRange(copy)]).outcome === 'same';
