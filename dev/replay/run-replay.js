@@ -11,6 +11,12 @@ import { scheduleDeliveries } from './schedule.js';
 
 const NO_FIGURES = figuresOf(null, { recordedDurationS: 0 });
 
+/** The output's speeds end in `Ms`, as a fix's does. */
+const printedFigures = (figures) =>
+  Object.fromEntries(
+    Object.keys(NO_FIGURES).map((name) => [name.replace('Mps', 'Ms'), figures[name]]),
+  );
+
 /** Gives a note if the app refuses the marker, as it does in a zone or with no fresh fix. */
 const dropMarker = async ({ recorder, spot, markers, language }, { marker, lineNumber }) => {
   try {
@@ -75,7 +81,7 @@ const describeTrace = async (services, trace) => ({
   name: trace.name,
   startedAt: new Date(trace.startedAt).toISOString(),
   endedAt: new Date(trace.endedAt).toISOString(),
-  ...Object.fromEntries(Object.keys(NO_FIGURES).map((figure) => [figure, trace[figure]])),
+  ...printedFigures(trace),
   markerCount: (await services.markers.list(trace.id)).length,
   publishedPointCount: (await services.publishing.plan(trace)).pointCount,
 });
@@ -89,7 +95,7 @@ const play = async (services, phone, options) => {
     laterTraces = [],
     ...outcome
   } = await (options.isImport ? importFile : record)(services, phone, options);
-  if (!stored) return { ...NO_FIGURES, ...outcome };
+  if (!stored) return { ...printedFigures(NO_FIGURES), ...outcome };
 
   for (const zone of options.laterZones) await preferences.saveZone(zone);
   const trace = await traces.update(stored.id, { name: options.name });

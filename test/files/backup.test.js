@@ -31,7 +31,7 @@ const everythingOn = async ({ services }) =>
       recordedUntilMs: 'used only while recording',
       // Sums are worked out afresh, and their last digits depend on the size of the pages.
       distanceM: trace.distanceM.toPrecision(9),
-      averageSpeedMs: trace.averageSpeedMs?.toPrecision(9),
+      averageSpeedMps: trace.averageSpeedMps?.toPrecision(9),
       points: await readAllPoints(services, trace),
       markers: await services.markers.list(trace.id),
     })),

@@ -41,7 +41,11 @@ export const assertEachHasFields = (actual, expected) => {
 };
 
 /** A released trace's fields, under the names and in the shapes that they have today. */
-export const inTodaysTerms = (fields) => fields;
+export const inTodaysTerms = ({ averageSpeedMs, topSpeedMs, ...fields }) => ({
+  ...fields,
+  averageSpeedMps: averageSpeedMs,
+  topSpeedMps: topSpeedMs,
+});
 
 const hashOfPoints = (points) => {
   const rows = points.map(({ seq, segment, timeMs, lat, lon, ele, accuracyM, speedMs }) =>

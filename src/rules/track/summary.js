@@ -96,7 +96,7 @@ export const mergeSummaries = (earlier, later) => {
  */
 export const figuresOf = (summary, { recordedDurationS, isTrimmed }) => {
   const sums = summary ?? summarize([]);
-  const averageSpeedMs = sums.movingMs > 0 ? (1000 * sums.movingM) / sums.movingMs : 0;
+  const averageSpeedMps = sums.movingMs > 0 ? (1000 * sums.movingM) / sums.movingMs : 0;
   return {
     pointCount: sums.pointCount,
     segmentCount: sums.segmentCount,
@@ -105,8 +105,8 @@ export const figuresOf = (summary, { recordedDurationS, isTrimmed }) => {
     movingS: Math.round(sums.movingMs / 1000),
     ascentM: Math.round(sums.ascentM * 100) / 100,
     descentM: Math.round(sums.descentM * 100) / 100,
-    averageSpeedMs,
-    topSpeedMs: Math.max(sums.topSpeedMps, averageSpeedMs),
+    averageSpeedMps,
+    topSpeedMps: Math.max(sums.topSpeedMps, averageSpeedMps),
     bounds: summary?.bounds ?? null,
   };
 };

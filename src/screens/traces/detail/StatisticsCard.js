@@ -10,8 +10,8 @@ const StatisticsCard = ({ trace }) => {
   const tiles = [
     [t('traces.figures.ascent'), format.length(trace.ascentM)],
     [t('traces.figures.descent'), format.length(trace.descentM)],
-    [t('traces.figures.averageSpeed'), format.speed(trace.averageSpeedMs)],
-    [t('traces.figures.topSpeed'), format.speed(trace.topSpeedMs)],
+    [t('traces.figures.averageSpeed'), format.speed(trace.averageSpeedMps)],
+    [t('traces.figures.topSpeed'), format.speed(trace.topSpeedMps)],
     [t('traces.figures.movingTime'), format.duration(trace.movingS)],
     [t('traces.figures.segments'), format.count(trace.segmentCount)],
   ];
