@@ -11,6 +11,7 @@
  * @property {{ requestAccess, Viewfinder }} camera The component's ref has `takeJpeg()`.
  * @property {{ nowMs, uptimeMs, sleep, every, nextTurn, ticksInBackground }} clock `uptimeMs`
  *   ignores changes to the time of day.
+ * @property {{ watch }} compass `watch(onHeading)` gives the function that stops it.
  * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
  * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
  * @property {typeof fetch} fetch

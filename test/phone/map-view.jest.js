@@ -22,6 +22,7 @@ const showMap = async (firstProps) => {
     ...firstProps,
   };
   const { UNSAFE_root: root, rerender } = render(createElement(MapView, props));
+  await act(async () => {});
   act(() => layOutMaps(root));
   const native = (name) => findNativeViews(root, name).map((view) => view.props);
   return {
@@ -42,6 +43,22 @@ test('layers keep their order across sources, and data passes through untouched'
     ['line', 'track', 'dot'],
   ]);
   expect(map.native('GeoJSONSource').map(({ data }) => data)).toEqual([EMPTY, EMPTY]);
+});
+
+test('the first layer beneath the labels hangs on the style, and the rest stay on top', async () => {
+  const beneath = LAYERS.slice(0, 2).map((layer) => ({ ...layer, beforeId: 'labels' }));
+  const map = await showMap({ layers: [...beneath, LAYERS[2]] });
+  await map.emit('onDidFinishLoadingStyle');
+
+  expect(map.native('Layer').map(({ id, beforeId, afterId }) => [id, beforeId, afterId])).toEqual([
+    ['dot', undefined, 'casing'],
+    ['casing', 'labels', undefined],
+    ['line', undefined, undefined],
+  ]);
+});
+
+test('the cache of viewed tiles is enlarged by the time that a map shows', async () => {
+  expect((await showMap()).phone.map.cacheBytes).toBe(500 * 2 ** 20);
 });
 
 test('overlays wait for a style, and come back after each change of style', async () => {
@@ -137,4 +154,17 @@ test('requests name the app, and a failed tile is not logged', async () => {
 
   expect(phone.map.headers).toEqual({ 'User-Agent': 'Treadline/1.2.3 (+https://backend.example)' });
   expect(logged).not.toHaveBeenCalled();
+});
+
+test('the compass gives true north where it is known, until it is stopped', async () => {
+  const { phone } = await showMap();
+  const onHeading = jest.fn();
+  const stop = await require('../../src/device/compass.js').compass.watch(onHeading);
+
+  phone.location.turn({ trueHeading: -1, magHeading: 80 });
+  phone.location.turn({ trueHeading: -3, magHeading: 2 });
+  stop();
+
+  expect(onHeading.mock.calls).toEqual([[80], [-3]]);
+  expect(phone.location.headingWatches.size).toBe(0);
 });

@@ -1,18 +1,31 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { mapColors, sizes, space } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
 import MapCredit from './MapCredit.js';
+import MapServerNote from './MapServerNote.js';
+import ScaleBar from './ScaleBar.js';
 import StyleProblemBanner from './StyleProblemBanner.js';
 import { useBaseStyle } from './use-base-style.js';
+import { useFirstLabelLayerId } from './use-map-server.js';
 
 const ignore = () => {};
 
+const isBeneathLabels = (layer) => layer.metadata?.isBeneathLabels;
+
+const stack = (layers, firstLabelId) => [
+  ...layers
+    .filter(isBeneathLabels)
+    .map(({ metadata, ...layer }) => ({ ...layer, beforeId: firstLabelId })),
+  ...layers.filter((layer) => !isBeneathLabels(layer)),
+];
+
 /**
- * Fills its parent with the user's map style under `overlays`, which are drawn in order.
+ * Fills its parent with the user's map style under `overlays`, which are drawn in order. A layer
+ * with `metadata.isBeneathLabels` goes under the others and, where the style allows, its labels.
  *
- * The credit sits bottom left, and the notice of a style that is not showing top left. `inset`
+ * The scale and credit sit bottom left, and the notice of a style that is not showing top left. `inset`
  * (`{ top, right, bottom, left }`) keeps both clear of a screen's cards; a screen that lays them
  * out itself passes `renderChrome({ notice, credit })`.
  */
@@ -30,14 +43,31 @@ const BaseMap = ({
   const { t } = useTranslation();
   const { MapView } = useMapKit();
   const baseStyle = useBaseStyle();
+  const firstLabelId = useFirstLabelLayerId(baseStyle.mapStyle);
+  const [view, setView] = useState(null);
 
   const sources = Object.assign({}, ...overlays.map((overlay) => overlay.sources));
   // New data comes with equal layers, which must not be sent to the map again.
-  const layersJson = JSON.stringify(overlays.flatMap((overlay) => overlay.layers));
+  const layersJson = JSON.stringify(
+    stack(
+      overlays.flatMap((overlay) => overlay.layers),
+      firstLabelId,
+    ),
+  );
   const layers = useMemo(() => JSON.parse(layersJson), [layersJson]);
 
   const notice = <StyleProblemBanner baseStyle={baseStyle} />;
-  const credit = <MapCredit credits={baseStyle.credits} />;
+  const credit = (
+    <View style={styles.credit}>
+      <MapServerNote mapStyle={baseStyle.mapStyle} view={view} />
+      <MapCredit credits={baseStyle.credits}>{view && <ScaleBar view={view} />}</MapCredit>
+    </View>
+  );
+
+  const handleViewChange = (nextView) => {
+    setView(nextView);
+    onViewChange(nextView);
+  };
 
   return (
     <View style={styles.map}>
@@ -48,7 +78,7 @@ const BaseMap = ({
           sources={sources}
           layers={layers}
           camera={camera}
-          onViewChange={onViewChange}
+          onViewChange={handleViewChange}
           onUserPan={onUserPan}
           onPress={onPress}
           onLongPress={onLongPress}
@@ -79,6 +109,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     pointerEvents: 'box-none',
   },
+  credit: { maxWidth: '100%', alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
   notice: { flexShrink: 1, width: '100%', maxWidth: sizes.dialog, overflow: 'hidden' },
 });
 

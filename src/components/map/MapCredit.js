@@ -11,9 +11,9 @@ import { useOpenUrl } from '../use-open-url.js';
 
 /**
  * Every credit, always in view. Links this small cannot each take a thumb, so the strip is one
- * target: it opens its only link, or a sheet of them.
+ * target: it opens its only link, or a sheet of them. `children` use the room above the strip.
  */
-const MapCredit = ({ credits }) => {
+const MapCredit = ({ credits, children }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
@@ -22,6 +22,7 @@ const MapCredit = ({ credits }) => {
   return (
     <>
       <Touchable role="link" onPress={handlePress} style={styles.target}>
+        {children}
         <View style={styles.strip}>
           <AppText variant="caption" maxFontSizeMultiplier={textScales.bar} style={styles.words}>
             {credits.map(({ text }) => text).join(' · ')}

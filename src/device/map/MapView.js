@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { wrapLon } from '../../rules/geo.js';
 import { toCameraStop, toCameraTarget, toView } from './camera.js';
 import MapOverlays from './MapOverlays.js';
+import { useIsTileCacheReady } from './use-tile-cache.js';
 
 const MAX_ZOOM = 19;
 
@@ -12,7 +13,7 @@ const ignoreClosedMap = () => {};
 
 const toPlace = ({ nativeEvent: { lngLat } }) => ({ lat: lngLat[1], lon: wrapLon(lngLat[0]) });
 
-const MapView = ({
+const ReadyMapView = ({
   mapStyle,
   sources,
   layers,
@@ -78,10 +79,16 @@ const MapView = ({
       {/* Android loses layers that were waiting for a style when that style is replaced, and
           crashes when a layer's anchor is taken away. So both changes mount the overlays anew. */}
       {loadedStyle === style && (
-        <MapOverlays key={layers.map(({ id }) => id).join()} sources={sources} layers={layers} />
+        <MapOverlays
+          key={layers.map(({ id, beforeId }) => [id, beforeId]).join()}
+          sources={sources}
+          layers={layers}
+        />
       )}
     </NativeMap>
   );
 };
+
+const MapView = (props) => useIsTileCacheReady() && <ReadyMapView {...props} />;
 
 export default MapView;

@@ -15,6 +15,8 @@ import NewMarkerBar from './NewMarkerBar.js';
 import PlacesBar from './PlacesBar.js';
 import RecordControls from './RecordControls.js';
 import { useFollowCamera } from './use-follow-camera.js';
+import { useHeadingOverlay } from './use-heading-overlay.js';
+import { useOwnTraces } from './use-own-traces.js';
 import { useRecordingOverlays } from './use-recording-overlays.js';
 import { useStatusAnnouncements } from './use-status-announcements.js';
 
@@ -34,6 +36,8 @@ const MapScreen = ({ navigation }) => {
   });
   const nearby = useNearbyOverlay(view, showNearby);
   const { markers, markerOverlay, lineOverlay } = useRecordingOverlays(view);
+  const ownTraces = useOwnTraces(view);
+  const headingOverlay = useHeadingOverlay(fix, view);
   const zoneOverlay = useMemo(() => zonesOverlay(zones), [zones]);
   const positionOverlay = useMemo(() => dotOverlay(fix), [fix]);
   useStatusAnnouncements(status);
@@ -48,6 +52,13 @@ const MapScreen = ({ navigation }) => {
   const handleEditMarker = (marker) => {
     setNewMarker(null);
     setEditedMarker(marker);
+  };
+
+  const handlePress = (tap) => {
+    const marker = view && markerAt(markers, tap, view.zoom);
+    handleEditMarker(marker);
+    const traceId = !marker && ownTraces.traceIdAt(tap);
+    if (traceId) navigation.navigate('TraceDetail', { traceId });
   };
 
   const renderChrome = ({ notice, credit }) => (
@@ -79,12 +90,20 @@ const MapScreen = ({ navigation }) => {
   return (
     <View role="main" style={styles.screen}>
       <BaseMap
-        overlays={[zoneOverlay, nearby.overlay, lineOverlay, positionOverlay, markerOverlay]}
+        overlays={[
+          zoneOverlay,
+          nearby.overlay,
+          ownTraces.overlay,
+          lineOverlay,
+          headingOverlay,
+          positionOverlay,
+          markerOverlay,
+        ]}
         camera={camera}
         renderChrome={renderChrome}
         onViewChange={setView}
         onUserPan={release}
-        onPress={(tap) => handleEditMarker(view && markerAt(markers, tap, view.zoom))}
+        onPress={handlePress}
         onLongPress={({ lat, lon }) => navigation.navigate('ZoneEditor', { lat, lon })}
       />
       <MarkerSheet

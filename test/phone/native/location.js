@@ -15,6 +15,7 @@ export const createLocationSystem = ({ isForeground }) => {
     /** Registrations outlive the process. */
     tasks: new Map(),
     watches: new Map(),
+    headingWatches: new Set(),
   };
   const unfinishedEvents = new Map();
   let emitters;
@@ -54,7 +55,8 @@ export const createLocationSystem = ({ isForeground }) => {
     },
     stopLocationUpdatesAsync: unregister,
     watchPositionImplAsync: async (id, options) => system.watches.set(id, options),
-    removeWatchAsync: async (id) => system.watches.delete(id),
+    watchDeviceHeading: async (id) => system.headingWatches.add(id),
+    removeWatchAsync: async (id) => system.watches.delete(id) || system.headingWatches.delete(id),
   };
 
   const ExpoTaskManager = {
@@ -89,6 +91,11 @@ export const createLocationSystem = ({ isForeground }) => {
     },
     deliver: (locations) => runTask({ data: { locations }, error: null }),
     deliverError: () => runTask({ data: null, error: { code: 1, message: 'kCLErrorDenied' } }),
+    turn: (heading) => {
+      for (const watchId of system.headingWatches) {
+        emitters.location.emit('Expo.headingChanged', { watchId, heading });
+      }
+    },
     moveDot: (location) => {
       for (const watchId of system.watches.keys()) {
         emitters.location.emit('Expo.locationChanged', { watchId, location });
