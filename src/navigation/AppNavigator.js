@@ -8,6 +8,7 @@ import MapScreen from '../screens/map/MapScreen.js';
 import NearbyScreen from '../screens/nearby/NearbyScreen.js';
 import AboutScreen from '../screens/settings/AboutScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
+import MapCheckScreen from '../screens/traces/MapCheckScreen.js';
 import TraceDetailScreen from '../screens/traces/TraceDetailScreen.js';
 import TracesScreen from '../screens/traces/TracesScreen.js';
 import TraceTrimScreen from '../screens/traces/TraceTrimScreen.js';
@@ -43,6 +44,7 @@ const AppNavigator = () => {
             <Stack.Screen name="Traces" component={TracesScreen} />
             <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
             <Stack.Screen name="TraceTrim" component={TraceTrimScreen} />
+            <Stack.Screen name="MapCheck" component={MapCheckScreen} />
             <Stack.Screen name="Nearby" component={NearbyScreen} />
             <Stack.Screen name="Zones" component={ZonesScreen} />
             <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />

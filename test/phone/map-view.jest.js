@@ -161,10 +161,10 @@ test('the compass gives true north where it is known, until it is stopped', asyn
   const onHeading = jest.fn();
   const stop = await require('../../src/device/compass.js').compass.watch(onHeading);
 
-  phone.location.turn({ trueHeading: -1, magHeading: 80 });
-  phone.location.turn({ trueHeading: -3, magHeading: 2 });
+  phone.gps.turn({ trueHeading: -1, magHeading: 80 });
+  phone.gps.turn({ trueHeading: -3, magHeading: 2 });
   stop();
 
   expect(onHeading.mock.calls).toEqual([[80], [-3]]);
-  expect(phone.location.headingWatches.size).toBe(0);
+  expect(phone.gps.headingWatches.size).toBe(0);
 });

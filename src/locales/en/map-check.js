@@ -1,4 +1,23 @@
 export default {
+  title: 'Missing from the map',
+  intro: 'Finds the stretches that OpenStreetMap lacks.',
+  terms:
+    'A check asks OpenStreetMap for up to {{squares}} small squares of its map, along the part of the trace that is neither hidden nor trimmed.',
+  check: 'Check against the map',
+  checkRest: 'Check the rest',
+  checkAgain: 'Check again',
+  checking: 'Checking against the map',
+  found: '{{length}} of this trace follows no mapped way.',
+  nothingFound: 'No stretch of this trace is clearly missing from the map.',
+  nothingFoundInPart: 'Nothing is clearly missing in the part that was checked.',
+  checkedAt: 'Checked {{date}}',
+  stretch: 'Stretch {{number}}',
+  uncheckedLength: '{{length}} not checked',
+  showMore: 'Show more stretches',
+  toUpload: 'Continue to upload',
+  openEditor: 'Open stretch {{number}} in the OpenStreetMap editor',
+  onlyThese: 'Upload only these stretches',
+  onlyTheseHint: 'Trims the trace to them, each with a short lead-in.',
   errors: {
     busy: 'OpenStreetMap is busy. Try again in a minute.',
     refused: 'OpenStreetMap did not send its map. Try again later.',

@@ -1,4 +1,23 @@
 export default {
+  title: 'Lo que falta en el mapa',
+  intro: 'Busca los tramos que faltan en OpenStreetMap.',
+  terms:
+    'Cada comparación pide a OpenStreetMap hasta {{squares}} cuadros pequeños de su mapa, solo por la parte de la traza que no está oculta ni recortada.',
+  check: 'Comparar con el mapa',
+  checkRest: 'Comparar el resto',
+  checkAgain: 'Comparar de nuevo',
+  checking: 'Comparando con el mapa',
+  found: '{{length}} de esta traza no siguen ninguna vía del mapa.',
+  nothingFound: 'Ningún tramo de esta traza falta claramente en el mapa.',
+  nothingFoundInPart: 'En la parte comparada no falta nada claro.',
+  checkedAt: 'Comparada el {{date}}',
+  stretch: 'Tramo {{number}}',
+  uncheckedLength: '{{length}} sin comparar',
+  showMore: 'Mostrar más tramos',
+  toUpload: 'Ir a subirla',
+  openEditor: 'Abrir el tramo {{number}} en el editor de OpenStreetMap',
+  onlyThese: 'Subir solo estos tramos',
+  onlyTheseHint: 'Recorta la traza a ellos, con unos metros de enlace.',
   errors: {
     busy: 'OpenStreetMap está saturado. Inténtalo dentro de un minuto.',
     refused: 'OpenStreetMap no ha enviado su mapa. Inténtalo más tarde.',

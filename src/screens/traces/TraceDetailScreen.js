@@ -10,6 +10,7 @@ import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { mayBeOnline, mayBeOnlineOutside } from '../../rules/receipts.js';
 import { TOPICS } from '../../rules/topics.js';
+import MapCheckRow from './check/MapCheckRow.js';
 import DetailsForm from './detail/DetailsForm.js';
 import MarkersCard from './detail/MarkersCard.js';
 import Receipts from './detail/Receipts.js';
@@ -84,6 +85,7 @@ const TraceDetail = ({ trace }) => {
             })}
           />
         )}
+        <MapCheckRow traceId={trace.id} cut={cut.data} />
         <TraceActions trace={trace} />
         <Receipts trace={trace} plan={plan} />
         {trace.remoteId === null && <DetailsForm ref={detailsForm} trace={trace} />}

@@ -39,6 +39,8 @@ const useTrackOverlay = (variant, trace, ranges, view, id = variant) => {
  * A trace on the map, with the parts that its `cut` withholds or trims drawn differently. Given the
  * ranges that were `sent`, those are the red ones. What the cut keeps besides then looks trimmed
  * or, while Retry could still send it, stands out.
+ *
+ * `stretches` are marked as unmapped, and each new `focus`, `{ bounds }`, is brought into view.
  */
 const TraceMap = ({
   bounds,
@@ -46,6 +48,8 @@ const TraceMap = ({
   sent,
   canRetry,
   markers = NO_MARKERS,
+  stretches,
+  focus,
   dot,
   onMarkerPress,
   style,
@@ -55,6 +59,12 @@ const TraceMap = ({
   const [camera, setCamera] = useState(() => cameraOn(bounds, 0));
   const [view, setView] = useState(null);
   const [hasMoved, setHasMoved] = useState(false);
+  const [lastFocus, setLastFocus] = useState(focus);
+  if (focus !== lastFocus) {
+    setLastFocus(focus);
+    setCamera(cameraOn(focus.bounds, REFRAME_MS));
+    setHasMoved(true);
+  }
 
   const { trace, plan, ends } = cut ?? {};
   const trimmedRanges = trace && gapsBetween(keptRanges(trace), wholeRange(trace));
@@ -65,6 +75,7 @@ const TraceMap = ({
     useTrackOverlay('withheld', trace, plan?.withheld.ranges, view),
     useTrackOverlay(canRetry ? 'highlight' : 'trimmed', trace, unsentRanges, view, 'unsent'),
     useTrackOverlay('track', trace, sent || plan?.ranges, view),
+    useTrackOverlay('unmapped', trace, stretches, view),
     useMemo(() => endsOverlay(ends?.[0], ends?.[1]), [ends]),
     useMemo(() => markersOverlay(markers), [markers]),
     useMemo(() => dotOverlay(dot, { id: 'chart-dot' }), [dot]),

@@ -47,7 +47,8 @@ export const createMapCheck = ({
     }
   }
 
-  const findStretches = async (trace, ranges, ways) => {
+  /** Judges ranges by ways that are all of the map there, and keeps the result. */
+  const compare = async (trace, ranges, ways) => {
     const distanceToMapM = indexWays(ways);
     const pace = startPacing({});
     const found = [];
@@ -56,7 +57,8 @@ export const createMapCheck = ({
       for await (const points of pagesOf(trace, [range], pace)) finder.add(points);
       found.push(finder.finish());
     }
-    return found.flat();
+    const pass = { checkedAtMs: clock.nowMs(), ranges, stretches: found.flat() };
+    await store(trace, ({ passes }) => ({ passes: withPass(passes, pass) }));
   };
 
   /** A zone may be added, or arrive from another phone, between one request and the next. */
@@ -90,10 +92,7 @@ export const createMapCheck = ({
       }
     } finally {
       const toSeq = (cells[replies.length]?.fromSeq ?? Infinity) - 1;
-      const ranges = intersectRanges(wanted, [{ fromSeq: 0, toSeq }]);
-      const stretches = await findStretches(trace, ranges, replies.flat());
-      const pass = { checkedAtMs: clock.nowMs(), ranges, stretches };
-      await store(trace, ({ passes }) => ({ passes: withPass(passes, pass) }));
+      await compare(trace, intersectRanges(wanted, [{ fromSeq: 0, toSeq }]), replies.flat());
     }
   };
 
@@ -113,7 +112,7 @@ export const createMapCheck = ({
 
   return {
     check,
-    findStretches,
+    compare,
     readUnmappedRanges,
     /** What is known of the part that would be published now, or null if nothing is. */
     read: async (trace) => {

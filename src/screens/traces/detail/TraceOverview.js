@@ -5,6 +5,7 @@ import { column, space } from '../../../config/theme.js';
 import { useFormat, useServices } from '../../../context/ServicesContext.js';
 import { themedStyles } from '../../../context/ThemeContext.js';
 import { isUnanswered, mayBeOnline, sentRanges } from '../../../rules/receipts.js';
+import { useFindings } from '../check/use-findings.js';
 import ElevationChart from '../ElevationChart.js';
 import HeadlineFigures from '../HeadlineFigures.js';
 import TraceMap from '../TraceMap.js';
@@ -22,6 +23,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
   const { height, fontScale } = useWindowDimensions();
   // Large text makes the header and footer taller, and the map gives way to keep the chart in view.
   const mapHeight = Math.round((height * MAP_SHARE_OF_WINDOW) / Math.sqrt(fontScale));
+  const findings = useFindings(cut);
   const [pick, setPick] = useState(null);
   // A new trim, or an erasure under a zone, may cut the picked place away.
   const shape = JSON.stringify([trace.trackKey, trace.trim]);
@@ -39,6 +41,7 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
         sent={mayBeOnline(trace) && cut?.trace.trackKey === trace.trackKey && sentRanges(trace)}
         canRetry={isUnanswered(trace)}
         markers={markers}
+        stretches={findings?.stretches}
         dot={dot.data}
         onMarkerPress={onMarkerPress}
         style={{ height: mapHeight }}
