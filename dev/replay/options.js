@@ -5,7 +5,7 @@ import { readTime } from '../../src/rules/gpx/time.js';
 
 const USAGE = `Usage: npm run -s replay -- FILE.gpx|FILE.jsonl [--distance M | --interval S] [--max-accuracy M]
   [--start ISO] [--zone LAT,LON,R] [--zone-after LAT,LON,R] [--name TEXT] [--import] [--out FILE]
-  [--export FILE.zip]`;
+  [--export FILE.zip] [--map FILE.json]`;
 
 const TEXT = { type: 'string' };
 const TEXTS = { ...TEXT, multiple: true, default: [] };
@@ -20,6 +20,7 @@ const OPTIONS = {
   import: { type: 'boolean', default: false },
   out: TEXT,
   export: TEXT,
+  map: TEXT,
 };
 const SETTING_OF_OPTION = {
   distance: 'distanceM',
@@ -85,5 +86,6 @@ export const readOptions = (args) => {
     isImport: values.import,
     outPath: values.out,
     exportPath: values.export,
+    mapPath: values.map,
   };
 };
