@@ -26,6 +26,8 @@ import { createGpsSwitch } from './recorder/gps-switch.js';
 import { createMarkerInserter } from './recorder/new-marker.js';
 import { createTraceInserter } from './recorder/new-trace.js';
 import { createRecorder } from './recorder/recorder.js';
+import { createEnds } from './traces/ends.js';
+import { createFrequentPlaces } from './traces/frequent-places.js';
 import { createMarkers } from './traces/markers.js';
 import { createPublishing } from './traces/publishing.js';
 import { createReview } from './traces/review.js';
@@ -81,6 +83,14 @@ export const createAccountServices = (
   });
   const review = createReview({ storage, startPacing });
   const publishing = createPublishing({ storage, preferences });
+  const ends = createEnds({ ownerId, storage, preferences, traces });
+  const frequentPlaces = createFrequentPlaces({
+    ownerId,
+    storage,
+    preferences,
+    keyValue,
+    language,
+  });
 
   const recorder = createRecorder({
     ownerId,
@@ -190,6 +200,8 @@ export const createAccountServices = (
       publishing,
       recorder,
       spot,
+      ends,
+      frequentPlaces,
       zoneCleanup,
       lateZones,
       zoneDraft,

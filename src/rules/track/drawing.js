@@ -23,10 +23,10 @@ export const framedBounds = (bounds) => {
   return joinBounds(bounds, smallest);
 };
 
-/** Lines of [lon, lat], true to shape and centred in a square. */
-export const outlinePath = (lines, size) => {
-  const lons = extentOf(lines.flat().map(([lon]) => lon));
-  const lats = extentOf(lines.flat().map(([, lat]) => lat));
+/** Lines of [lon, lat], true to shape, in a square that is centred on `framedLines`. */
+export const outlinePath = (lines, size, framedLines = lines) => {
+  const lons = extentOf(framedLines.flat().map(([lon]) => lon));
+  const lats = extentOf(framedLines.flat().map(([, lat]) => lat));
   const narrowing = Math.cos(lats.middle * RADIANS_PER_DEGREE);
   const scale = size / (Math.max(lons.span * narrowing, lats.span) || 1);
   const toCorner = ([lon, lat]) => [

@@ -1,0 +1,40 @@
+export default {
+  exposed: {
+    both: 'Se publicarán el inicio y el final de esta traza.',
+    start: 'Se publicará el inicio de esta traza.',
+    end: 'Se publicará el final de esta traza.',
+    several_one: 'Se publicará el inicio o el final de {{count}} traza.',
+    several_many: 'Se publicará el inicio o el final de {{count}} trazas.',
+    several_other: 'Se publicará el inicio o el final de {{count}} trazas.',
+  },
+  hide: 'Ocultar extremos',
+  hidden: 'Los extremos están ocultos.',
+  undo: 'Deshacer',
+  preview: {
+    hint: 'Las partes punteadas se quedan en este teléfono. Sirve para un lugar que visitaste una vez; si vas a menudo, añade una zona de exclusión.',
+    online: 'Una copia que ya esté en OpenStreetMap no cambia.',
+    start: '{{length}} menos al inicio',
+    end: '{{length}} menos al final',
+    tooShort: 'Demasiado corta: no quedaría nada, así que no cambia.',
+    more_one: 'Y {{count}} traza más',
+    more_many: 'Y {{count}} trazas más',
+    more_other: 'Y {{count}} trazas más',
+    confirm_one: 'Recortar esta traza',
+    confirm_many: 'Recortar {{count}} trazas',
+    confirm_other: 'Recortar {{count}} trazas',
+  },
+  place: {
+    title: '¿Ocultar un lugar que visitas a menudo?',
+    start:
+      '«{{name}}» empieza donde empiezan o terminan otras {{others}} trazas tuyas. Si es una casa o un lugar de trabajo, una zona de exclusión lo deja fuera de esta subida y de las siguientes.',
+    end: '«{{name}}» termina donde empiezan o terminan otras {{others}} trazas tuyas. Si es una casa o un lugar de trabajo, una zona de exclusión lo deja fuera de esta subida y de las siguientes.',
+    hide: 'Ocultarlo y subir',
+    publish: 'Publicarlo',
+    zoneName: 'Lugar privado',
+  },
+  here: {
+    offer: '¿Sales de casa? Una zona de exclusión deja el lugar donde estás fuera de tus trazas.',
+    hide: 'Ocultar este lugar',
+    done: 'Zona de exclusión añadida. La grabación seguirá cuando salgas de ella.',
+  },
+};
