@@ -6,6 +6,7 @@ import { figuresOf } from '../../src/rules/track/summary.js';
 import { pickedPath } from '../node/files.js';
 import { createNodePhone, launchSignedIn } from '../node/phone.js';
 import { readDeliveries } from './deliveries.js';
+import { checkAgainstWays, readMapFile } from './map-file.js';
 import { readOptions } from './options.js';
 import { scheduleDeliveries } from './schedule.js';
 
@@ -88,6 +89,8 @@ const describeTrace = async (services, trace) => ({
 
 const play = async (services, phone, options) => {
   const { preferences, traces, exporter } = services;
+  const ways = options.mapPath && (await readMapFile(options.mapPath));
+  const checkMap = (checked) => ways && checkAgainstWays(services, checked, ways);
   await preferences.changeSettings(options.settings);
   for (const zone of options.zones) await preferences.saveZone(zone);
   const {
@@ -95,16 +98,17 @@ const play = async (services, phone, options) => {
     laterTraces = [],
     ...outcome
   } = await (options.isImport ? importFile : record)(services, phone, options);
-  if (!stored) return { ...printedFigures(NO_FIGURES), ...outcome };
+  if (!stored) return { ...printedFigures(NO_FIGURES), ...(await checkMap([])), ...outcome };
 
   for (const zone of options.laterZones) await preferences.saveZone(zone);
   const trace = await traces.update(stored.id, { name: options.name });
+  const unmapped = await checkMap([trace, ...laterTraces]);
   if (options.outPath) await writeUploads(exporter, [trace, ...laterTraces], options.outPath);
   if (options.exportPath) {
     await services.editorExport.share(trace);
     await writeFile(options.exportPath, phone.sharedFiles.at(-1).bytes);
   }
-  return { ...(await describeTrace(services, trace)), ...outcome };
+  return { ...(await describeTrace(services, trace)), ...unmapped, ...outcome };
 };
 
 /** Runs a file through the real services as a new user, and describes the stored trace. */

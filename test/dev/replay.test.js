@@ -8,6 +8,7 @@ import { after, test } from 'node:test';
 import { runReplay } from '../../dev/replay/run-replay.js';
 import { destination } from '../../src/rules/geo.js';
 import { EAST_RAD, HOUR_MS, START_MS, fixAt, placeAt, walk } from '../helpers/journey.js';
+import { elementsOf } from '../helpers/map-data.js';
 
 const folder = mkdtempSync(join(tmpdir(), 'treadline-replay-'));
 after(() => rmSync(folder, { recursive: true }));
@@ -129,4 +130,13 @@ test('the command prints JSON and writes GPX with ASCII numbers in any locale, o
     [refused.status, refused.stdout, refused.stderr],
     [1, '', 'Line 1: this is not JSON.\n'],
   );
+});
+
+test('--map prints the length that follows no way in that file', async () => {
+  const replayOn = (mapText) => runReplay([jsonLines(WALK), '--map', saved(mapText)]);
+  const pathTo = (northM) =>
+    JSON.stringify({ elements: elementsOf([[{ highway: 'path' }, `0,0 0,${northM}`]]) });
+  assert.equal((await replayOn(pathTo(240))).unmappedM, 0);
+  assert.equal((await replayOn(`\ufeff${pathTo(60)}`)).unmappedM, 168);
+  await assert.rejects(replayOn('<osm/>'), /--map takes the JSON/);
 });
