@@ -150,6 +150,7 @@ export const createAccountServices = (
     phoneFiles,
     traceToGpx,
     startPacing,
+    reportError,
   });
 
   const uploadLog = createUploadLog({ ownerId, storage, publishing, clock, randomUUID });

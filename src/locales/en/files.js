@@ -117,6 +117,9 @@ export default {
     cancelled: 'Cancelled. No backup was made.',
     left: 'No backup was made, because you left before it was finished.',
     nothing: 'There are no traces to back up yet.',
+    noneReadable: 'None of your traces could be read, so no backup was made.',
+    leftOut_one: '1 trace could not be read, and is not in the backup',
+    leftOut_other: '{{count, number}} traces could not be read, and are not in the backup',
     done_one: 'The backup holds 1 trace. Keep a copy somewhere other than this phone.',
     done_other:
       'The backup holds {{count, number}} traces. Keep a copy somewhere other than this phone.',

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { AppError } from '../app-error.js';
 import { MAX_HOUSE_NUMBER_LENGTH, SIDES } from '../survey/house-numbers.js';
 import { PRESETS, PRESET_IDS } from '../survey/presets.js';
+import { writeFixes } from './backup-fixes.js';
 import { jsonElement } from './xml-text.js';
 
 const FORMAT_VERSION = 2;
@@ -111,44 +112,19 @@ const readRecord = (schema, text) => {
 export const readTraceRecord = (text) => readRecord(traceRecordSchema, text);
 export const readMarkerRecord = (text) => readRecord(markerRecordSchema, text);
 
-/** Fills in the fields of a point that GPX has no element for. */
-export const readFix = ({ lon, accuracyM, eleAccuracyM, speedMs, levelM }, point) => {
-  if (lon === '180' && point.lon === -180) point.lon = 180;
-  if (accuracyM !== undefined) point.accuracyM = +accuracyM;
-  point.eleAccuracyM = eleAccuracyM === undefined ? null : +eleAccuracyM;
-  if (speedMs !== undefined) point.speedMs = +speedMs;
-  if (levelM !== undefined) point.restoredLevelM = +levelM;
-  const sum = point.accuracyM + point.eleAccuracyM + point.speedMs + (point.restoredLevelM ?? 0);
-  if (!Number.isFinite(sum)) throw damagedBackup();
-};
-
 const extensions = (content) => `<extensions>${content}</extensions>`;
-
-const writeFix = ({ segment, lon, accuracyM, eleAccuracyM, speedMs, levelM }, previous) => {
-  const isSameLevel = levelM === (segment === previous?.segment ? previous.levelM : null);
-  const attributes =
-    // The `trkpt` itself has to say -180.
-    (lon === 180 ? ' lon="180"' : '') +
-    (accuracyM === null ? '' : ` accuracyM="${accuracyM}"`) +
-    (eleAccuracyM === null ? '' : ` eleAccuracyM="${eleAccuracyM}"`) +
-    (speedMs === null ? '' : ` speedMs="${speedMs}"`) +
-    (isSameLevel ? '' : ` levelM="${levelM}"`);
-  return attributes && extensions(`<${BACKUP_ELEMENTS.fix}${attributes}/>`);
-};
 
 /** For the GPX writer. Records pass the reader's schema first, so what is written can be restored. */
 export const createBackupExtension = (trace, ownerId) => {
   const record = { version: FORMAT_VERSION, ownerId, pointCount: trace.storedPointCount, trace };
-  let previous = null;
   return {
     namespace: NAMESPACE,
     metadata: extensions(jsonElement(BACKUP_ELEMENTS.trace, traceRecordSchema.parse(record))),
     waypoint: (marker) =>
       extensions(jsonElement(BACKUP_ELEMENTS.marker, markerRecordSchema.parse(marker))),
-    point: (point) => {
-      const text = writeFix(point, previous);
-      previous = point;
-      return text;
+    points: (page) => {
+      const attributes = writeFixes(page);
+      return attributes && extensions(`<${BACKUP_ELEMENTS.fix}${attributes}/>`);
     },
   };
 };

@@ -2,10 +2,10 @@ import { MAX_TAG_COUNT } from '@treadline/contract/trace-details.js';
 import { MAX_TRACE_POINTS } from '@treadline/contract/track.js';
 import { AppError } from '../app-error.js';
 import { isOnEarth } from '../geo.js';
+import { readFixes } from './backup-fixes.js';
 import {
   BACKUP_ELEMENTS,
   damagedBackup,
-  readFix,
   readMarkerRecord,
   readTraceRecord,
 } from './backup-format.js';
@@ -81,6 +81,7 @@ export const createGpxReader = () => {
   let segment = 0;
   let segmentStartSeq = 0;
   let place = null;
+  let fillInFix = null;
   let isPlaceSound = false;
 
   const noteUnreadable = (field, text) => {
@@ -113,6 +114,7 @@ export const createGpxReader = () => {
   };
 
   const closePoint = () => {
+    if (fillInFix !== null) fillInFix(place);
     found.pointCount += 1;
     // A backup must come back whole, however long the recording ran.
     if (found.pointCount > MAX_TRACE_POINTS && found.pointCount > (found.backup?.pointCount ?? 0)) {
@@ -159,7 +161,7 @@ export const createGpxReader = () => {
   });
   const placeWords = (field) => words((text) => (place[field] = text));
   const trackWords = (field) => words((text) => (track[field] = text));
-  const fix = { open: (attributes) => readFix(attributes, place) };
+  const fix = { open: (attributes) => (fillInFix = readFixes(attributes, place.seq)) };
   const extensions = (name, node) => ({ children: { [name]: node } });
 
   const trkpt = {

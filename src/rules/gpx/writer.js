@@ -24,7 +24,7 @@ const linkElement = ({ href, type }) =>
  * creation time, which could tell of points that were withheld.
  *
  * @param extension Adds markup of another namespace: `{ namespace, metadata, waypoint(waypoint),
- *   point(point) }`. Only a backup has one.
+ *   points(page) }`, of which the last goes in the page's first point. Only a backup has one.
  */
 export const createGpxWriter = (extension = null) => {
   const writeTime = createTimeWriter();
@@ -62,7 +62,7 @@ export const createGpxWriter = (extension = null) => {
         text += `${endSegment()}<trkseg>\n`;
         openSegment = point.segment;
       }
-      const more = extension === null ? '' : extension.point(point);
+      const more = index === 0 && extension !== null ? extension.points(page) : '';
       text += `<trkpt ${place(point)}<time>${writeTime(point.timeMs)}</time>${more}</trkpt>\n`;
     }
     return text;

@@ -6,7 +6,7 @@ import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
-import { useAppStore, useServices, useToast } from '../../context/ServicesContext.js';
+import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
 import ImportDialog from './ImportDialog.js';
 import { useFileJob } from './use-file-job.js';
@@ -14,11 +14,24 @@ import { useImportJob } from './use-import-job.js';
 
 const Outcome = ({ job: { result, error, close } }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const message = result
     ? t('files.backup.done', { count: result.traceCount })
     : describeError(t, error);
-  useAnnouncement(message);
-  return <Banner tone={result ? 'success' : 'error'} message={message} onDismiss={close} />;
+  const leftOut = result?.unreadableTraces ?? [];
+  const title = leftOut.length > 0 ? t('files.backup.leftOut', { count: leftOut.length }) : null;
+  useAnnouncement(title ?? message);
+  if (!title)
+    return <Banner tone={result ? 'success' : 'error'} message={message} onDismiss={close} />;
+  const names = leftOut.map(({ name, startedAt }) => `${name} (${format.dateTime(startedAt)})`);
+  return (
+    <Banner
+      tone="warning"
+      title={title}
+      message={[...names, '', message].join('\n')}
+      onDismiss={close}
+    />
+  );
 };
 
 const BackupSection = () => {

@@ -98,7 +98,7 @@ export const createZipWriter = (append, pause) => {
     return entry;
   };
 
-  /** Packs the text that `fill` writes, a piece at a time. */
+  /** Packs the text that `fill` writes, a piece at a time. If it fails, the entry is not listed. */
   const addEntry = async (path, fill) => {
     const entry = await beginEntry(path, { method: METHODS.deflated });
     const output = [];
@@ -112,14 +112,22 @@ export const createZipWriter = (append, pause) => {
         await write(packed);
       }
     };
-    await fill(async (text) => {
+    const packText = async (text) => {
       const bytes = strToU8(text);
       for (let at = 0; at < bytes.length; at += DEFLATE_BYTES) {
         await pack(bytes.subarray(at, at + DEFLATE_BYTES), false);
       }
-    });
-    await pack(new Uint8Array(0), true);
-    await writeFields([u32(SIGNATURES.sizes), sizeFields(entry)]);
+    };
+    try {
+      await fill(packText);
+    } catch (error) {
+      entries.pop();
+      throw error;
+    } finally {
+      // Even so, it is closed: some programs read a zip from its start, not by its directory.
+      await pack(new Uint8Array(0), true);
+      await writeFields([u32(SIGNATURES.sizes), sizeFields(entry)]);
+    }
   };
 
   /** Stores bytes as they are, for a file that packing would hardly shrink. */
