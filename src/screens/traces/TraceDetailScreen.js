@@ -23,7 +23,6 @@ import { useIsCramped } from './detail/use-is-cramped.js';
 import WithheldNotice from './detail/WithheldNotice.js';
 import TraceGate from './TraceGate.js';
 import { useCut } from './use-cut.js';
-import { useEndProtection } from './use-end-protection.js';
 import { useOnlineRefresh } from './use-online-refresh.js';
 
 const TraceDetail = ({ trace }) => {
@@ -31,7 +30,6 @@ const TraceDetail = ({ trace }) => {
   const services = useServices();
   const format = useFormat();
   const isCramped = useIsCramped();
-  const protection = useEndProtection();
   const detailsForm = useRef(null);
   const [editedMarker, setEditedMarker] = useState(null);
   const cut = useCut(trace);
@@ -51,13 +49,7 @@ const TraceDetail = ({ trace }) => {
       actions={<RenameButton trace={trace} />}
       contentStyle={styles.content}
       footer={
-        !isCramped && (
-          <UploadBar
-            trace={trace}
-            protection={protection}
-            submitDetails={() => detailsForm.current.submit()}
-          />
-        )
+        !isCramped && <UploadBar trace={trace} submitDetails={() => detailsForm.current.submit()} />
       }
     >
       <TraceOverview
@@ -95,7 +87,6 @@ const TraceDetail = ({ trace }) => {
         )}
       </View>
       <MarkerSheet traceId={trace.id} marker={editedMarker} onClose={() => setEditedMarker(null)} />
-      {protection.eraseDialog}
     </Screen>
   );
 };

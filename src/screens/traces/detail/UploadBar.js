@@ -6,7 +6,8 @@ import { useBusyAction } from '../../../components/use-busy-action.js';
 import { sizes } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
 import { uploadStatusOf } from '../../../rules/receipts.js';
-import ExposedEndsNotice from '../ExposedEndsNotice.js';
+import ExposedEndsNotice from '../ends/ExposedEndsNotice.js';
+import { usePlaceQuestion } from '../ends/use-place-question.js';
 import FooterNotes from '../FooterNotes.js';
 import UploadProgress from '../UploadProgress.js';
 import { useUploadError } from '../use-upload-error.js';
@@ -14,12 +15,13 @@ import RemoteStatus from './RemoteStatus.js';
 import UploadFailure from './UploadFailure.js';
 
 /** Pinned under the trace: Upload, then its progress, then Retry or what became of it. */
-const UploadBar = ({ trace, protection, submitDetails }) => {
+const UploadBar = ({ trace, submitDetails }) => {
   const { t } = useTranslation();
   const { uploader } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
   const describeFailure = useUploadError();
+  const { askAboutPlaces, placeDialog } = usePlaceQuestion();
   const hasFailed = trace.uploadState === 'failed';
 
   const describeOutcome = (settled) => {
@@ -32,6 +34,7 @@ const UploadBar = ({ trace, protection, submitDetails }) => {
   const [handleUpload, isBusy] = useBusyAction(async () => {
     if (!(await submitDetails())) return;
     Keyboard.dismiss();
+    if (!(await askAboutPlaces([trace.id]))) return;
     const outcome = describeOutcome(await uploader.upload(trace.id));
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(outcome);
     else toast.show(outcome);
@@ -47,19 +50,19 @@ const UploadBar = ({ trace, protection, submitDetails }) => {
   }
   return (
     <>
-      {(hasFailed || protection.isNeeded) && (
+      {hasFailed && (
         <FooterNotes>
-          {hasFailed && <UploadFailure trace={trace} />}
-          {protection.isNeeded && <ExposedEndsNotice traces={[trace]} protection={protection} />}
+          <UploadFailure trace={trace} />
         </FooterNotes>
       )}
+      <ExposedEndsNotice traceIds={[trace.id]} />
       <Button
         icon={hasFailed ? 'refresh' : 'cloud-upload-outline'}
         label={hasFailed ? t('common.retry') : t('traces.upload.action')}
         isBusy={isBusy}
-        disabled={protection.isProtecting}
         onPress={handleUpload}
       />
+      {placeDialog}
     </>
   );
 };
