@@ -1,4 +1,5 @@
 import { FIREBASE_FILES, hasFirebaseFiles } from './plugins/firebase-files.js';
+import { GPX_INFO_PLIST, GPX_INTENT_FILTER } from './plugins/gpx-file-types.js';
 import { PERMISSION_TEXTS, toInfoPlistStrings } from './plugins/permission-texts.js';
 import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
 import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
@@ -73,6 +74,7 @@ export default ({ config }) => ({
     bundleIdentifier: appId,
     buildNumber,
     supportsTablet: true,
+    infoPlist: GPX_INFO_PLIST,
     config: { usesNonExemptEncryption: false },
     ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.ios }),
   },
@@ -85,6 +87,7 @@ export default ({ config }) => ({
       backgroundColor: palettes.charcoal.screen,
     },
     allowBackup: false,
+    intentFilters: [GPX_INTENT_FILTER],
     permissions: [
       'android.permission.POST_NOTIFICATIONS',
       // An alert that is waiting outlasts a restart of the phone.

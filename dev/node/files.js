@@ -46,7 +46,7 @@ export const createFiles = (phone, fetch) => ({
   share: async ({ name, path }, { mimeType }) => {
     phone.sharedFiles.push({ name, path, mimeType, bytes: await readFile(path) });
   },
-  pick: async () => phone.filesToPick ?? [],
+  pick: async () => phone.filesToPick,
   upload: async (file, url, { fieldName, mimeType, parameters, headers, onProgress, signal }) => {
     const blob = await openAsBlob(file.path, { type: mimeType });
     const body = new FormData();

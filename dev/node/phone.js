@@ -147,7 +147,7 @@ export const createNodePhone = async ({
     attachments: new Map(),
     temporaryFiles: new Set(),
     sharedFiles: [],
-    fileToPick: null,
+    filesToPick: [],
     fetch: servers.fetch ?? fetch,
     authorize: () => servers.authorize(phone.login),
     ...condition,

@@ -4,6 +4,7 @@ import LoadingState from '../components/LoadingState.js';
 import { useAppStore } from '../context/ServicesContext.js';
 import { useColors } from '../context/ThemeContext.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
+import OpenedFiles from '../screens/files/OpenedFiles.js';
 import MapScreen from '../screens/map/MapScreen.js';
 import NearbyScreen from '../screens/nearby/NearbyScreen.js';
 import AboutScreen from '../screens/settings/AboutScreen.js';
@@ -55,6 +56,7 @@ const AppNavigator = () => {
           <Stack.Screen name="SignIn" component={SignInScreen} options={{ animation: 'fade' }} />
         )}
       </Stack.Navigator>
+      {status === 'signedIn' && <OpenedFiles />}
     </NavigationContainer>
   );
 };

@@ -29,6 +29,10 @@ export const BLANK_RECEIPT = {
 
 export const isUnanswered = (trace) => trace.remoteId === null && trace.unansweredAtMs !== null;
 
+/** No upload of it is under way, done, or waiting for an answer. */
+export const isUnsent = (trace) =>
+  ['local', 'failed'].includes(trace.uploadState) && !isUnanswered(trace);
+
 export const mayBeOnline = (trace) =>
   isUnanswered(trace) || (trace.remoteId !== null && trace.remoteStatus !== 'gone');
 
@@ -36,6 +40,7 @@ export const mayBeOnline = (trace) =>
 export const uploadStatusOf = (trace) => {
   if (trace.remoteStatus === 'gone') return 'gone';
   if (trace.receipts[0]?.isEarlierVersion) return 'earlierVersion';
+  if (trace.uploadHold && isUnsent(trace)) return trace.uploadHold.reason;
   return trace.uploadState !== 'uploading' && isUnanswered(trace)
     ? 'unanswered'
     : trace.uploadState;

@@ -77,7 +77,10 @@ export const mergeRestored = (copy, backedUp, surviving) => {
   const takesEdits = isDifferent && backedUp.editedAtMs > (copy.editedAtMs ?? 0);
   const changes = {
     ...uploadChanges,
-    ...(takesEdits && { ...edits, editedAtMs: backedUp.editedAtMs }),
+    ...(takesEdits && {
+      ...edits,
+      ...pick(backedUp, ['editedAtMs', 'importedWords', 'uploadHold']),
+    }),
   };
   if (!canMoveTrim || (isDifferent && !takesEdits)) return { changes, outcome: 'kept' };
   return { changes, outcome: Object.keys(changes).length > 0 ? 'updated' : 'same' };

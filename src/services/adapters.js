@@ -15,7 +15,7 @@
  * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
  * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
  * @property {typeof fetch} fetch
- * @property {{ createTemporary, clearTemporary, pick, share, upload }} files
+ * @property {{ createTemporary, clearTemporary, pick, watchOpened, takeOpened, share, upload }} files
  * @property {{ tick }} haptics
  * @property {{ set }} keepAwake
  * @property {{ getItem, setItem, removeItem }} keyValue AsyncStorage.

@@ -11,6 +11,7 @@ import { createExporter } from './files/exporter.js';
 import { createImporter } from './files/importer.js';
 import { createJourneyCopies } from './files/journey-copies.js';
 import { createJourneyImport } from './files/journey-import.js';
+import { createOnlineImports } from './files/online-imports.js';
 import { createPacing } from './files/pacer.js';
 import { createRestoreOver } from './files/restore-over.js';
 import { createRestore } from './files/restore.js';
@@ -28,6 +29,7 @@ import { createTraceInserter } from './recorder/new-trace.js';
 import { createRecorder } from './recorder/recorder.js';
 import { createEnds } from './traces/ends.js';
 import { createFrequentPlaces } from './traces/frequent-places.js';
+import { createLibrary } from './traces/library.js';
 import { createMarkers } from './traces/markers.js';
 import { createPublishing } from './traces/publishing.js';
 import { createReview } from './traces/review.js';
@@ -142,7 +144,6 @@ export const createAccountServices = (
     traceToGpx,
     startPacing,
   });
-  const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing });
   const backup = createBackup({
     backupAttachments,
     traces,
@@ -154,16 +155,6 @@ export const createAccountServices = (
   });
 
   const uploadLog = createUploadLog({ ownerId, storage, publishing, clock, randomUUID });
-  const send = createTraceSender({
-    backend,
-    preferences,
-    sync,
-    traces,
-    exporter,
-    uploadLog,
-    clock,
-  });
-  const uploader = createUploader({ signal, traces, uploadLog, send, noteShownZones, reportError });
   const onlineTraces = createOnlineTraces({
     config,
     auth,
@@ -173,6 +164,28 @@ export const createAccountServices = (
     clock,
     reportError,
   });
+  const library = createLibrary({ ownerId, storage, traces, startPacing });
+  const onlineImports = createOnlineImports({
+    ownerId,
+    storage,
+    preferences,
+    sync,
+    library,
+    onlineTraces,
+  });
+  const onImported = () => onlineImports.check().then(onlineTraces.refresh).catch(reportError);
+  const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing, onImported });
+  const send = createTraceSender({
+    onlineImports,
+    backend,
+    preferences,
+    sync,
+    traces,
+    exporter,
+    uploadLog,
+    clock,
+  });
+  const uploader = createUploader({ signal, traces, uploadLog, send, noteShownZones, reportError });
   const nearby = createNearby({ signal, backend, reportError });
 
   const mapServer = createMapServer({ config, fetch });
@@ -212,6 +225,8 @@ export const createAccountServices = (
       backup,
       uploader,
       onlineTraces,
+      onlineImports,
+      library,
       nearby,
       mapServer,
       heading,

@@ -2,6 +2,7 @@ export { default as auth } from './auth.js';
 export { default as common } from './common.js';
 export { default as ends } from './ends.js';
 export { default as files } from './files.js';
+export { default as library } from './library.js';
 export { default as map } from './map.js';
 export { default as mapCheck } from './map-check.js';
 export { default as markers } from './markers.js';

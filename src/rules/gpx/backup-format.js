@@ -32,6 +32,11 @@ const receiptSchema = z.object({
   isEarlierVersion: z.boolean(),
 });
 
+const uploadHoldSchema = z.union([
+  z.object({ reason: z.literal('keepOnPhone') }),
+  z.object({ reason: z.literal('alreadyOnline'), remoteId: count, fileName: z.string() }),
+]);
+
 const traceSchema = z.object({
   id: z.guid(),
   name: z.string(),
@@ -54,6 +59,9 @@ const traceSchema = z.object({
   unansweredAtMs: z.number().nullish(),
   lastErrorDetails: z.looseObject({}).nullable().default(null),
   editedAtMs: z.number().nullable().default(null),
+  importOrigin: z.object({ fileName: z.string(), starts: z.array(z.string()) }).nullish(),
+  importedWords: z.array(z.string()).default([]),
+  uploadHold: uploadHoldSchema.nullish(),
 });
 
 const areInOrderBelow = (pointCount, ranges) =>

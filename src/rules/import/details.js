@@ -30,8 +30,18 @@ export const importedDetails = (found, track, { tracks, fileName }) => {
   const name = oneLine(chooseName(found, track, { tracks, fileName }), MAX_NAME_LENGTH);
   const description = oneLine(found.description || track.description, MAX_TEXT_LENGTH);
   const tags = splitTags(found.keywords.join()).slice(0, MAX_TAG_COUNT);
-  return { name, importedName: name, description, tags };
+  const importedWords = [description, ...tags].filter(Boolean);
+  return { name, importedName: name, description, tags, importedWords };
 };
+
+/** A file's description and tags were not written for publication, so the user must see them first. */
+export const hasUnseenWords = ({ description, tags, importedWords }) =>
+  [description, ...tags].some((text) => importedWords.includes(text));
+
+export const withoutImportedWords = ({ description, tags, importedWords }) => ({
+  description: importedWords.includes(description) ? '' : description,
+  tags: tags.filter((tag) => !importedWords.includes(tag)),
+});
 
 export const markersOutside = (zones, { waypoints, creator }) => {
   const { zoneAt } = createZoneFinder(zones);

@@ -1,4 +1,4 @@
-import { mayBeOnline } from '../receipts.js';
+import { isUnsent } from '../receipts.js';
 
 /** Other apps save a copy to the second, and to as few as five decimals. */
 export const SAME_TIME_MS = 999;
@@ -35,7 +35,4 @@ export const isSameJourney = (sharedCount, ...pointCounts) =>
  * file of it, and a trim or an upload refers to the points as they are.
  */
 export const isReplaceable = (trace) =>
-  trace.contentHash !== null &&
-  trace.trim === null &&
-  ['local', 'failed'].includes(trace.uploadState) &&
-  !mayBeOnline(trace);
+  trace.contentHash !== null && trace.trim === null && isUnsent(trace);

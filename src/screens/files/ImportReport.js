@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import { useRead } from '../../components/use-read.js';
 import { space } from '../../config/theme.js';
-import { useFormat } from '../../context/ServicesContext.js';
+import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { describeFlaw, LEFT_OUT_COUNTS } from '../../rules/import/result.js';
@@ -43,6 +44,30 @@ const NamesBanner = ({ items, describe, ...bannerProps }) => {
   );
 };
 
+const OnlineCopies = ({ traces }) => {
+  const { t } = useTranslation();
+  const { onlineImports } = useServices();
+  const { data: count, error } = useRead(['onlineImports', traces[0].id], () =>
+    onlineImports.countOnline(traces),
+  );
+  if (count === undefined) {
+    return (
+      <AppText variant="secondary">
+        {error ? t('library.imported.unchecked') : t('library.imported.checking')}
+      </AppText>
+    );
+  }
+  return (
+    count > 0 && (
+      <Banner
+        tone="success"
+        icon="cloud-done-outline"
+        message={t('library.imported.online', { count })}
+      />
+    )
+  );
+};
+
 /** What an import left out, and why. */
 const ImportReport = ({ result }) => {
   const { t } = useTranslation();
@@ -50,6 +75,7 @@ const ImportReport = ({ result }) => {
   const counted = LEFT_OUT_COUNTS.filter((name) => result[name] > 0);
   return (
     <>
+      {result.traces.some((trace) => trace.importOrigin) && <OnlineCopies traces={result.traces} />}
       {counted.length > 0 && (
         <Banner icon="cut-outline" title={t('files.result.leftOut')}>
           {counted.map((name) => (

@@ -1,4 +1,5 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useFocusEffect, usePreventRemove } from '@react-navigation/native';
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -11,37 +12,37 @@ import ImportButton from '../files/ImportButton.js';
 import FailureReport, { describeFailedBatch } from './list/FailureReport.js';
 import ListControls from './list/ListControls.js';
 import ListPlaceholder from './list/ListPlaceholder.js';
+import MonthHeading from './list/MonthHeading.js';
+import SelectionActions from './list/SelectionActions.js';
 import SelectionBar from './list/SelectionBar.js';
 import TraceRow from './list/TraceRow.js';
+import { useSelection } from './list/use-selection.js';
 import { useTraceList } from './list/use-trace-list.js';
-import { useEndProtection } from './use-end-protection.js';
 import { useOnlineRefresh } from './use-online-refresh.js';
 
 const isNarrowed = ({ search, onlyNotUploaded }) => search !== '' || onlyNotUploaded;
 
-const toggled = (selected, trace) => {
-  const others = selected.filter(({ id }) => id !== trace.id);
-  return others.length < selected.length ? others : [...selected, trace];
-};
+const startsMonth = (rows, index) =>
+  index === 0 || !isSameMonth(rows[index].startedAt, rows[index - 1].startedAt);
 
 const TracesScreen = ({ navigation }) => {
   const { t } = useTranslation();
-  const { uploader } = useServices();
+  const { uploader, onlineImports, reportError } = useServices();
   const toast = useToast();
-  const protection = useEndProtection();
   const [query, setQuery] = useState({ search: '', onlyNotUploaded: false });
-  const [selected, setSelected] = useState(null);
+  const selection = useSelection();
   const [failures, setFailures] = useState([]);
   useOnlineRefresh();
-
-  const isSelecting = selected !== null;
-  const { rows, answeredQuery, error, reload, loadMore } = useTraceList(
-    isSelecting ? { ...query, onlyNotUploaded: true } : query,
+  useFocusEffect(
+    useCallback(() => void onlineImports.check().catch(reportError), [onlineImports, reportError]),
   );
+
+  const isSelecting = selection.isActive;
+  const { rows, answeredQuery, error, reload, loadMore } = useTraceList(query);
   const hasControls = rows !== undefined && (rows.length > 0 || isNarrowed(answeredQuery));
 
   // Going back ends the selection first.
-  usePreventRemove(isSelecting, () => setSelected(null));
+  usePreventRemove(isSelecting, selection.end);
 
   const handleOpen = useCallback(
     ({ id }) => {
@@ -51,47 +52,48 @@ const TracesScreen = ({ navigation }) => {
     },
     [navigation],
   );
-  const handleToggle = useCallback((trace) => setSelected((now) => toggled(now, trace)), []);
 
-  const handleUpload = async () => {
-    setSelected(null);
+  const handleUpload = async (chosen) => {
+    selection.end();
     setFailures([]);
-    const failed = await uploader.uploadSeveral(selected);
+    const failed = await uploader.uploadSeveral(chosen);
     setFailures(failed);
-    if (failed.length === 0) toast.show(t('traces.upload.done', { count: selected.length }));
+    if (failed.length === 0) toast.show(t('traces.upload.done', { count: chosen.length }));
     else if (!navigation.isFocused()) toast.show(describeFailedBatch(t, failed));
   };
 
+  const count = selection.traces.length;
+  const selectionTitle = count > 0 ? t('library.selected', { count }) : t('traces.select.title');
   const footer = isSelecting ? (
-    <SelectionBar selected={selected} protection={protection} onUpload={handleUpload} />
+    <SelectionBar selection={selection} onUpload={handleUpload} />
   ) : (
     failures.length > 0 && <FailureReport failures={failures} onDismiss={() => setFailures([])} />
   );
 
   return (
     <Screen
-      title={isSelecting ? t('traces.select.title') : t('traces.list.title')}
-      actions={!isSelecting && <ImportButton />}
+      title={isSelecting ? selectionTitle : t('traces.list.title')}
+      actions={isSelecting ? <SelectionActions selection={selection} /> : <ImportButton />}
       scrolls={false}
       footer={footer}
     >
       <FlatList
         data={rows}
-        renderItem={({ item }) => (
-          <TraceRow
-            trace={item}
-            isSelected={selected?.some(({ id }) => id === item.id)}
-            onPress={isSelecting ? handleToggle : handleOpen}
-          />
+        renderItem={({ item, index }) => (
+          <>
+            {startsMonth(rows, index) && (
+              <MonthHeading timeMs={item.startedAt} query={answeredQuery} />
+            )}
+            <TraceRow
+              trace={item}
+              isSelected={isSelecting ? selection.has(item) : undefined}
+              onPress={isSelecting ? selection.toggle : handleOpen}
+            />
+          </>
         )}
         ListHeaderComponent={
           hasControls && (
-            <ListControls
-              query={query}
-              isSelecting={isSelecting}
-              onQueryChange={setQuery}
-              onStartSelecting={() => setSelected([])}
-            />
+            <ListControls query={query} selection={selection} onQueryChange={setQuery} />
           )
         }
         ListEmptyComponent={
@@ -106,7 +108,6 @@ const TracesScreen = ({ navigation }) => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
-      {protection.eraseDialog}
     </Screen>
   );
 };

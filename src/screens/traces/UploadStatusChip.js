@@ -10,6 +10,8 @@ const LOOKS = {
   unanswered: { tone: 'warning', icon: 'help-circle-outline' },
   earlierVersion: { tone: 'warning', icon: 'cloud-done-outline' },
   gone: { tone: 'warning', icon: 'cloud-offline-outline' },
+  alreadyOnline: { tone: 'success', icon: 'cloud-done-outline' },
+  keepOnPhone: { tone: 'neutral', icon: 'lock-closed-outline' },
 };
 
 const UploadStatusChip = ({ trace }) => {

@@ -11,7 +11,13 @@ const isFaultOfFile = (error) => /^files\.import\./.test(error?.code);
 const FAULTS_OF_NONSENSE = /\.(notGpx|malformed|tooDeep|damagedBackup|\w+Encoding)$/;
 
 /** Brings GPX files, plain or packed, and backups into the owner's traces. */
-export const createImporter = ({ phoneFiles, importJourneys, restore, startPacing }) => {
+export const createImporter = ({
+  phoneFiles,
+  importJourneys,
+  restore,
+  startPacing,
+  onImported,
+}) => {
   // One at a time, or two imports of one file would each find no copy of it.
   const queue = new Mutex();
 
@@ -79,7 +85,11 @@ export const createImporter = ({ phoneFiles, importJourneys, restore, startPacin
    *
    * @returns {Promise<ImportResult>}
    */
-  const importFiles = (files, pacing) => queue.runExclusive(() => importAll(files, pacing));
+  const importFiles = async (files, pacing) => {
+    const result = await queue.runExclusive(() => importAll(files, pacing));
+    onImported();
+    return result;
+  };
 
   /** Resolves to null if there are no files. Progress starts once there are. */
   const importLent =

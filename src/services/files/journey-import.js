@@ -4,6 +4,7 @@ import { contentHashOf } from '../../rules/import/content-hash.js';
 import { importedDetails, markersOutside } from '../../rules/import/details.js';
 import { createMender } from '../../rules/import/mending.js';
 import { whyNoOuting } from '../../rules/import/no-trace.js';
+import { originOf } from '../../rules/import/online-match.js';
 import { createStretchFinder, findOutings, outingOfMarker } from '../../rules/import/outings.js';
 import { MIN_TRACE_POINTS } from '../../rules/track/ranges.js';
 import { createOutingDrafts } from './outing-drafts.js';
@@ -17,7 +18,11 @@ const readOutings = async ({ found, pages }, drafts, nowMs) => {
   const store = async (points) => {
     for (const part of split(points)) await drafts.add(part);
   };
-  for await (const page of pages) await store(mender.add(page));
+  let firstInFile;
+  for await (const page of pages) {
+    firstInFile ??= page[0];
+    await store(mender.add(page));
+  }
   await store(mender.end());
   await drafts.flush();
 
@@ -25,7 +30,7 @@ const readOutings = async ({ found, pages }, drafts, nowMs) => {
   const counts = { ...mender.counts, untimedCount: found.untimedCount };
   counts.wrongTimeCount += sumOf(stretches, 'pointCount') - sumOf(outings, 'pointCount');
   if (outings.length === 0) throw whyNoOuting(found, counts);
-  return { outings, counts };
+  return { outings, counts, firstInFile };
 };
 
 const shareOutMarkers = async (markers, outings, pause) => {
@@ -42,8 +47,8 @@ const shareOutMarkers = async (markers, outings, pause) => {
  * the whole file has been read. It tells `report` of each part of an ImportResult as it is done.
  */
 export const createJourneyImport = ({ preferences, traces, journeyCopies, clock }) => {
-  const storeOuting = async (outing, draft, { details, markers, pause }) => {
-    const identity = { contentHash: contentHashOf(outing) };
+  const storeOuting = async (outing, draft, { details, markers, importOrigin, pause }) => {
+    const identity = { contentHash: contentHashOf(outing), importOrigin };
     const copies = await journeyCopies.find(outing, draft, pause);
     if (copies.length === 0) {
       return { traces: [await draft.commit({ ...details, ...identity, markers })] };
@@ -62,7 +67,7 @@ export const createJourneyImport = ({ preferences, traces, journeyCopies, clock 
     const drafts = createOutingDrafts({ traces, zones, pause });
     const usedDrafts = new Set();
     try {
-      const { outings, counts } = await readOutings(opened, drafts, clock.nowMs());
+      const { outings, counts, firstInFile } = await readOutings(opened, drafts, clock.nowMs());
       const outside = outings.filter((outing) => drafts.keptCount(outing) >= MIN_TRACE_POINTS);
       if (outside.length === 0) throw new AppError('files.import.allInZones');
       const markersOf = await shareOutMarkers(markersOutside(zones, found), outside, pause);
@@ -73,7 +78,8 @@ export const createJourneyImport = ({ preferences, traces, journeyCopies, clock 
         const draft = await drafts.draftOf(outing);
         const details = importedDetails(found, outing.first.track, naming);
         const markers = markersOf.get(outing);
-        const outcome = await storeOuting(outing, draft, { details, markers, pause });
+        const importOrigin = originOf(source.name, [outing.first, firstInFile]);
+        const outcome = await storeOuting(outing, draft, { details, markers, importOrigin, pause });
         if (!outcome.duplicateCount) usedDrafts.add(draft);
         report(outcome);
       }

@@ -1,5 +1,7 @@
+import { foldText } from '../../rules/search-text.js';
 import { figuresOf } from '../../rules/track/summary.js';
 import { givenFields } from './given-fields.js';
+import { whereTraces } from './trace-query.js';
 
 /**
  * A trace as the services give it: its stored fields, and the figures of what its trim keeps.
@@ -29,7 +31,10 @@ import { givenFields } from './given-fields.js';
  *   version 1.0 stored it.
  * @property {object | null} lastErrorDetails
  * @property {number | null} editedAtMs When the user last changed its words or its trim.
- * @property {string | null} contentHash Of the file that it was imported from.
+ * @property {string | null} contentHash Of the outing that it was imported from.
+ * @property {ImportOrigin | null} importOrigin Until it has been looked for at OpenStreetMap.
+ * @property {string[]} importedWords Its file's description and tags, until the user has seen them.
+ * @property {UploadHold | null} uploadHold
  * @property {import('../../rules/track/trim.js').Trim | null} trim The points kept, or null for all.
  * @property {number[][][]} outline Its line in a few vertices, for the list.
  * @property {number} keptStartedAt When the part that its trim keeps began.
@@ -64,16 +69,25 @@ const COLUMN_OF_FIELD = {
   lastErrorDetails: 'last_error_details',
   editedAtMs: 'edited_at_ms',
   contentHash: 'content_hash',
+  importOrigin: 'import_origin',
+  importedWords: 'imported_words',
+  uploadHold: 'upload_hold',
   trim: 'trim',
   trimmedSummary: 'trimmed_summary',
   outline: 'outline',
 };
-const JSON_FIELDS = ['tags', 'receipts', 'lastErrorDetails', 'trim', 'trimmedSummary', 'outline'];
+const JSON_FIELDS = [
+  'tags',
+  'receipts',
+  'lastErrorDetails',
+  'importOrigin',
+  'importedWords',
+  'uploadHold',
+  'trim',
+  'trimmedSummary',
+  'outline',
+];
 const SEARCHED_FIELDS = ['name', 'description', 'tags'];
-const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
-
-/** SQLite ignores case in ASCII only, so "ÁVILA" is matched to "avila" here. */
-const foldText = (text) => text.toLowerCase().normalize('NFD').replace(COMBINING_ACCENTS, '');
 
 const searchTextOf = (trace) =>
   foldText(SEARCHED_FIELDS.flatMap((field) => trace[field]).join('\n'));
@@ -144,28 +158,11 @@ export const selectActiveTrace = (sql, ownerId) =>
 export const selectTraceByContent = (sql, ownerId, contentHash) =>
   selectOneWhere(sql, 'owner_id = ? AND content_hash = ? LIMIT 1', [ownerId, contentHash]);
 
-/** A page of an owner's traces, newest first. Every word of `search` must occur. */
-export const selectTraces = (
-  sql,
-  ownerId,
-  { search = '', onlyNotUploaded, withActive, after, limit },
-) => {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
-  const conditions = [
-    ['owner_id = ?', ownerId],
-    !withActive && ["state = 'finished'"],
-    onlyNotUploaded && ["upload_state <> 'uploaded'"],
-    after && ['(started_at_ms, id) < (?, ?)', after.startedAt, after.id],
-    words.length > 0 && [
-      'NOT EXISTS (SELECT 1 FROM json_each(?) WHERE instr(search_text, value) = 0)',
-      JSON.stringify(words),
-    ],
-  ].filter(Boolean);
-  return selectWhere(
-    sql,
-    `${conditions.map(([text]) => text).join(' AND ')} ORDER BY started_at_ms DESC, id DESC LIMIT ?`,
-    [...conditions.flatMap(([, ...values]) => values), limit],
-  );
+/** A page of the owner's traces that match `query`, newest first. */
+export const selectTraces = (sql, ownerId, query) => {
+  const { clause, values } = whereTraces(ownerId, query);
+  const order = 'ORDER BY started_at_ms DESC, id DESC LIMIT ?';
+  return selectWhere(sql, `${clause} ${order}`, [...values, query.limit]);
 };
 
 export const insertTrace = async (sql, fields) => {

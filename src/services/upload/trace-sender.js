@@ -14,6 +14,7 @@ export const createTraceSender = ({
   traces,
   exporter,
   uploadLog,
+  onlineImports,
   clock,
 }) => {
   const readZones = async () => (await preferences.load()).zones;
@@ -25,6 +26,11 @@ export const createTraceSender = ({
       throw explainSyncFailure(error, clock.nowMs());
     });
   };
+
+  const lookForImportsOnline = () =>
+    onlineImports.check().catch((error) => {
+      throw explainSendFailure(error, clock.nowMs());
+    });
 
   const planWithinLimit = async (trace) => {
     const plan = await exporter.planFor(trace);
@@ -67,6 +73,11 @@ export const createTraceSender = ({
       const trace = await traces.get(traceId);
       if (!trace) throw new AppError('upload.errors.missing');
       if (trace.remoteId !== null) return trace;
+      if (trace.importOrigin !== null) {
+        await lookForImportsOnline();
+        continue;
+      }
+      if (trace.uploadHold !== null) throw new AppError('library.hold.refusal');
       const plan = await planWithinLimit(trace);
       await checkStillHidden(trace, { ...plan, markers: [] });
       const file = await exporter.writeForUpload(trace, {

@@ -1,12 +1,14 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../rules/app-error.js';
+import { hasUnseenWords } from '../../rules/import/details.js';
 import { asFailed, checkDetailsOf } from '../../rules/upload-outcomes.js';
 import { isRateLimit, toFaultError } from './upload-errors.js';
 
 const checkedDetails = (trace) => {
   const { details, faults } = checkDetailsOf(trace);
   if (!details) throw toFaultError(faults[0]);
+  if (hasUnseenWords(trace)) throw new AppError('library.words.refusal');
   return details;
 };
 
@@ -64,6 +66,7 @@ export const createUploader = ({
     const trace = await traces.get(traceId);
     if (!trace) throw new AppError('upload.errors.missing');
     if (trace.remoteId !== null) return trace;
+    if (trace.uploadHold !== null) throw new AppError('library.hold.refusal');
     const details = checkedDetails(trace);
     const checkStillHidden = noteShownZones();
     if (!(await traces.claimForUpload(traceId))) throw new AppError('upload.errors.notReady');

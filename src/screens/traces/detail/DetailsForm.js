@@ -13,6 +13,7 @@ import { themedStyles } from '../../../context/ThemeContext.js';
 import DescriptionField from '../DescriptionField.js';
 import Suggestions from '../Suggestions.js';
 import { useRecentDetails } from '../use-recent-details.js';
+import KeepOnPhoneSwitch from './KeepOnPhoneSwitch.js';
 import { useDetailsForm } from './use-details-form.js';
 
 // A field is scrolled into view as it gains focus, so one that has it must lose it first.
@@ -85,6 +86,7 @@ const DetailsForm = ({ trace, ref }) => {
         />
         <FieldNote error={errors.visibility} />
       </View>
+      <KeepOnPhoneSwitch trace={trace} />
       <VisibilitySheet
         visible={isChoosingVisibility}
         title={t('common.visibility.label')}

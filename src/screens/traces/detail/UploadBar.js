@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import { sizes } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
+import { hasUnseenWords } from '../../../rules/import/details.js';
 import { uploadStatusOf } from '../../../rules/receipts.js';
+import DescribeSheet from '../DescribeSheet.js';
 import ExposedEndsNotice from '../ends/ExposedEndsNotice.js';
 import { usePlaceQuestion } from '../ends/use-place-question.js';
 import FooterNotes from '../FooterNotes.js';
@@ -13,15 +16,17 @@ import UploadProgress from '../UploadProgress.js';
 import { useUploadError } from '../use-upload-error.js';
 import RemoteStatus from './RemoteStatus.js';
 import UploadFailure from './UploadFailure.js';
+import UploadHold from './UploadHold.js';
 
 /** Pinned under the trace: Upload, then its progress, then Retry or what became of it. */
 const UploadBar = ({ trace, submitDetails }) => {
   const { t } = useTranslation();
-  const { uploader } = useServices();
+  const { traces, uploader } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
   const describeFailure = useUploadError();
   const { askAboutPlaces, placeDialog } = usePlaceQuestion();
+  const [unseen, setUnseen] = useState(null);
   const hasFailed = trace.uploadState === 'failed';
 
   const describeOutcome = (settled) => {
@@ -32,8 +37,11 @@ const UploadBar = ({ trace, submitDetails }) => {
   };
 
   const [handleUpload, isBusy] = useBusyAction(async () => {
+    setUnseen(null);
     if (!(await submitDetails())) return;
     Keyboard.dismiss();
+    const saved = await traces.get(trace.id);
+    if (hasUnseenWords(saved)) return setUnseen([saved]);
     if (!(await askAboutPlaces([trace.id]))) return;
     const outcome = describeOutcome(await uploader.upload(trace.id));
     if (navigation.isFocused()) AccessibilityInfo.announceForAccessibility(outcome);
@@ -48,6 +56,7 @@ const UploadBar = ({ trace, submitDetails }) => {
       </View>
     );
   }
+  if (trace.uploadHold !== null) return <UploadHold trace={trace} />;
   return (
     <>
       {hasFailed && (
@@ -62,6 +71,9 @@ const UploadBar = ({ trace, submitDetails }) => {
         isBusy={isBusy}
         onPress={handleUpload}
       />
+      {unseen && (
+        <DescribeSheet traces={unseen} onDescribed={handleUpload} onClose={() => setUnseen(null)} />
+      )}
       {placeDialog}
     </>
   );

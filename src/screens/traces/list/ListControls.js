@@ -3,11 +3,42 @@ import { StyleSheet, View } from 'react-native';
 import Chip from '../../../components/Chip.js';
 import IconButton from '../../../components/IconButton.js';
 import TextField from '../../../components/TextField.js';
+import { useBusyAction } from '../../../components/use-busy-action.js';
 import Wrap from '../../../components/Wrap.js';
 import { space } from '../../../config/theme.js';
+import { useServices } from '../../../context/ServicesContext.js';
 import { useColors } from '../../../context/ThemeContext.js';
 
-const ListControls = ({ query, isSelecting, onQueryChange, onStartSelecting }) => {
+const SelectChip = ({ query, selection }) => {
+  const { t } = useTranslation();
+  const { library } = useServices();
+  const [handleSelectAll, isBusy] = useBusyAction(async () =>
+    selection.addAll(await library.listAll(query), query),
+  );
+
+  if (!selection.isActive) {
+    return (
+      <Chip
+        icon="checkbox-outline"
+        label={t('traces.select.action')}
+        accessibilityHint={t('traces.select.hint')}
+        onPress={selection.begin}
+      />
+    );
+  }
+  return selection.holdsAllOf === query ? (
+    <Chip icon="square-outline" label={t('library.selectNone')} onPress={selection.begin} />
+  ) : (
+    <Chip
+      icon="checkmark-done-outline"
+      label={t('library.selectAll')}
+      disabled={isBusy}
+      onPress={handleSelectAll}
+    />
+  );
+};
+
+const ListControls = ({ query, selection, onQueryChange }) => {
   const colors = useColors();
   const { t } = useTranslation();
   const change = (patch) => onQueryChange({ ...query, ...patch });
@@ -36,22 +67,15 @@ const ListControls = ({ query, isSelecting, onQueryChange, onStartSelecting }) =
           )
         }
       />
-      {!isSelecting && (
-        <Wrap style={styles.chips}>
-          <Chip
-            icon="funnel-outline"
-            label={t('traces.status.local')}
-            isSelected={query.onlyNotUploaded}
-            onPress={() => change({ onlyNotUploaded: !query.onlyNotUploaded })}
-          />
-          <Chip
-            icon="checkbox-outline"
-            label={t('traces.select.action')}
-            accessibilityHint={t('traces.select.hint')}
-            onPress={onStartSelecting}
-          />
-        </Wrap>
-      )}
+      <Wrap style={styles.chips}>
+        <Chip
+          icon="funnel-outline"
+          label={t('traces.status.local')}
+          isSelected={query.onlyNotUploaded}
+          onPress={() => change({ onlyNotUploaded: !query.onlyNotUploaded })}
+        />
+        <SelectChip query={query} selection={selection} />
+      </Wrap>
     </View>
   );
 };

@@ -1,36 +1,52 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Button from '../../../components/Button.js';
-import ExposedEndsNotice from '../ExposedEndsNotice.js';
-import FooterNotes from '../FooterNotes.js';
-import DescribeSheet from './DescribeSheet.js';
+import { useBusyAction } from '../../../components/use-busy-action.js';
+import { awaitsUpload } from '../../../rules/upload-holds.js';
+import DescribeSheet, { needsDescribing } from '../DescribeSheet.js';
+import ExposedEndsNotice from '../ends/ExposedEndsNotice.js';
+import { usePlaceQuestion } from '../ends/use-place-question.js';
+import SelectionTools from './SelectionTools.js';
 
-/** Pinned under the list while traces are being chosen for upload. */
-const SelectionBar = ({ selected, protection, onUpload }) => {
+/** Pinned under the list while traces are being chosen. Upload takes those that await it. */
+const SelectionBar = ({ selection, onUpload }) => {
   const { t } = useTranslation();
   const [isDescribing, setIsDescribing] = useState(false);
-  const undescribed = selected.filter(({ description }) => description.trim() === '');
-  const count = selected.length;
+  const waiting = selection.traces.filter(awaitsUpload);
+  const count = waiting.length;
+  const traceIds = waiting.map(({ id }) => id);
+  const { askAboutPlaces, placeDialog } = usePlaceQuestion();
+
+  const [upload, isAsking] = useBusyAction(async () => {
+    setIsDescribing(false);
+    if (await askAboutPlaces(traceIds)) await onUpload(waiting);
+  });
+
+  const handleDescribed = (described) => {
+    selection.renew(described);
+    upload();
+  };
 
   return (
     <>
-      {protection.isNeeded && count > 0 && (
-        <FooterNotes>
-          <ExposedEndsNotice traces={selected} protection={protection} />
-        </FooterNotes>
-      )}
+      {count > 0 && <ExposedEndsNotice traceIds={traceIds} />}
+      <SelectionTools selection={selection} />
       <Button
         icon="cloud-upload-outline"
         label={count > 0 ? t('traces.select.upload', { count }) : t('traces.upload.action')}
-        disabled={count === 0 || protection.isProtecting}
-        onPress={undescribed.length > 0 ? () => setIsDescribing(true) : onUpload}
+        disabled={count === 0}
+        isBusy={isAsking}
+        onPress={waiting.some(needsDescribing) ? () => setIsDescribing(true) : upload}
       />
-      <DescribeSheet
-        visible={isDescribing}
-        undescribed={undescribed}
-        onDescribed={onUpload}
-        onClose={() => setIsDescribing(false)}
-      />
+      {isDescribing && (
+        <DescribeSheet
+          canDropWords
+          traces={waiting}
+          onDescribed={handleDescribed}
+          onClose={() => setIsDescribing(false)}
+        />
+      )}
+      {placeDialog}
     </>
   );
 };

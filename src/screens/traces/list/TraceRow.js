@@ -10,6 +10,7 @@ import UploadProgress from '../UploadProgress.js';
 import UploadStatusChip from '../UploadStatusChip.js';
 import { useUploadError } from '../use-upload-error.js';
 import TrackOutline from './TrackOutline.js';
+import { useRowLines } from './use-row-lines.js';
 
 /** A trace in the list. Given `isSelected`, it is a checkbox. */
 const TraceRow = ({ trace, isSelected, onPress }) => {
@@ -17,7 +18,7 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
   const styles = useStyles();
   const format = useFormat();
   const describeFailure = useUploadError();
-  const { description } = (trace.remoteId !== null && trace.receipts[0]?.details) || trace;
+  const { lead, description, aside } = useRowLines(trace);
   const isCheckbox = isSelected !== undefined;
   const isUploading = trace.uploadState === 'uploading';
 
@@ -36,14 +37,14 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
           <View style={styles.heading}>
             <View style={styles.words}>
               <AppText variant="strong" numberOfLines={2}>
-                {trace.name}
+                {lead}
               </AppText>
-              {description.trim() !== '' && (
+              {description && (
                 <AppText variant="secondary" color={colors.text} numberOfLines={1}>
                   {description}
                 </AppText>
               )}
-              <AppText variant="secondary">{format.dateTime(trace.startedAt)}</AppText>
+              <AppText variant="secondary">{aside}</AppText>
             </View>
             {isCheckbox && (
               <Icon
@@ -55,14 +56,14 @@ const TraceRow = ({ trace, isSelected, onPress }) => {
           </View>
           <View style={styles.facts}>
             <AppText variant="secondary" color={colors.text} style={styles.figures}>
-              {`${format.distance(trace.distanceM)} · ${format.duration(trace.durationS)}`}
+              {`${format.distance(trace.distanceM)} · ${format.roundDuration(trace.durationS)}`}
             </AppText>
             <UploadStatusChip trace={trace} />
           </View>
         </View>
       </View>
       {isUploading && <UploadProgress traceId={trace.id} />}
-      {trace.uploadState === 'failed' && (
+      {trace.uploadState === 'failed' && trace.uploadHold === null && (
         <AppText variant="secondary" color={colors.error} numberOfLines={3}>
           {describeFailure(trace)}
         </AppText>

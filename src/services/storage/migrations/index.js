@@ -5,6 +5,7 @@ import lastNearbyArea from './04-last-nearby-area.js';
 import packedPoints from './05-packed-points.js';
 import surveyMarkers from './06-survey-markers.js';
 import mapChecksAndTiles from './07-map-checks-and-tiles.js';
+import importsAndSearch from './08-imports-and-search.js';
 
 /** Step N takes the schema to version N. A released step never changes. */
 export const MIGRATIONS = [
@@ -15,4 +16,5 @@ export const MIGRATIONS = [
   packedPoints,
   surveyMarkers,
   mapChecksAndTiles,
+  importsAndSearch,
 ];
