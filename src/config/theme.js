@@ -44,7 +44,7 @@ export const mapColors = {
   casing: '#ffffff',
   darkCasing: '#1c1c1c',
   track: '#e5231b',
-  ownTrace: '#c2185b',
+  ownTrace: '#00695c',
   unmapped: '#ffe100',
   withheld: '#5b3fc4',
   trimmed: '#6f6b66',
