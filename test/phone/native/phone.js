@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { createLocationSystem } from './location.js';
 import { createLoginPage } from './login-page.js';
 import { createMapModules } from './map.js';
+import { createMediaModules } from './media.js';
 import { createNotificationSystem } from './notifications.js';
 import { createStorage } from './storage.js';
 
@@ -63,6 +64,7 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
     gps,
     loginPage: createLoginPage({ setAppState, openLink }),
     map: createMapModules(),
+    media: createMediaModules({ setAppState }),
     notifications: createNotificationSystem({ dialogs: gps.dialogs }),
     storage: await createStorage(),
   };
