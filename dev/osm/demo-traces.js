@@ -33,11 +33,11 @@ const JOURNEYS = [
 ];
 
 /** A receiver's error drifts slowly, so traces of one street run side by side. */
-const recordRoute = (route, { startMs, speedMs, random }) => {
+const recordRoute = (route, { startMs, speedMps, random }) => {
   let timeMs = startMs;
   let driftRad = random() * 2 * Math.PI;
   return route.map((place, index) => {
-    if (index > 0) timeMs += (distanceM(route[index - 1], place) / speedMs) * 1000;
+    if (index > 0) timeMs += (distanceM(route[index - 1], place) / speedMps) * 1000;
     driftRad += (random() - 0.5) * 0.6;
     return { ...destination(place, driftRad, 2 + random() * 2), timeMs };
   });
@@ -45,7 +45,7 @@ const recordRoute = (route, { startMs, speedMs, random }) => {
 
 /** Other mappers' traces along the demo town's streets: three pages of /trackpoints. */
 export const demoTraces = () =>
-  JOURNEYS.map(([visibility, description, lengthM, speedMs], index) => {
+  JOURNEYS.map(([visibility, description, lengthM, speedMps], index) => {
     const seed = FIRST_SEED + index;
     const startMs = FIRST_START_MS + index * 41 * DAY_MS;
     return {
@@ -56,7 +56,7 @@ export const demoTraces = () =>
       uploadedAtMs: startMs + DAY_MS,
       points: recordRoute(routeThroughTown(seed, lengthM), {
         startMs,
-        speedMs,
+        speedMps,
         random: createRandom(seed),
       }).map((point) => (index < UNTIMED_COUNT ? { ...point, timeMs: undefined } : point)),
     };

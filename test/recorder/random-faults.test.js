@@ -54,7 +54,7 @@ const storedTimes = async ({ database }) =>
 const promisedTimes = async ({ database }) =>
   (await allStoredPoints(database, "summary ->> 'pointCount' > 1")).map(({ timeMs }) => timeMs);
 
-const assertSound = async ({ services, phone }, zones) => {
+const assertConsistent = async ({ services, phone }, zones) => {
   const traces = await services.traces.list({ withActive: true });
   assert.ok(traces.filter((trace) => trace.state !== 'finished').length <= 1);
   assert.ok(traces.every((trace) => trace.state === 'paused' || trace.pointCount >= 2));
@@ -118,7 +118,7 @@ const play = async (script, { faultStep, kind } = {}) => {
   phone.beforeSql = null;
   await app.services.recorder.receiveFixes([]);
   await app.relaunch();
-  await assertSound(app, zones);
+  await assertConsistent(app, zones);
   const times = await storedTimes(phone);
   const stored = new Set(times);
   assert.ok(
