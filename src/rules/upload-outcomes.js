@@ -18,7 +18,7 @@ const detailsOf = ({ description, tags, visibility }) =>
 
 /** Whether a trace already says all that OpenStreetMap's `copy` of it does. */
 export const isUpToDate = ({ remoteId, remoteStatus, receipts }, copy) =>
-  remoteId !== null &&
+  remoteId === copy.remoteId &&
   remoteStatus === copy.status &&
   (!detailsOf(copy) || areSameDetails(receipts[0]?.details, copy));
 
@@ -64,7 +64,8 @@ const isEarlierVersion = (trace, receipt, wantedRanges) => {
  * is news of an earlier attempt, `wantedRanges` are the points that would have been sent now.
  */
 export const asUploaded = (trace, copy, wantedRanges) => {
-  const isOfCopy = ({ id }) => trace.remoteId !== null || id === copy.receiptId;
+  const isOfCopy = ({ id }) =>
+    trace.remoteId === copy.remoteId || (id !== null && id === copy.receiptId);
   const sent = trace.receipts.find(isOfCopy) ?? BLANK_RECEIPT;
   const receipt = {
     ...sent,
@@ -74,7 +75,7 @@ export const asUploaded = (trace, copy, wantedRanges) => {
   if (wantedRanges) receipt.isEarlierVersion = isEarlierVersion(trace, receipt, wantedRanges);
   return {
     uploadState: 'uploaded',
-    remoteId: trace.remoteId ?? copy.remoteId,
+    remoteId: copy.remoteId,
     remoteStatus: copy.status ?? trace.remoteStatus ?? 'processing',
     receipts: [receipt],
     unansweredAtMs: null,

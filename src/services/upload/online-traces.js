@@ -1,7 +1,7 @@
 import { uploadFileName } from '@treadline/contract/upload-key.js';
 import { Mutex } from 'async-mutex';
 import { AppError } from '../../rules/app-error.js';
-import { isUnanswered } from '../../rules/receipts.js';
+import { isUnanswered, mayBeOnline } from '../../rules/receipts.js';
 import { isUpToDate } from '../../rules/upload-outcomes.js';
 
 /** The network and a proxy can still deliver a request after the phone has given up on it. */
@@ -11,6 +11,30 @@ const LIST_TIMEOUT_MS = 60_000;
 const SINGLE_CHECKS_PER_REFRESH = 5;
 
 const indexBy = (field, copies) => new Map(copies.map((copy) => [copy[field], copy]));
+
+/** Pairs each stored trace, as `seen`, with its `copy` in a reply of GET /traces, or with null. */
+const pairWithCopies = (states, { traces, unlisted }) => {
+  const copies = [...unlisted, ...traces];
+  const [byId, byName] = ['remoteId', 'fileName'].map((field) => indexBy(field, copies));
+  return states.map((seen) => {
+    const own = byId.get(seen.remoteId) ?? null;
+    if (own && own.status !== 'gone') return { seen, copy: own };
+    // After a copy is deleted, another phone can send a new one under the same name.
+    return { seen, copy: byName.get(uploadFileName(seen.uploadKey)) ?? own };
+  });
+};
+
+const isNews = ({ seen, copy }, askedAtMs) => {
+  if (copy?.remoteId) return !isUpToDate(seen, copy);
+  if (seen.remoteId !== null) return false;
+  if (!isUnanswered(seen)) return copy !== null;
+  return copy === null && Math.abs(askedAtMs - seen.unansweredAtMs) >= STILL_ON_ITS_WAY_MS;
+};
+
+const isMissing = ({ seen, copy }) =>
+  seen.remoteId !== null && mayBeOnline(seen) && !copy?.remoteId;
+
+const isAwaited = ({ copy }) => ['processing', 'mayArrive'].includes(copy?.status);
 
 /** Learns what OpenStreetMap holds of the user's traces. It only asks, and never sends one. */
 export const createOnlineTraces = ({
@@ -35,14 +59,14 @@ export const createOnlineTraces = ({
   };
 
   const checkAlone = async (seen) => {
-    const copy = await ask(`/traces/${seen.remoteId}`);
+    const copy = { ...(await ask(`/traces/${seen.remoteId}`)), remoteId: seen.remoteId };
     if (!isUpToDate(seen, copy)) await uploadLog.noteFindings([{ seen, copy }]);
     return copy.status === 'processing';
   };
 
   /** Missing from the list is not yet gone: a backup can bring another account's uploads. */
-  const checkUnlisted = async (unlisted) => {
-    const unchecked = unlisted.filter(({ remoteId }) => !checkedAlone.has(remoteId));
+  const checkMissing = async (missing) => {
+    const unchecked = missing.filter(({ remoteId }) => !checkedAlone.has(remoteId));
     for (const seen of unchecked.slice(0, SINGLE_CHECKS_PER_REFRESH)) {
       await checkAlone(seen).catch((error) => {
         if (error.details?.code !== 'osm_forbidden') throw error;
@@ -56,29 +80,10 @@ export const createOnlineTraces = ({
     const states = (await uploadLog.readStates()).filter((it) => it.uploadState !== 'uploading');
     if (states.length === 0) return false;
     const askedAtMs = clock.nowMs();
-    const reply = await readList();
-    const copies = [...reply.unlisted, ...reply.traces];
-    const [byId, byName] = ['remoteId', 'fileName'].map((field) => indexBy(field, copies));
-
-    const findings = [];
-    const unlisted = [];
-    let isWaiting = false;
-    for (const seen of states) {
-      const copy =
-        seen.remoteId === null
-          ? byName.get(uploadFileName(seen.uploadKey))
-          : byId.get(seen.remoteId);
-      if (copy?.remoteId) {
-        if (!isUpToDate(seen, copy)) findings.push({ seen, copy });
-        isWaiting ||= copy.status === 'processing';
-      } else if (isUnanswered(seen)) {
-        const mayArrive = copy || Math.abs(askedAtMs - seen.unansweredAtMs) < STILL_ON_ITS_WAY_MS;
-        if (mayArrive) isWaiting = true;
-        else findings.push({ seen, copy: null });
-      } else if (seen.remoteId !== null && seen.remoteStatus !== 'gone') unlisted.push(seen);
-    }
-    await uploadLog.noteFindings(findings);
-    return (await checkUnlisted(unlisted)) || isWaiting;
+    const pairs = pairWithCopies(states, await readList());
+    await uploadLog.noteFindings(pairs.filter((pair) => isNews(pair, askedAtMs)));
+    const hasMoreToCheck = await checkMissing(pairs.filter(isMissing).map(({ seen }) => seen));
+    return hasMoreToCheck || pairs.some(isAwaited) || uploadLog.hasUnanswered();
   };
 
   const refresh = () => queue.runExclusive(refreshAll);

@@ -47,6 +47,7 @@ export const createUploadLog = ({ ownerId, storage, publishing, clock, randomUUI
       for (const { seen, copy } of findings) {
         await amendIn(sql, seen.id, (trace) => {
           if (hasMovedOn(trace, seen)) return null;
+          if (copy?.status === 'mayArrive') return { unansweredAtMs: clock.nowMs() };
           return copy ? asUploaded(trace, copy, wantedRanges.get(seen)) : asNotOnline(trace);
         });
       }
@@ -82,7 +83,7 @@ export const createUploadLog = ({ ownerId, storage, publishing, clock, randomUUI
 
     /**
      * Each finding is `{ seen, copy }`: a trace as it was before OpenStreetMap was asked, and its
-     * copy there, or null if there certainly is none.
+     * entry in the answer, or null if there certainly is no copy.
      */
     noteFindings: async (findings) => {
       for (let start = 0; start < findings.length; start += FINDINGS_PER_WRITE) {
