@@ -32,6 +32,7 @@ test('hidden ends and a left-out stretch stay out of the upload', async ({
   await tap(page, 'Trim');
   await tap(page, 'Leave out a stretch');
   await tap(page, 'Leave out until: a little later');
+  await expect.poll(async () => (await phone.map.drawn('track')).flat().length).toBe(2);
   await expectAccessible(phone);
   await phone.screenshot('leave-out');
   await tap(page, 'Save');

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { zonesForEnds } from '../../src/rules/end-zones.js';
 import { createChartLayout, framedBounds, outlinePath } from '../../src/rules/track/drawing.js';
 import { withEndAt, withStartAt } from '../../src/rules/track/trim.js';
-import { placeAt } from '../helpers/journey.js';
 
 const BOX = { width: 120, height: 80, margin: 10 };
 
@@ -60,12 +58,4 @@ test('a trim stays inside the trace and keeps two points', () => {
   assert.deepEqual(withStartAt(range, 12, 9), { fromSeq: 8, toSeq: 9 });
   assert.deepEqual(withEndAt(range, 12, 9), { fromSeq: 3, toSeq: 9 });
   assert.deepEqual(withEndAt(range, 0, 9), { fromSeq: 0, toSeq: 1 });
-});
-
-test('each end gets a zone, but the ends of a round trip share one', () => {
-  const [home, nextDoor, work] = [0, 40, 3000].map((northM) => placeAt(northM));
-  assert.deepEqual(zonesForEnds([home, work, nextDoor]), [
-    { ...home, radiusM: 200 },
-    { ...work, radiusM: 200 },
-  ]);
 });

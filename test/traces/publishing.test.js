@@ -104,3 +104,12 @@ test('the publishing circle holds its zone, and an edit within the cell keeps it
     radiusM: 550,
   });
 });
+
+test("where a trace is cut hangs on its owner's secret, so nobody else can work the offset out", async () => {
+  const home = { name: 'Home', ...placeAt(0), radiusM: 100 };
+  const firstSeqs = new Set();
+  for (let ownerCount = 0; ownerCount < 8; ownerCount += 1) {
+    firstSeqs.add((await planWith(walk(0, 200), [home])).ranges[0].fromSeq);
+  }
+  assert.ok(firstSeqs.size > 1);
+});

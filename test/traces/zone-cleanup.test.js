@@ -68,3 +68,17 @@ test('erasing all that a trim kept does not publish the trimmed ends', async () 
   await services.zoneCleanup.erase(ZONE);
   assert.equal((await services.publishing.plan(await services.traces.get(id))).pointCount, 0);
 });
+
+test("a zone neither counts nor erases another account's points and markers", async () => {
+  const { services, phone } = await createTestApp();
+  const { id } = await storeTrace(services, walk(0, 100), { markers: [placeAt(300)] });
+
+  const { zoneCleanup } = await phone.signIn('bob');
+  const { pointCount, markerCount, traces } = await zoneCleanup.survey(ZONE);
+  assert.deepEqual([pointCount, markerCount, traces], [0, 0, []]);
+  await zoneCleanup.erase(ZONE);
+
+  const owner = await phone.signIn('alice');
+  assert.equal((await owner.traces.get(id)).pointCount, 101);
+  assert.equal((await owner.markers.list(id)).length, 1);
+});

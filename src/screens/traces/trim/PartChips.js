@@ -26,7 +26,11 @@ const PartChips = ({ draft }) => {
               onPress={() => draft.select(index)}
             />
           ))}
-        <Chip icon="cut-outline" label={t('traces.trim.leaveOut')} onPress={draft.addStretch} />
+        <Chip
+          icon="cut-outline"
+          label={hasStretches ? t('traces.trim.another') : t('traces.trim.leaveOut')}
+          onPress={draft.addStretch}
+        />
       </ScrollView>
       {draft.index > 0 && (
         <IconButton
