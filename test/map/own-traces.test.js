@@ -19,7 +19,7 @@ const look = async ({ ownTraces }, centre, zoom) => {
   const parts = await ownTraces.readTiles(
     tilesInView({ bounds: circleBounds({ ...centre, radiusM }), zoom }),
   );
-  const lines = parts.flatMap((part) => part.lines);
+  const lines = parts.flatMap((part) => JSON.parse(part.linesJson));
   const worstErrorM = (points) =>
     furthestFromLinesM(
       points.filter((point) => distanceM(centre, point) < radiusM),

@@ -7,22 +7,21 @@ import { feature, lineLayer, overlay } from './overlays.js';
 
 const beneathLabels = (paint) => ({ ...lineLayer(paint), metadata: { isBeneathLabels: true } });
 
-export const ownTracesOverlay = (parts) =>
-  overlay(
-    'own-traces',
-    parts.length > 0
-      ? [
-          feature(
-            'MultiLineString',
-            parts.flatMap(({ lines }) => lines),
-          ),
-        ]
-      : [],
-    {
-      casing: beneathLabels({ 'line-color': mapColors.casing, 'line-width': 4 }),
-      line: beneathLabels({ 'line-color': mapColors.ownTrace, 'line-width': 2.5 }),
-    },
-  );
+const EMPTY = overlay('own-traces', [], {
+  casing: beneathLabels({ 'line-color': mapColors.casing, 'line-width': 4 }),
+  line: beneathLabels({ 'line-color': mapColors.ownTrace, 'line-width': 2.5 }),
+});
+
+/** The stored text goes to the map as it is: parsing it would be nearly all the cost of a pan. */
+export const ownTracesOverlay = (parts) => {
+  if (parts.length === 0) return EMPTY;
+  const lines = parts.map(({ linesJson }) => linesJson.slice(1, -1));
+  const { sources } = overlay('own-traces', [feature('MultiLineString', [])], {});
+  return {
+    ...EMPTY,
+    sources: { 'own-traces': sources['own-traces'].replace('[]', () => `[${lines}]`) },
+  };
+};
 
 const toPlace = ([lon, lat]) => ({ lat, lon });
 
@@ -31,8 +30,8 @@ export const traceIdAt = (parts, tap, zoom) => {
   let nearestM = (sizes.touch / 2) * metresPerPixel(tap.lat, zoom);
   let nearestId = null;
   const underThumb = circleBounds({ ...tap, radiusM: nearestM });
-  for (const { traceId, lines } of parts) {
-    for (const line of lines) {
+  for (const { traceId, linesJson } of parts) {
+    for (const line of JSON.parse(linesJson)) {
       for (let index = 1; index < line.length; index += 1) {
         if (!boundsOverlap(underThumb, boundsOfLeg(line[index - 1], line[index]))) continue;
         const awayM = distanceToLegM(tap, toPlace(line[index - 1]), toPlace(line[index]));

@@ -17,7 +17,7 @@ export default {
   toUpload: 'Continue to upload',
   openEditor: 'Open stretch {{number}} in the OpenStreetMap editor',
   onlyThese: 'Upload only these stretches',
-  onlyTheseHint: 'Trims the trace to them, each with a short lead-in.',
+  onlyTheseHint: 'Trims off all but a short lead-in to each.',
   errors: {
     busy: 'OpenStreetMap is busy. Try again in a minute.',
     refused: 'OpenStreetMap did not send its map. Try again later.',

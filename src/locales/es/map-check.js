@@ -1,5 +1,5 @@
 export default {
-  title: 'Lo que falta en el mapa',
+  title: 'Falta en el mapa',
   intro: 'Busca los tramos que faltan en OpenStreetMap.',
   terms:
     'Cada comparación pide a OpenStreetMap hasta {{squares}} cuadros pequeños de su mapa, solo por la parte de la traza que no está oculta ni recortada.',

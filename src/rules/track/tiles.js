@@ -34,6 +34,10 @@ export const tilesInView = ({ bounds, zoom: viewZoom }) => {
   return [...names];
 };
 
+/** Six decimals are about 10 cm. */
+const toStored = ([lon, lat], turnsDeg) =>
+  [lon - turnsDeg, lat].map((degrees) => Math.round(degrees * 1e6) / 1e6);
+
 const cutAtZoom = (vertices, zoom, linesByTile) => {
   let line = null;
 
@@ -42,11 +46,11 @@ const cutAtZoom = (vertices, zoom, linesByTile) => {
     if (line?.column !== column || line.row !== row) {
       const name = tileName(zoom, column, row);
       const turnsDeg = 360 * Math.round(from[0] / 360);
-      line = { column, row, turnsDeg, vertices: [[from[0] - turnsDeg, from[1]]] };
+      line = { column, row, turnsDeg, vertices: [toStored(from, turnsDeg)] };
       if (!linesByTile.has(name)) linesByTile.set(name, []);
       linesByTile.get(name).push(line.vertices);
     }
-    line.vertices.push([to[0] - line.turnsDeg, to[1]]);
+    line.vertices.push(toStored(to, line.turnsDeg));
   };
 
   for (let index = 1; index < vertices.length; index += 1) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
@@ -17,6 +17,9 @@ import { useMapCheck } from './check/use-map-check.js';
 import TraceGate from './TraceGate.js';
 import TraceMap from './TraceMap.js';
 import { useCut } from './use-cut.js';
+
+/** A map that gave way to the list would lose part of the trace that it had framed. */
+const MAP_SHARE_OF_WINDOW = 0.45;
 
 const NextStep = ({ trace, findings, check }) => {
   const { t } = useTranslation();
@@ -47,6 +50,7 @@ const NextStep = ({ trace, findings, check }) => {
 const MapCheck = ({ trace, startsAtOnce }) => {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
   const { data: cut } = useCut(trace);
   const findings = useFindings(cut);
   const check = useMapCheck(trace.id, { startsAtOnce });
@@ -68,7 +72,7 @@ const MapCheck = ({ trace, startsAtOnce }) => {
         cut={cut}
         stretches={findings?.stretches}
         focus={shown}
-        style={styles.map}
+        style={{ height: Math.round((height * MAP_SHARE_OF_WINDOW) / fontScale) }}
       />
       <ScrollView
         alwaysBounceVertical={false}
@@ -100,8 +104,7 @@ const MapCheckScreen = ({ route: { params } }) => (
 );
 
 const useStyles = themedStyles((colors) => ({
-  map: { flex: 1 },
-  panel: { flexGrow: 0, maxHeight: '50%', backgroundColor: colors.card },
+  panel: { flex: 1, backgroundColor: colors.card },
   list: { ...column, gap: space.sm, padding: space.md },
 }));
 

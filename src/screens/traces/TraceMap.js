@@ -20,7 +20,7 @@ import { gapsBetween, keptRanges, wholeRange } from '../../rules/track/ranges.js
 import { framedBounds } from '../../rules/track/drawing.js';
 
 const NO_MARKERS = [];
-const FRAME_PADDING = { top: 24, right: 24, bottom: 40, left: 24 };
+const FRAME_PADDING = { top: 24, right: 24, bottom: 52, left: 24 };
 const CHROME_INSET = { right: sizes.touch + space.md };
 const REFRAME_MS = 500;
 

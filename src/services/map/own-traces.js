@@ -41,7 +41,9 @@ export const createOwnTraces = ({ ownerId, storage, startPacing }) => {
       ...scaleOfTile(tile),
       exactVertexCount: EXACT_VERTICES_PER_TILE,
     });
-    for (const { lines } of await readTiles([tile], trackKey)) drawOn(sketch, lines);
+    for (const { linesJson } of await readTiles([tile], trackKey)) {
+      drawOn(sketch, JSON.parse(linesJson));
+    }
     if (sketches.size >= REMEMBERED_SKETCHES) sketches.clear();
     sketches.set(tile, sketch);
     return sketch;
@@ -100,7 +102,7 @@ export const createOwnTraces = ({ ownerId, storage, startPacing }) => {
   return {
     /** Brings the tiles up to date with the library. Only the map calls for that work. */
     catchUp: () => queue.runExclusive(catchUp),
-    /** Each `{ traceId, lines }` in the tiles that `tilesInView` named, oldest first. */
-    readTiles: (tiles) => readTiles(tiles),
+    /** Each `{ traceId, linesJson }` in the tiles that `tilesInView` named, oldest first. */
+    readTiles,
   };
 };

@@ -1,29 +1,24 @@
 // Tiles are copies for drawing, and can always be made again from the points.
-import { roundDegrees } from '../../rules/track/stored-points.js';
 
 const IS_AS_TILED =
   'traces.track_key = tiled_tracks.track_key AND traces.trim IS tiled_tracks.trim';
 
-const withShortDegrees = (_, value) => (typeof value === 'number' ? roundDegrees(value) : value);
-
-/** Each `{ traceId, lines }` in the named tiles, in the order that the traces were stored. */
-export const selectTileLines = async (sql, ownerId, tiles, beforeKey = Number.MAX_SAFE_INTEGER) =>
-  (
-    await sql.all(
-      `SELECT traces.id, lines FROM json_each(?)
-       CROSS JOIN track_tiles ON track_tiles.owner_id = ? AND tile = value
-       CROSS JOIN traces USING (track_key)
-       WHERE track_key < ? ORDER BY track_key`,
-      [JSON.stringify(tiles), ownerId, beforeKey],
-    )
-  ).map((row) => ({ traceId: row.id, lines: JSON.parse(row.lines) }));
+/** Each `{ traceId, linesJson }` in the named tiles, in the order that the traces were stored. */
+export const selectTileLines = (sql, ownerId, tiles, beforeKey = Number.MAX_SAFE_INTEGER) =>
+  sql.all(
+    `SELECT traces.id AS traceId, lines AS linesJson FROM json_each(?)
+     CROSS JOIN track_tiles ON track_tiles.owner_id = ? AND tile = value
+     CROSS JOIN traces USING (track_key)
+     WHERE track_key < ? ORDER BY track_key`,
+    [JSON.stringify(tiles), ownerId, beforeKey],
+  );
 
 /** `rows` are [tile, lines]. Nothing is written for a track that has been erased meanwhile. */
 export const insertTileLines = (sql, { ownerId, trackKey }, rows) =>
   sql.run(
     `INSERT INTO track_tiles (owner_id, tile, track_key, lines)
      SELECT ?, value ->> 0, tracks.key, value -> 1 FROM tracks, json_each(?) WHERE tracks.key = ?`,
-    [ownerId, JSON.stringify(rows, withShortDegrees), trackKey],
+    [ownerId, JSON.stringify(rows), trackKey],
   );
 
 export const deleteTileLines = (sql, trackKey) =>

@@ -33,7 +33,7 @@ const Findings = ({ trace, findings, shown, onShow }) => {
   return (
     <>
       <View aria-live="polite" style={styles.summary}>
-        <AppText variant="section">{describeFindings(t, format, findings)}</AppText>
+        <AppText variant="strong">{describeFindings(t, format, findings)}</AppText>
         <AppText variant="secondary">
           {t('mapCheck.checkedAt', { date: format.dateTime(checkedAtMs) })}
         </AppText>
