@@ -15,6 +15,7 @@ import { wholeRange } from './track/ranges.js';
  * @property {number | null} pointCount How many went, also those that have since been erased.
  * @property {boolean} isEarlierVersion The user went on to edit the trace, not knowing that this
  *   version was online.
+ * @property {string[]} [erasedZoneIds] Zones that the copy crosses where the phone's points are gone.
  */
 
 /** @type {Receipt} */
@@ -71,6 +72,14 @@ export const sentRanges = ({ receipts }) =>
 /** Whether any point but those in `ranges` may be online. */
 export const mayBeOnlineOutside = (trace, ranges) =>
   mayBeOnline(trace) && subtractRanges(sentRanges(trace) ?? [wholeRange(trace)], ranges).length > 0;
+
+export const receiptsCrossing = (trace, zone) =>
+  receiptsOf(trace).map((it) => ({ ...it, erasedZoneIds: [...(it.erasedZoneIds ?? []), zone.id] }));
+
+/** Whether a copy that may be online crosses a zone. `outside` are the trace's ranges outside it. */
+export const mayBeOnlineIn = (trace, zone, outside) =>
+  mayBeOnlineOutside(trace, outside) ||
+  (mayBeOnline(trace) && trace.receipts.some((it) => it.erasedZoneIds?.includes(zone.id)));
 
 export const receiptsAfterErasure = (receipts, surviving) =>
   receipts.map((receipt) => ({

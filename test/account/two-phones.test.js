@@ -107,6 +107,16 @@ test('Share leaves out a zone that the other phone has just added', async () => 
   assert.equal((await app.stored()).storedPointCount, WALK.length);
 });
 
+test('an upload that crosses a zone is still named once the phone’s points are erased', async () => {
+  const app = await rig.phoneWithTrace();
+  await app.upload();
+  const home = await saveAndSync(await alice(), HOME);
+  await app.services.uploader.upload((await app.addTrace()).id);
+  await app.services.zoneCleanup.erase(home);
+  const { pointCount, uploadedTraces } = await app.services.zoneCleanup.survey(home);
+  assert.deepEqual([pointCount, uploadedTraces.map(({ id }) => id)], [0, [app.trace.id]]);
+});
+
 describe('a new phone whose first sync fails', () => {
   const recordAtHome = async () => {
     await saveAndSync(await alice(), HOME);

@@ -57,6 +57,7 @@ export default {
     uploaded_one: '{{count}} uploaded trace crosses this zone',
     uploaded_other: '{{count}} uploaded traces cross this zone',
     more: '…and {{count}} more',
+    showMore: 'Show more',
     removeOnline: 'Uploaded copies must be removed on openstreetmap.org.',
     keep: 'Keep',
     confirm: 'Erase',

@@ -64,6 +64,7 @@ export default {
     uploaded_many: '{{count}} trazas subidas cruzan esta zona',
     uploaded_other: '{{count}} trazas subidas cruzan esta zona',
     more: '…y {{count}} más',
+    showMore: 'Mostrar más',
     removeOnline: 'Las copias subidas se eliminan en openstreetmap.org.',
     keep: 'Conservar',
     confirm: 'Borrar',

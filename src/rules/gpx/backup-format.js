@@ -22,6 +22,7 @@ const count = z.int().nonnegative();
 const range = z.object({ fromSeq: count, toSeq: count });
 
 const receiptSchema = z.object({
+  erasedZoneIds: z.array(z.string()).optional(),
   id: z.guid().nullable(),
   sentAtMs: z.number().nullable(),
   details: z

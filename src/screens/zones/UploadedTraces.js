@@ -1,27 +1,31 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import { space } from '../../config/theme.js';
 
-const MAX_NAMED_TRACES = 100;
+const FIRST_NAMED_COUNT = 3;
+const FURTHER_NAMED_COUNT = 50;
 
 const UploadedTraces = ({ traces }) => {
   const { t } = useTranslation();
-  const online = traces.filter((trace) => trace.remoteStatus !== 'gone');
-  if (online.length === 0) return null;
+  const [namedCount, setNamedCount] = useState(FIRST_NAMED_COUNT);
+  if (traces.length === 0) return null;
 
   // OpenStreetMap lists a trace by its description, and the app by its name.
-  const lines = online
-    .slice(0, MAX_NAMED_TRACES)
+  const lines = traces
+    .slice(0, namedCount)
     .map(({ name, description }) => `• ${name}${description ? ` (${description})` : ''}`);
-  const count = online.length - lines.length;
+  const count = traces.length - lines.length;
   if (count > 0) lines.push(t('zones.erase.more', { count }));
   return (
     <Banner
       tone="warning"
-      title={t('zones.erase.uploaded', { count: online.length })}
+      title={t('zones.erase.uploaded', { count: traces.length })}
       message={lines.join('\n')}
+      actionLabel={count > 0 && t('zones.erase.showMore')}
+      onAction={() => setNamedCount(namedCount + FURTHER_NAMED_COUNT)}
     >
       <AppText variant="secondary" style={styles.advice}>
         {t('zones.erase.removeOnline')}

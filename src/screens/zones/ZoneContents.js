@@ -15,7 +15,7 @@ const ZoneContents = ({ zone }) => {
   const { zoneCleanup } = useServices();
   const describeCovered = useDescribeCovered();
   const [askedAbout, setAskedAbout] = useState(null);
-  const key = [...TOPICS.library, 'underZone', zone.lat, zone.lon, zone.radiusM];
+  const key = [...TOPICS.library, 'underZone', zone.id, zone.lat, zone.lon, zone.radiusM];
   const { data: survey, error, reload } = useRead(key, () => zoneCleanup.survey(zone));
 
   const handleAnswered = (hasErased) => {

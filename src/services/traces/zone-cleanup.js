@@ -1,10 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { mayBeOnlineOutside } from '../../rules/receipts.js';
+import { mayBeOnlineIn, mayBeOnlineOutside, receiptsCrossing } from '../../rules/receipts.js';
 import { TOPICS } from '../../rules/topics.js';
 import { MIN_TRACE_POINTS, totalLength, wholeRange } from '../../rules/track/ranges.js';
 import { circlesWithin, isInside } from '../../rules/zones.js';
 import { deleteMarker, selectOwnerMarkers } from '../storage/marker-table.js';
-import { selectTrace, selectTraces } from '../storage/trace-table.js';
+import { selectTrace, selectTraces, updateTrace } from '../storage/trace-table.js';
 import { cutByCircles } from './cut-by-circles.js';
 import { erasePointsOutside } from './erase-points.js';
 import { pageThrough } from './page-through.js';
@@ -35,7 +35,7 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
     for await (const trace of pageThrough(listPage)) {
       const outside = await rangesOutside(trace, zone);
       const count = trace.storedPointCount - totalLength(outside);
-      if (mayBeOnlineOutside(trace, outside)) covered.uploadedTraces.push(trace);
+      if (mayBeOnlineIn(trace, zone, outside)) covered.uploadedTraces.push(trace);
       covered.pointCount += count;
       if (count > 0 && isLeftTooShort(trace, outside)) {
         const isAlsoLost = (marker) => marker.traceId === trace.id && !isInside(zone, marker);
@@ -46,12 +46,20 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
     return covered;
   };
 
+  /** Erasing takes away the points that show an upload to cross the zone, but not the upload. */
+  const noteCrossing = (reference, zone) =>
+    storage.remove([], async (sql) => {
+      const trace = await selectTrace(sql, reference);
+      if (trace) await updateTrace(sql, trace, { receipts: receiptsCrossing(trace, zone) });
+    });
+
   const erasePoints = async (reference, zone, onProgress) => {
     const trace = await storage.read((sql) => selectTrace(sql, reference));
     if (!trace) return;
     const surviving = await rangesOutside(trace, zone);
     const survivorCount = totalLength(surviving);
     if (survivorCount === trace.storedPointCount) return;
+    if (zone.id && mayBeOnlineOutside(trace, surviving)) await noteCrossing(trace, zone);
     if (isLeftTooShort(trace, surviving)) await storage.eraseTrace(trace);
     else await erasePointsOutside(storage, trace, surviving, onProgress);
   };
