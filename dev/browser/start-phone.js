@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { useStore } from 'zustand';
 import App from '../../App.js';
 import { version as appVersion } from '../../package.json';
 import { mapStyles as providerStyles } from '../../src/config/map-styles.js';
@@ -19,7 +20,13 @@ export const startPhone = async () => {
     onFixes: (fixes) => runtime.receiveFixes(fixes),
   });
   const runtime = createServices({
-    config: { backendUrl, osmUrl, clientId: CLIENT.id, appVersion },
+    config: {
+      backendUrl,
+      osmUrl,
+      privacyPolicyUrl: `${osmUrl}/privacy`,
+      clientId: CLIENT.id,
+      appVersion,
+    },
     adapters: createBrowserAdapters(simulator),
   });
   const mapStyles = simulator.read().hasRealMaps
@@ -28,7 +35,10 @@ export const startPhone = async () => {
 
   simulator.start();
   window.addEventListener('pagehide', simulator.save);
-  const Phone = () => <App runtime={runtime} MapView={MapView} mapStyles={mapStyles} />;
+  const Phone = () =>
+    useStore(simulator.state, ({ hasScreens }) => hasScreens) && (
+      <App runtime={runtime} MapView={MapView} mapStyles={mapStyles} />
+    );
   registerRootComponent(Phone);
 
   // For the workbench around this window, for tests, and for the browser's console.

@@ -1,13 +1,11 @@
 import { isGranted } from '../../src/rules/recording/live-reading.js';
 import { createCompass } from './compass.js';
 
-const answered = (state) =>
+const until = (state, isReached) =>
   new Promise((resolve) => {
-    const unsubscribe = state.subscribe(({ permission }) => {
-      if (permission === 'undetermined') return;
-      unsubscribe();
-      resolve(permission);
-    });
+    const check = () => isReached(state.getState()) && resolve(unsubscribe());
+    const unsubscribe = state.subscribe(check);
+    check();
   });
 
 const createLocation = ({ state, gps }) => {
@@ -16,17 +14,20 @@ const createLocation = ({ state, gps }) => {
     return { permission, isPrecise, isEnabled };
   };
 
-  const requestAccess = async () => {
+  const requestAccess = async (wanted) => {
     const { permission, promptAnswer } = state.getState();
-    if (permission === 'undetermined') {
-      state.setState({ isPromptOpen: true });
-      state.setState({ permission: promptAnswer ?? (await answered(state)), isPromptOpen: false });
+    if (permission === 'undetermined' || (permission === 'whileUsing' && wanted === 'always')) {
+      state.setState({ prompt: wanted });
+      const answer = promptAnswer === 'always' ? wanted : promptAnswer;
+      if (answer) state.setState({ permission: answer, prompt: null });
+      await until(state, ({ prompt }) => !prompt);
     }
     return getAccess();
   };
 
   const startUpdates = async ({ notificationTitle: title, notificationBody: body }) => {
     if (!isGranted(state.getState())) throw new Error('Not authorized to use location services');
+    if (state.getState().isBackground) throw new Error('Cannot start from the background');
     if (!state.getState().isWalking) gps.skipToNow();
     state.setState({ notification: { title, body }, isWalking: true });
   };
@@ -45,11 +46,12 @@ const createLocation = ({ state, gps }) => {
     stopUpdates,
     watchPosition: async (onFix) => gps.watch(onFix),
     openSettings: async () => state.setState({ isBackground: true, isInSettings: true }),
+    hasBatterySettings: true,
   };
 };
 
 /** The adapters that the simulator stands in for. */
-export const createSimulatedAdapters = ({ state, clock, gps }) => {
+export const createSimulatedAdapters = ({ state, clock, gps, timers, alerts }) => {
   const note = (type, value) =>
     state.setState(({ events }) => ({ events: [...events, { type, value }] }));
 
@@ -58,7 +60,16 @@ export const createSimulatedAdapters = ({ state, clock, gps }) => {
   };
 
   return {
-    clock: { nowMs: clock.nowMs, uptimeMs: clock.uptimeMs, sleep: clock.sleep },
+    alerts: alerts.adapter,
+    // As on Android, no timer fires in the background.
+    clock: {
+      nowMs: clock.nowMs,
+      uptimeMs: clock.uptimeMs,
+      ticksInBackground: false,
+      sleep: (ms) => clock.sleep(ms).then(() => until(state, ({ isBackground }) => !isBackground)),
+      every: timers.every,
+      nextTurn: () => new Promise((resolve) => setTimeout(resolve)),
+    },
     compass: createCompass(gps),
     location: createLocation({ state, gps }),
     appState: {

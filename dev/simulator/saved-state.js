@@ -14,16 +14,23 @@ export const DEFAULT_CONTROLS = {
   isEnabled: true,
   isOffline: false,
   hasRealMaps: false,
+  /** Without them the app runs in the background alone, as after a swipe or a wake-up. */
+  hasScreens: true,
 };
 
 export const loadSavedState = (storage) => JSON.parse(storage.getItem(SAVED_STATE_KEY)) ?? {};
 
-export const saveState = (storage, { state, clock, carrier }) => {
+export const saveState = (storage, { state, clock, carrier, alerts }) => {
   const controls = Object.fromEntries(
     Object.keys(DEFAULT_CONTROLS).map((key) => [key, state[key]]),
   );
   storage.setItem(
     SAVED_STATE_KEY,
-    JSON.stringify({ controls, clock: clock.save(), walker: carrier.save() }),
+    JSON.stringify({
+      controls,
+      clock: clock.save(),
+      walker: carrier.save(),
+      alerts: alerts.save(),
+    }),
   );
 };

@@ -45,11 +45,13 @@ const Panel = ({ simulator, services, onKill }) => {
     target.value = '';
   };
 
-  // The app is handed its style catalogue once, at launch.
-  const handleRealMaps = (hasRealMaps) => {
-    simulator.set({ hasRealMaps });
+  const killInto = (controls) => {
+    simulator.set(controls);
     onKill();
   };
+
+  // The app is handed its style catalogue once, at launch.
+  const handleRealMaps = (hasRealMaps) => killInto({ hasRealMaps });
 
   return (
     <div className="controls">
@@ -81,7 +83,11 @@ const Panel = ({ simulator, services, onKill }) => {
           onChange={handleRealMaps}
         />
         <div className="actions">
-          <button onClick={onKill}>Kill and reopen app</button>
+          <button onClick={() => killInto({ hasScreens: true })}>Kill and reopen app</button>
+          <button onClick={() => killInto({ hasScreens: false })}>Kill in the background</button>
+          <button onClick={() => simulator.set({ isBackground: true, hasScreens: false })}>
+            Swipe away
+          </button>
           <a className="button" href={services.config.osmUrl} target="_blank" rel="noreferrer">
             Stand-in OSM ↗
           </a>

@@ -11,19 +11,21 @@ const QUESTION = 'Allow Treadline to use this phone’s location?';
 
 /** What a phone's system would draw over the app: its prompt, its settings and its home screen. */
 const SystemScreens = ({ simulator }) => {
-  const { isPromptOpen, isBackground, isInSettings, notification, bind } = useSimulator(simulator);
+  const { prompt, isBackground, isInSettings, notification, alertsOnShow, bind } =
+    useSimulator(simulator);
 
-  if (isPromptOpen) {
+  if (prompt) {
+    const answers = prompt === 'always' ? ANSWERS : ANSWERS.slice(1);
     return (
       <div className="cover dimmed">
         <section role="alertdialog" aria-label={QUESTION}>
           <h2>{QUESTION}</h2>
           <p>It is simulated. Yours is never read.</p>
-          {ANSWERS.map(([label, permission], index) => (
+          {answers.map(([label, permission], index) => (
             <button
               key={label}
               autoFocus={index === 0}
-              onClick={() => simulator.set({ permission })}
+              onClick={() => simulator.set({ permission, prompt: null })}
             >
               {label}
             </button>
@@ -44,6 +46,12 @@ const SystemScreens = ({ simulator }) => {
           <p>{notification.body}</p>
         </section>
       )}
+      {alertsOnShow.map(({ id, title, body }) => (
+        <section key={id} role="alert">
+          <h2>{title}</h2>
+          <p>{body}</p>
+        </section>
+      ))}
       {isInSettings && (
         <section aria-label="Phone settings">
           <h2>Phone settings</h2>

@@ -5,27 +5,25 @@ import {
   requestBackgroundPermissionsAsync,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
-const ANDROID_13 = 33;
+/**
+ * Expo reports a dismissed Android dialog as a final refusal. A first answer cannot be that, since
+ * Android takes two refusals to stop asking.
+ */
+const wasDismissed = (before, after) =>
+  Platform.OS === 'android' && before.status === 'undetermined' && !after.canAskAgain;
 
 export const createLocationAccess = () => {
-  let wasRefused = false;
-  let mayAskForNotifications = Platform.OS === 'android' && Platform.Version >= ANDROID_13;
-
-  // Android 13 hides the recording notification without this, and expo-location never asks.
-  const requestNotifications = async () => {
-    if (!mayAskForNotifications) return;
-    mayAskForNotifications = false;
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-  };
+  /** What the last question showed, if it granted nothing. */
+  let lastAnswer = null;
 
   const readPermission = async (foreground) => {
     if (foreground.granted) {
       return (await getBackgroundPermissionsAsync()).granted ? 'always' : 'whileUsing';
     }
     // Android reports a lapsed "Only this time" as denied, though its user expects to be asked.
-    return foreground.canAskAgain && !wasRefused ? 'undetermined' : 'denied';
+    return lastAnswer ?? (foreground.canAskAgain ? 'undetermined' : 'denied');
   };
 
   const getAccess = async () => {
@@ -38,17 +36,22 @@ export const createLocationAccess = () => {
     };
   };
 
-  const requestAccess = async () => {
-    let foreground = await getForegroundPermissionsAsync();
-    if (!foreground.granted) foreground = await requestForegroundPermissionsAsync();
-    wasRefused = !foreground.granted;
-    if (wasRefused) return getAccess();
+  const requestForeground = async () => {
+    const before = await getForegroundPermissionsAsync();
+    const after = before.granted ? before : await requestForegroundPermissionsAsync();
+    if (after.granted) lastAnswer = null;
+    else lastAnswer = wasDismissed(before, after) ? 'undetermined' : 'denied';
+    return after.granted;
+  };
 
-    const background = await getBackgroundPermissionsAsync();
-    if (background.status === 'undetermined') await requestBackgroundPermissionsAsync();
-    await requestNotifications();
+  /** @param {'whileUsing' | 'always'} wanted */
+  const requestAccess = async (wanted) => {
+    if ((await requestForeground()) && wanted === 'always') {
+      const { status } = await getBackgroundPermissionsAsync();
+      if (status === 'undetermined') await requestBackgroundPermissionsAsync();
+    }
     return getAccess();
   };
 
-  return { getAccess, requestAccess, requestNotifications };
+  return { getAccess, requestAccess };
 };

@@ -24,14 +24,14 @@ const RECORDING_OPTIONS = {
   activityType: ActivityType.Other,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
-  // Android runs one rationed job for each background batch, so it gets fewer and larger ones.
+  // Each batch costs Android a headless task, so in the background it gets fewer and larger ones.
   ...Platform.select({ android: { deferredUpdatesInterval: 5000 } }),
 };
 
 const DOT_OPTIONS = {
-  accuracy: Accuracy.High,
+  accuracy: Accuracy.Highest,
   distanceInterval: 0,
-  timeInterval: 2000,
+  timeInterval: 1000,
   mayShowUserSettingsDialog: false,
 };
 
@@ -44,7 +44,7 @@ export const defineRecordingTask = (receiveFixes) =>
     await receiveFixes((data?.locations ?? []).map(toRecordedFix));
   });
 
-const startTask = ({ notificationTitle, notificationBody }) =>
+const startUpdates = ({ notificationTitle, notificationBody }) =>
   startLocationUpdatesAsync(RECORDING_TASK, {
     ...RECORDING_OPTIONS,
     foregroundService: { notificationTitle, notificationBody, killServiceOnDestroy: false },
@@ -61,16 +61,22 @@ const watchPosition = async (onFix) => {
   return () => watch.remove();
 };
 
-export const createLocation = () => {
-  const { getAccess, requestAccess, requestNotifications } = createLocationAccess();
-
-  const startUpdates = async (notification) => {
-    await startTask(notification);
-    // For a user who gave location access in the phone's settings. Recording does not wait for it.
-    requestNotifications().catch(() => {});
-  };
-
-  const openSettings = () => Linking.openSettings();
-
-  return { getAccess, requestAccess, startUpdates, stopUpdates, watchPosition, openSettings };
+const ANDROID_SETTINGS = {
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  battery: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
 };
+
+/** iOS lets an app open only its own page, and some Android phones lack the others. */
+const openSettings = (page) =>
+  Platform.OS === 'android' && page in ANDROID_SETTINGS
+    ? Linking.sendIntent(ANDROID_SETTINGS[page]).catch(() => Linking.openSettings())
+    : Linking.openSettings();
+
+export const createLocation = () => ({
+  ...createLocationAccess(),
+  startUpdates,
+  stopUpdates,
+  watchPosition,
+  openSettings,
+  hasBatterySettings: Platform.OS === 'android',
+});

@@ -24,8 +24,10 @@ import { createOwnTraces } from './map/own-traces.js';
 import { createNearby } from './nearby/nearby.js';
 import { once } from './once.js';
 import { createGpsSwitch } from './recorder/gps-switch.js';
+import { createListening } from './recorder/listening.js';
 import { createMarkerInserter } from './recorder/new-marker.js';
 import { createTraceInserter } from './recorder/new-trace.js';
+import { createPocketAlerts } from './recorder/pocket-alerts.js';
 import { createRecorder } from './recorder/recorder.js';
 import { createEnds } from './traces/ends.js';
 import { createFrequentPlaces } from './traces/frequent-places.js';
@@ -65,7 +67,7 @@ export const createAccountServices = (
     adapters;
   const lifetime = new AbortController();
   const { signal } = lifetime;
-  const startPacing = createPacing({ signal });
+  const startPacing = createPacing({ signal, clock });
 
   const backend = createBackendClient({ signal, auth, transport });
   const replica = createReplicaStorage({ ownerId, signal, keyValue, randomUUID });
@@ -94,6 +96,7 @@ export const createAccountServices = (
     language,
   });
 
+  const gps = createGpsSwitch({ location, position, appState, keepAwake, language });
   const recorder = createRecorder({
     ownerId,
     signal,
@@ -103,7 +106,8 @@ export const createAccountServices = (
     appState,
     clock,
     reportError,
-    gps: createGpsSwitch({ location, position, appState, keepAwake, language }),
+    listening: createListening({ gps, position, appState, clock }),
+    alerts: createPocketAlerts({ alerts: adapters.alerts, appState, clock, language, reportError }),
     insertNewTrace: createTraceInserter({
       ownerId,
       storage,

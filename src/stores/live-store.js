@@ -10,6 +10,8 @@ const TICK_MS = 1000;
 export const createLiveStore = ({ recorder, adapters: { appState } }) => {
   const state = createStore(() => recorder.readLive());
   let timer;
+  let readerCount = 0;
+  let stopReading;
 
   const refresh = () => {
     if (!appState.isForeground()) return;
@@ -23,13 +25,22 @@ export const createLiveStore = ({ recorder, adapters: { appState } }) => {
     refresh();
   };
 
-  /** Starts reading, and returns the function that stops it. */
-  const connect = () => {
+  const startReading = () => {
     const stops = [recorder.state.subscribe(refresh), appState.subscribe(followAppState)];
     followAppState();
     return () => {
       stops.forEach((stop) => stop());
       clearInterval(timer);
+    };
+  };
+
+  /** Reads until every caller has called the function that this returns. */
+  const connect = () => {
+    if (readerCount === 0) stopReading = startReading();
+    readerCount += 1;
+    return () => {
+      readerCount -= 1;
+      if (readerCount === 0) stopReading();
     };
   };
 

@@ -99,7 +99,7 @@ test('acceptance check 5: Background recording', async ({ phone }) => {
   await phone.walk(420);
   const { nowMs, notification } = await phone.read();
   expect(nowMs - leftAtMs).toBeGreaterThanOrEqual(5 * 60_000);
-  expect(notification.title).toBe('Treadline is recording');
+  expect(notification.title).toBe('Treadline is using your location');
   await phone.set({ isBackground: false });
 
   const points = await storedPoints(phone);
@@ -155,8 +155,8 @@ test('with "while using" access, only the foreground is recorded', async ({ phon
   expect((await phone.read()).isKeptAwake).toBe(true);
 
   await phone.set({ isBackground: true });
-  await expect.poll(() => phone.read()).toMatchObject({ notification: null });
-  await phone.walk(50);
+  await phone.walk(400);
+  expect((await phone.read()).notification).toBeNull();
   expect(await storedPoints(phone)).toEqual(inForeground);
 
   await phone.set({ isBackground: false });

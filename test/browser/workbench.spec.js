@@ -56,7 +56,7 @@ test.describe('in a wide window', () => {
     await expect(app.getByText('Switch it on')).toBeVisible();
 
     await panel.getByRole('switch', { name: 'App in background' }).check();
-    await expect(page.getByRole('region', { name: 'Notification' })).toContainText('is recording');
+    await expect(page.getByRole('region', { name: 'Notification' })).toContainText('your location');
     await page.getByRole('button', { name: 'Return to Treadline' }).click();
 
     await panel.getByRole('switch', { name: 'Offline' }).check();

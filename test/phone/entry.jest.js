@@ -63,9 +63,14 @@ test('after a kill, a delivery pauses the trace and stops the GPS; Resume carrie
   expect(await storedSegments()).toEqual([0, 0, 0]);
   expect(traceStates()).toEqual(['paused']);
   expect(phone.gps.tasks.size).toBe(0);
+  jest.advanceTimersByTime(1000);
+  expect(phone.notifications.shown()).toMatchObject([
+    { content: { title: 'Recording has stopped' } },
+  ]);
 
   const { screen, tap, act } = await launchApp(phone);
   expect(screen.getByText('Recording was interrupted')).toBeTruthy();
+  expect(phone.notifications.shown()).toEqual([]);
   await tap('Resume');
   await act(async () => phone.gps.deliver(await walk(2)));
   expect(await storedSegments()).toEqual([0, 0, 0, 1, 1]);
@@ -80,6 +85,8 @@ test('with "while using" access the screen stays on, and the GPS stops in the ba
 
   act(() => phone.setAppState('background'));
   await settle();
+  await act(async () => phone.gps.deliver(await walk(2)));
+  await act(() => jest.advanceTimersByTimeAsync(150_000));
   expect([phone.gps.tasks.size, phone.gps.watches.size]).toEqual([0, 0]);
 
   act(() => phone.setAppState('active'));

@@ -57,6 +57,7 @@ test('live readings go stale by the clock when fixes stop', async (t) => {
     ele: null,
     accuracyM: null,
     problem: 'waitingForGps',
+    stall: null,
   });
 });
 

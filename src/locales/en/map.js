@@ -41,6 +41,8 @@ export default {
     resting: 'Recording · Standing still',
     paused: 'Paused',
     autoPaused: 'Paused: exclusion zone',
+    notRecording: 'Not recording',
+    notSaving: 'Not saving points',
     idle: 'Recording stopped',
   },
   dashboard: 'Dashboard',
@@ -54,6 +56,8 @@ export default {
     points: 'Points',
   },
   problems: {
+    gpsStopped: 'The GPS is not running',
+    whileUsingOnly: 'Not recording in the background',
     waitingForGps: 'Waiting for GPS',
     lowAccuracy: 'Accuracy too low',
     approximateOnly: 'Approximate location only',
@@ -65,10 +69,12 @@ export default {
     appFault: 'Points are not being saved',
   },
   remedies: {
+    gpsStopped: 'Keep Treadline open while it tries again.',
+    whileUsingOnly: 'Allow location all the time to record there.',
     waitingForGps: 'New points need a signal. Open sky helps.',
     lowAccuracy: '{{accuracy}} now; points need {{limit}} or better.',
     approximateOnly: 'Allow precise location to save points.',
-    locationOff: 'Switch it on to save points.',
+    locationOff: 'Switch it on, then come back to Treadline.',
     permissionWithdrawn: 'Allow it again to save points.',
     storageFull: 'Free some space, and recording carries on.',
     storageFailed: 'Earlier points are safe. Treadline keeps trying.',
@@ -85,11 +91,6 @@ export default {
   killed: {
     title: 'Recording was interrupted',
     message: 'The app was closed on {{time}}. Your trace is safe: tap Resume to carry on.',
-  },
-  backgroundGap: {
-    title: 'No GPS for {{gap}} in the background',
-    message:
-      'Battery saving may be the cause. Lift its limits on Treadline in the battery settings.',
   },
   battery: {
     title: 'Recording uses battery',

@@ -1,3 +1,4 @@
+export { default as alerts } from './alerts.js';
 export { default as auth } from './auth.js';
 export { default as common } from './common.js';
 export { default as ends } from './ends.js';

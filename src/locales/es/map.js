@@ -45,6 +45,8 @@ export default {
     resting: 'Grabando · Sin movimiento',
     paused: 'En pausa',
     autoPaused: 'En pausa: zona de exclusión',
+    notRecording: 'No se está grabando',
+    notSaving: 'No se guardan puntos',
     idle: 'Grabación detenida',
   },
   dashboard: 'Panel',
@@ -58,6 +60,8 @@ export default {
     points: 'Puntos',
   },
   problems: {
+    gpsStopped: 'El GPS no está en marcha',
+    whileUsingOnly: 'No se graba en segundo plano',
     waitingForGps: 'Esperando al GPS',
     lowAccuracy: 'Precisión insuficiente',
     approximateOnly: 'Solo ubicación aproximada',
@@ -69,10 +73,12 @@ export default {
     appFault: 'No se están guardando puntos',
   },
   remedies: {
+    gpsStopped: 'No salgas de Treadline mientras lo reintenta.',
+    whileUsingOnly: 'Permite la ubicación siempre para grabar así.',
     waitingForGps: 'Sin señal no hay puntos nuevos. Busca cielo abierto.',
     lowAccuracy: 'Ahora es de {{accuracy}}; hace falta {{limit}} o mejor.',
     approximateOnly: 'Permite la ubicación precisa para guardar puntos.',
-    locationOff: 'Actívala para guardar puntos.',
+    locationOff: 'Actívala y vuelve a Treadline.',
     permissionWithdrawn: 'Vuelve a darlo para guardar puntos.',
     storageFull: 'Libera espacio y la grabación continuará.',
     storageFailed: 'Los anteriores están a salvo. Treadline sigue intentándolo.',
@@ -89,11 +95,6 @@ export default {
   killed: {
     title: 'La grabación se interrumpió',
     message: 'La app se cerró el {{time}}. Tu traza está a salvo: toca Reanudar para seguir.',
-  },
-  backgroundGap: {
-    title: '{{gap}} sin GPS en segundo plano',
-    message:
-      'Puede deberse al ahorro de batería. Quita sus límites a Treadline en los ajustes de batería.',
   },
   battery: {
     title: 'Grabar consume batería',

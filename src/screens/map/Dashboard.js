@@ -1,22 +1,13 @@
-import { memo, useEffect, useMemo } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import AppText from '../../components/AppText.js';
 import Figure from '../../components/Figure.js';
 import { space } from '../../config/theme.js';
-import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { useFormat } from '../../context/ServicesContext.js';
 import { NO_VALUE } from '../../rules/format.js';
-import { createLiveStore } from '../../stores/live-store.js';
-import ProblemBanner from './ProblemBanner.js';
 import StatusBand from './StatusBand.js';
-
-const useLiveReading = () => {
-  const services = useServices();
-  const liveStore = useMemo(() => createLiveStore(services), [services]);
-  useEffect(() => liveStore.connect(), [liveStore]);
-  return useStore(liveStore.state);
-};
+import { useLiveReading } from './use-live-reading.js';
 
 const Reading = ({ name, value, isSmall }) => {
   const { t } = useTranslation();
@@ -35,16 +26,15 @@ const Reading = ({ name, value, isSmall }) => {
   );
 };
 
-/** The state of the recording, why it stores nothing if it does not, and its six figures. */
-const Dashboard = ({ status, trace }) => {
+/** The state of the recording and its six figures. */
+const Dashboard = ({ trace }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const live = useLiveReading();
   return (
     <View role="region" aria-label={t('map.dashboard')} style={styles.dashboard}>
-      <StatusBand status={status === 'recording' && live.isResting ? 'resting' : status} />
+      <StatusBand />
       <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white">
-        {live.problem && <ProblemBanner problem={live.problem} accuracyM={live.accuracyM} />}
         <View style={styles.readings}>
           <Reading name="distance" value={format.distance(trace.distanceM)} />
           <Reading name="time" value={format.duration(live.durationS)} />

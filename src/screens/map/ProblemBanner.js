@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
 import { useAppStore, useFormat } from '../../context/ServicesContext.js';
+import { useLiveReading } from './use-live-reading.js';
 import { useOpenSettings } from './use-open-settings.js';
 
 const PASSING_PROBLEMS = ['waitingForGps', 'lowAccuracy'];
-const SETTINGS_PROBLEMS = ['approximateOnly', 'permissionWithdrawn'];
+const SETTINGS_PROBLEMS = ['approximateOnly', 'locationOff', 'permissionWithdrawn'];
 
-/** Why a recording is storing nothing, and what would mend it. */
-const ProblemBanner = ({ problem, accuracyM }) => {
+/** Why a recording stores nothing, and what would mend it. */
+const ProblemBanner = ({ problem }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const openSettings = useOpenSettings();
   const maxAccuracyM = useAppStore('preferences', ({ settings }) => settings.maxAccuracyM);
+  const accuracyM = useLiveReading((live) => live.accuracyM);
   const title = t(`map.problems.${problem}`);
   useAnnouncement(title);
 
@@ -25,14 +26,9 @@ const ProblemBanner = ({ problem, accuracyM }) => {
         accuracy: format.length(Math.ceil(accuracyM)),
         limit: format.length(maxAccuracyM),
       })}
-      style={styles.banner}
       {...(SETTINGS_PROBLEMS.includes(problem) && openSettings)}
     />
   );
 };
-
-const styles = StyleSheet.create({
-  banner: { borderRadius: 0 },
-});
 
 export default ProblemBanner;

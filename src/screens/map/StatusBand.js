@@ -3,18 +3,31 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
 import { iconSizes, space } from '../../config/theme.js';
+import { useAppStore } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
+import { useLiveReading } from './use-live-reading.js';
 
 const PAUSED = { fill: 'warning', color: 'onAccent', iconColor: 'onAccent' };
 const RECORDING = { fill: 'screen', color: 'accent', iconColor: 'stop', icon: 'radio-button-on' };
+const STALLED = { ...PAUSED, icon: 'alert-circle' };
 const LOOKS = {
   recording: RECORDING,
   resting: RECORDING,
   paused: { ...PAUSED, icon: 'pause' },
   autoPaused: { ...PAUSED, icon: 'shield-checkmark' },
+  notRecording: STALLED,
+  notSaving: STALLED,
 };
 
-const StatusBand = ({ status }) => {
+const useShownStatus = () => {
+  const status = useAppStore('recorder', (recorder) => recorder.status);
+  return useLiveReading(
+    ({ stall, isResting }) => stall ?? (status === 'recording' && isResting ? 'resting' : status),
+  );
+};
+
+const StatusBand = () => {
+  const status = useShownStatus();
   const colors = useColors();
   const { t } = useTranslation();
   const { fill, color, icon, iconColor } = LOOKS[status];

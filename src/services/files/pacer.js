@@ -5,11 +5,11 @@ const SLICE_MS = 25;
 /**
  * Gives `startPacing({ onProgress, signal })`, which keeps a long job from freezing the screen.
  * Await its result between steps, with the fraction done: once a slice of time is used up, it
- * reports progress and lets the event loop run. A timer costs a whole frame on a phone, so it is
- * not set after every step. It also ends a job that was cancelled, or whose account has closed.
+ * reports progress and lets the event loop run. It also ends a job that was cancelled, or whose
+ * account has closed.
  */
 export const createPacing =
-  ({ signal: accountSignal }) =>
+  ({ signal: accountSignal, clock }) =>
   ({ onProgress, signal }) => {
     let sliceStartMs = performance.now();
     return async (fraction) => {
@@ -17,7 +17,7 @@ export const createPacing =
       if (signal?.aborted) throw new AppError('files.cancelled');
       if (performance.now() - sliceStartMs < SLICE_MS) return;
       onProgress?.(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await clock.nextTurn();
       sliceStartMs = performance.now();
     };
   };

@@ -6,10 +6,11 @@ import { isOnEarth } from '../../rules/geo.js';
 import { FIX_LIFETIME_MS, isGranted } from '../../rules/recording/live-reading.js';
 
 const LOCATE_TIMEOUT_MS = 20_000;
+const ASKED_FOR_ALWAYS_KEY = 'treadline.askedForAlways.v1';
 const UNKNOWN_ACCESS = { permission: 'undetermined', isPrecise: true, isEnabled: true };
 
 /** Location access, and where the user is. Nothing here is recorded. */
-export const createPosition = ({ location, appState, clock }) => {
+export const createPosition = ({ location, appState, clock, keyValue }) => {
   const state = createStore(() => ({ access: UNKNOWN_ACCESS, fix: null }));
   const watchQueue = new Mutex();
   let stopWatching = null;
@@ -43,14 +44,34 @@ export const createPosition = ({ location, appState, clock }) => {
   };
 
   const refreshAccess = () => location.getAccess().then(adopt, () => state.getState().access);
-  const requestAccess = async () => adopt(await location.requestAccess());
+  const requestAccess = async (wanted) => adopt(await location.requestAccess(wanted));
 
-  /** Asks only if access is missing, so a user who chose "while using" is not asked again. */
-  const requireAccess = async () => {
-    const current = await refreshAccess();
-    const access = isGranted(current) ? current : await requestAccess();
+  const requireGranted = (access) => {
     if (!isGranted(access)) throw new AppError('recorder.permissionDenied');
     return access;
+  };
+
+  /** A user who was offered "always" and chose "while using" is not asked again. */
+  const willAskForAlways = async () => {
+    const { permission } = await refreshAccess();
+    if (permission !== 'whileUsing') return permission === 'undetermined';
+    return !(await keyValue.getItem(ASKED_FOR_ALWAYS_KEY).catch(() => null));
+  };
+
+  const requireRecordingAccess = async () => {
+    if (!(await willAskForAlways())) return requireGranted(state.getState().access);
+    const access = requireGranted(await requestAccess('always'));
+    // If this is lost, the question is merely asked once more.
+    await keyValue.setItem(ASKED_FOR_ALWAYS_KEY, 'true').catch(() => {});
+    return access;
+  };
+
+  /** Android cannot tell a dismissed question from a final refusal, so it gets another try. */
+  const openSettings = async () => {
+    const { permission, isEnabled } = state.getState().access;
+    if (!isEnabled) return location.openSettings('location');
+    if (permission === 'denied' && isGranted(await requestAccess('whileUsing'))) return;
+    await location.openSettings('app');
   };
 
   const nextFix = () =>
@@ -71,9 +92,11 @@ export const createPosition = ({ location, appState, clock }) => {
     state,
     show,
     refreshAccess,
-    requestAccess,
-    requireAccess,
-    openSettings: () => location.openSettings(),
+    willAskForAlways,
+    requireRecordingAccess,
+    openSettings,
+    hasBatterySettings: location.hasBatterySettings,
+    openBatterySettings: () => location.openSettings('battery'),
     start: async () => {
       // Access can be changed in the phone's settings at any time.
       appState.subscribe((isForeground) => (isForeground ? refreshAccess() : updateWatch()));
@@ -85,7 +108,9 @@ export const createPosition = ({ location, appState, clock }) => {
       return updateWatch();
     },
     locate: async () => {
-      if (!(await requireAccess()).isEnabled) throw new AppError('recorder.locationOff');
+      const access = await requestAccess('whileUsing');
+      if (!access.isEnabled) throw new AppError('recorder.locationOff');
+      requireGranted(access);
       return Math.abs(clock.nowMs() - shownAtMs) < FIX_LIFETIME_MS
         ? state.getState().fix
         : nextFix();

@@ -1,13 +1,12 @@
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { cleanFixes } from '../../rules/recording/clean-fixes.js';
-import { isBackgroundGap } from '../../rules/recording/live-reading.js';
 import { createSteadyClock } from '../../rules/recording/steady-clock.js';
-import { MIN_TRACE_POINTS } from '../../rules/track/ranges.js';
 import { selectActiveTrace } from '../storage/trace-table.js';
+import { finishRecording, isTooShort } from './finish-recording.js';
 import { openRecording } from './recording.js';
 
-const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: null };
+const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: null, losses: [] };
 const NO_READING = {
   durationS: 0,
   speedMps: null,
@@ -15,11 +14,11 @@ const NO_READING = {
   ele: null,
   accuracyM: null,
   problem: null,
+  stall: null,
 };
-/** Android hands fixes over as jobs, which may run minutes after Stop. */
+/** A fix taken before Stop can arrive after it. */
 const LATE_FIX_WINDOW_MS = 5 * 60_000;
-/** Stopping the location task drops the fixes that it has yet to hand over. */
-const HANDOVER_MS = 1500;
+const FIX_INTERVAL_MS = 1000;
 
 /**
  * The recording states. Taps, fixes and changes of access all wait in one queue, each stamped with
@@ -34,7 +33,8 @@ export const createRecorder = ({
   appState,
   clock,
   reportError,
-  gps,
+  listening,
+  alerts,
   insertNewTrace,
   insertMarkerHere,
 }) => {
@@ -43,42 +43,51 @@ export const createRecorder = ({
   const steadyClock = createSteadyClock(clock);
   let isRestored = false;
   let recording = null;
-  /** Only Record and Resume set this, so an active trace without it has outlived its process. */
-  let isRunning = false;
   let justStopped = null;
   let stopping = null;
-  let handover = null;
   let notice = null;
-  let absence = { fromMs: Infinity, toMs: Infinity };
+  /** A loss that is still under way is told of as far as it went unseen. */
+  let returnedAtMs = -Infinity;
+
+  const isRunning = () => recording?.isRunning() ?? false;
 
   const status = () => {
-    if (!isRunning) return 'paused';
+    if (!isRunning()) return 'paused';
     return recording.isInZone() ? 'autoPaused' : 'recording';
   };
 
   const publish = () => {
-    const writer = recording?.writer;
-    state.setState(
-      writer ? { status: status(), trace: writer.trace(), ...writer.line(), notice } : IDLE,
-    );
+    if (!recording) return state.setState(IDLE);
+    const { writer } = recording;
+    const losses = recording.lossesUntil(returnedAtMs);
+    state.setState({ status: status(), trace: writer.trace(), ...writer.line(), notice, losses });
   };
+
+  const phase = () => {
+    if (!recording || stopping) return 'idle';
+    if (isRunning()) return 'running';
+    return notice ? 'killed' : 'paused';
+  };
+
+  const updateAlerts = () =>
+    isRestored &&
+    alerts.follow({
+      phase: phase(),
+      nowMs: steadyClock.nowMs(),
+      trouble: recording?.trouble(),
+      isAtRest: recording?.isAtRest(),
+    });
 
   /** A failure shows on the dashboard, and the next save tries again. */
   const save = () =>
     recording
-      .save(() => ({ state: status(), killedAtMs: notice?.stoppedAtMs ?? null }))
+      ?.save(() => ({ state: status(), killedAtMs: notice?.stoppedAtMs ?? null }))
       .catch(reportError);
 
-  const onSilence = (silence) => {
-    if (!isBackgroundGap(silence, absence)) return;
-    notice = { kind: 'backgroundGap', gapS: Math.round((silence.toMs - silence.fromMs) / 1000) };
-  };
-
-  const open = (trace) =>
-    openRecording({ storage, preferences, clock, steadyClock, onSilence }, trace);
+  const open = (trace) => openRecording({ storage, preferences, clock, steadyClock }, trace);
 
   const restore = async () => {
-    await gps.turnOff();
+    await listening.release();
     const trace = await storage.read((sql) => selectActiveTrace(sql, ownerId));
     recording = trace && (await open(trace));
     isRestored = true;
@@ -90,7 +99,7 @@ export const createRecorder = ({
 
   const enqueue = (work) => {
     const atMs = steadyClock.nowMs();
-    return queue.runExclusive(async () => {
+    const turn = queue.runExclusive(async () => {
       try {
         if (!isRestored) await restore();
         return await work(atMs);
@@ -98,69 +107,41 @@ export const createRecorder = ({
         publish();
       }
     });
+    // Outside the queue, so that no fix waits for a notification.
+    return turn.finally(updateAlerts);
   };
 
-  /** The user allowed "while using" only, so the GPS stops although the system would let it run. */
-  const mayListen = (isForeground = appState.isForeground()) =>
-    isForeground || position.state.getState().access.permission === 'always';
+  const releaseGps = () => !isRunning() && listening.release();
 
-  const setListening = async (isListening, atMs) => {
-    if (isListening) recording.startListening(atMs);
-    else recording.stopListening(atMs);
-    await (isListening ? gps.turnOn() : gps.turnOff());
+  const halt = (atMs) => {
+    recording.halt(atMs);
+    listening.end(() => queue.runExclusive(releaseGps));
+    return save();
   };
 
-  const releaseGps = () => !handover && !recording?.isListening() && gps.turnOff();
+  const check = (isForeground) =>
+    enqueue(async (atMs) => {
+      if (isForeground) returnedAtMs = atMs;
+      if (!isRunning()) return;
+      // Access can be taken away with no event, and then silence is the only sign.
+      if (isForeground || !recording.freshFix()) await position.refreshAccess();
+      await listening.follow(recording, atMs, isForeground).finally(save);
+    }).catch(reportError);
 
-  const halt = async (atMs) => {
-    isRunning = false;
-    recording.stopListening(atMs);
-    const waiting = clock.sleep(HANDOVER_MS).then(() => {
-      if (handover !== waiting) return undefined;
-      handover = null;
-      return queue.runExclusive(releaseGps);
-    });
-    handover = waiting;
-    await save();
-  };
-
-  const startRunning = async (atMs) => {
-    isRunning = true;
-    try {
-      await setListening(mayListen(), atMs);
-    } catch (error) {
-      await halt(atMs);
-      throw error;
-    }
-    await save();
-  };
-
-  // If the GPS will not start again, the dashboard says that it is waiting for it.
-  const followConditions = (isForeground) =>
-    isRunning &&
-    enqueue((atMs) => isRunning && setListening(mayListen(isForeground), atMs)).catch(reportError);
-
-  const stopFollowingAppState = appState.subscribe((isForeground) => {
-    const nowMs = steadyClock.nowMs();
-    absence = isForeground ? { ...absence, toMs: nowMs } : { fromMs: nowMs, toMs: Infinity };
-    return followConditions(isForeground);
-  });
-  const stopFollowingAccess = position.state.subscribe(
-    ({ access }, previous) => access !== previous.access && followConditions(),
-  );
-
-  signal.addEventListener('abort', () => {
-    stopFollowingAppState();
-    stopFollowingAccess();
-    // The GPS is the next account's from now on, so it cannot wait for a handover.
-    handover = null;
-    gps.turnOff();
-  });
+  const stopFollowing = [
+    appState.subscribe(check),
+    position.state.subscribe(
+      ({ access }, previous) => isRunning() && access !== previous.access && check(),
+    ),
+    listening.close,
+  ];
+  signal.addEventListener('abort', () => stopFollowing.forEach((stop) => stop()));
 
   const run = async ({ mayCreate }) => {
-    await position.requireAccess();
+    await position.requireRecordingAccess();
+    await alerts.prepare();
     await enqueue(async (atMs) => {
-      if (isRunning || stopping || (!recording && !mayCreate)) return;
+      if (isRunning() || stopping || (!recording && !mayCreate)) return;
       if (!recording) {
         // Should opening fail after the insert, the next turn finds the trace as a paused one.
         isRestored = false;
@@ -168,47 +149,50 @@ export const createRecorder = ({
         isRestored = true;
       }
       notice = null;
-      await startRunning(atMs);
+      recording.run(atMs);
+      listening.begin(() => check());
+      await listening.follow(recording, atMs).catch(async (error) => {
+        await halt(atMs);
+        throw error;
+      });
+      await save();
     });
   };
 
-  const isTooShort = () => recording.writer.trace().storedPointCount < MIN_TRACE_POINTS;
-
   const finish = async (atMs) => {
     if (!recording) return { trace: null, isDiscarded: false };
-    await recording.save(() => ({}));
-    const isDiscarded = isTooShort();
-    if (isDiscarded) await storage.eraseTrace(recording.writer.trace());
-    else
-      await recording.save(() => ({
-        state: 'finished',
-        endedAt: recording.recordedUntilMs(),
-        killedAtMs: null,
-      }));
-    const trace = isDiscarded ? null : recording.writer.trace();
+    const trace = await finishRecording(storage, recording);
     justStopped = trace && { recording, untilMs: atMs + LATE_FIX_WINDOW_MS };
     recording = null;
-    return { trace, isDiscarded };
+    return { trace, isDiscarded: !trace };
   };
 
-  const pause = () => enqueue((atMs) => isRunning && halt(atMs));
+  const pause = () => enqueue((atMs) => isRunning() && halt(atMs));
 
   const stop = () => {
     stopping ??= pause()
       // The fix that makes it long enough may be on its way.
-      .then(() => recording && isTooShort() && handover)
+      .then(() => recording && isTooShort(recording) && listening.handover())
       .then(() => enqueue(finish))
       .finally(() => (stopping = null));
     return stopping;
+  };
+
+  /** That fixes come at all suggests that the user has mended things, just before the first. */
+  const retryBlocked = async (fixCount, arrivedAtMs) => {
+    await position.refreshAccess();
+    const firstAtMs = arrivedAtMs - fixCount * FIX_INTERVAL_MS;
+    await listening.follow(recording, Math.max(firstAtMs, recording.blocker().sinceMs));
   };
 
   const takeFixes = async (fixes, arrivedAtMs) => {
     // Fixes come in order, so once the next trace has one, none is due for the last.
     if (arrivedAtMs > justStopped?.untilMs || recording?.freshFix()) justStopped = null;
     justStopped?.recording.receive(fixes, arrivedAtMs);
-    await justStopped?.recording.save(() => ({})).catch(reportError);
+    await justStopped?.recording.save().catch(reportError);
+    if (recording?.blocker()) await retryBlocked(fixes.length, arrivedAtMs).catch(reportError);
     recording?.receive(fixes, arrivedAtMs);
-    if (recording) await save();
+    await save();
     await releaseGps();
     if (recording?.freshFix()) position.show(recording.freshFix());
   };
@@ -222,20 +206,25 @@ export const createRecorder = ({
     stop,
     /** An empty delivery stands for an error event, which may mean that access has changed. */
     receiveFixes: async (fixes) => {
+      if (fixes.length === 0) await position.refreshAccess();
       const cleaned = cleanFixes(fixes, clock.nowMs());
       await enqueue((arrivedAtMs) => takeFixes(cleaned, arrivedAtMs));
-      if (fixes.length === 0) await position.refreshAccess();
     },
     readLive: () => {
-      // Location can be switched off without leaving the app, and silence is the only sign.
-      if (recording?.isListening() && !recording.freshFix()) position.refreshAccess();
-      return recording?.readLive(position.state.getState().access) ?? NO_READING;
+      // Location can be switched off and on without leaving the app.
+      if (isRunning() && !recording.freshFix()) position.refreshAccess();
+      return recording?.readLive() ?? NO_READING;
     },
     dropMarker: () => enqueue(() => insertMarkerHere(recording)),
     dismissNotice: () =>
       enqueue(() => {
         notice = null;
-        return recording && save();
+        return save();
+      }),
+    dismissLosses: () =>
+      enqueue(() => {
+        recording?.dismissLosses();
+        return save();
       }),
     /** Runs work that rewrites a trace, with no fix being added to it meanwhile. */
     holdFixesFor: (trace, work) => {

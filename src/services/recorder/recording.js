@@ -3,30 +3,24 @@ import { createFixTiming } from '../../rules/recording/fix-timing.js';
 import {
   FIX_LIFETIME_MS,
   displayedSpeedMps,
-  gpsProblem,
+  signalProblem,
 } from '../../rules/recording/live-reading.js';
 import { createPeriods } from '../../rules/recording/periods.js';
 import { createReorderBuffer } from '../../rules/recording/reorder-buffer.js';
+import { isInside } from '../../rules/zones.js';
+import { createRecordingHealth } from './recording-health.js';
 import { openTraceWriter } from './trace-writer.js';
 
-/** During a rest no point is due; this bounds how much duration a kill can cost. */
-const DURATION_SAVE_INTERVAL_MS = 10_000;
+/** In a rest or a zone no point is due. This bounds how wrong the time of a kill can be. */
+const PROGRESS_SAVE_INTERVAL_MS = 60_000;
 /** After a failed write only this many points are tried, so that a long outage stays cheap. */
 const POINTS_PER_RETRY = 256;
-const FAULT_OF_ERROR = {
-  'zones.unreadable': 'zonesUnreadable',
-  'storage.full': 'storageFull',
-  'storage.failed': 'storageFailed',
-};
 
 /**
  * One trace being recorded by this process: the way from a delivery of fixes to the database.
  * Whatever cannot be checked or written yet waits in memory for the next `save`.
  */
-export const openRecording = async (
-  { storage, preferences, clock, steadyClock, onSilence },
-  trace,
-) => {
+export const openRecording = async ({ storage, preferences, clock, steadyClock }, trace) => {
   const writer = await openTraceWriter(storage, trace);
   const [lastStored = null] = writer.lastPoints(1);
   const periods = createPeriods();
@@ -38,11 +32,14 @@ export const openRecording = async (
     wallOffsetMs: clock.nowMs() - steadyClock.nowMs(),
     settledUntilMs: reorder.settledUntilMs,
   });
+  const health = createRecordingHealth({ clock, steadyClock }, trace.losses);
+  const { losses } = health;
+  /** Only Record and Resume set this, so an active trace without it has outlived its process. */
+  let isRunning = false;
+  let written = { atMs: steadyClock.nowMs(), losses: trace.losses, ended: trace.losses };
   let unchecked = [];
   let latest = null;
-  let lastInOrder = null;
   let settings = null;
-  let fault = null;
   let { recordedUntilMs } = trace;
 
   const durationMs = () => writer.earlierDurationMs() + periods.durationMs(steadyClock.nowMs());
@@ -54,22 +51,26 @@ export const openRecording = async (
       else reorder.add(fix, arrivedAtMs);
       if (fix.period && !(latest?.timeMs > fix.timeMs)) latest = fix;
     }
-    for (const fix of reorder.take(periods.isOpen() ? arrivedAtMs : Infinity)) {
-      if (lastInOrder?.period === fix.period)
-        onSilence({ fromMs: lastInOrder.takenAtMs, toMs: fix.takenAtMs });
-      lastInOrder = fix;
-      unchecked.push(fix);
-    }
+    unchecked = unchecked.concat(reorder.take(periods.isOpen() ? arrivedAtMs : Infinity));
+  };
+
+  const judge = (fix, rules) => {
+    acceptance.offer([fix], rules);
+    if (!fix.period) return;
+    const isInZone = periods.isInZone() && rules.zones.some((zone) => isInside(zone, fix));
+    if (isInZone || isAccurateEnough(fix, settings)) losses.noteUsable(fix, acceptance.isResting());
+    else losses.notePoor(fix);
   };
 
   const checkFixes = async () => {
     const current = await preferences.load().catch((error) => {
-      fault = 'zonesUnreadable';
+      health.noteFailure(error);
       if (unchecked.length > 0 || acceptance.unsavedPoints().length > 0) throw error;
     });
     if (!current) return;
     settings = current.settings;
-    acceptance.offer(unchecked, current);
+    acceptance.offer([], current);
+    for (const fix of unchecked) judge(fix, current);
     unchecked = [];
     if (!periods.isOpen()) acceptance.release();
   };
@@ -77,55 +78,98 @@ export const openRecording = async (
   const writePoints = async (changes) => {
     do {
       const unsaved = acceptance.unsavedPoints();
-      const points = fault ? unsaved.slice(0, POINTS_PER_RETRY) : unsaved;
+      const points = health.fault() ? unsaved.slice(0, POINTS_PER_RETRY) : unsaved;
       await writer.save(points, points.length === unsaved.length ? changes : {});
       acceptance.markSaved(points.length);
-      fault = null;
+      health.noteSaved();
     } while (acceptance.unsavedPoints().length > 0);
   };
 
-  const needsWrite = (changes) =>
-    fault !== null ||
+  const needsWrite = (changes, nowMs) =>
+    health.fault() !== null ||
     acceptance.unsavedPoints().length > 0 ||
     Object.entries(changes).some(([field, value]) => writer.trace()[field] !== value) ||
-    Math.abs(durationMs() - writer.trace().recordedDurationS * 1000) >= DURATION_SAVE_INTERVAL_MS;
+    losses.ended() !== written.ended ||
+    (isRunning && nowMs - written.atMs >= PROGRESS_SAVE_INTERVAL_MS);
 
   const save = async (describe) => {
     await checkFixes();
     const changes = describe();
-    if (!needsWrite(changes)) return;
-    if (periods.isOpen()) recordedUntilMs = Math.round(clock.nowMs());
-    await writePoints({ ...changes, recordedUntilMs, durationMs: Math.round(durationMs()) });
+    const atMs = steadyClock.nowMs();
+    if (!needsWrite(changes, atMs)) return;
+    if (isRunning) recordedUntilMs = Math.round(clock.nowMs());
+    // With the loss under way, so that a kill cannot hide it.
+    const next = { atMs, losses: losses.listUntil(atMs), ended: losses.ended() };
+    await writePoints({
+      ...changes,
+      ...(next.losses !== written.losses && { losses: next.losses }),
+      recordedUntilMs,
+      durationMs: Math.round(durationMs()),
+    });
+    written = next;
+  };
+
+  const stopListening = (atMs) => {
+    periods.end(atMs);
+    queueFixes(timing.release(), atMs);
   };
 
   const ifFresh = (fix) =>
     fix && periods.isOpen() && steadyClock.nowMs() - fix.takenAtMs < FIX_LIFETIME_MS ? fix : null;
   const freshFix = () => ifFresh(latest);
 
+  const isAtRest = () => periods.isInZone() || losses.isAtRest();
+  const readSignal = () =>
+    periods.isOpen() ? signalProblem(settings && freshFix(), settings) : null;
+  const trouble = () => (isRunning ? health.trouble(isAtRest() ? null : readSignal()) : null);
+
+  const readStall = () => {
+    if (health.blocker()) return 'notRecording';
+    return isRunning && (health.fault() || trouble()) ? 'notSaving' : null;
+  };
+
   return {
     writer,
     freshFix,
+    isAtRest,
+    trouble,
+    isRunning: () => isRunning,
     isListening: periods.isOpen,
     isInZone: periods.isInZone,
+    blocker: health.blocker,
+    blockedForMs: () => steadyClock.nowMs() - health.blocker().sinceMs,
     recordedUntilMs: () => recordedUntilMs,
-    startListening: periods.begin,
-    stopListening: (atMs) => {
-      if (periods.isOpen()) recordedUntilMs = Math.round(clock.nowMs());
-      periods.end(atMs);
-      queueFixes(timing.release(), atMs);
+    lossesUntil: losses.listUntil,
+    dismissLosses: () => losses.dismiss(steadyClock.nowMs()),
+    /** It takes no fix until `setBlocker` has found nothing in the way. */
+    run: (atMs) => {
+      isRunning = true;
+      losses.begin(atMs);
+    },
+    setBlocker: (cause, atMs) => {
+      health.setBlocker(cause, atMs);
+      if (cause) stopListening(atMs);
+      else periods.begin(atMs);
+    },
+    halt: (atMs) => {
+      isRunning = false;
+      recordedUntilMs = Math.round(clock.nowMs());
+      losses.end(atMs);
+      health.setBlocker(null, atMs);
+      stopListening(atMs);
     },
     receive: (fixes, arrivedAtMs) => queueFixes(timing.admit(fixes, arrivedAtMs), arrivedAtMs),
     /** `describe` gives the trace's changes once the fixes are judged, since they can pause it. */
-    save: (describe) =>
+    save: (describe = () => ({})) =>
       save(describe).catch((error) => {
-        fault = FAULT_OF_ERROR[error.code] ?? 'appFault';
+        health.noteFailure(error);
         throw error;
       }),
     /** Where the user is now, if the GPS is good enough to say. */
     trustedFix: () =>
       ifFresh(acceptance.lastTrustedFix()) ??
       (settings && latest && isAccurateEnough(latest, settings) ? freshFix() : null),
-    readLive: (access) => {
+    readLive: () => {
       const fix = settings && freshFix();
       const motion = acceptance.readMotion();
       const isMotionKnown = ifFresh(motion.fix) !== null;
@@ -135,7 +179,8 @@ export const openRecording = async (
         isResting: isMotionKnown && motion.isResting,
         ele: fix?.ele ?? null,
         accuracyM: fix?.accuracyM ?? null,
-        problem: fault ?? (periods.isOpen() ? gpsProblem({ access, fix, settings }) : null),
+        problem: health.blocker()?.cause ?? health.fault() ?? readSignal(),
+        stall: readStall(),
       };
     },
   };

@@ -21,6 +21,7 @@ import { whereTraces } from './trace-query.js';
  * @property {number | null} endedAt
  * @property {number | null} recordedUntilMs When the recorder last saved it.
  * @property {number | null} killedAtMs When a kill ended its recording, until the user has been told.
+ * @property {import('../../rules/recording/losses.js').Loss[]} losses Likewise.
  * @property {number | null} remoteId
  * @property {'processing' | 'published' | 'gone' | null} remoteStatus
  * @property {string} uploadKey Shaped like a UUID; by default its id. It names the file at
@@ -59,6 +60,7 @@ const COLUMN_OF_FIELD = {
   endedAt: 'ended_at_ms',
   recordedUntilMs: 'recorded_until_ms',
   killedAtMs: 'killed_at_ms',
+  losses: 'losses',
   durationMs: 'duration_ms',
   remoteId: 'remote_id',
   remoteStatus: 'remote_status',
@@ -77,6 +79,7 @@ const COLUMN_OF_FIELD = {
   outline: 'outline',
 };
 const JSON_FIELDS = [
+  'losses',
   'tags',
   'receipts',
   'lastErrorDetails',

@@ -1,6 +1,6 @@
 import { AppError } from '../../rules/app-error.js';
 import { isAccurateEnough } from '../../rules/recording/acceptance.js';
-import { gpsProblem } from '../../rules/recording/live-reading.js';
+import { accessProblem, signalProblem } from '../../rules/recording/live-reading.js';
 import { MAX_FIX_AGE_MS, createRecentFixes } from '../../rules/survey/recent-fixes.js';
 
 const ERROR_OF_PROBLEM = {
@@ -34,8 +34,9 @@ export const createSpot = ({ position, preferences, recorder, markers, clock, si
     });
 
   const explainNoSpot = async () => {
-    await position.refreshAccess();
-    const problem = gpsProblem({ ...position.state.getState(), settings: settings() });
+    const access = await position.refreshAccess();
+    const problem =
+      accessProblem(access) ?? signalProblem(position.state.getState().fix, settings());
     return new AppError(ERROR_OF_PROBLEM[problem] ?? 'markers.errors.noFreshFix');
   };
 

@@ -32,7 +32,10 @@ export const createLocationSystem = ({ isForeground }) => {
 
   const ask = async (kind) => {
     system.dialogs.push(kind);
-    system[kind] = system.answers[kind];
+    const answer = system.answers[kind];
+    system[kind] = answer === 'dismissed' ? 'denied' : answer;
+    // Expo takes a dismissed dialog for a final refusal, and remembers that.
+    system.canAskAgain = answer !== 'dismissed';
     return permission(kind);
   };
 

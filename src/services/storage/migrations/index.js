@@ -6,6 +6,7 @@ import packedPoints from './05-packed-points.js';
 import surveyMarkers from './06-survey-markers.js';
 import mapChecksAndTiles from './07-map-checks-and-tiles.js';
 import importsAndSearch from './08-imports-and-search.js';
+import losses from './09-losses.js';
 
 /** Step N takes the schema to version N. A released step never changes. */
 export const MIGRATIONS = [
@@ -17,4 +18,5 @@ export const MIGRATIONS = [
   surveyMarkers,
   mapChecksAndTiles,
   importsAndSearch,
+  losses,
 ];

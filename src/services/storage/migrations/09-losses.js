@@ -1,0 +1,1 @@
+export default `ALTER TABLE traces ADD COLUMN losses TEXT NOT NULL DEFAULT '[]'`;
