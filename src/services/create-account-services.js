@@ -141,13 +141,6 @@ export const createAccountServices = (
   const backupAttachments = createBackupAttachments({ attachments });
   const restoreOver = createRestoreOver({ storage });
   const restore = createRestore({ ownerId, preferences, traces, restoreOver, backupAttachments });
-  const editorExport = createEditorExport({
-    markers,
-    attachments,
-    phoneFiles,
-    traceToGpx,
-    startPacing,
-  });
   const backup = createBackup({
     backupAttachments,
     traces,
@@ -204,7 +197,17 @@ export const createAccountServices = (
     review,
     publishing,
     startPacing,
+    noteShownZones,
     osmMap: createOsmMap({ signal, config, fetch, clock }),
+  });
+  const editorExport = createEditorExport({
+    language,
+    mapCheck,
+    markers,
+    attachments,
+    phoneFiles,
+    traceToGpx,
+    startPacing,
   });
 
   return {

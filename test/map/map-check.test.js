@@ -106,6 +106,22 @@ test('a zone added during a check stops it, and hides what was found under it', 
   assert.deepEqual(await app.phone.database.getAllAsync('SELECT * FROM map_checks'), []);
 });
 
+test('nothing is asked about a place that a sync has only just uncovered', async () => {
+  const app = await appWith(pointsAlong(WALK));
+  const zone = await app.services.preferences.saveZone({
+    name: 'Home',
+    ...placeAt(0),
+    radiusM: 200,
+  });
+  await app.services.sync.syncNow();
+  const other = await createTestApp({ servers, login: 'bob' });
+  await other.services.preferences.deleteZone(zone.id);
+  await other.services.sync.syncNow();
+
+  await assert.rejects(app.check(), { code: 'sync.hidesLess' });
+  assert.equal(osm.count('map'), 0);
+});
+
 test('what a cancelled check did not fetch is "not checked", until the rest is', async () => {
   const app = await appWith(pointsAlong(WALK));
   const controller = new AbortController();

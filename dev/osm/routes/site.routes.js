@@ -1,4 +1,5 @@
 import express from 'express';
+import { html } from '../markup.js';
 import { homePage } from '../pages/home-page.js';
 import { sendPage } from '../pages/layout.js';
 import { ownTracesPage, siteLoginPage } from '../pages/own-traces-page.js';
@@ -7,11 +8,18 @@ import { describeState } from './control.routes.js';
 
 const HIDDEN_FROM_OTHERS = ['trackable', 'private'];
 
+const EDITOR_PAGE = {
+  title: 'Editor',
+  content: html`<h1>Editor</h1>
+    <p>On OpenStreetMap, this address opens the map editor at the place that it names.</p>`,
+};
+
 /** The site keeps no sessions: a browser is logged out unless the address has `?as=<login>`. */
 export const createSiteRoutes = ({ osm, traces }) =>
   express
     .Router()
     .get('/', (request, response) => sendPage(response, homePage(describeState(osm))))
+    .get('/edit', (request, response) => sendPage(response, EDITOR_PAGE))
     .get('/traces/mine', ({ query }, response) => {
       const own = traces.list().filter(({ login }) => login === query.as);
       sendPage(response, query.as ? ownTracesPage(own) : siteLoginPage());

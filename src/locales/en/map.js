@@ -6,7 +6,7 @@ export default {
     unreachable: 'The map’s server is out of reach. Only places viewed before will show.',
     refused: 'The map’s server is not sending it (error {{status}}). Try another map style.',
   },
-  ownTraces: { label: 'My traces', hint: 'Shows where you have been. Tap a line to open it.' },
+  ownTraces: { label: 'My traces', hint: 'Where you have been. Tap one to open it.' },
   styleProblems: {
     failed: '{{name}} did not load, so the map is plain.',
     missingKey: 'This build has no key for {{name}}, so the map is plain. Choose another style.',

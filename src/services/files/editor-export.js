@@ -20,6 +20,8 @@ const attachmentPath = (trace, markerIndex, kind) =>
 
 /** Shares a whole survey, with nothing hidden, as one zip for the user's own map editor. */
 export const createEditorExport = ({
+  language,
+  mapCheck,
   markers,
   attachments,
   phoneFiles,
@@ -47,8 +49,12 @@ export const createEditorExport = ({
     return linkedMarkers;
   };
 
-  /** `extraTracks` are more tracks for the GPX, each `{ name, ranges }` of the trace's points. */
-  const share = async (trace, { extraTracks, onProgress, signal } = {}) => {
+  const readExtraTracks = async (trace) => {
+    const ranges = await mapCheck.readUnmappedRanges(trace);
+    return ranges.length > 0 ? [{ name: language.i18n.t('mapCheck.title'), ranges }] : [];
+  };
+
+  const share = async (trace, { onProgress, signal } = {}) => {
     const pace = startPacing({ onProgress, signal });
     const { name, description, storedPointCount } = trace;
     const stem = safeFileStem(name);
@@ -66,7 +72,7 @@ export const createEditorExport = ({
         description,
         ranges: [wholeRange(trace)],
         markers: linked,
-        extraTracks,
+        extraTracks: await readExtraTracks(trace),
       };
       await zip.addEntry(`${stem}.gpx`, (write) =>
         traceToGpx(trace, contents, (text, pointCount) => {

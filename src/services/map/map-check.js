@@ -11,6 +11,11 @@ import { selectMapCheck, updateMapCheck } from '../storage/map-check-table.js';
 
 const EDITOR_ZOOM = 18;
 
+const cancellation = (signal) =>
+  new Promise((_, reject) => {
+    signal?.addEventListener('abort', () => reject(new AppError('network.cancelled')));
+  });
+
 const isNarrowed = (trace, narrowing) =>
   JSON.stringify(narrowing?.after) === JSON.stringify(keptRanges(trace));
 
@@ -23,6 +28,7 @@ export const createMapCheck = ({
   traces,
   review,
   publishing,
+  noteShownZones,
   osmMap,
   startPacing,
 }) => {
@@ -73,11 +79,13 @@ export const createMapCheck = ({
    * what it had fetched is still judged and kept.
    */
   const check = async (traceId, { onProgress, signal } = {}) => {
-    await sync.requireKnownZones();
+    const checkStillHidden = noteShownZones();
+    await Promise.race([sync.requireKnownZones(), cancellation(signal)]);
     const trace = await traces.get(traceId);
     if (!trace) throw new AppError('mapCheck.errors.changed');
     const { published, findings } = await readFindings(trace);
     if (published.length === 0) throw new AppError('mapCheck.errors.nothingToCheck');
+    await checkStillHidden(trace, { ranges: published, markers: [] });
     const wanted = findings?.toCheckNext ?? published;
     // Whoever checks again has usually just edited the map.
     const afterMs = findings?.unchecked.length === 0 ? findings.checkedAtMs : undefined;
