@@ -11,7 +11,7 @@ import { createWalker } from './walker.js';
 const TICK_MS = 250;
 // A sped-up clock that ran further ahead of the last fix would look like a lost signal.
 const LONGEST_LEAD_MS = 5000;
-const JUMP_BATCH_S = 150;
+const JUMP_BATCH_S = 180;
 const ACCESS_CONTROLS = ['permission', 'isPrecise', 'isEnabled'];
 
 const AT_LAUNCH = {
@@ -115,8 +115,7 @@ export const createSimulator = ({ storage, onFixes }) => {
     const { isWalking, paceMps, speedUp } = state.getState();
     clock.runFor(LONGEST_LEAD_MS);
     try {
-      if (speedUp > 0) await gps.catchUp(isWalking ? paceMps : 0);
-      await runWhatIsDue();
+      if (speedUp > 0) await gps.catchUp(isWalking ? paceMps : 0).then(runWhatIsDue);
     } finally {
       setTimeout(tick, TICK_MS);
     }
@@ -124,7 +123,7 @@ export const createSimulator = ({ storage, onFixes }) => {
 
   const start = async () => {
     // Android restores a killed app's location task, whose first event wakes the app.
-    if (!controls.hasScreens) await deliver([]);
+    if (!controls.hasScreens) await deliver([]).then(runWhatIsDue);
     await tick();
   };
 
