@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import express from 'express';
 import { CLIENT } from './accounts.js';
@@ -15,6 +16,7 @@ import { createTraceStore } from './trace-store.js';
 import { createTraffic } from './traffic.js';
 
 const HOST = '127.0.0.1';
+const PRIVACY_PAGE = new URL('../../doc/privacy.md', import.meta.url);
 const API_PATH = '/api/0.6';
 
 const createHandle = ({ faults, grants, mapData, traces, traffic }) => ({
@@ -63,6 +65,10 @@ export const startOsm = async ({
     .use(API_PATH, createApiRoutes({ endpoint, grants, mapData, traces }))
     .use('/control', createControlRoutes(osm))
     .use(logoutRoutes)
+    // Stands for the policy that whoever publishes a build must provide.
+    .get('/privacy', async (request, response) =>
+      response.type('text').send(await readFile(PRIVACY_PAGE)),
+    )
     .use(createSiteRoutes({ osm, traces }))
     .use(({ status = 500, message }, request, response, _next) =>
       sendRefusal(response, { status, message }),

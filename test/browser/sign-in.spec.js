@@ -47,6 +47,29 @@ test('each way that signing in fails leaves the user there with a toast', async 
   }
 });
 
+test('privacy can be read first, and Sign out lets the next person choose an account', async ({
+  phone,
+  page,
+}) => {
+  await tap(page, 'Location and privacy');
+  await expect(page.getByRole('dialog')).toContainText('even when the app is closed');
+  await page.getByRole('link', { name: 'Privacy policy' }).click();
+  expect((await phone.read()).events.at(-1).value).toMatch(/\/privacy$/);
+  await tap(page, 'Close');
+
+  await phone.signIn('alice');
+  await phone.run(({ auth }) => auth.signOut());
+  await phone.kill();
+  await expect(page.getByText('first ask you to log out')).toBeVisible();
+  await phone.screenshot('signed-out');
+  expect(await page.context().cookies()).toMatchObject([{ value: 'alice' }]);
+  const [popup] = await Promise.all([page.waitForEvent('popup'), signInButton(page).click()]);
+  await button(popup, 'Log out').click();
+  await Promise.all([popup.waitForEvent('close'), button(popup, 'Continue as bob').click()]);
+  await expect(button(page, 'Record')).toBeVisible();
+  expect(await phone.run(({ auth }) => auth.state.getState().account.displayName)).toBe('bob');
+});
+
 test("the language starts as the phone's, and a choice is remembered", async ({ newPhone }) => {
   const { page, kill } = await newPhone({ locale: 'es-MX' });
   await expect(page.getByRole('button', { name: /^Iniciar sesión/ })).toBeVisible();

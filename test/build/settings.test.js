@@ -21,11 +21,13 @@ test('addresses may be typed with spaces or a last slash', () => {
     EXPO_PUBLIC_BACKEND_URL: ' https://example.org/treadline/ ',
     EXPO_PUBLIC_OSM_URL: 'http://127.0.0.1:4601/',
     EXPO_PUBLIC_OSM_CLIENT_ID: 'id\r',
+    EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.org/?page=privacy ',
   });
   assert.deepEqual(readBuildSettings(), {
     backendUrl: 'https://example.org/treadline',
     osmUrl: 'http://127.0.0.1:4601',
     clientId: 'id',
+    privacyPolicyUrl: 'https://example.org/?page=privacy',
   });
 });
 

@@ -11,6 +11,7 @@ export const BUILD_SETTINGS = {
   EXPO_PUBLIC_BACKEND_URL: 'https://backend.example',
   EXPO_PUBLIC_OSM_URL: 'https://osm.example',
   EXPO_PUBLIC_OSM_CLIENT_ID: 'client-of-this-build',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://treadline.example/privacy',
 };
 
 // Nothing of the developer's own environment or .env file reaches the command.

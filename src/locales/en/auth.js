@@ -4,6 +4,7 @@ export default {
     'Record your journeys as GPS traces and give them to OpenStreetMap in one tap. Private places stay private.',
   batteryNote: 'Long background GPS use can drain the battery heavily.',
   signIn: 'Sign in with map account',
+  logsOutFirst: 'OpenStreetMap will first ask you to log out, so that you can choose the account.',
   ended: {
     title: 'Your session has ended',
     message: 'Nothing is lost. Sign in again to see and upload your traces.',

@@ -4,6 +4,7 @@ export default {
     'Graba tus recorridos como trazas GPS y súbelos a OpenStreetMap con un toque. Tus lugares privados siguen siéndolo.',
   batteryNote: 'Usar el GPS en segundo plano mucho tiempo puede gastar mucha batería.',
   signIn: 'Iniciar sesión con cuenta del mapa',
+  logsOutFirst: 'OpenStreetMap te pedirá antes cerrar su sesión, para que puedas elegir la cuenta.',
   ended: {
     title: 'Tu sesión ha terminado',
     message: 'No se ha perdido nada. Vuelve a entrar para ver y subir tus trazas.',

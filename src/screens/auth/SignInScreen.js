@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -7,7 +8,9 @@ import Button from '../../components/Button.js';
 import Centred from '../../components/Centred.js';
 import KeyboardScroll from '../../components/KeyboardScroll.js';
 import LanguagePill from '../../components/LanguagePill.js';
+import LocationDisclosure from '../../components/LocationDisclosure.js';
 import Screen from '../../components/Screen.js';
+import TextLink from '../../components/TextLink.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { column, sizes, space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
@@ -34,6 +37,17 @@ const Welcome = () => {
   );
 };
 
+const PrivacyLink = () => {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.privacy}>
+      <TextLink label={t('recorder.disclosure.title')} onPress={() => setIsOpen(true)} />
+      <LocationDisclosure visible={isOpen} onClose={() => setIsOpen(false)} />
+    </View>
+  );
+};
+
 const SignInScreen = () => {
   const { t } = useTranslation();
   const { auth, ownerId } = useServices();
@@ -48,8 +62,14 @@ const SignInScreen = () => {
         {hasSessionEnded && <OngoingRecording />}
         <Welcome />
         <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
+        <PrivacyLink />
       </KeyboardScroll>
       <View style={[styles.column, styles.actions]}>
+        {auth.mustLogOut() && (
+          <AppText variant="caption" isCentered>
+            {t('auth.logsOutFirst')}
+          </AppText>
+        )}
         <Button label={t('auth.signIn')} isBusy={isSigningIn} onPress={handleSignIn} />
       </View>
     </Screen>
@@ -67,7 +87,8 @@ const styles = StyleSheet.create({
   language: { alignSelf: 'flex-end' },
   welcome: { padding: 0, paddingBottom: space.lg },
   purpose: { width: '100%', paddingHorizontal: space.sm },
-  actions: { paddingTop: space.md, paddingBottom: space.lg },
+  privacy: { alignSelf: 'center' },
+  actions: { paddingTop: space.xs, paddingBottom: space.lg },
 });
 
 export default SignInScreen;

@@ -63,6 +63,13 @@ const AboutScreen = () => {
             detail={t(`settings.about.facts.${topic}`)}
           />
         ))}
+        <Row
+          isPlain
+          role="link"
+          icon="document-text-outline"
+          title={t('recorder.disclosure.policy')}
+          onPress={() => openUrl(config.privacyPolicyUrl)}
+        />
       </Section>
       <Section title={t('map.credits')}>
         {listCredits(mapStyles).map(({ text, url, styleIds }) => (

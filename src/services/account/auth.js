@@ -47,8 +47,13 @@ export const createAuth = ({
   // Guards storage and state together, so that nobody reads one user's tokens as another's.
   const mutex = new Mutex();
   let signingIn = null;
+  let hasHadOwner = false;
+
+  /** After Sign out, the browser's login cookie would let the next person into the same account. */
+  const mustLogOut = () => hasHadOwner && state.getState().ownerId === null;
 
   const publish = ({ account, ownerId, erasure = null }) => {
+    hasHadOwner ||= ownerId !== null;
     state.setState({ status: account ? 'signedIn' : 'signedOut', account, ownerId, erasure });
     crashReports.setUserId(account?.userId ?? null);
   };
@@ -56,6 +61,8 @@ export const createAuth = ({
   const start = () =>
     mutex.runExclusive(async () => {
       const record = await storage.readRecord();
+      // Only a sign-in ever creates the record.
+      hasHadOwner = 'version' in record;
       if (!record.account) await storage.removeTokens();
       publish(record);
     });
@@ -98,7 +105,11 @@ export const createAuth = ({
   };
 
   const obtainGrant = async () => {
-    const { type, ...body } = await authorize({ osmUrl: config.osmUrl, clientId: config.clientId });
+    const { type, ...body } = await authorize({
+      osmUrl: config.osmUrl,
+      clientId: config.clientId,
+      mustLogOut: mustLogOut(),
+    });
     if (type !== 'success') throw new AppError(LOGIN_PAGE_ERRORS[type]);
     const reply = await transport.request('POST', '/auth/callback', { body }).catch((error) => {
       const { status, code, message } = error.details;
@@ -160,6 +171,7 @@ export const createAuth = ({
     signOutLocally,
     noteErasure,
     getToken,
+    mustLogOut,
     withTokens,
   };
 };

@@ -14,6 +14,7 @@ Object.assign(process.env, {
   EXPO_PUBLIC_BACKEND_URL: BACKEND_URL,
   EXPO_PUBLIC_OSM_URL: 'https://osm.example',
   EXPO_PUBLIC_OSM_CLIENT_ID: 'the-client',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://treadline.example/privacy',
 });
 
 // The connection lasts just long enough to sign in. The browser tests cover the real backend.
