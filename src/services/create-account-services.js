@@ -21,7 +21,9 @@ import { createMapCheck } from './map/map-check.js';
 import { createMapServer } from './map/map-server.js';
 import { createOsmMap } from './map/osm-map.js';
 import { createOwnTraces } from './map/own-traces.js';
+import { createLastArea } from './nearby/last-area.js';
 import { createNearby } from './nearby/nearby.js';
+import { createOwnUploads } from './nearby/own-uploads.js';
 import { once } from './once.js';
 import { createGpsSwitch } from './recorder/gps-switch.js';
 import { createListening } from './recorder/listening.js';
@@ -183,7 +185,9 @@ export const createAccountServices = (
     clock,
   });
   const uploader = createUploader({ signal, traces, uploadLog, send, noteShownZones, reportError });
-  const nearby = createNearby({ signal, backend, reportError });
+  const lastArea = createLastArea({ ownerId, storage });
+  const nearby = createNearby({ signal, backend, lastArea, reportError });
+  const ownUploads = createOwnUploads({ auth, storage, traces });
 
   const mapServer = createMapServer({ config, fetch });
   const heading = createHeading({ compass, appState, position });
@@ -235,6 +239,7 @@ export const createAccountServices = (
       onlineImports,
       library,
       nearby,
+      ownUploads,
       mapServer,
       heading,
       ownTraces,

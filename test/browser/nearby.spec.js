@@ -64,6 +64,14 @@ test('acceptance check 9: Nearby traces', async ({ phone, page, servers }) => {
   await phone.set({ isOffline: true });
   await phone.map.panTo({ center: TOWN, zoom: 16 });
   await greyPointCount(phone).toBeGreaterThan(5000);
+
+  await phone.kill();
+  await expect(page.getByText('Showing traces loaded earlier')).toBeVisible();
+  await expect(page.getByText('No connection')).toBeVisible();
+  await greyPointCount(phone).toBeGreaterThan(5000);
+  await phone.set({ isOffline: false });
+  await tap(page, 'Retry');
+  await expect(button(page, 'Retry')).toBeHidden();
   await toggle.click();
   await greyPointCount(phone).toBe(0);
 });
@@ -76,9 +84,11 @@ test('a row highlights its trace and offers its page; anonymous points are never
   await openNearby(phone, WHOLE_TOWN);
   await expect(page.getByText(/^All [\d,]+ points loaded$/)).toBeVisible();
 
+  await phone.map.settle();
+  await expect(row(/^Walking pace, 5\.\d km\/h/)).toBeAttached();
   const shops = row('Shops in the town centre');
   await expect(shops).toContainText('demo_mapper_3 · Apr 22, 2026');
-  await expect(shops).toContainText(/1\.[89]\d km in this area/);
+  await expect(shops).toContainText(/1\.[89]\d km in this view/);
   await shops.click();
   await highlighted(phone).toEqual({ hasLine: true, hasDots: false });
   await expectAccessible(phone);
@@ -87,14 +97,20 @@ test('a row highlights its trace and offers its page; anonymous points are never
   const { value: url } = (await phone.read()).events.findLast(({ type }) => type === 'openUrl');
   expect(await (await fetch(url)).text()).toContain('Shops in the town centre');
 
-  await row('Anonymous points').click();
+  await expect(async () => {
+    await page
+      .getByRole('button', { name: /in this view/ })
+      .last()
+      .scrollIntoViewIfNeeded();
+    await row('Old points with no times').click({ timeout: 1000 });
+  }).toPass();
   await highlighted(phone).toEqual({ hasLine: false, hasDots: true });
   await expect(page.getByRole('link', { name: 'View on OpenStreetMap' })).toBeHidden();
-  await row('Anonymous points').click();
+  await row('Old points with no times').click();
   await highlighted(phone).toEqual({ hasLine: false, hasDots: false });
 });
 
-test('a partial picture says so, and Load more completes it', async ({ phone, page, servers }) => {
+test('a partial load says so, and Load more completes it', async ({ phone, page, servers }) => {
   addSurveys(servers.osm, { traceCount: 6, pointsEach: 1000 });
   await openNearby(phone, WHOLE_TOWN);
   await expect(page.getByText('Only the newest 15,000 points')).toBeVisible();
@@ -104,6 +120,7 @@ test('a partial picture says so, and Load more completes it', async ({ phone, pa
   await phone.set({ isOffline: true });
   await tap(page, 'Load more');
   await expect(page.getByText('No connection')).toBeVisible();
+  await expect(page.getByText('Some traces here are missing')).toBeVisible();
   await greyPointCount(phone).toBe(15_000);
 
   await phone.set({ isOffline: false });

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as settle } from 'node:timers/promises';
 import { AppError } from '../../src/rules/app-error.js';
+import { describeFailure } from '../../src/screens/nearby/describe-failure.js';
 import { createNearby } from '../../src/services/nearby/nearby.js';
 
 const MINUTE_MS = 60_000;
@@ -10,8 +11,8 @@ const OFFLINE = new AppError('network.offline');
 
 const viewAt = (lon, size = 0.004) => [lon - size / 2, -size / 2, lon + size / 2, size / 2];
 
-const replyOf = (count, hasMore = false) => ({
-  points: Array(count).fill({ lat: 0, lon: 1 }),
+const replyOf = (count, hasMore = false, lon = 1) => ({
+  points: Array(count).fill({ lat: 0, lon }),
   hasMore,
   traces: [{ kind: 'anonymous', segments: [{ start: 0, count }] }],
 });
@@ -25,7 +26,8 @@ const setUp = (t) => {
   const nearby = createNearby({
     signal: account.signal,
     backend: { request },
-    reportError: () => {},
+    lastArea: { save: async () => {}, find: async () => null },
+    reportError: (error) => assert.ok(error instanceof AppError, error),
   });
 
   const pass = (elapsedMs = 1000) => t.mock.timers.tick(elapsedMs);
@@ -39,7 +41,7 @@ const setUp = (t) => {
       await settle();
     }
   };
-  const shown = () => [nearby.state.getState().status, nearby.state.getState().picture.pointCount];
+  const shown = () => [nearby.state.getState().status, nearby.state.getState().loaded.pointCount];
   return { nearby, account, calls, pass, look, answer, shown };
 };
 
@@ -97,7 +99,7 @@ test('panning away clears the points, and coming back is free for ten minutes', 
   assert.deepEqual(shown(), ['ready', 5]);
 });
 
-test('zooming in makes a call only if the wider picture was partial', async (t) => {
+test('zooming in makes a call only if the wider area was partial', async (t) => {
   const { calls, look, answer, shown } = setUp(t);
   look(viewAt(1, 0.1));
   await answer(replyOf(4));
@@ -139,6 +141,48 @@ test('three pages load at a time, up to 50,000 points, and a double tap loads no
   assert.equal(calls.map(({ path }) => path.split('page=')[1]).join(''), '0123456789');
 });
 
+const loadBusyPlace = async ({ nearby, pass, look, answer }, loadMoreCount, lons) => {
+  look(viewAt(1, 0.1));
+  for (let count = 0; count <= loadMoreCount; count += 1) {
+    nearby.loadMore();
+    pass();
+    await answer(...lons.map((lon) => replyOf(5000, true, lon)));
+  }
+};
+
+test('what Load more brought stays when the user zooms in', async (t) => {
+  const rig = setUp(t);
+  await loadBusyPlace(rig, 2, [1, 1, 1.03]);
+  rig.look(viewAt(1));
+  assert.deepEqual([rig.shown(), rig.calls.length], [['ready', 45_000], 9]);
+});
+
+test('a closer view keeps a full area’s points until its own have overtaken them', async (t) => {
+  const { nearby, ...rig } = setUp(t);
+  await loadBusyPlace({ nearby, ...rig }, 3, [1, 1.03, 1.03]);
+  assert.equal(nearby.state.getState().wayToMore, 'zoomIn');
+
+  rig.look(viewAt(1));
+  nearby.loadMore();
+  rig.pass();
+  await rig.answer(...Array(3).fill(replyOf(5000, true)));
+  assert.deepEqual(rig.shown(), ['loading', 50_000]);
+  await rig.answer(...Array(4).fill(replyOf(5000, true)));
+  assert.deepEqual(rig.shown(), ['ready', 35_000]);
+});
+
+test('a closer view is not advised where it could find nothing more', async (t) => {
+  const rig = setUp(t);
+  await loadBusyPlace(rig, 3, [1, 1, 1]);
+  for (const size of [0.1, 0.004]) {
+    rig.look(viewAt(1, size));
+    assert.deepEqual(
+      [rig.shown(), rig.nearby.state.getState().wayToMore],
+      [['ready', 50_000], null],
+    );
+  }
+});
+
 test('a failure shows cached points of any age, and is not retried at every move', async (t) => {
   const { nearby, calls, pass, look, answer, shown } = setUp(t);
   look(viewAt(1));
@@ -155,11 +199,12 @@ test('a failure shows cached points of any age, and is not retried at every move
   assert.equal(calls.length, 3);
 });
 
-test('Retry carries on from the page that failed', async (t) => {
+test('when page 2 fails, part is missing and nothing is old; Retry carries on from there', async (t) => {
   const { nearby, calls, pass, look, answer, shown } = setUp(t);
   look(viewAt(1));
   await answer(replyOf(4, true), OFFLINE);
   assert.deepEqual(shown(), ['failed', 4]);
+  assert.equal(describeFailure(String, nearby.state.getState()).title, 'nearby.errors.partMissing');
   nearby.retry();
   pass();
   await answer(replyOf(1));

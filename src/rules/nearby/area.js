@@ -4,7 +4,6 @@ import { wrapLon } from '../geo.js';
 // The grid is worked out in whole cells, so that equal boxes are equal to the last digit.
 const CELLS_PER_DEGREE = 100;
 const MAX_SPAN_CELLS = MAX_NEARBY_SPAN_DEG * CELLS_PER_DEGREE;
-const MIN_SPAN_CELLS = 2;
 const POLE_CELLS = 90 * CELLS_PER_DEGREE;
 const ANTIMERIDIAN_CELLS = 180 * CELLS_PER_DEGREE;
 
@@ -73,9 +72,11 @@ export const areaForView = ([west, south, east, north]) => {
   return { key: boxes.join(' '), bounds: toBounds(lons, lats), boxes };
 };
 
-/** Whether zooming in can lead to a smaller area than this. */
-export const canNarrow = ({ bounds: [west, south, east, north] }) =>
-  Math.round(Math.max(east - west, north - south) * CELLS_PER_DEGREE) > MIN_SPAN_CELLS;
+/** The area that zooming all the way in on a view leads to. */
+export const closestAreaTo = ([west, south, east, north]) => {
+  const centre = [(west + east) / 2, (south + north) / 2];
+  return areaForView([...centre, ...centre]);
+};
 
 export const boundsContain = (outer, inner) => {
   const offset = wrapLon(inner[0] - outer[0]);

@@ -1,23 +1,24 @@
 /**
  * A public trace is what GET /nearby says of it, plus a `key`, and the `lines` (of [lon, lat]),
- * `lengthM` and `pointCount` of the part that has been loaded. The lines of the anonymous trace
- * are only bags of points, and it has no length.
+ * `bounds` and `pointCount` of the part that has been loaded. The lines of the
+ * anonymous trace are only bags of points.
  */
-import { distanceM, wrapLon } from '../geo.js';
+import { distanceM, joinBounds } from '../geo.js';
+import { thinVertices } from '../track/line.js';
 
 // How far apart the two sides of a page break may be, and still be one line.
 const MAX_BREAK_M = 200;
 const MAX_BREAK_MS = 60_000;
 
-const lengthOf = (points) => {
-  let lengthM = 0;
-  for (let index = 1; index < points.length; index += 1) {
-    lengthM += distanceM(points[index - 1], points[index]);
-  }
-  return lengthM;
-};
+const OUTLINE_VERTICES = 150;
+const TOP_SPEEDS_MPS = { walking: 2.2, running: 3.6, cycling: 8, driving: Infinity };
 
 const sum = (values) => values.reduce((total, value) => total + value, 0);
+
+const boundsOf = (points) => {
+  const [lons, lats] = [points.map(({ lon }) => lon), points.map(({ lat }) => lat)];
+  return [Math.min(...lons), Math.min(...lats), Math.max(...lons), Math.max(...lats)];
+};
 
 /** The traces on one page of GET /nearby. */
 export const readTraces = ({ points, traces }) =>
@@ -26,12 +27,12 @@ export const readTraces = ({ points, traces }) =>
     return {
       ...details,
       lines: runs.map((run) => run.map(({ lat, lon }) => [lon, lat])),
-      lengthM: details.kind === 'anonymous' ? 0 : sum(runs.map(lengthOf)),
+      bounds: boundsOf(runs.flat()),
       pointCount: sum(runs.map((run) => run.length)),
     };
   });
 
-const toPlace = ([lon, lat]) => ({ lat, lon });
+export const toPlace = ([lon, lat]) => ({ lat, lon });
 
 const gapM = (earlier, later) =>
   distanceM(toPlace(earlier.lines.at(-1).at(-1)), toPlace(later.lines[0][0]));
@@ -48,7 +49,7 @@ const combine = (earlier, later) => ({
   startedAt: later.startedAt < earlier.startedAt ? later.startedAt : earlier.startedAt,
   endedAt: later.endedAt > earlier.endedAt ? later.endedAt : earlier.endedAt,
   lines: [...earlier.lines, ...later.lines],
-  lengthM: earlier.lengthM + later.lengthM,
+  bounds: joinBounds(earlier.bounds, later.bounds),
   pointCount: earlier.pointCount + later.pointCount,
 });
 
@@ -59,7 +60,6 @@ const weld = (earlier, later) => ({
     earlier.lines.at(-1).concat(later.lines[0]),
     ...later.lines.slice(1),
   ],
-  lengthM: earlier.lengthM + gapM(earlier, later) + later.lengthM,
 });
 
 /** The same from one area to the next where it can be, so that a highlight survives a pan. */
@@ -86,12 +86,15 @@ export const mergeTraces = (known, page) => {
   return [...byKey.values()];
 };
 
-/** The traces with a point in view: in OSM's order, newest upload first, then the anonymous. */
-export const tracesInView = (traces, [west, south, east, north]) => {
-  const [middle, reach] = [(west + east) / 2, (east - west) / 2];
-  const isInView = (point) =>
-    point[1] >= south && point[1] <= north && Math.abs(wrapLon(point[0] - middle)) <= reach;
-  return traces
-    .filter(({ lines }) => lines.some((line) => line.some(isInView)))
-    .sort((a, b) => (a.kind === 'anonymous') - (b.kind === 'anonymous'));
+/** A trace's lines in a few vertices. Anonymous points become lines of no length, which are dots. */
+export const outlineOf = ({ kind, lines, pointCount }) => {
+  if (kind === 'anonymous') {
+    return thinVertices(lines.flat(), OUTLINE_VERTICES).map((point) => [point, point]);
+  }
+  const vertexCount = (line) => 1 + Math.ceil((OUTLINE_VERTICES * line.length) / pointCount);
+  return thinVertices(lines, OUTLINE_VERTICES).map((line) => thinVertices(line, vertexCount(line)));
 };
+
+/** What a trace's speed is usual for, if it has one. It is all that a trackable trace tells. */
+export const paceOf = ({ speedMps }) =>
+  Object.keys(TOP_SPEEDS_MPS).find((pace) => speedMps > 0 && speedMps <= TOP_SPEEDS_MPS[pace]);

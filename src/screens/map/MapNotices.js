@@ -7,7 +7,7 @@ const MapNotices = ({ nearbyNotice, children }) => (
   <>
     <RecordingNotices />
     <SyncNotice />
-    {nearbyNotice && <Banner icon="people-outline" message={nearbyNotice} />}
+    {nearbyNotice && <Banner icon="people-outline" {...nearbyNotice} />}
     {children}
   </>
 );

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState.js';
@@ -6,11 +6,11 @@ import ErrorState from '../../components/ErrorState.js';
 import LoadingState from '../../components/LoadingState.js';
 import { column, space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
-import { isPartial } from '../../rules/nearby/picture.js';
+import { isPartial } from '../../rules/nearby/loaded-area.js';
 import NearbySummary from './NearbySummary.js';
 import PublicTraceItem from './PublicTraceItem.js';
 
-const ROWS_PER_BATCH = 5;
+const ROWS_PER_BATCH = 4;
 
 const stayPut = () => {};
 
@@ -41,13 +41,13 @@ const NoTraces = ({ status, error, onZoomIn }) => {
   );
 };
 
-const NearbyList = ({ progress, traces, selectedKey, onSelect, onZoomIn, style }) => {
+const NearbyList = ({ progress, viewBounds, traces, selectedKey, onSelect, onZoomIn, style }) => {
   const list = useRef(null);
   // If what has loaded so far passes the view by, that does not make the view empty.
   const hasSummary =
-    traces.length > 0 || (progress.status === 'ready' && isPartial(progress.picture));
+    traces.length > 0 || (progress.status === 'ready' && isPartial(progress.loaded));
 
-  const areaKey = progress.picture.area?.key;
+  const areaKey = progress.loaded.area?.key;
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
   }, [areaKey]);
@@ -66,18 +66,22 @@ const NearbyList = ({ progress, traces, selectedKey, onSelect, onZoomIn, style }
     <FlatList
       ref={list}
       data={traces}
-      extraData={selectedKey}
+      extraData={`${selectedKey} ${viewBounds}`}
       renderItem={({ item }) => (
         <PublicTraceItem
           trace={item}
+          viewBounds={viewBounds}
           isSelected={item.key === selectedKey}
           onSelect={handleSelect}
         />
       )}
-      ListHeaderComponent={hasSummary ? <NearbySummary {...progress} /> : null}
+      ListHeaderComponent={
+        hasSummary ? <NearbySummary progress={progress} viewBounds={viewBounds} /> : null
+      }
       ListEmptyComponent={hasSummary ? null : <NoTraces {...progress} onZoomIn={onZoomIn} />}
       initialNumToRender={ROWS_PER_BATCH}
       maxToRenderPerBatch={ROWS_PER_BATCH}
+      windowSize={5}
       onScrollToIndexFailed={stayPut}
       style={style}
       contentContainerStyle={hasSummary ? styles.rows : styles.message}
@@ -90,4 +94,4 @@ const styles = StyleSheet.create({
   message: { flexGrow: 1 },
 });
 
-export default NearbyList;
+export default memo(NearbyList);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import IconButton from '../../components/IconButton.js';
@@ -8,10 +8,11 @@ import Screen from '../../components/Screen.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { sizes, space } from '../../config/theme.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
-import { tracesInView } from '../../rules/nearby/public-traces.js';
-import { highlightOverlays, publicPointsOverlay } from './nearby-overlays.js';
+import { tracesInView } from '../../rules/nearby/in-view.js';
+import { highlightOverlays } from './nearby-overlays.js';
 import NearbyList from './NearbyList.js';
 import { useNearby } from './use-nearby.js';
+import { usePublicPoints } from './use-public-points.js';
 
 const NEIGHBOURHOOD_ZOOM = 14;
 const FLIGHT_MS = 1000;
@@ -25,6 +26,8 @@ const openingCamera = ({ center, zoom = NEIGHBOURHOOD_ZOOM } = {}, fix) => {
   return { center: start, zoom: Math.min(zoom, NEIGHBOURHOOD_ZOOM), durationMs: 0 };
 };
 
+const flightTo = (center) => ({ center, zoom: NEIGHBOURHOOD_ZOOM, durationMs: FLIGHT_MS });
+
 const NearbyScreen = ({ route }) => {
   const { t } = useTranslation();
   const { position } = useServices();
@@ -33,22 +36,21 @@ const NearbyScreen = ({ route }) => {
   const [view, setView] = useState(null);
   const [selectedKey, setSelectedKey] = useState(null);
   const progress = useNearby(view);
-  const { picture } = progress;
+  const { loaded } = progress;
 
   const traces = useMemo(
-    () => (view ? tracesInView(picture.traces, view.bounds) : []),
-    [picture, view],
+    () => (view ? tracesInView(loaded.traces, view.bounds) : []),
+    [loaded, view],
   );
   const selected = traces.find(({ key }) => key === selectedKey);
-  const isFaint = selected !== undefined;
-  const points = useMemo(() => publicPointsOverlay(picture, { isFaint }), [picture, isFaint]);
+  const points = usePublicPoints(loaded, selected !== undefined);
   const highlights = useMemo(() => highlightOverlays(selected), [selected]);
   const dot = useMemo(() => dotOverlay(fix), [fix]);
 
-  const flyTo = (center) => setCamera({ center, zoom: NEIGHBOURHOOD_ZOOM, durationMs: FLIGHT_MS });
+  const handleZoomIn = useCallback(() => setCamera(flightTo(view.center)), [view]);
   const [handleCentre, isLocating] = useBusyAction(async () => {
     const { lat, lon } = await position.locate();
-    flyTo([lon, lat]);
+    setCamera(flightTo([lon, lat]));
   });
 
   return (
@@ -72,10 +74,11 @@ const NearbyScreen = ({ route }) => {
       </View>
       <NearbyList
         progress={progress}
+        viewBounds={view?.bounds}
         traces={traces}
         selectedKey={selectedKey}
         onSelect={setSelectedKey}
-        onZoomIn={() => flyTo(view.center)}
+        onZoomIn={handleZoomIn}
         style={styles.list}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
@@ -6,34 +7,29 @@ import Button from '../../components/Button.js';
 import { sizes, space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
-import { describeError } from '../../rules/app-error.js';
-import { canGrow, isPartial } from '../../rules/nearby/picture.js';
+import { boundsContain } from '../../rules/nearby/area.js';
+import { countPointsInView } from '../../rules/nearby/in-view.js';
+import { isPartial } from '../../rules/nearby/loaded-area.js';
+import { describeFailure } from './describe-failure.js';
 
-const describeProgress = (t, { status, picture, points }) => {
-  if (status === 'loading') return t('nearby.summary.loading', { points });
-  if (canGrow(picture)) return t('nearby.summary.partial', { points });
-  if (isPartial(picture)) return t('nearby.summary.full', { points });
-  return t('nearby.summary.complete', { count: picture.pointCount, points });
+const summaryKey = ({ status, loaded, wayToMore }, viewBounds) => {
+  if (status === 'loading') return 'nearby.summary.loading';
+  if (wayToMore === 'zoomIn') return 'nearby.summary.full';
+  if (isPartial(loaded)) return 'nearby.summary.partial';
+  const isCovered = boundsContain(loaded.area.bounds, viewBounds);
+  return isCovered ? 'nearby.summary.complete' : 'nearby.summary.edgeMissing';
 };
 
-/** Heads the list: says how much of the picture is there, and offers the rest. */
-const NearbySummary = ({ status, picture, error }) => {
+/** Heads the list: says how many of the view's points are there, and offers the rest. */
+const NearbySummary = ({ progress, viewBounds }) => {
   const colors = useColors();
   const { t } = useTranslation();
   const { nearby } = useServices();
-  const points = useFormat().count(picture.pointCount);
+  const format = useFormat();
+  const { status, loaded, wayToMore } = progress;
+  const count = useMemo(() => countPointsInView(loaded.traces, viewBounds), [loaded, viewBounds]);
 
-  if (status === 'failed') {
-    return (
-      <Banner
-        tone="warning"
-        title={t('nearby.errors.notUpdated')}
-        message={describeError(t, error)}
-        actionLabel={t('common.retry')}
-        onAction={nearby.retry}
-      />
-    );
-  }
+  if (status === 'failed') return <Banner {...describeFailure(t, progress, nearby.retry)} />;
   return (
     <View style={styles.summary}>
       <View style={styles.words}>
@@ -41,11 +37,11 @@ const NearbySummary = ({ status, picture, error }) => {
           {t('nearby.summary.title')}
         </AppText>
         <AppText role="status" variant="secondary">
-          {describeProgress(t, { status, picture, points })}
+          {t(summaryKey(progress, viewBounds), { count, points: format.count(count) })}
         </AppText>
       </View>
       {status === 'loading' && <ActivityIndicator aria-hidden color={colors.accent} />}
-      {status === 'ready' && canGrow(picture) && (
+      {wayToMore === 'loadMore' && (
         <Button
           variant="secondary"
           label={t('nearby.summary.loadMore')}

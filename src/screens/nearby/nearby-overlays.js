@@ -1,53 +1,44 @@
 import { trackOverlay } from '../../components/map/overlays.js';
 import { mapColors } from '../../config/theme.js';
-import { listPositions } from '../../rules/nearby/picture.js';
 
-const FAINT_OPACITY = 0.35;
+// Public points are there to be compared with the map's paths, which must show through them.
+const OPACITY = 0.45;
+const FAINT_OPACITY = 0.2;
 
 /** Small from afar, so that many traces read as streets; larger close up, to be seen one by one. */
-const radiusByZoom = (extra) => [
-  'interpolate',
-  ['linear'],
-  ['zoom'],
-  11,
-  1.4 + extra,
-  15,
-  2.2 + extra,
-  18,
-  4 + extra,
-];
+const RADIUS_BY_ZOOM = ['interpolate', ['linear'], ['zoom'], 11, 0.7, 15, 1.3, 18, 2.4];
 
-const dotLayer = (source, part, { color, extraRadius = 0, opacity = 1 }) => ({
-  id: `${source}-${part}`,
-  source,
-  type: 'circle',
-  paint: {
-    'circle-color': color,
-    'circle-radius': radiusByZoom(extraRadius),
-    'circle-opacity': opacity,
-  },
-});
-
-const multiPointSource = (positionList) => {
-  const geometry = `{"type":"MultiPoint","coordinates":[${positionList}]}`;
-  const feature = positionList && `{"type":"Feature","properties":{},"geometry":${geometry}}`;
-  return `{"type":"FeatureCollection","features":[${feature}]}`;
+/** The GeoJSON of all the points of some traces. */
+export const toPointSource = (traces) => {
+  const coordinates = traces.flatMap(({ lines }) => lines.flat());
+  const feature = {
+    type: 'Feature',
+    properties: {},
+    geometry: { type: 'MultiPoint', coordinates },
+  };
+  return JSON.stringify({
+    type: 'FeatureCollection',
+    features: traces.length > 0 ? [feature] : [],
+  });
 };
 
-/** Dots with one casing under them all, so that neighbours do not cut into each other. */
-const dotsOverlay = (id, positionLists, { color, opacity }) => {
-  const sources = Object.fromEntries(
-    positionLists.map((list, index) => [`${id}-${index}`, multiPointSource(list)]),
-  );
-  const layersOf = (part, look) => Object.keys(sources).map((it) => dotLayer(it, part, look));
-  const casings = layersOf('casing', { color: mapColors.casing, extraRadius: 1, opacity });
-  return { sources, layers: [...casings, ...layersOf('dots', { color, opacity })] };
+const dotsOverlay = (id, geoJsons, { color, opacity, metadata }) => {
+  const sources = Object.fromEntries(geoJsons.map((json, index) => [`${id}-${index}`, json]));
+  const layers = Object.keys(sources).map((source) => ({
+    id: `${source}-dots`,
+    source,
+    type: 'circle',
+    metadata,
+    paint: { 'circle-color': color, 'circle-radius': RADIUS_BY_ZOOM, 'circle-opacity': opacity },
+  }));
+  return { sources, layers };
 };
 
-export const publicPointsOverlay = (picture, { isFaint = false } = {}) =>
-  dotsOverlay('nearby', picture.positionLists, {
+export const publicPointsOverlay = (pointSources, isFaint) =>
+  dotsOverlay('nearby', pointSources, {
     color: mapColors.publicPoint,
-    opacity: isFaint ? FAINT_OPACITY : 1,
+    opacity: isFaint ? FAINT_OPACITY : OPACITY,
+    metadata: { isBeneathLabels: true },
   });
 
 /** A trace as a line, or anonymous points as dots: their order means nothing. */
@@ -55,8 +46,9 @@ export const highlightOverlays = (trace) => {
   const isAnonymous = trace?.kind === 'anonymous';
   return [
     trackOverlay(trace && !isAnonymous ? trace.lines : [], { variant: 'highlight' }),
-    dotsOverlay('highlight-points', [isAnonymous ? listPositions([trace]) : ''], {
+    dotsOverlay('highlight-points', [toPointSource(isAnonymous ? [trace] : [])], {
       color: mapColors.highlight,
+      opacity: 1,
     }),
   ];
 };

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
 import Touchable from '../../../components/Touchable.js';
+import TrackOutline from '../../../components/TrackOutline.js';
 import { iconSizes, radii, space } from '../../../config/theme.js';
 import { useFormat } from '../../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 import UploadProgress from '../UploadProgress.js';
 import UploadStatusChip from '../UploadStatusChip.js';
 import { useUploadError } from '../use-upload-error.js';
-import TrackOutline from './TrackOutline.js';
 import { useRowLines } from './use-row-lines.js';
 
 /** A trace in the list. Given `isSelected`, it is a checkbox. */

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
-import { radii } from '../../../config/theme.js';
-import { themedStyles, useColors } from '../../../context/ThemeContext.js';
-import { outlinePath } from '../../../rules/track/drawing.js';
+import { radii } from '../config/theme.js';
+import { themedStyles, useColors } from '../context/ThemeContext.js';
+import { outlinePath } from '../rules/track/drawing.js';
 
 const SIZE = 64;
 const MARGIN = 9;
