@@ -112,3 +112,19 @@ test('a list keeps what another phone added, and drops what either removed', () 
   assert.deepEqual(mergeLists(list('acex'), change, true), list('dcx'));
   assert.deepEqual(mergeLists(list('acex'), change, false), list('cxd'));
 });
+
+test('two phones that each add a preset end with both', async () => {
+  const [first, second] = [await alice(), await alice()];
+  for (const [name, phone] of Object.entries({ Stile: first, Ford: second })) {
+    const preset = { id: crypto.randomUUID(), name, icon: 'star', tags: {} };
+    await phone.services.preferences.changeSettings({ ownPresets: [preset] });
+    await phone.services.sync.syncNow();
+  }
+  await (await first.relaunch()).sync.syncNow();
+  for (const { settings } of [first, second].map(shown)) {
+    assert.deepEqual(
+      settings.ownPresets.map(({ name }) => name),
+      ['Ford', 'Stile'],
+    );
+  }
+});
