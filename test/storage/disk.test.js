@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createFileDatabase } from '../../dev/node/sqlite-file.js';
 import { isInside } from '../../src/rules/zones.js';
-import { placeAt, startJourney, walk } from '../helpers/journey.js';
+import { fixAt, placeAt, startJourney, walk } from '../helpers/journey.js';
 import {
   RELEASED,
   assertHoldsTraces,
@@ -31,6 +31,20 @@ test('a delivery is one sync of one page, in three statements', async (context) 
   assert.ok(deliveryCount > 40 && deliveryCount <= 50);
   assert.equal(statementCount, 3 * deliveryCount);
   assert.ok(database.disk.writtenBytes < 5000 * deliveryCount);
+});
+
+test('a rest syncs once a minute, and a kill costs less than a minute of it', async (context) => {
+  const database = openFile(context);
+  const journey = await startJourney({ database });
+  const rest = (fromS, length) =>
+    journey.live(Array.from({ length }, (_, index) => fixAt(fromS + index, 60, { speedMs: 0 })));
+  await journey.live(walk(1, 10));
+  await rest(11, 120);
+  database.disk.syncCount = 0;
+  await rest(131, 600);
+  assert.ok(database.disk.syncCount <= 10);
+  await journey.relaunch();
+  assert.ok(journey.state().trace.durationS > 730 - 60);
 });
 
 test('on a disk that an import has filled, Delete works and gives the room back', async (context) => {

@@ -1,4 +1,5 @@
 import { givenFields } from './given-fields.js';
+import { insertRows } from './insert-rows.js';
 
 /**
  * @typedef {object} Marker
@@ -38,7 +39,6 @@ const CHANGEABLE_FIELDS = FIELDS.filter((field) => !['id', 'photo', 'audio'].inc
 const SELECTION = FIELDS.map((field) => `${COLUMNS[field]} AS ${field}`).join();
 
 const OF_TRACE = 'owner_id = ? AND trace_id = ?';
-const MARKERS_PER_INSERT = 100;
 const RECENT_MARKER_COUNT = 200;
 
 const toColumnValue = (marker, field) =>
@@ -56,23 +56,18 @@ export const selectMarkers = async (sql, trace) => {
   );
 };
 
-export const insertMarkers = async (sql, trace, markers) => {
-  for (let start = 0; start < markers.length; start += MARKERS_PER_INSERT) {
-    const rows = markers
-      .slice(start, start + MARKERS_PER_INSERT)
+export const insertMarkers = (sql, trace, markers) =>
+  insertRows(
+    sql,
+    `markers (owner_id, trace_id, ${Object.values(COLUMNS)})`,
+    markers
       .map((marker) => ({ note: '', ...marker }))
       .map((marker) => [
         trace.ownerId,
         trace.id,
         ...FIELDS.map((field) => toColumnValue(marker, field)),
-      ]);
-    await sql.run(
-      `INSERT INTO markers (owner_id, trace_id, ${Object.values(COLUMNS)})
-       VALUES ${rows.map((row) => `(${row.map(() => '?')})`)}`,
-      rows.flat(),
-    );
-  }
-};
+      ]),
+  );
 
 /** Resolves to whether the marker still exists. */
 export const updateMarker = async (sql, trace, markerId, changes) => {

@@ -29,11 +29,17 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
     const allMarkers = await storage.read((sql) => selectOwnerMarkers(sql, ownerId));
     const markers = allMarkers.filter((marker) => isInside(zone, marker));
     const markedIds = new Set(markers.map((marker) => marker.traceId));
-    const covered = { markers, traces: [], uploadedTraces: [], pointCount: 0 };
+    const covered = { markers, traces: [], uploadedTraces: [], pointCount: 0, damage: null };
     const listPage = (page) =>
       storage.read((sql) => selectTraces(sql, ownerId, { ...page, withActive: true }));
     for await (const trace of pageThrough(listPage)) {
-      const outside = await rangesOutside(trace, zone);
+      const outside = await rangesOutside(trace, zone).catch((error) => {
+        // One damaged trace must not keep the zone's points in all the others.
+        if (error.code !== 'storage.traceDamaged') throw error;
+        covered.damage = error;
+        return null;
+      });
+      if (!outside) continue;
       const count = trace.storedPointCount - totalLength(outside);
       if (mayBeOnlineIn(trace, zone, outside)) covered.uploadedTraces.push(trace);
       covered.pointCount += count;
@@ -65,8 +71,8 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
   };
 
   const erase = async (zone, onProgress) => {
-    const { markers, traces } = await findCovered(zone);
-    const topics = traces.map((trace) => TOPICS.markers(trace.id));
+    const { markers, traces, damage } = await findCovered(zone);
+    const topics = [...new Set(markers.map(({ traceId }) => traceId))].map(TOPICS.markers);
     await storage.remove(topics, async (sql) => {
       for (const { traceId, id } of markers) await deleteMarker(sql, { ownerId, id: traceId }, id);
     });
@@ -74,11 +80,12 @@ export const createZoneCleanup = ({ ownerId, storage, recorder }) => {
       const showProgress = (fraction) => onProgress?.((index + fraction) / traces.length);
       await recorder.holdFixesFor(trace, () => erasePoints(trace, zone, showProgress));
     }
+    if (damage) throw damage;
   };
 
   return {
     survey: async (zone) => {
-      const { markers, ...covered } = await findCovered(zone);
+      const { markers, damage, ...covered } = await findCovered(zone);
       return { ...covered, markerCount: markers.length };
     },
     erase: (zone, { onProgress } = {}) =>
