@@ -134,5 +134,7 @@ test('Export all, then Restore on a new phone, brings everything', async ({
   await pick(second.page, 'Restaurar', name, bytes);
   await expect(second.page.getByRole('dialog')).toContainText('Se importaron 2 trazas');
   await second.screenshot('restore-small-es');
+  // A restore asks OpenStreetMap about the uploads that it brought.
+  for (const each of [phone, second]) await each.run(({ onlineTraces }) => onlineTraces.refresh());
   expect(await second.run(readTraces)).toEqual(await phone.run(readTraces));
 });

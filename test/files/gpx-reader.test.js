@@ -187,7 +187,7 @@ test('any damage costs only the points that it touches, and is noted', () => {
     const { points, damagedLine, unreadable, untimedCount } = readGpx(damaged, pieceLength);
     assert.ok(points.length >= 8 && points.length <= 10);
     const isNoted = damagedLine || untimedCount || Object.keys(unreadable).length;
-    // Two points that lose the tags between them are one, in sound XML.
+    // Two points that lose the tags between them are one, in well-formed XML.
     assert.ok(isNoted || points.length === damaged.split('</trkpt>').length - 1);
   };
   fc.assert(fc.property(at, fc.nat(40), junk, fc.constantFrom(3, 8192), holds), {

@@ -62,14 +62,14 @@ const FAULTY_POINTS = [
 for (const [fault, indexes, change, countName] of FAULTY_POINTS) {
   test(`points ${fault} are left out and counted`, async () => {
     const { pointsOfTraces, counts } = await importAfresh(changedAt(indexes, change));
-    const sound = STROLL.filter((_, index) => !indexes.includes(index));
-    assert.deepEqual(pointsOfTraces.map(secondsOf), [secondsOf(sound)]);
-    assert.deepEqual(segmentSizes(pointsOfTraces[0]), [sound.length]);
+    const others = STROLL.filter((_, index) => !indexes.includes(index));
+    assert.deepEqual(pointsOfTraces.map(secondsOf), [secondsOf(others)]);
+    assert.deepEqual(segmentSizes(pointsOfTraces[0]), [others.length]);
     assert.deepEqual(counts, { [countName]: indexes.length });
   });
 }
 
-const SOUND_TRACKS = {
+const TRUE_TRACKS = {
   'a long rest': walk(0, 600).map((point, index) => ({ ...point, ...placeAt(index % 3) })),
   'five points in each second': STROLL.map((point, index) => ({
     ...point,
@@ -81,7 +81,7 @@ const SOUND_TRACKS = {
   'a beach': STROLL.map((point, index) => ({ ...point, ele: Math.max(0, (index % 9) - 4) })),
 };
 
-for (const [kind, points] of Object.entries(SOUND_TRACKS)) {
+for (const [kind, points] of Object.entries(TRUE_TRACKS)) {
   test(`a track with ${kind} comes in as it is`, async () => {
     const { pointsOfTraces, counts } = await importAfresh(points);
     const shown = ({ timeMs, ele, segment = 0 }) => [timeMs, ele, segment];

@@ -7,12 +7,8 @@ export const timedPoint = (lat, lon, time = '2026-05-01T10:00:00Z') =>
 export const gpxOf = (...segments) =>
   `<gpx><trk>${segments.map((points) => `<trkseg>${points}</trkseg>`).join('')}</trk></gpx>`;
 
-/** A stand-in OSM for one test file, reset after each test, and a bare client of its API. */
-export const startOsmWithClient = async (options) => {
-  const osm = await startOsm(options);
-  afterEach(osm.reset);
-  after(osm.close);
-
+/** A bare client of a stand-in OSM's API, as another program of Alice's would be. */
+export const createOsmClient = (osm) => {
   const call = (path, { token = osm.issueToken('alice'), headers, ...init } = {}) =>
     fetch(osm.apiUrl + path, {
       ...init,
@@ -34,5 +30,13 @@ export const startOsmWithClient = async (options) => {
 
   const listTraces = async () => (await (await call('/user/gpx_files.json')).json()).traces;
 
-  return { osm, call, upload, listTraces };
+  return { call, upload, listTraces };
+};
+
+/** A stand-in OSM for one test file, reset after each test, and a client of it. */
+export const startOsmWithClient = async (options) => {
+  const osm = await startOsm(options);
+  afterEach(osm.reset);
+  after(osm.close);
+  return { osm, ...createOsmClient(osm) };
 };

@@ -82,7 +82,7 @@ export const createGpxReader = () => {
   let segmentStartSeq = 0;
   let place = null;
   let fillInFix = null;
-  let isPlaceSound = false;
+  let isPlaceReadable = false;
 
   const noteUnreadable = (field, text) => {
     const value = shorten(text.trim(), SHOWN_VALUE_LENGTH);
@@ -109,8 +109,8 @@ export const createGpxReader = () => {
       accuracyM: null,
       speedMs: null,
     };
-    isPlaceSound = isOnEarth(place);
-    if (!isPlaceSound) noteUnreadable('position', `${latText ?? ''} ${lonText ?? ''}`);
+    isPlaceReadable = isOnEarth(place);
+    if (!isPlaceReadable) noteUnreadable('position', `${latText ?? ''} ${lonText ?? ''}`);
   };
 
   const closePoint = () => {
@@ -120,13 +120,13 @@ export const createGpxReader = () => {
     if (found.pointCount > MAX_TRACE_POINTS && found.pointCount > (found.backup?.pointCount ?? 0)) {
       throw new AppError('files.import.tooManyPoints', { limit: MAX_TRACE_POINTS });
     }
-    if (!isPlaceSound) return;
+    if (!isPlaceReadable) return;
     if (place.timeMs === null) found.untimedCount += 1;
     else completed.push(place);
   };
 
   const closeWaypoint = () => {
-    if (isPlaceSound && found.waypoints.push(place) > MAX_WAYPOINTS) {
+    if (isPlaceReadable && found.waypoints.push(place) > MAX_WAYPOINTS) {
       throw new AppError('files.import.tooManyWaypoints', { limit: MAX_WAYPOINTS });
     }
   };
@@ -135,7 +135,7 @@ export const createGpxReader = () => {
     text: (text) => {
       const value = readNumber(text);
       if (value <= MAX_ELEVATION_M && value >= -MAX_ELEVATION_M) place.ele = value;
-      else if (Number.isNaN(value) && isPlaceSound && !NO_VALUE.test(text.trim())) {
+      else if (Number.isNaN(value) && isPlaceReadable && !NO_VALUE.test(text.trim())) {
         noteUnreadable('elevation', text);
       }
     },
@@ -145,9 +145,9 @@ export const createGpxReader = () => {
     text: (text) => {
       const timeMs = readPointTime(text);
       if (!Number.isNaN(timeMs)) place.timeMs = timeMs;
-      else if (isPlaceSound && !NO_VALUE.test(text.trim())) {
+      else if (isPlaceReadable && !NO_VALUE.test(text.trim())) {
         noteUnreadable('time', text);
-        isPlaceSound = false;
+        isPlaceReadable = false;
       }
     },
   };

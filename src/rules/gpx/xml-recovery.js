@@ -26,7 +26,7 @@ const countLineBreaks = (text) => text.split('\n').length - 1;
 /**
  * Walks all that is well formed in a file. At an error, or the end of a document, it passes over
  * the text up to the next element that it knows. So padding, a garbled point or a second document
- * costs only itself. `end` gives `{ isCutOff, damagedLine }`, the latter null for a sound file.
+ * costs only itself. `end` gives `{ isCutOff, damagedLine }`, the latter null for an intact file.
  */
 export const createRecoveringWalker = (root) => {
   /** Null while text is being passed over. */

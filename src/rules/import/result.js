@@ -44,7 +44,16 @@ export const createResult = () => ({
   unreadCount: 0,
 });
 
-export const addToResult = (result, part) => {
+/** To the user, a trace that this very import added and then completed is simply a new one. */
+const noteCompleted = (result, trace) => {
+  const index = result.traces.findIndex(({ id }) => id === trace.id);
+  if (index === -1) result.completedCount += 1;
+  else result.traces[index] = trace;
+};
+
+/** A `part` holds some of a result's counts and lists, or one `completed` trace. */
+export const addToResult = (result, { completed, ...part }) => {
+  if (completed) noteCompleted(result, completed);
   for (const [field, value] of Object.entries(part)) {
     if (Array.isArray(value)) result[field].push(...value);
     else result[field] += value;

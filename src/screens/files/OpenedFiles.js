@@ -10,9 +10,9 @@ const OpenedFiles = () => {
   const navigation = useNavigation();
   const job = useImportJob(importer.importOpened);
   const start = useEffectEvent(job.start);
-  const isFree = job.status === 'idle' && !job.wasCancelled;
+  const isFree = job.status !== 'running';
 
-  // A file that comes during an import waits until its report has been closed.
+  // A file that comes during an import waits for its end.
   useEffect(() => (isFree ? importer.watchOpened(() => start()) : undefined), [importer, isFree]);
 
   const handleShowTraces = () => {

@@ -47,7 +47,7 @@ const TracesScreen = ({ navigation }) => {
   const handleOpen = useCallback(
     ({ id }) => {
       // There it can be mended, uploaded or deleted, which would leave the report wrong.
-      setFailures((now) => now.filter(({ trace }) => trace.id !== id));
+      setFailures((now) => now.filter((trace) => trace.id !== id));
       navigation.navigate('TraceDetail', { traceId: id });
     },
     [navigation],

@@ -62,23 +62,25 @@ export const createJourneyCopies = ({ ownerId, storage, randomUUID, reportError 
   };
 
   /**
-   * Gives a trace the points of a fuller copy, and keeps what the user wrote. Resolves to whether
-   * it did: the trace may have been uploaded or trimmed since it was compared.
+   * Gives a trace the points of a fuller copy, and keeps what the user wrote. Resolves to the
+   * trace, or to null if it is not one whose points may be replaced.
    */
   const replacePoints = async (copy, draft, { markers, ...identity }) => {
     const trackKey = await draft.key();
     const topics = [...topicsOfTrace(copy.id), TOPICS.markers(copy.id)];
-    const isReplaced = await storage.change(topics, async (sql) => {
+    const completed = await storage.change(topics, async (sql) => {
       const current = await selectTrace(sql, copy);
-      if (current?.trackKey !== copy.trackKey || !isReplaceable(current)) return false;
+      if (current?.trackKey !== copy.trackKey || !isReplaceable(current)) return null;
       const { first, last, spanMs } = (await selectTrack(sql, trackKey)).summary;
       const times = { startedAt: first.timeMs, endedAt: last.timeMs, durationMs: spanMs };
-      await refreshOverview(sql, await updateTrace(sql, copy, { ...identity, ...times, trackKey }));
       await addMissingMarkers(sql, copy, markers);
-      return true;
+      return refreshOverview(
+        sql,
+        await updateTrace(sql, copy, { ...identity, ...times, trackKey }),
+      );
     });
-    if (isReplaced) await storage.eraseTrack(copy.trackKey).catch(reportError);
-    return isReplaced;
+    if (completed) await storage.eraseTrack(copy.trackKey).catch(reportError);
+    return completed;
   };
 
   return { find, replacePoints };

@@ -56,9 +56,9 @@ export const createJourneyImport = ({ preferences, traces, journeyCopies, clock 
     if (sumOf(copies, 'sharedCount') >= draft.pointCount) return { duplicateCount: 1 };
     const [{ trace, sharedCount }] = copies;
     const losesNothing = copies.length === 1 && sharedCount === trace.storedPointCount;
-    const isReplaced =
+    const completed =
       losesNothing && (await journeyCopies.replacePoints(trace, draft, { ...identity, markers }));
-    return isReplaced ? { completedCount: 1 } : { duplicateCount: 1, shorterCopies: [trace.name] };
+    return completed ? { completed } : { duplicateCount: 1, shorterCopies: [trace.name] };
   };
 
   return async (opened, { pause, report }) => {
