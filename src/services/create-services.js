@@ -7,7 +7,6 @@ import { createPhoneFiles } from './files/phone-files.js';
 import { createLanguage } from './language.js';
 import { once } from './once.js';
 import { createPosition } from './recorder/position.js';
-import { createAttachments } from './storage/attachments.js';
 import { createTraceStorage } from './storage/trace-storage.js';
 import { failInterruptedUploads } from './upload/interrupted-uploads.js';
 
@@ -27,8 +26,14 @@ export const createServices = ({ config, adapters }) => {
   let account = null;
 
   const reportError = createErrorReporter({ crashReports });
-  const storage = createTraceStorage({ openDatabase, diskReserve, reportError });
-  const attachments = createAttachments({ storage, attachmentFiles, randomUUID, reportError });
+  const storage = createTraceStorage({
+    attachmentFiles,
+    randomUUID,
+    openDatabase,
+    diskReserve,
+    reportError,
+  });
+  const { attachments } = storage;
   const phoneFiles = createPhoneFiles({ files });
   const language = createLanguage({ keyValue, deviceLanguages });
   const position = createPosition({ location, appState, clock, keyValue });

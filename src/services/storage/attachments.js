@@ -8,13 +8,13 @@ import { ATTACHMENT_KINDS, isFileOfKind } from '../../rules/survey/attachments.j
  * from its marker within the marker's own transaction. So a kill leaves nothing that the next
  * launch cannot find.
  */
-export const createAttachments = ({ storage, attachmentFiles, randomUUID, reportError }) => {
+export const createAttachments = ({ database, attachmentFiles, randomUUID, reportError }) => {
   const beingAttached = new Set();
   const deletions = new Mutex();
 
   const deleteLooseFiles = async () => {
     // Filtered within the read: a moment later, a marker may have claimed one of these.
-    const loose = await storage.read(async (sql) =>
+    const loose = await database.read(async (sql) =>
       (await sql.all('SELECT name FROM loose_files')).filter(
         ({ name }) => !beingAttached.has(name),
       ),
@@ -22,7 +22,7 @@ export const createAttachments = ({ storage, attachmentFiles, randomUUID, report
     if (loose.length === 0) return;
     const names = loose.map(({ name }) => name);
     for (const name of names) await attachmentFiles.remove(name);
-    await storage.write((sql) =>
+    await database.erase((sql) =>
       sql.run('DELETE FROM loose_files WHERE name IN (SELECT value FROM json_each(?))', [
         JSON.stringify(names),
       ]),
@@ -31,9 +31,6 @@ export const createAttachments = ({ storage, attachmentFiles, randomUUID, report
 
   /** Never fails: a file that will not go stays listed for the next time. */
   const deleteLoose = () => deletions.runExclusive(deleteLooseFiles).catch(reportError);
-
-  // Markers also go with their trace and under a zone, and no such path has to remember the files.
-  storage.changes.subscribe(deleteLoose);
 
   /**
    * Lends `work` a function that stores a file and resolves to its name. Files that no marker
@@ -46,7 +43,7 @@ export const createAttachments = ({ storage, attachmentFiles, randomUUID, report
       const name = `${randomUUID()}.${ATTACHMENT_KINDS[kind].extension}`;
       names.push(name);
       beingAttached.add(name);
-      await storage.write((sql) => sql.run('INSERT INTO loose_files VALUES (?)', [name]));
+      await database.write((sql) => sql.run('INSERT INTO loose_files VALUES (?)', [name]));
       await failingAs(`markers.errors.notSaved.${kind}`, attachmentFiles.write)(name, bytes);
       return name;
     };
@@ -64,5 +61,5 @@ export const createAttachments = ({ storage, attachmentFiles, randomUUID, report
     return bytes && isFileOfKind(kind, bytes) ? bytes : null;
   };
 
-  return { withNewFiles, deleteLoose, read, uriOf: attachmentFiles.uriOf };
+  return { withNewFiles, deleteLoose, read, uriOf: (name) => attachmentFiles.uriOf(name) };
 };

@@ -3,6 +3,7 @@ import { topicsOfTrace } from '../../rules/topics.js';
 import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
 import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
+import { createAttachments } from './attachments.js';
 import { createDatabase } from './database.js';
 import { packSomeOldPoints } from './old-point-table.js';
 import { selectPoints } from './point-table.js';
@@ -51,8 +52,15 @@ const repeatUntilDone = async (step) => {
  * The database, and the jobs on it that take many transactions. Those go a page at a time, so a
  * recording's fixes never wait long behind them.
  */
-export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) => {
+export const createTraceStorage = ({
+  openDatabase,
+  diskReserve,
+  attachmentFiles,
+  randomUUID,
+  reportError,
+}) => {
   const database = createDatabase({ openDatabase, diskReserve });
+  const attachments = createAttachments({ database, attachmentFiles, randomUUID, reportError });
   const changes = createStore(() => ({ topics: [] }));
   const announceChange = (topics) => changes.setState({ topics });
 
@@ -81,9 +89,12 @@ export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) =
   /** The same for one that deletes, which works on a full disk. Empty the log afterwards. */
   const remove = announcing(erase);
 
+  /** Finishes an erasure: the files of erased markers go, and then the log's copies of the rows. */
+  const emptyLog = () => attachments.deleteLoose().then(() => database.emptyLog());
+
   const eraseTrack = async (trackKey) => {
     await repeatUntilDone(() => erase((sql) => deleteSomeOfTrack(sql, trackKey)));
-    await database.emptyLog();
+    await emptyLog();
   };
 
   const tidyUp = async (unownedTrackKeys) => {
@@ -127,7 +138,8 @@ export const createTraceStorage = ({ openDatabase, diskReserve, reportError }) =
   return {
     read,
     write,
-    emptyLog: database.emptyLog,
+    attachments,
+    emptyLog,
     removeStaleCopies: database.removeStaleCopies,
     changes,
     announceChange,

@@ -94,7 +94,6 @@ export const createMarkers = ({
       await storage.remove([TOPICS.markers(traceId)], (sql) =>
         deleteMarker(sql, { ownerId, id: traceId }, markerId),
       );
-      await attachments.deleteLoose();
       await storage.emptyLog();
     },
   };
