@@ -8,6 +8,7 @@ const LIBRARIES_TO_COMPILE = [
   '@?react-native',
   '@?expo',
   '@react-navigation',
+  '@exodus',
   '@maplibre',
   '@noble',
   'flatbush',
