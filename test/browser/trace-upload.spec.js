@@ -95,7 +95,7 @@ test('an upload shows progress, then processing, published and gone', async ({
   await page.getByRole('link', { name: `Published as trace ${id}` }).click();
   expect((await phone.read()).events.at(-1)).toMatchObject({
     type: 'openUrl',
-    value: `${servers.osmUrl}/user/alice/traces/${id}`,
+    value: `${servers.osmUrl}/traces/mine`,
   });
   await expectAccessible(phone);
 

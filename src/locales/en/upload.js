@@ -52,7 +52,7 @@ export default {
     erasedSince: 'You have since erased {{points}} of them from this phone only.',
     editHint: 'To change these, edit the trace on the OpenStreetMap site.',
     retryHint:
-      'Only if this did not arrive does Retry send the trace as it is now (points: {{points}}).',
+      'Retry looks for it first. If it is not there, Retry sends the trace as it is now (points: {{points}}).',
   },
   onDelete: {
     unanswered: 'It may already be online, or this may be your only copy.',

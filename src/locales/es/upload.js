@@ -54,7 +54,7 @@ export default {
     erasedSince: 'Después has borrado {{points}} de ellos, solo de este teléfono.',
     editHint: 'Para cambiar estos datos, edita la traza en el sitio de OpenStreetMap.',
     retryHint:
-      'Solo si esto no llegó, Reintentar envía la traza como está ahora (puntos: {{points}}).',
+      'Reintentar lo busca primero. Si no está, envía la traza como está ahora (puntos: {{points}}).',
   },
   onDelete: {
     unanswered: 'Puede que ya esté en línea, o que esta sea tu única copia.',

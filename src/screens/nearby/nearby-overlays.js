@@ -2,11 +2,11 @@ import { trackOverlay } from '../../components/map/overlays.js';
 import { mapColors } from '../../config/theme.js';
 
 // Public points are there to be compared with the map's paths, which must show through them.
-const OPACITY = 0.45;
-const FAINT_OPACITY = 0.2;
+const OPACITY = 0.65;
+const FAINT_OPACITY = 0.25;
 
 /** Small from afar, so that many traces read as streets; larger close up, to be seen one by one. */
-const RADIUS_BY_ZOOM = ['interpolate', ['linear'], ['zoom'], 11, 0.7, 15, 1.3, 18, 2.4];
+const RADIUS_BY_ZOOM = ['interpolate', ['linear'], ['zoom'], 11, 1.1, 15, 1.6, 18, 2.6];
 
 /** The GeoJSON of all the points of some traces. */
 export const toPointSource = (traces) => {
