@@ -106,7 +106,7 @@ test('an upload shows progress, then processing, published and gone', async ({
   await expect(button(page, 'Upload')).toBeHidden();
 });
 
-test('a trace that a zone withholds whole says so, and names the zone', async ({
+test('a trace that a zone hides whole says so, and names the zone', async ({
   phone,
   page,
   servers,
@@ -115,7 +115,7 @@ test('a trace that a zone withholds whole says so, and names the zone', async ({
   await openDetail(phone, { points, description: 'Round the block' });
   const zone = { name: 'Home', lat: points[0].lat, lon: points[0].lon, radiusM: 500 };
   await phone.run(({ preferences }, home) => preferences.saveZone(home), zone);
-  await expect(shown(page, 'The whole trace is withheld')).toBeVisible();
+  await expect(shown(page, 'The whole trace is hidden')).toBeVisible();
 
   await tap(page, 'Upload');
   await expect(shown(page, /^Nothing is left to publish.*“Home”/)).toBeInViewport();
