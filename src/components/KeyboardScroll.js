@@ -36,7 +36,6 @@ const KeyboardScroll = ({ children, contentStyle, ...scrollProps }) => {
       ref={scroll}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      indicatorStyle="white"
       scrollEventThrottle={100}
       contentContainerStyle={styles.fill}
       onLayout={handleLayout}

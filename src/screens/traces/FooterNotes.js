@@ -10,7 +10,6 @@ const FooterNotes = ({ children }) => {
     <ScrollView
       tabIndex={0}
       alwaysBounceVertical={false}
-      indicatorStyle="white"
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
       style={{ maxHeight: height * MAX_SHARE_OF_WINDOW }}

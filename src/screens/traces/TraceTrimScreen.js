@@ -82,7 +82,6 @@ const TraceTrim = ({ trace }) => {
       )}
       <ScrollView
         alwaysBounceVertical={false}
-        indicatorStyle="white"
         style={styles.panel}
         contentContainerStyle={styles.controls}
       >

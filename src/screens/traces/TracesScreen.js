@@ -103,7 +103,6 @@ const TracesScreen = ({ navigation }) => {
         onEndReached={loadMore}
         onEndReachedThreshold={1}
         windowSize={7}
-        indicatorStyle="white"
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}

@@ -99,7 +99,6 @@ const ZonesScreen = ({ navigation }) => {
         data={zones}
         renderItem={renderZone}
         tabIndex={0}
-        indicatorStyle="white"
         contentContainerStyle={styles.list}
         ListHeaderComponent={zones.length > 0 ? Introduction : null}
         ListEmptyComponent={haveZonesArrived ? NoZones : ZonesNotArrived}
