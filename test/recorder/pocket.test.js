@@ -98,6 +98,14 @@ describe('lost stretches', () => {
     assert.deepEqual(hike.losses(), []);
   });
 
+  test('a short walk between two rests is reported, although its fixes are vague', async () => {
+    const hike = await startHike();
+    await hike.stand(3 * MINUTE_S);
+    await hike.walk(130, { accuracyM: 65 });
+    await hike.stand(10 * MINUTE_S, POOR);
+    assert.deepEqual(hike.losses(), [['lowAccuracy', 3, 3]]);
+  });
+
   test('one that a kill cut short is reported too', async () => {
     const hike = await startHike();
     await hike.pocket();

@@ -19,9 +19,8 @@ const STAY = {
   minDurationMs: 90_000,
   /** Fixes that lie elsewhere for less than this are strays. */
   minAbsenceMs: 30_000,
-  /** About how long it takes to walk out of such fixes' reach. */
-  leavingMs: 45_000,
 };
+const SLOW_WALK_MS_PER_M = 1000;
 
 /**
  * Accounts for the time from Record or Resume to Pause or Stop. What is neither stored, nor in a
@@ -49,9 +48,11 @@ export const createLosses = ({ earlier, toWallMs }) => {
     };
   };
 
+  const isStillAtRest = (atMs) => stay?.isRest && atMs - stay.seenAtMs < STAY.minAbsenceMs;
+
   const listUntil = (untilMs) => {
     const fromMs = Math.max(stretch?.fromMs ?? Infinity, dismissedUntilMs);
-    if (untilMs - fromMs <= SHORTEST_LOSS_MS) return ended;
+    if (untilMs - fromMs <= SHORTEST_LOSS_MS || isStillAtRest(untilMs)) return ended;
     const [[cause]] = Object.entries(blamed(untilMs).msByCause).sort(([, a], [, b]) => b - a);
     const lengthS = Math.round((untilMs - fromMs) / 1000);
     return [...ended, { fromMs: Math.round(toWallMs(fromMs)), lengthS, cause }];
@@ -63,22 +64,29 @@ export const createLosses = ({ earlier, toWallMs }) => {
     begin(atMs);
   };
 
+  /** Poor fixes cannot show the walk into their reach or out of it, so both count as lost. */
+  const noteStaying = (atMs, reachM) => {
+    const walkMs = reachM * SLOW_WALK_MS_PER_M;
+    // A silence may hide a round trip.
+    if (atMs - stay.seenAtMs > SHORTEST_LOSS_MS) startAfresh(atMs);
+    if (!stay.isRest && atMs - stay.place.takenAtMs >= STAY.minDurationMs) {
+      startAfresh(stay.place.takenAtMs + (stay.wasWalkedTo ? walkMs : 0));
+      stay.isRest = true;
+    }
+    stay.seenAtMs = atMs;
+    if (!stay.isRest) return;
+    begin(Math.max(stretch.fromMs, atMs - walkMs));
+    stretch = blamed(atMs, 'lowAccuracy');
+  };
+
   const followStay = (fix) => {
     const { takenAtMs } = fix;
     const accuracyM = fix.accuracyM ?? Infinity;
-    if (!stay || distanceM(stay.place, fix) > accuracyM + STAY.marginM) {
-      if (stay && takenAtMs - stay.seenAtMs < STAY.minAbsenceMs) return;
-      stay = { place: fix, seenAtMs: takenAtMs, isRest: false };
-    } else if (accuracyM <= STAY.maxAccuracyM) {
-      // A silence may hide a round trip.
-      const restFromMs =
-        takenAtMs - stay.seenAtMs > SHORTEST_LOSS_MS ? takenAtMs : stay.place.takenAtMs;
-      stay.seenAtMs = takenAtMs;
-      stay.isRest ||= takenAtMs - stay.place.takenAtMs >= STAY.minDurationMs;
-      if (!stay.isRest) return;
-      startAfresh(restFromMs);
-      begin(Math.max(stretch.fromMs, takenAtMs - STAY.leavingMs));
-      stretch = blamed(takenAtMs, 'lowAccuracy');
+    const reachM = accuracyM + STAY.marginM;
+    if (stay && distanceM(stay.place, fix) <= reachM) {
+      if (accuracyM <= STAY.maxAccuracyM) noteStaying(takenAtMs, reachM);
+    } else if (!stay || takenAtMs - stay.seenAtMs >= STAY.minAbsenceMs) {
+      stay = { place: fix, seenAtMs: takenAtMs, isRest: false, wasWalkedTo: stay !== null };
     }
   };
 
