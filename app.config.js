@@ -6,7 +6,7 @@ import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups
 import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
 import { withoutPush } from './plugins/without-push.js';
-import { palettes } from './src/config/theme.js';
+import { SPLASH_COLOR, palettes } from './src/config/theme.js';
 
 const appId = process.env.APP_ID || 'app.treadline';
 const buildNumber = process.env.BUILD_NUMBER || '1';
@@ -40,7 +40,7 @@ const CAMERA = {
 const SPLASH = {
   image: './assets/splash.png',
   imageWidth: 200,
-  backgroundColor: palettes.charcoal.splash,
+  backgroundColor: SPLASH_COLOR,
 };
 
 const IOS_BUILD = {

@@ -32,4 +32,16 @@ export const createBrowserAdapters = (simulator) => ({
   files: createFiles({ simulatorState: simulator.state }),
   randomUUID: () => crypto.randomUUID(),
   deviceLanguages: () => [...navigator.languages],
+  // A browser does not tell how the computer's clock is set.
+  deviceRegion: () => ({
+    regionCode: new Intl.Locale(navigator.language).region,
+    uses24HourClock: null,
+  }),
+  systemUi: {
+    showTheme: async ({ scheme, screen }) =>
+      void Object.assign(document.documentElement.style, {
+        colorScheme: scheme,
+        background: screen,
+      }),
+  },
 });

@@ -99,6 +99,7 @@ const systemAdapters = (phone, life) => {
       recordError: (report) => phone.errorReports.push(report),
     },
     deviceLanguages: () => phone.languages,
+    deviceRegion: () => phone.region,
     randomUUID,
   };
 };
@@ -122,6 +123,7 @@ export const createNodePhone = async ({
   const phone = {
     login: 'alice',
     languages: ['en-GB'],
+    region: { regionCode: 'GB', uses24HourClock: true },
     nowMs: Date.now(),
     uptimeMs: 0,
     isForeground: true,

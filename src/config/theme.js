@@ -1,15 +1,16 @@
 const cream = (opacity) => `rgba(255, 243, 229, ${opacity})`;
+const ink = (opacity) => `rgba(28, 28, 28, ${opacity})`;
 
-/** Every text colour here keeps a contrast of 4.5 or more on both `screen` and `card`. */
+/** Cream on charcoal. Text keeps a contrast of 4.5 or more on everything that it stands on. */
 const charcoal = {
+  scheme: 'dark',
   screen: '#2e2e2e',
-  splash: '#282828',
   card: '#1c1c1c',
   accent: '#fff3e5',
   onAccent: '#1c1c1c',
   text: '#ffffff',
-  textSecondary: '#c4bcb2',
-  textFaint: '#aba49b',
+  textSecondary: '#d6cec3',
+  textFaint: '#b8b1a7',
   cardBorder: cream(0.1),
   controlBorder: cream(0.2),
   fieldBorder: cream(0.45),
@@ -17,15 +18,16 @@ const charcoal = {
   selectedFill: cream(0.12),
   trough: '#5a5856',
   backdrop: 'rgba(0, 0, 0, 0.7)',
-  statusBarShade: 'rgba(28, 28, 28, 0.7)',
+  statusBarShade: ink(0.7),
   transparent: 'transparent',
   stop: '#ff5252',
   record: '#d92d20',
+  paused: '#ffb14d',
+  onPaused: '#1c1c1c',
   error: '#ff6b6b',
   warning: '#ffb14d',
   success: '#74cc78',
   info: '#6cb8f6',
-  waiting: '#b3b1f0',
   /** A text colour and the opaque fill behind it, for chips, banners and badges. */
   tones: {
     neutral: { text: '#fff3e5', fill: '#3b3936' },
@@ -37,7 +39,47 @@ const charcoal = {
   },
 };
 
-export const palettes = { charcoal };
+/** Charcoal on cream, for the sun. Text keeps a contrast of 7 or more, and borders are firmer. */
+const daylight = {
+  scheme: 'light',
+  screen: '#fff3e5',
+  card: '#fffdfa',
+  accent: '#242424',
+  onAccent: '#fff3e5',
+  text: '#141414',
+  textSecondary: '#3f3b36',
+  textFaint: '#4d4841',
+  cardBorder: ink(0.18),
+  controlBorder: ink(0.5),
+  fieldBorder: ink(0.65),
+  fieldFill: ink(0.03),
+  selectedFill: ink(0.12),
+  trough: '#b9ae9f',
+  backdrop: ink(0.6),
+  statusBarShade: cream(0.8),
+  transparent: 'transparent',
+  stop: '#a1140a',
+  record: '#ff5252',
+  paused: '#ffb14d',
+  onPaused: '#1c1c1c',
+  error: '#961208',
+  warning: '#663800',
+  success: '#14521e',
+  info: '#0a4585',
+  tones: {
+    neutral: { text: '#242424', fill: '#f0e3d1' },
+    waiting: { text: '#38338c', fill: '#e6e3fa' },
+    info: { text: '#0a4585', fill: '#d9eafb' },
+    success: { text: '#14521e', fill: '#d9efd6' },
+    warning: { text: '#663800', fill: '#ffdfa6' },
+    error: { text: '#8a1007', fill: '#ffdad4' },
+  },
+};
+
+export const palettes = { charcoal, daylight };
+
+/** The system draws the splash before the app can say which theme it has. */
+export const SPLASH_COLOR = '#282828';
 
 export const mapColors = {
   plain: '#e9e3d7',
@@ -70,7 +112,7 @@ export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'cente
 export const iconSizes = { inline: 16, row: 20, bar: 24, state: 48 };
 
 export const typeStyles = (colors) => ({
-  caption: { fontSize: 12, color: colors.textSecondary },
+  caption: { fontSize: 13, color: colors.textSecondary },
   secondary: { fontSize: 14, lineHeight: 19, color: colors.textSecondary },
   label: { fontSize: 14, fontWeight: '600', color: colors.accent },
   body: { fontSize: 16, lineHeight: 22, color: colors.text },

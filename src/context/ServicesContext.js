@@ -34,8 +34,11 @@ export const ServicesProvider = ({ runtime: { scope, changes }, children }) => {
     appStore.state,
     (all) => (all.preferences?.settings ?? DEFAULT_SETTINGS).units,
   );
-  const language = useStore(appStore.state, (all) => all.language.language);
-  const format = useMemo(() => createFormat({ units, language }), [units, language]);
+  const { language, region } = useStore(appStore.state, (all) => all.language);
+  const format = useMemo(
+    () => createFormat({ units, language, region }),
+    [units, language, region],
+  );
 
   useEffect(() => appStore.connect(), [appStore]);
   useEffect(() => readCache.connect(), [readCache]);
@@ -64,7 +67,7 @@ export const useServices = () => useProvided(ServicesContext).services;
 export const useAppStore = (serviceName, selector = wholeState) =>
   useStore(useProvided(ServicesContext).appStore.state, (all) => selector(all[serviceName]));
 
-/** The writers of src/rules/format.js, in the user's units and language. */
+/** The writers of src/rules/format.js, in the user's units, language and region. */
 export const useFormat = () => useProvided(FormatContext);
 
 export const useToastStore = () => useProvided(ServicesContext).toastStore;

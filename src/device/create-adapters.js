@@ -3,8 +3,10 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { getLocales } from 'expo-localization';
-import { Linking } from 'react-native';
+import { getCalendars, getLocales } from 'expo-localization';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, Linking } from 'react-native';
 
 import { createAlerts } from './alerts.js';
 import { appState } from './app-state.js';
@@ -37,6 +39,19 @@ const keepAwake = {
 
 const haptics = { tick: () => ignoreFailure(impactAsync(ImpactFeedbackStyle.Medium)) };
 
+const systemUi = {
+  showTheme: ({ scheme, screen }) => {
+    // iOS's keyboard, scroll indicators and the system's own dialogs follow the scheme.
+    Appearance.setColorScheme(scheme);
+    return ignoreFailure(setBackgroundColorAsync(screen)).then(hideSplash);
+  },
+};
+
+const deviceRegion = () => ({
+  regionCode: getLocales()[0].regionCode,
+  uses24HourClock: getCalendars()[0].uses24hourClock,
+});
+
 /** Everything that the services need from a phone. */
 export const createAdapters = () => {
   const { scheme, extra } = Constants.expoConfig;
@@ -50,6 +65,7 @@ export const createAdapters = () => {
     clock,
     compass,
     deviceLanguages: () => getLocales().map((locale) => locale.languageTag),
+    deviceRegion,
     diskReserve,
     fetch: (url, init) => fetch(url, init),
     files: createFiles({ appState }),
@@ -63,5 +79,6 @@ export const createAdapters = () => {
     randomUUID,
     secrets,
     speaker,
+    systemUi,
   };
 };

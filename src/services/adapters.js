@@ -1,7 +1,7 @@
 /**
  * What the services need from a phone. src/device/ has the real ones, and dev/ the stand-ins.
- * Functions return promises, except those of `appState`, `deviceLanguages`, `randomUUID` and the
- * clock's readings.
+ * Functions return promises, except those of `appState`, `deviceLanguages`, `deviceRegion`,
+ * `randomUUID` and the clock's readings.
  *
  * @typedef {object} Adapters
  * @property {{ prepare, schedule, withdraw, isWaiting }} alerts Local notifications, by id.
@@ -14,6 +14,7 @@
  * @property {{ watch }} compass `watch(onHeading)` gives the function that stops it.
  * @property {{ setUserId, recordError }} crashReports `recordError` takes `{ kind, stack }`.
  * @property {() => string[]} deviceLanguages Language tags, the preferred one first.
+ * @property {() => { regionCode: ?string, uses24HourClock: ?boolean }} deviceRegion
  * @property {typeof fetch} fetch
  * @property {{ createTemporary, clearTemporary, pick, watchOpened, takeOpened, share, upload }} files
  * @property {{ tick }} haptics
@@ -28,4 +29,5 @@
  * @property {() => string} randomUUID
  * @property {{ get, set, remove }} secrets The keychain.
  * @property {{ play }} speaker `play(uri, onEnd)` gives the function that stops it.
+ * @property {{ showTheme }} systemUi Gives a palette to what the system draws, and ends the splash.
  */

@@ -57,6 +57,7 @@ export const createAccountServices = (
     adapters,
     reportError,
     language,
+    display,
     position,
     auth,
     storage,
@@ -98,7 +99,7 @@ export const createAccountServices = (
     language,
   });
 
-  const gps = createGpsSwitch({ location, position, appState, keepAwake, language });
+  const gps = createGpsSwitch({ location, position, appState, keepAwake, language, display });
   const recorder = createRecorder({
     ownerId,
     signal,

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { createAuth } from './account/auth.js';
 import { createTransport } from './account/transport.js';
 import { createAccountServices } from './create-account-services.js';
+import { createDisplay } from './display.js';
 import { createErrorReporter } from './error-reports.js';
 import { createPhoneFiles } from './files/phone-files.js';
 import { createLanguage } from './language.js';
@@ -22,7 +23,7 @@ import { failInterruptedUploads } from './upload/interrupted-uploads.js';
 export const createServices = ({ config, adapters }) => {
   const { appState, authorize, clock, crashReports, deviceLanguages, fetch, files } = adapters;
   const { diskReserve, keyValue, location, openDatabase, secrets } = adapters;
-  const { attachmentFiles, randomUUID } = adapters;
+  const { attachmentFiles, deviceRegion, randomUUID } = adapters;
   let account = null;
 
   const reportError = createErrorReporter({ crashReports });
@@ -35,7 +36,8 @@ export const createServices = ({ config, adapters }) => {
   });
   const { attachments } = storage;
   const phoneFiles = createPhoneFiles({ files });
-  const language = createLanguage({ keyValue, deviceLanguages });
+  const language = createLanguage({ keyValue, deviceLanguages, deviceRegion });
+  const display = createDisplay({ keyValue });
   const position = createPosition({ location, appState, clock, keyValue });
   const transport = createTransport({ config, fetch, files });
   const auth = createAuth({
@@ -48,7 +50,7 @@ export const createServices = ({ config, adapters }) => {
     beforeOwnerChange: () => account?.services.recorder.stop(),
   });
 
-  const processServices = { config, adapters, reportError, language, position, auth };
+  const processServices = { config, adapters, reportError, language, display, position, auth };
   const scope = createStore(() => ({ ...processServices, ownerId: null }));
 
   auth.state.subscribe(({ ownerId }, previous) => {
@@ -69,6 +71,7 @@ export const createServices = ({ config, adapters }) => {
   const startUpSteps = [
     findOwner,
     once(language.start),
+    display.start,
     once(storage.sweepUp),
     once(() => failInterruptedUploads({ storage, clock })),
     once(attachments.deleteLoose),

@@ -5,18 +5,22 @@ import { createStore } from 'zustand/vanilla';
 import * as en from '../locales/en/index.js';
 import * as es from '../locales/es/index.js';
 import { failingAs } from '../rules/app-error.js';
+import { numberWriter } from '../rules/format.js';
 
 const STORAGE_KEY = 'treadline.language.v1';
 const RESOURCES = { en: { translation: { ...en } }, es: { translation: { ...es } } };
 
 export const LANGUAGES = Object.keys(RESOURCES);
 
-const firstSupported = (tags) =>
-  tags.map((tag) => tag?.split('-')[0]).find((code) => LANGUAGES.includes(code)) ?? 'en';
+const languageOf = (tag) => tag?.split('-')[0];
 
-/** The app's language: the user's choice if there is one, else the phone's. */
-export const createLanguage = ({ keyValue, deviceLanguages }) => {
-  const state = createStore(() => ({ language: firstSupported(deviceLanguages()) }));
+const firstSupported = (tags) =>
+  tags.map(languageOf).find((code) => LANGUAGES.includes(code)) ?? 'en';
+
+/** The app's language: the user's choice if there is one, else the phone's. And the phone's region. */
+export const createLanguage = ({ keyValue, deviceLanguages, deviceRegion }) => {
+  const region = { ...deviceRegion(), phoneLanguage: languageOf(deviceLanguages()[0]) };
+  const state = createStore(() => ({ language: firstSupported(deviceLanguages()), region }));
   const i18n = createInstance();
   i18n.init({
     resources: RESOURCES,
@@ -26,6 +30,7 @@ export const createLanguage = ({ keyValue, deviceLanguages }) => {
     // React Native draws text, never markup.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter.add('number', numberWriter(region));
 
   const readChoice = failingAs('storage.failed', () => keyValue.getItem(STORAGE_KEY));
   const saveChoice = failingAs('settings.saveFailed', (code) =>

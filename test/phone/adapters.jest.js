@@ -69,11 +69,12 @@ test('the screen lock and haptics reach the phone, and their failure reaches nob
   expect(ExpoHaptics.impactAsync).toHaveBeenCalledTimes(1);
 });
 
-test("languages come in the user's order", async () => {
-  const { phone, deviceLanguages } = await startAdapters();
-  const locales = [{ languageTag: 'ca-ES' }, { languageTag: 'es-MX' }];
+test("languages come in the user's order, and the region is the phone's own setting", async () => {
+  const { phone, deviceLanguages, deviceRegion } = await startAdapters();
+  const locales = [{ languageTag: 'ca-ES', regionCode: 'MX' }, { languageTag: 'es-MX' }];
   phone.modules.ExpoLocalization.getLocales.mockReturnValue(locales);
   expect(deviceLanguages()).toEqual(['ca-ES', 'es-MX']);
+  expect(deviceRegion()).toEqual({ regionCode: 'MX', uses24HourClock: true });
 });
 
 describe('crash reports', () => {

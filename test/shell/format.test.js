@@ -1,10 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { NO_VALUE, createFormat } from '../../src/rules/format.js';
+import { createTestApp } from '../helpers/test-app.js';
 
-const metric = createFormat({ units: 'metric', language: 'en' });
-const imperial = createFormat({ units: 'imperial', language: 'en' });
-const spanish = createFormat({ units: 'metric', language: 'es' });
+/** For an app in `language`, on a phone that is set to `tag`. */
+const formatFor = (language, tag, { units = 'metric', uses24HourClock = null } = {}) => {
+  const [phoneLanguage, regionCode] = tag.split('-');
+  return createFormat({ units, language, region: { phoneLanguage, regionCode, uses24HourClock } });
+};
+
+const AFTERNOON_MS = new Date(2026, 0, 15, 14, 5).getTime();
+
+// Which kind of space stands before "PM" differs between versions of the system.
+const afternoonIn = (format) => format.dateTime(AFTERNOON_MS).replace(/\s/g, ' ');
+
+const metric = formatFor('en', 'en-US');
+const imperial = formatFor('en', 'en-US', { units: 'imperial' });
+const spanish = formatFor('es', 'es-ES');
 
 test('metric figures read in km, m and km/h', () => {
   assert.equal(metric.distance(100), '0.10 km');
@@ -47,11 +59,39 @@ test('a duration reads like a stopwatch, past a day too', () => {
   ]);
 });
 
-test('numbers, dates and plurals follow the language', () => {
-  const afternoonMs = new Date(2026, 0, 15, 14, 5).getTime();
-  assert.equal(spanish.distance(100), '0,10 km');
-  assert.equal(spanish.count(1_000_000), '1.000.000');
-  assert.equal(metric.dateTime(afternoonMs), 'Jan 15, 2026, 2:05 PM');
-  assert.equal(spanish.dateTime(new Date(afternoonMs).toISOString()), '15 ene 2026, 14:05');
+test('numbers follow the phone’s region, whichever language the app speaks', () => {
+  const examples = [
+    ['es', 'es-ES', '12.345,60 km'],
+    ['es', 'es-MX', '12,345.60 km'],
+    ['es', 'es-AR', '12.345,60 km'],
+    ['es', 'es', '12.345,60 km'],
+    ['es', 'en-GB', '12,345.60 km'],
+    ['en', 'pt-BR', '12.345,60 km'],
+    ['en', 'ar-EG', '12,345.60 km'],
+  ];
+  for (const [language, tag, text] of examples) {
+    assert.equal(formatFor(language, tag).distance(12_345_600), text, `${language} on ${tag}`);
+  }
+});
+
+test('a number inside a sentence follows the region too', async () => {
+  const region = { regionCode: 'MX', uses24HourClock: false };
+  const { services } = await createTestApp({ languages: ['es-MX'], region });
+  assert.equal(services.language.i18n.t('library.traceCount', { count: 12_345 }), '12,345 trazas');
+});
+
+test('dates have the app’s words, the region’s order and the phone’s clock', () => {
+  assert.equal(afternoonIn(metric), 'Jan 15, 2026, 2:05 PM');
+  assert.equal(afternoonIn(formatFor('en', 'en-GB')), '15 Jan 2026, 14:05');
+  assert.equal(
+    afternoonIn(formatFor('en', 'en-US', { uses24HourClock: true })),
+    'Jan 15, 2026, 14:05',
+  );
+  assert.match(
+    afternoonIn(formatFor('es', 'es-MX', { uses24HourClock: false })),
+    /^15 ene 2026, 0?2:05 p/,
+  );
+  assert.equal(spanish.dateTime(new Date(AFTERNOON_MS).toISOString()), '15 ene 2026, 14:05');
+  assert.equal(spanish.month(AFTERNOON_MS), 'Enero de 2026');
   assert.deepEqual([60, 300].map(spanish.durationInWords), ['1 minuto', '5 minutos']);
 });

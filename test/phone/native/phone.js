@@ -77,8 +77,13 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
     ExpoDocumentPicker: { getDocumentAsync: jest.fn(async () => ({ canceled: true })) },
     ExpoHaptics: { impactAsync: jest.fn(async () => {}) },
     ExpoKeepAwake: { activate: jest.fn(async () => {}), deactivate: jest.fn(async () => {}) },
-    ExpoLocalization: { getLocales: jest.fn(() => [{ languageTag: 'en-GB' }]) },
+    ExpoLocalization: {
+      getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),
+      getCalendars: jest.fn(() => [{ uses24hourClock: true }]),
+    },
     ExpoSharing: { shareAsync: jest.fn(async () => {}) },
+    ExpoSplashScreen: { preventAutoHideAsync: jest.fn(async () => true), hide: jest.fn() },
+    ExpoSystemUI: { setBackgroundColorAsync: jest.fn(async () => {}) },
   };
 
   const startProcess = ({ state = 'active' } = {}) => {
