@@ -1,6 +1,6 @@
 // Draws the README's strip of screenshots, by using the app in the demo town.
 import path from 'node:path';
-import { tap } from '../../test/browser/support/controls.js';
+import { goTo, tap } from '../../test/browser/support/controls.js';
 import { exportApp } from '../../test/browser/support/export-app.js';
 import { mapScreen } from '../../test/browser/support/map-screen.js';
 import { openPhone } from '../../test/browser/support/phone.js';
@@ -31,11 +31,11 @@ const takeScreenshots = async (phone) => {
   await recordFirstTrace();
   await phone.walk(420);
   await shoot('map', 'Recording');
-  await tap(phone.page, 'Traces');
+  await goTo(phone.page, 'Traces');
   await shoot('traces', TRACES[0].name);
   await phone.page.getByText(TRACES[0].name).click();
   await shoot('trace-detail', /^Elevation .* to /);
-  for (const name of ['Back', 'Back', 'Zones', 'Add zone at my location'])
+  for (const name of ['Back', 'Back', 'Menu', 'Zones', 'Add zone at my location'])
     await tap(phone.page, name);
   await phone.page.getByRole('textbox', { name: 'Name' }).fill('Home');
   await shoot('zone-editor', 'Tap the map to move the zone');

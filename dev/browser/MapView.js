@@ -5,7 +5,15 @@ import { createMapController } from './map-controller.js';
 const FILL_PARENT = { position: 'absolute', inset: 0 };
 
 /** The browser's map view. It takes the same props as the phone's. */
-const MapView = ({ mapStyle, sources, layers, camera, accessibilityLabel, ...callbacks }) => {
+const MapView = ({
+  mapStyle,
+  sources,
+  layers,
+  images,
+  camera,
+  accessibilityLabel,
+  ...callbacks
+}) => {
   const container = useRef(null);
   const controller = useRef(null);
   const emit = useEffectEvent((name, ...values) => callbacks[name]?.(...values));
@@ -16,7 +24,10 @@ const MapView = ({ mapStyle, sources, layers, camera, accessibilityLabel, ...cal
   }, []);
 
   useEffect(() => controller.current.setStyle(mapStyle), [mapStyle]);
-  useEffect(() => controller.current.setOverlays({ sources, layers }), [sources, layers]);
+  useEffect(
+    () => controller.current.setOverlays({ sources, layers, images }),
+    [sources, layers, images],
+  );
   useEffect(() => controller.current.setCamera(camera), [camera]);
   useEffect(() => controller.current.setLabel(accessibilityLabel), [accessibilityLabel]);
 

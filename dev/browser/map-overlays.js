@@ -1,7 +1,16 @@
-/** Keeps the app's sources and layers on a map, sending only what has changed. */
+import { Asset } from 'expo-asset';
+
+/** Keeps the app's sources, layers and images on a map, sending only what has changed. */
 export const createOverlays = (map) => {
   const sent = { updates: 0, bytes: 0 };
   let drawn = { sources: {}, layers: [] };
+  let offeredImages = {};
+
+  map.setMissingStyleImageResolver(async (name) => {
+    if (!offeredImages[name]) return;
+    const { data } = await map.loadImage(Asset.fromModule(offeredImages[name]).uri);
+    if (map.style && !map.hasImage(name)) map.addImage(name, data);
+  });
 
   const drawSource = (id, geoJson) => {
     const data = JSON.parse(geoJson);
@@ -11,7 +20,12 @@ export const createOverlays = (map) => {
     sent.bytes += geoJson.length;
   };
 
-  const draw = ({ sources, layers }) => {
+  const draw = ({ sources, layers, images }) => {
+    // This map would fall back on the browser's fonts, where a phone's draws nothing.
+    if (layers.some(({ layout }) => layout?.['text-field'])) {
+      throw new Error('An overlay cannot have text: raster styles have no glyphs.');
+    }
+    offeredImages = images ?? {};
     for (const [id, geoJson] of Object.entries(sources)) {
       if (geoJson !== drawn.sources[id]) drawSource(id, geoJson);
     }

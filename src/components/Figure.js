@@ -2,19 +2,27 @@ import { textScales } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 
+const LINE_SPACING = 1.15;
+const MIN_UNIT_SIZE = 13;
+const UNIT_SHARE = 0.35;
+
 /** A formatted value, such as "0.10 km", with its number large and its unit small. */
-const Figure = ({ value, isSmall = false }) => {
+const Figure = ({ value, size }) => {
   const styles = useStyles();
   const [number, ...unit] = String(value).split(' ');
   return (
     <AppText
       variant="figure"
       maxFontSizeMultiplier={textScales.figure}
-      style={isSmall && styles.small}
+      style={{ fontSize: size, lineHeight: Math.round(size * LINE_SPACING) }}
     >
       {number}
       {unit.length > 0 && (
-        <AppText variant="label" maxFontSizeMultiplier={textScales.figure} style={styles.unit}>
+        <AppText
+          variant="label"
+          maxFontSizeMultiplier={textScales.figure}
+          style={[styles.unit, { fontSize: Math.max(MIN_UNIT_SIZE, size * UNIT_SHARE) }]}
+        >
           {` ${unit.join(' ')}`}
         </AppText>
       )}
@@ -23,7 +31,6 @@ const Figure = ({ value, isSmall = false }) => {
 };
 
 const useStyles = themedStyles((colors) => ({
-  small: { fontSize: 22 },
   unit: { color: colors.textSecondary },
 }));
 

@@ -9,7 +9,7 @@ const StatTile = ({ label, value, style }) => {
   const styles = useStyles();
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={[styles.tile, style]}>
-      <Figure value={value} isSmall />
+      <Figure value={value} size={22} />
       <AppText variant="secondary">{label}</AppText>
     </View>
   );

@@ -52,7 +52,7 @@ const TextField = ({
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}
         />
         {trailing}
@@ -86,6 +86,7 @@ const useStyles = themedStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
 }));
 
 export default TextField;

@@ -6,6 +6,9 @@ import { useColors } from '../context/ThemeContext.js';
 import SignInScreen from '../screens/auth/SignInScreen.js';
 import OpenedFiles from '../screens/files/OpenedFiles.js';
 import MapScreen from '../screens/map/MapScreen.js';
+import MoveMarkerScreen from '../screens/markers/MoveMarkerScreen.js';
+import OwnPresetEditorScreen from '../screens/markers/OwnPresetEditorScreen.js';
+import OwnPresetsScreen from '../screens/markers/OwnPresetsScreen.js';
 import NearbyScreen from '../screens/nearby/NearbyScreen.js';
 import AboutScreen from '../screens/settings/AboutScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
@@ -46,6 +49,9 @@ const AppNavigator = () => {
             <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
             <Stack.Screen name="TraceTrim" component={TraceTrimScreen} />
             <Stack.Screen name="MapCheck" component={MapCheckScreen} />
+            <Stack.Screen name="MoveMarker" component={MoveMarkerScreen} />
+            <Stack.Screen name="OwnPresets" component={OwnPresetsScreen} />
+            <Stack.Screen name="OwnPresetEditor" component={OwnPresetEditorScreen} />
             <Stack.Screen name="Nearby" component={NearbyScreen} />
             <Stack.Screen name="Zones" component={ZonesScreen} />
             <Stack.Screen name="ZoneEditor" component={ZoneEditorScreen} />

@@ -83,7 +83,8 @@ test('Share gives the trace and its markers, cut by a newer zone', async ({ phon
   await tap(page, 'Traces');
   await page.getByText('Hill & dale').click();
 
-  const { name, bytes } = await receiveShared(page, 'Share');
+  await tap(page, 'Share');
+  const { name, bytes } = await receiveShared(page, /^As published.* and 1 marker\.$/);
   const { trackName, points, waypoints } = readGpx(bytes.toString());
   expect([name, trackName]).toEqual(['Hill-dale.gpx', 'Hill & dale 🥾']);
   expect(waypoints).toMatchObject([{ name: 'Gate', description: 'Locked' }]);

@@ -1,6 +1,6 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { distanceM } from '../../src/rules/geo.js';
-import { field, radio, tap } from './support/controls.js';
+import { field, goTo, radio, tap } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { mapScreen } from './support/map-screen.js';
 
@@ -8,7 +8,7 @@ const expectFigure = (phone, name, label) =>
   expect(mapScreen(phone).figure(name)).toHaveAccessibleName(label);
 
 const inSettings = async ({ page }, change) => {
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   await change();
   await tap(page, 'Back');
 };
@@ -62,7 +62,7 @@ test('acceptance check 3: Imperial units', async ({ phone, page }) => {
 
 test('acceptance check 4: Exclusion zone', async ({ phone, page }) => {
   const { status, recordFirstTrace } = mapScreen(phone);
-  await tap(page, 'Zones');
+  await goTo(page, 'Zones');
   await tap(page, 'Add zone at my location');
   await expect(page.getByText('Tap the map to move the zone')).toBeVisible();
   await field(page, 'Radius').fill('200');

@@ -1,4 +1,4 @@
-import { field, radio, tap } from './support/controls.js';
+import { field, goTo, radio, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 
 const readServer = async (servers) => {
@@ -33,7 +33,7 @@ test('every setting is kept within its limits, in the user’s units, and synced
   servers,
 }) => {
   await phone.signIn();
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
 
   await type(field(page, 'Distance between points'), '101');
   await expect(page.getByText(/Enter a number from 1 to 100.m/)).toBeVisible();
@@ -74,7 +74,7 @@ test('offline, the app launches, keeps a change and says why it is not synced', 
   servers,
 }) => {
   await phone.signIn();
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   const status = page.getByTestId('sync-status');
   await expect(status).toContainText('Last synced');
   await phone.set({ isOffline: true });
@@ -82,7 +82,7 @@ test('offline, the app launches, keeps a change and says why it is not synced', 
   await expect(status).toContainText('No connection');
 
   await phone.kill();
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   await expect(radio(page, /Imperial/)).toBeChecked();
   await expect(status).toContainText(/Not synced.*No connection.*1 change is waiting.*Last synced/);
 
@@ -106,7 +106,7 @@ test('signing out and deleting server data both keep what is on the phone', asyn
   });
   await phone.walk(50);
 
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   await tap(page, 'Sign out');
   await expect(dialog).toContainText('stops the trace that you are recording');
   await expectAccessible(phone);
@@ -114,14 +114,14 @@ test('signing out and deleting server data both keep what is on the phone', asyn
 
   await phone.signIn();
   expect(await serverZones()).toHaveLength(1);
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   await tap(page, 'Delete my server data');
   await expect(dialog).toContainText('signs you out on every device');
   await expectAccessible(phone);
   await tap(dialog, 'Delete');
 
   await phone.signIn();
-  await tap(page, 'Zones');
+  await goTo(page, 'Zones');
   await expect(page.getByText(/only on this phone/)).toBeVisible();
   await expectAccessible(phone);
   expect(await serverZones()).toEqual([]);

@@ -1,6 +1,6 @@
 import { TOWN_CENTER } from '../../dev/town/town.js';
 import { createBackendClient } from '../helpers/backend-client.js';
-import { button, field, shown, tap } from './support/controls.js';
+import { button, field, goTo, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { townPoints } from './support/town-trace.js';
 import { traceRows } from './support/traces.js';
@@ -41,7 +41,7 @@ test('a zone from another device: what it covers, a stale editor, and an upload 
   await other.putSync({ zones: [home] });
   await sync(phone);
 
-  await tap(page, 'Zones');
+  await goTo(page, 'Zones');
   await tap(page, /^Home/);
   await expectOnScreen(phone, /inside the zone: \d+ points/, 'zone-contents');
   await expectAccessible(phone);
@@ -93,7 +93,7 @@ test('a new phone says what it does not know: its zones, the limit, a deletion',
   await phone.run(({ recorder }) => recorder.record());
   await phone.walk(150);
   await expectOnScreen(phone, 'Your zones have not arrived', 'zones-due-map');
-  await tap(page, 'Zones');
+  await goTo(page, 'Zones');
   await expectOnScreen(phone, 'Your zones have not arrived', 'zones-due-list');
   await expect(shown(page, 'No exclusion zones yet')).toBeHidden();
 
@@ -108,7 +108,7 @@ test('a new phone says what it does not know: its zones, the limit, a deletion',
   await expect(shown(page, /at most 200. Delete 1 zone to sync them/)).toBeVisible();
 
   await tap(page, 'Back');
-  await tap(page, 'Settings');
+  await goTo(page, 'Settings');
   await expect(page.getByTestId('sync-status')).toContainText('Partly synced');
   await page.route('**/account', async (route) => {
     await route.fetch();

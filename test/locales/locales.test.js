@@ -5,7 +5,7 @@ import { MAP_STYLE_IDS } from '@treadline/contract/settings.js';
 import { VISIBILITIES } from '@treadline/contract/trace-details.js';
 import * as en from '../../src/locales/en/index.js';
 import * as es from '../../src/locales/es/index.js';
-import { MARKER_PRESETS } from '../../src/rules/markers.js';
+import { PRESETS, PRESET_IDS } from '../../src/rules/survey/presets.js';
 import { LANGUAGES } from '../../src/services/language.js';
 
 const ROOT = new URL('../../', import.meta.url);
@@ -19,7 +19,10 @@ const LISTED_GROUPS = {
   'common.visibility.names': VISIBILITIES,
   'map.styles.details': MAP_STYLE_IDS,
   'map.styles.names': MAP_STYLE_IDS,
-  'markers.presets': MARKER_PRESETS,
+  'presets.names': PRESET_IDS,
+  'presets.values': Object.values(PRESETS)
+    .filter(({ key }) => key && key !== 'maxspeed')
+    .flatMap(({ key, values }) => values.map((value) => `${key}.${value}`)),
 };
 
 const readCode = (folder) =>

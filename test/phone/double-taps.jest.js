@@ -11,9 +11,14 @@ const column = (query) => phone.storage.rows(query).flat();
 
 /** The second tap lands on whatever the first has put in that place. */
 const doubleTap = async (name) => {
-  app.fireEvent.press(app.screen.getByRole('button', { name }));
+  const press = () =>
+    app.fireEvent.press(app.screen.getByRole('button', { name }), {
+      nativeEvent: { timestamp: Date.now(), pageX: 300, pageY: 700 },
+    });
+  press();
   await app.act(() => jest.advanceTimersByTimeAsync(BETWEEN_TAPS_MS));
-  await app.tap(name);
+  press();
+  await app.settle();
 };
 
 beforeAll(async () => {

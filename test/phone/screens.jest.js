@@ -78,10 +78,12 @@ describe('the whole app, through the phone entry', () => {
     expect(drawn).toContainEqual(expect.stringMatching(/LineString.*\[-0\.12,51\.5003\]/));
     expect(phone.map.cameraStops.at(-1).center).toEqual([-0.12, expect.closeTo(51.5003, 6)]);
 
-    await open('Marker', 'Note');
+    await open('Marker', 'Marker saved');
     expect(phone.modules.ExpoHaptics.impactAsync).toHaveBeenCalledTimes(1);
     await open('Note', 'Done');
-    await app.tap('Done');
+    await open('Move', 'Move marker');
+    await app.tap('Back');
+    await open('Large figures', 'Ascent');
   });
 
   test('Stop leads to Trace Detail, with Trim, Rename and Delete', async () => {

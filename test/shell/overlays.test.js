@@ -1,16 +1,18 @@
 import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { markerAt } from '../../src/components/map/marker-at.js';
+import { markersAt } from '../../src/components/map/markers-at.js';
+import { markersOverlay } from '../../src/components/map/markers-overlay.js';
 import {
   dotOverlay,
   endsOverlay,
   joinTracks,
-  markersOverlay,
   trackOverlay,
   zonesOverlay,
 } from '../../src/components/map/overlays.js';
 import { distanceM } from '../../src/rules/geo.js';
+import { PRESET_IDS } from '../../src/rules/survey/presets.js';
 import { ORIGIN, fixAt, placeAt, startJourney } from '../helpers/journey.js';
 
 const LINE = [
@@ -58,7 +60,7 @@ test('an overlay with nothing to show keeps its layers', () => {
   const pairs = [
     [trackOverlay([]), trackOverlay([LINE])],
     [zonesOverlay([]), zonesOverlay([{ ...ORIGIN, radiusM: 50 }])],
-    [markersOverlay([]), markersOverlay([ORIGIN])],
+    [markersOverlay([], 16), markersOverlay([ORIGIN], 16)],
     [endsOverlay(), endsOverlay(ORIGIN, ORIGIN)],
     [dotOverlay(null), dotOverlay(ORIGIN)],
   ];
@@ -90,15 +92,47 @@ test('the tail and dot that a fix hands to the map stay under 10 kB', async () =
   assert.ok(largestBytes > 1000 && largestBytes < 10_000, `${largestBytes} bytes`);
 });
 
-test('a tap finds the nearest marker within a thumb’s width at that zoom', () => {
+test('a tap finds the markers within a thumb’s width at that zoom', () => {
   const markers = [
     { id: 'far', ...placeAt(15) },
     { id: 'near', ...placeAt(10) },
   ];
-  assert.equal(markerAt(markers, ORIGIN, 16).id, 'near');
-  assert.equal(markerAt(markers, ORIGIN, 18), null);
+  assert.deepEqual(markersAt(markers, ORIGIN, 16), markers.toReversed());
+  assert.deepEqual(markersAt(markers, ORIGIN, 18), []);
   assert.equal(
-    markerAt([{ id: 'east', lat: 0, lon: -179.99999 }], { lat: 0, lon: 180 }, 16).id,
+    markersAt([{ id: 'east', lat: 0, lon: -179.99999 }], { lat: 0, lon: 180 }, 16)[0].id,
     'east',
   );
+});
+
+test('a marker shows its icon or its whole number where there is room, newest first', () => {
+  const markers = [
+    { ...placeAt(0), preset: 'gate' },
+    { ...placeAt(10), houseNumber: '1 a' },
+    { ...placeAt(100), houseNumber: '3 bis' },
+    { ...placeAt(200), ownPreset: { icon: 'fromTheFuture' } },
+  ];
+  const labelsAt = (zoom) =>
+    JSON.parse(markersOverlay(markers, zoom).sources['marker-labels'])
+      .features.map(({ properties }) => `${properties.image}@${properties.left}`)
+      .join(' ');
+  const roomy = 'star@-14 house@-14 plateLeft@-15 character49@-10 character65@0 plateRight@10';
+  assert.equal(labelsAt(16), roomy);
+  assert.equal(labelsAt(18), `${roomy} gate@-14`);
+});
+
+test('every picture that a marker can name is bundled', () => {
+  const kinds = [
+    ...PRESET_IDS.map((preset) => ({ preset })),
+    ...['0123456789', 'ABCDEFGH-/', '3 bis'].map((houseNumber) => ({ houseNumber })),
+    ...[{}, { note: 'a' }, { photo: 'a' }, { audio: 'a' }, { ownPreset: { icon: 'star' } }],
+  ];
+  const { imageNames } = markersOverlay(
+    kinds.map((kind, index) => ({ ...kind, ...placeAt(100 * index) })),
+    18,
+  );
+  const isBundled = (name) =>
+    existsSync(new URL(`../../assets/markers/${name}.png`, import.meta.url));
+  assert.ok(imageNames.length > kinds.length);
+  assert.deepEqual(imageNames.filter(isBundled), imageNames);
 });

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import markerImages from '../../../assets/markers/index.js';
 import { mapColors, sizes, space } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
 import MapCredit from './MapCredit.js';
@@ -11,6 +12,9 @@ import { useBaseStyle } from './use-base-style.js';
 import { useFirstLabelLayerId } from './use-map-server.js';
 
 const ignore = () => {};
+
+const imagesNamed = (names) =>
+  Object.fromEntries(Object.entries(markerImages).filter(([name]) => names.includes(name)));
 
 const isBeneathLabels = (layer) => layer.metadata?.isBeneathLabels;
 
@@ -55,6 +59,11 @@ const BaseMap = ({
     ),
   );
   const layers = useMemo(() => JSON.parse(layersJson), [layersJson]);
+  const imageNames = overlays
+    .flatMap((overlay) => overlay.imageNames ?? [])
+    .sort()
+    .join();
+  const images = useMemo(() => imagesNamed(imageNames.split(',')), [imageNames]);
 
   const notice = <StyleProblemBanner baseStyle={baseStyle} />;
   const credit = (
@@ -77,6 +86,7 @@ const BaseMap = ({
           mapStyle={baseStyle.mapStyle}
           sources={sources}
           layers={layers}
+          images={images}
           camera={camera}
           onViewChange={handleViewChange}
           onUserPan={onUserPan}

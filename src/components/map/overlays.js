@@ -24,7 +24,7 @@ export const feature = (type, coordinates, properties = {}) => ({
   geometry: { type, coordinates },
 });
 
-const pointFeature = ({ lat, lon }, properties) => feature('Point', [lon, lat], properties);
+export const pointFeature = ({ lat, lon }, properties) => feature('Point', [lon, lat], properties);
 
 export const overlay = (id, features, layers) => ({
   sources: { [id]: JSON.stringify({ type: 'FeatureCollection', features }) },
@@ -40,7 +40,7 @@ export const lineLayer = (paint) => ({ type: 'line', layout: ROUND, paint });
 const casingLayer = (width, color = mapColors.casing) =>
   lineLayer({ 'line-color': color, 'line-width': width });
 
-const discLayer = (color, radius, strokeWidth = 0, strokeColor = mapColors.casing) => ({
+export const discLayer = (color, radius, strokeWidth = 0, strokeColor = mapColors.casing) => ({
   type: 'circle',
   paint: {
     'circle-color': color,
@@ -95,16 +95,6 @@ export const zonesOverlay = (zones, { id = 'zones', isFaint = false } = {}) =>
         'line-width': 2,
         ...(isFaint && { 'line-dasharray': [2, 2.5] }),
       }),
-    },
-  );
-
-export const markersOverlay = (markers) =>
-  overlay(
-    'markers',
-    markers.map((marker) => pointFeature(marker)),
-    {
-      disc: discLayer(mapColors.marker, 8, 2, mapColors.darkCasing),
-      centre: discLayer(mapColors.darkCasing, 2.5),
     },
   );
 

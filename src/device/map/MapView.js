@@ -1,4 +1,4 @@
-import { Camera, Map as NativeMap } from '@maplibre/maplibre-react-native';
+import { Camera, Images, Map as NativeMap } from '@maplibre/maplibre-react-native';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
 import { wrapLon } from '../../rules/geo.js';
@@ -17,6 +17,7 @@ const ReadyMapView = ({
   mapStyle,
   sources,
   layers,
+  images,
   camera,
   onViewChange,
   onUserPan,
@@ -78,6 +79,7 @@ const ReadyMapView = ({
       <Camera ref={cameraRef} initialViewState={initialViewState} maxZoom={MAX_ZOOM} />
       {/* Android loses layers that were waiting for a style when that style is replaced, and
           crashes when a layer's anchor is taken away. So both changes mount the overlays anew. */}
+      {loadedStyle === style && images && <Images images={images} />}
       {loadedStyle === style && (
         <MapOverlays
           key={layers.map(({ id, beforeId }) => [id, beforeId]).join()}

@@ -12,6 +12,7 @@ export { default as network } from './network.js';
 export { default as presets } from './presets.js';
 export { default as recorder } from './recorder.js';
 export { default as settings } from './settings.js';
+export { default as share } from './share.js';
 export { default as storage } from './storage.js';
 export { default as sync } from './sync.js';
 export { default as traces } from './traces.js';

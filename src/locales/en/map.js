@@ -34,6 +34,7 @@ export default {
     },
   },
   tools: { nearby: 'Show nearby traces', centre: 'Centre on me' },
+  menu: 'Menu',
   places: { Traces: 'Traces', Nearby: 'Nearby', Zones: 'Zones', Settings: 'Settings' },
   controls: { record: 'Record', pause: 'Pause', resume: 'Resume', stop: 'Stop' },
   status: {
@@ -47,7 +48,9 @@ export default {
   },
   dashboard: 'Dashboard',
   noReading: 'no reading',
+  largeFigures: 'Large figures',
   figures: {
+    ascent: 'Ascent',
     distance: 'Distance',
     time: 'Time',
     speed: 'Speed',

@@ -38,6 +38,7 @@ export default {
     },
   },
   tools: { nearby: 'Mostrar trazas cercanas', centre: 'Centrar en mí' },
+  menu: 'Menú',
   places: { Traces: 'Trazas', Nearby: 'Cerca', Zones: 'Zonas', Settings: 'Ajustes' },
   controls: { record: 'Grabar', pause: 'Pausar', resume: 'Reanudar', stop: 'Detener' },
   status: {
@@ -51,7 +52,9 @@ export default {
   },
   dashboard: 'Panel',
   noReading: 'sin lectura',
+  largeFigures: 'Cifras grandes',
   figures: {
+    ascent: 'Ascenso',
     distance: 'Distancia',
     time: 'Tiempo',
     speed: 'Velocidad',

@@ -1,15 +1,29 @@
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Figure from '../../components/Figure.js';
-import { space } from '../../config/theme.js';
+import Touchable from '../../components/Touchable.js';
+import { textScales } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
 import { NO_VALUE } from '../../rules/format.js';
 import StatusBand from './StatusBand.js';
 import { useLiveReading } from './use-live-reading.js';
 
-const Reading = ({ name, value, isSmall }) => {
+/** Rows of figures, with their size on a phone this wide. A narrower one scales them down. */
+const FULL_WIDTH = 390;
+const COMPACT_ROWS = [
+  { size: 21, names: ['distance', 'time', 'speed'] },
+  { size: 17, names: ['elevation', 'accuracy', 'points'] },
+];
+const HANDLEBAR_ROWS = [
+  { size: 84, names: ['speed'] },
+  { size: 60, names: ['distance'] },
+  { size: 36, names: ['time', 'ascent'] },
+  { size: 21, names: ['elevation', 'accuracy', 'points'] },
+];
+
+const Reading = ({ name, value, size }) => {
   const { t } = useTranslation();
   const label = t(`map.figures.${name}`);
   return (
@@ -20,45 +34,71 @@ const Reading = ({ name, value, isSmall }) => {
       testID={`figure-${name}`}
       style={styles.reading}
     >
-      <Figure value={value} isSmall={isSmall} />
-      <AppText variant="caption">{label}</AppText>
+      <Figure value={value} size={size} />
+      <AppText variant="caption" maxFontSizeMultiplier={textScales.figure} style={styles.label}>
+        {label}
+      </AppText>
     </View>
   );
 };
 
-/** The state of the recording and its six figures. */
+/** The state of the recording and its figures. A tap makes them large enough for a handlebar. */
 const Dashboard = ({ trace }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const live = useLiveReading();
+  const scale = Math.min(1, useWindowDimensions().width / FULL_WIDTH);
+  const [isLarge, setIsLarge] = useState(false);
+  const values = {
+    distance: format.distance(trace.distanceM),
+    time: format.duration(live.durationS),
+    speed: format.speed(live.speedMps),
+    ascent: format.length(trace.ascentM),
+    elevation: format.length(live.ele),
+    accuracy: format.length(live.accuracyM),
+    points: format.count(trace.pointCount),
+  };
+
   return (
-    <View role="region" aria-label={t('map.dashboard')} style={styles.dashboard}>
-      <StatusBand />
-      <ScrollView tabIndex={0} alwaysBounceVertical={false} indicatorStyle="white">
-        <View style={styles.readings}>
-          <Reading name="distance" value={format.distance(trace.distanceM)} />
-          <Reading name="time" value={format.duration(live.durationS)} />
-          <Reading name="speed" value={format.speed(live.speedMps)} />
-          <Reading name="elevation" value={format.length(live.ele)} isSmall />
-          <Reading name="accuracy" value={format.length(live.accuracyM)} isSmall />
-          <Reading name="points" value={format.count(trace.pointCount)} isSmall />
-        </View>
-      </ScrollView>
-    </View>
+    <ScrollView
+      role="region"
+      aria-label={t('map.dashboard')}
+      alwaysBounceVertical={false}
+      style={styles.dashboard}
+    >
+      {/* Behind the figures and not around them, so that a screen reader still reads each one. */}
+      <Touchable
+        aria-label={t('map.largeFigures')}
+        aria-expanded={isLarge}
+        onPress={() => setIsLarge(!isLarge)}
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={[styles.content, isLarge && styles.spaced]}>
+        <StatusBand />
+        {(isLarge ? HANDLEBAR_ROWS : COMPACT_ROWS).map(({ size, names }) => (
+          <View key={names[0]} style={styles.row}>
+            {names.map((name) => (
+              <Reading
+                key={name}
+                name={name}
+                value={values[name]}
+                size={Math.round(size * scale)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+    </ScrollView>
   );
 };
 
 const styles = StyleSheet.create({
-  dashboard: { flexShrink: 1 },
-  readings: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-end',
-    rowGap: 8,
-    padding: 2,
-    paddingTop: space.sm,
-  },
-  reading: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingHorizontal: 2 },
+  dashboard: { flex: 1 },
+  content: { gap: 1, pointerEvents: 'none' },
+  spaced: { gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  reading: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
+  label: { lineHeight: 14 },
 });
 
 export default memo(Dashboard);

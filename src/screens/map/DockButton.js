@@ -9,7 +9,15 @@ import { useColors } from '../../context/ThemeContext.js';
  * An icon over its name. As in a system tab bar, the name grows only as far as the bar has room,
  * and iOS shows it enlarged on a long press.
  */
-const DockButton = ({ icon, label, color, style, ...touchableProps }) => {
+const DockButton = ({
+  icon,
+  iconSize = 22,
+  label,
+  color,
+  iconColor = color,
+  style,
+  ...touchableProps
+}) => {
   const colors = useColors();
   return (
     <Touchable
@@ -19,7 +27,7 @@ const DockButton = ({ icon, label, color, style, ...touchableProps }) => {
       style={[styles.button, style]}
       {...touchableProps}
     >
-      <Icon name={icon} size={22} color={color} />
+      <Icon name={icon} size={iconSize} color={iconColor} />
       <AppText
         variant="caption"
         color={color ?? colors.accent}

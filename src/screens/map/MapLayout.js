@@ -3,11 +3,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, radii, shadows, sizes, space } from '../../config/theme.js';
 import { themedStyles } from '../../context/ThemeContext.js';
 
+const TOOL_PITCH = 48 + space.sm;
+
 /**
  * Places the Map's controls over the map. They share one column, so none can cover another: when
  * room runs out, the notices and the dashboard scroll. `children` fill the dock at the bottom.
  */
-const MapLayout = ({ notices, tools, credit, centreButton, prompt, onDockHeight, children }) => {
+const MapLayout = ({
+  notices,
+  menu,
+  tools,
+  credit,
+  centreButton,
+  prompt,
+  onDockHeight,
+  children,
+}) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A covered screen has no size, which is no reason to move the camera.
@@ -16,7 +27,7 @@ const MapLayout = ({ notices, tools, credit, centreButton, prompt, onDockHeight,
   return (
     <View style={styles.layout}>
       <View style={[styles.statusBar, { height: insets.top }]} />
-      <View style={styles.open}>
+      <View style={[styles.open, { minHeight: space.sm + (menu ? 4 : 3) * TOOL_PITCH }]}>
         <View style={styles.left}>
           <ScrollView
             alwaysBounceVertical={false}
@@ -28,12 +39,17 @@ const MapLayout = ({ notices, tools, credit, centreButton, prompt, onDockHeight,
           {credit}
         </View>
         <View style={styles.right}>
+          {menu}
           {tools}
           <View style={styles.centreButton}>{centreButton}</View>
         </View>
       </View>
       {prompt && <View style={styles.prompt}>{prompt}</View>}
-      <View onLayout={handleDockLayout} style={[styles.dock, { paddingBottom: insets.bottom }]}>
+      <View
+        testID="dock"
+        onLayout={handleDockLayout}
+        style={[styles.dock, { paddingBottom: insets.bottom }]}
+      >
         {children}
       </View>
     </View>
@@ -46,7 +62,6 @@ const useStyles = themedStyles((colors) => ({
   statusBar: { backgroundColor: colors.statusBarShade },
   open: {
     flex: 1,
-    minHeight: 184,
     flexDirection: 'row',
     gap: space.sm,
     padding: space.sm,

@@ -1,23 +1,21 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BaseMap from '../../components/map/BaseMap.js';
-import { markerAt } from '../../components/map/marker-at.js';
 import { dotOverlay, zonesOverlay } from '../../components/map/overlays.js';
-import MarkerSheet from '../../components/MarkerSheet.js';
+import { useMarkers, useMarkersOverlay } from '../../components/markers/use-markers.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import { useNearbyOverlay } from '../nearby/use-nearby-overlay.js';
+import { useCapture } from './capture/use-capture.js';
 import CentreButton from './CentreButton.js';
-import Dashboard from './Dashboard.js';
+import Dock from './Dock.js';
 import MapLayout from './MapLayout.js';
 import MapNotices from './MapNotices.js';
 import MapTools from './MapTools.js';
-import NewMarkerBar from './NewMarkerBar.js';
-import PlacesBar from './PlacesBar.js';
-import RecordControls from './RecordControls.js';
+import PlacesMenu from './PlacesMenu.js';
 import { useFollowCamera } from './use-follow-camera.js';
 import { useHeadingOverlay } from './use-heading-overlay.js';
 import { useOwnTraces } from './use-own-traces.js';
-import { useRecordingOverlays } from './use-recording-overlays.js';
+import { useRecordingLine } from './use-recording-line.js';
 import { useStatusAnnouncements } from './use-status-announcements.js';
 
 const MapScreen = ({ navigation }) => {
@@ -27,15 +25,16 @@ const MapScreen = ({ navigation }) => {
   const showNearby = useAppStore('preferences', ({ settings }) => settings.showNearby);
   const [view, setView] = useState(null);
   const [dockHeight, setDockHeight] = useState(0);
-  const [newMarker, setNewMarker] = useState(null);
-  const [editedMarker, setEditedMarker] = useState(null);
+  const markers = useMarkers(trace);
+  const capture = useCapture(trace?.id, markers);
 
   const { camera, isFollowing, follow, release } = useFollowCamera({
     fix,
     coveredHeight: dockHeight,
   });
   const nearby = useNearbyOverlay(view, showNearby);
-  const { markers, markerOverlay, lineOverlay } = useRecordingOverlays(view);
+  const lineOverlay = useRecordingLine(view);
+  const markerOverlay = useMarkersOverlay(markers.list, view);
   const ownTraces = useOwnTraces(view);
   const headingOverlay = useHeadingOverlay(fix, view);
   const zoneOverlay = useMemo(() => zonesOverlay(zones), [zones]);
@@ -44,46 +43,22 @@ const MapScreen = ({ navigation }) => {
 
   const handleFollow = () => follow(view?.zoom);
 
-  const handleStarted = () => {
-    setNewMarker(null);
-    handleFollow();
-  };
-
-  const handleEditMarker = (marker) => {
-    setNewMarker(null);
-    setEditedMarker(marker);
-  };
-
   const handlePress = (tap) => {
-    const marker = view && markerAt(markers, tap, view.zoom);
-    handleEditMarker(marker);
-    const traceId = !marker && ownTraces.traceIdAt(tap);
+    const traceId = !markers.handlePress(tap, view) && ownTraces.traceIdAt(tap);
     if (traceId) navigation.navigate('TraceDetail', { traceId });
   };
 
   const renderChrome = ({ notice, credit }) => (
     <MapLayout
       notices={<MapNotices nearbyNotice={nearby.notice}>{notice}</MapNotices>}
+      menu={trace && !capture.panel && <PlacesMenu view={view} />}
       tools={<MapTools />}
       credit={credit}
       centreButton={<CentreButton isFollowing={isFollowing} onFollow={handleFollow} />}
-      prompt={
-        trace &&
-        newMarker && (
-          <NewMarkerBar
-            key={newMarker.id}
-            traceId={trace.id}
-            marker={newMarker}
-            onEdit={handleEditMarker}
-            onClose={() => setNewMarker(null)}
-          />
-        )
-      }
+      prompt={capture.confirmation}
       onDockHeight={setDockHeight}
     >
-      {trace && <Dashboard status={status} trace={trace} />}
-      <RecordControls onStarted={handleStarted} onMarkerDropped={setNewMarker} />
-      <PlacesBar view={view} />
+      <Dock capture={capture} view={view} onStarted={handleFollow} />
     </MapLayout>
   );
 
@@ -95,22 +70,18 @@ const MapScreen = ({ navigation }) => {
           nearby.overlay,
           ownTraces.overlay,
           lineOverlay,
+          markerOverlay,
           headingOverlay,
           positionOverlay,
-          markerOverlay,
         ]}
         camera={camera}
         renderChrome={renderChrome}
         onViewChange={setView}
         onUserPan={release}
         onPress={handlePress}
-        onLongPress={({ lat, lon }) => navigation.navigate('ZoneEditor', { lat, lon })}
+        onLongPress={markers.handleLongPress}
       />
-      <MarkerSheet
-        traceId={trace?.id}
-        marker={editedMarker}
-        onClose={() => setEditedMarker(null)}
-      />
+      {markers.sheet}
     </View>
   );
 };

@@ -1,32 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../../context/ThemeContext.js';
 import DockButton from './DockButton.js';
+import { usePlaces } from './use-places.js';
 
-const ROUTE_ICONS = {
-  Traces: 'footsteps-outline',
-  Nearby: 'people-outline',
-  Zones: 'shield-outline',
-  Settings: 'settings-outline',
-};
-
-/** The ways to the other screens. Nearby opens on what the map shows. */
 const PlacesBar = ({ view }) => {
   const colors = useColors();
   const styles = useStyles();
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const params = { Nearby: { center: view?.center, zoom: view?.zoom } };
+  const places = usePlaces(view);
   return (
     <View role="navigation" style={styles.bar}>
-      {Object.entries(ROUTE_ICONS).map(([route, icon]) => (
+      {places.map(({ icon, label, open }) => (
         <DockButton
-          key={route}
+          key={icon}
           icon={icon}
-          label={t(`map.places.${route}`)}
+          label={label}
           color={colors.textSecondary}
-          onPress={() => navigation.navigate(route, params[route])}
+          onPress={open}
           style={styles.place}
         />
       ))}

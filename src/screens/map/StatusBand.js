@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText.js';
 import Icon from '../../components/Icon.js';
-import { iconSizes, space } from '../../config/theme.js';
+import { iconSizes, radii, space, textScales } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import { useLiveReading } from './use-live-reading.js';
@@ -37,7 +37,8 @@ const StatusBand = () => {
       <AppText
         role="status"
         testID="recording-status"
-        variant="strong"
+        variant="label"
+        maxFontSizeMultiplier={textScales.figure}
         color={colors[color]}
         isCentered
         style={styles.words}
@@ -50,13 +51,13 @@ const StatusBand = () => {
 
 const styles = StyleSheet.create({
   band: {
-    minHeight: 30,
+    minHeight: 21,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: space.sm,
-    paddingVertical: 2,
+    borderRadius: radii.row,
   },
   words: { flexShrink: 1 },
 });

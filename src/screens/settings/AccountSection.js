@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
+import { useMarkersLostByStop } from '../../components/markers/use-markers-lost-by-stop.js';
 import Row from '../../components/Row.js';
 import SyncNotice from '../../components/SyncNotice.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
@@ -16,6 +17,7 @@ const AccountSection = () => {
   const { t } = useTranslation();
   const { auth, sync } = useServices();
   const finishRecording = useFinishRecording();
+  const lostCount = useMarkersLostByStop();
   const displayName = useAppStore('auth', ({ account }) => account?.displayName);
   const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
   const [question, setQuestion] = useState(null);
@@ -31,7 +33,14 @@ const AccountSection = () => {
   );
 
   const recordingWarning = isRecording && (
-    <Banner tone="warning" message={t('settings.account.endsRecording')} />
+    <Banner
+      tone="warning"
+      message={
+        lostCount > 0
+          ? t('markers.tooShort.message', { count: lostCount })
+          : t('settings.account.endsRecording')
+      }
+    />
   );
 
   return (

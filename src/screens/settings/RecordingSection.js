@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { RECORD_MODES, SETTING_LIMITS } from '@treadline/contract/settings.js';
 import { useTranslation } from 'react-i18next';
 import NumberField from '../../components/NumberField.js';
+import Row from '../../components/Row.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
 import { useSetting } from '../../components/use-setting.js';
 import { useFormat } from '../../context/ServicesContext.js';
@@ -24,6 +26,7 @@ const NumberSetting = ({ name, unit }) => {
 
 const RecordingSection = () => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { lengthUnit } = useFormat();
   const recordMode = useSetting('recordMode');
   const modes = RECORD_MODES.map((value) => ({
@@ -39,6 +42,13 @@ const RecordingSection = () => {
         <NumberSetting name="intervalS" unit="s" />
       )}
       <NumberSetting name="maxAccuracyM" unit={lengthUnit} />
+      <Row
+        isPlain
+        icon="grid-outline"
+        title={t('markers.own.title')}
+        detail={t('markers.own.summary')}
+        onPress={() => navigation.navigate('OwnPresets')}
+      />
     </Section>
   );
 };

@@ -1,15 +1,13 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Banner from '../../components/Banner.js';
-import MarkerSheet from '../../components/MarkerSheet.js';
+import { useMarkers } from '../../components/markers/use-markers.js';
 import Screen from '../../components/Screen.js';
-import { useRead } from '../../components/use-read.js';
 import { column, space } from '../../config/theme.js';
-import { useFormat, useServices } from '../../context/ServicesContext.js';
+import { useFormat } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { mayBeOnline, mayBeOnlineOutside } from '../../rules/receipts.js';
-import { TOPICS } from '../../rules/topics.js';
 import MapCheckRow from './check/MapCheckRow.js';
 import DetailsForm from './detail/DetailsForm.js';
 import MarkersCard from './detail/MarkersCard.js';
@@ -27,13 +25,11 @@ import { useOnlineRefresh } from './use-online-refresh.js';
 
 const TraceDetail = ({ trace }) => {
   const { t } = useTranslation();
-  const services = useServices();
   const format = useFormat();
   const isCramped = useIsCramped();
   const detailsForm = useRef(null);
-  const [editedMarker, setEditedMarker] = useState(null);
   const cut = useCut(trace);
-  const markers = useRead(TOPICS.markers(trace.id), () => services.markers.list(trace.id));
+  const markers = useMarkers(trace);
   useOnlineRefresh(trace.id);
 
   // Just after an erasure, the last plan still has the points' old numbers.
@@ -52,12 +48,7 @@ const TraceDetail = ({ trace }) => {
         !isCramped && <UploadBar trace={trace} submitDetails={() => detailsForm.current.submit()} />
       }
     >
-      <TraceOverview
-        trace={trace}
-        cut={cut.data}
-        markers={markers.data}
-        onMarkerPress={setEditedMarker}
-      />
+      <TraceOverview trace={trace} cut={cut.data} markers={markers} />
       <View style={styles.cards}>
         {failedRead && (
           <Banner
@@ -82,11 +73,11 @@ const TraceDetail = ({ trace }) => {
         <Receipts trace={trace} plan={plan} />
         {trace.remoteId === null && <DetailsForm ref={detailsForm} trace={trace} />}
         <StatisticsCard trace={trace} />
-        {markers.data?.length > 0 && (
-          <MarkersCard markers={markers.data} onMarkerPress={setEditedMarker} />
+        {markers.list.length > 0 && (
+          <MarkersCard markers={markers.list} onMarkerPress={markers.open} />
         )}
       </View>
-      <MarkerSheet traceId={trace.id} marker={editedMarker} onClose={() => setEditedMarker(null)} />
+      {markers.sheet}
     </Screen>
   );
 };

@@ -4,22 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/vanilla/shallow';
 import IconButton from '../../components/IconButton.js';
 import BaseMap from '../../components/map/BaseMap.js';
-import { markerAt } from '../../components/map/marker-at.js';
 import {
   dotOverlay,
   endsOverlay,
-  markersOverlay,
   trackOverlay,
   zonesOverlay,
 } from '../../components/map/overlays.js';
 import { useTraceLine } from '../../components/map/use-trace-line.js';
+import { useMarkersOverlay } from '../../components/markers/use-markers.js';
 import { sizes, space } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import { subtractRanges } from '../../rules/track/range-sets.js';
 import { gapsBetween, keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { framedBounds } from '../../rules/track/drawing.js';
 
-const NO_MARKERS = [];
 const FRAME_PADDING = { top: 24, right: 24, bottom: 52, left: 24 };
 const CHROME_INSET = { right: sizes.touch + space.md };
 const REFRAME_MS = 500;
@@ -38,22 +36,11 @@ const useTrackOverlay = (variant, trace, ranges, view, id = variant) => {
 /**
  * A trace on the map, with the parts that its `cut` withholds or trims drawn differently. Given the
  * ranges that were `sent`, those are the red ones. What the cut keeps besides then looks trimmed
- * or, while Retry could still send it, stands out.
+ * or, while Retry could still send it, stands out. `markers` is what `useMarkers` gives.
  *
  * `stretches` are marked as unmapped, and each new `focus`, `{ bounds }`, is brought into view.
  */
-const TraceMap = ({
-  bounds,
-  cut,
-  sent,
-  canRetry,
-  markers = NO_MARKERS,
-  stretches,
-  focus,
-  dot,
-  onMarkerPress,
-  style,
-}) => {
+const TraceMap = ({ bounds, cut, sent, canRetry, markers, stretches, focus, dot, style }) => {
   const { t } = useTranslation();
   const zones = useAppStore('preferences', (state) => state.zones);
   const [camera, setCamera] = useState(() => cameraOn(bounds, 0));
@@ -77,14 +64,9 @@ const TraceMap = ({
     useTrackOverlay('track', trace, sent || plan?.ranges, view),
     useTrackOverlay('unmapped', trace, stretches, view),
     useMemo(() => endsOverlay(ends?.[0], ends?.[1]), [ends]),
-    useMemo(() => markersOverlay(markers), [markers]),
+    useMarkersOverlay(markers?.list, view),
     useMemo(() => dotOverlay(dot, { id: 'chart-dot' }), [dot]),
   ];
-
-  const handlePress = (place) => {
-    const marker = view && markerAt(markers, place, view.zoom);
-    if (marker) onMarkerPress(marker);
-  };
 
   const handleReframe = () => {
     setCamera(cameraOn(bounds, REFRAME_MS));
@@ -107,7 +89,8 @@ const TraceMap = ({
         inset={hasMoved && CHROME_INSET}
         onViewChange={setView}
         onUserPan={() => setHasMoved(true)}
-        onPress={handlePress}
+        onPress={(place) => markers?.handlePress(place, view)}
+        onLongPress={markers?.handleLongPress}
       />
       {hasMoved && (
         <IconButton

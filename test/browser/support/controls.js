@@ -14,3 +14,10 @@ export const tap = (scope, name) => {
   const target = button(scope, name);
   return target.and(target.page().locator(':not([aria-busy=true])')).click();
 };
+
+/** Leaves the Map for another screen. While a trace is under way, the way there is in a menu. */
+export const goTo = async (page, name) => {
+  await button(page, name).or(button(page, 'Menu')).waitFor();
+  if (await button(page, 'Menu').isVisible()) await tap(page, 'Menu');
+  await tap(page, name);
+};

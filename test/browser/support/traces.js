@@ -31,7 +31,10 @@ export const receiveShared = async (page, buttonName) => {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 };
 
-export const sharedGpx = async (page) => (await receiveShared(page, 'Share')).bytes.toString();
+export const sharedGpx = async (page) => {
+  await tap(page, 'Share');
+  return (await receiveShared(page, /^As published/)).bytes.toString();
+};
 
 /** Waits for the open trace to be uploaded, and gives the one trace that OpenStreetMap then holds. */
 export const onlyUpload = async (page, osm) => {

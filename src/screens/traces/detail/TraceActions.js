@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import ConfirmDialog from '../../../components/ConfirmDialog.js';
 import Icon from '../../../components/Icon.js';
-import ProgressBar from '../../../components/ProgressBar.js';
 import Touchable from '../../../components/Touchable.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import Wrap from '../../../components/Wrap.js';
@@ -12,6 +11,7 @@ import { iconSizes, radii, space } from '../../../config/theme.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 import OnlineCopyNote from './OnlineCopyNote.js';
+import ShareSheet from './ShareSheet.js';
 
 const ActionTile = ({ icon, label, color, ...touchableProps }) => {
   const styles = useStyles();
@@ -28,24 +28,11 @@ const ActionTile = ({ icon, label, color, ...touchableProps }) => {
 const TraceActions = ({ trace }) => {
   const colors = useColors();
   const { t } = useTranslation();
-  const { exporter, traces } = useServices();
+  const { traces } = useServices();
   const navigation = useNavigation();
   const toast = useToast();
-  const [writtenFraction, setWrittenFraction] = useState(0);
+  const [isSharing, setIsSharing] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const sharing = useRef(null);
-
-  // A long trace's share sheet must not open over whatever screen comes next.
-  useEffect(() => () => sharing.current?.abort(), []);
-
-  const [handleShare, isSharing] = useBusyAction(async () => {
-    setWrittenFraction(0);
-    sharing.current = new AbortController();
-    const { signal } = sharing.current;
-    await exporter.share(trace, { onProgress: setWrittenFraction, signal }).catch((error) => {
-      if (!signal.aborted) throw error;
-    });
-  });
 
   // It leaves first: the trace is gone at once, but erasing a long one's points takes a while.
   const [handleDelete] = useBusyAction(async () => {
@@ -55,7 +42,7 @@ const TraceActions = ({ trace }) => {
     toast.show(t('traces.remove.done'));
   });
 
-  const isInUse = isSharing || trace.uploadState === 'uploading';
+  const isInUse = trace.uploadState === 'uploading';
 
   return (
     <>
@@ -69,8 +56,7 @@ const TraceActions = ({ trace }) => {
         <ActionTile
           icon="share-outline"
           label={t('traces.detail.share')}
-          disabled={isSharing}
-          onPress={handleShare}
+          onPress={() => setIsSharing(true)}
         />
         <ActionTile
           icon="trash-outline"
@@ -80,9 +66,7 @@ const TraceActions = ({ trace }) => {
           onPress={() => setIsConfirmingDelete(true)}
         />
       </Wrap>
-      {isSharing && writtenFraction > 0 && writtenFraction < 1 && (
-        <ProgressBar label={t('upload.steps.preparing')} fraction={writtenFraction} />
-      )}
+      {isSharing && <ShareSheet trace={trace} onClose={() => setIsSharing(false)} />}
       <ConfirmDialog
         isDestructive
         visible={isConfirmingDelete}

@@ -16,7 +16,7 @@ const MAP_SHARE_OF_WINDOW = 0.36;
 const CHART_HEIGHT = 72;
 
 /** The map, and right under it the chart that moves its dot, so that both are in view at once. */
-const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
+const TraceOverview = ({ trace, cut, markers }) => {
   const styles = useStyles();
   const { review } = useServices();
   const format = useFormat();
@@ -43,7 +43,6 @@ const TraceOverview = ({ trace, cut, markers, onMarkerPress }) => {
         markers={markers}
         stretches={findings?.stretches}
         dot={dot.data}
-        onMarkerPress={onMarkerPress}
         style={{ height: mapHeight }}
       />
       <View style={styles.summary}>

@@ -1,0 +1,19 @@
+export default {
+  published: {
+    title: 'As published',
+    contents:
+      'A GPX file, cut by your zones and trim as an upload is. It has no photos or voice notes.',
+  },
+  editor: {
+    title: 'For my editor',
+    contents:
+      'A zip for JOSM with the GPX, photos, voice notes and a layer of tagged nodes. Unzip it before opening.',
+    warning: 'It includes your private places, so keep it to yourself.',
+  },
+  leavesOut: 'Leaves out {{points}} and {{markers}}.',
+  leavesOutNothing: 'Leaves out no points or markers.',
+  points_one: '{{count, number}} point',
+  points_other: '{{count, number}} points',
+  markers_one: '{{count, number}} marker',
+  markers_other: '{{count, number}} markers',
+};
