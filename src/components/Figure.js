@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { textScales } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
@@ -11,12 +12,14 @@ const Figure = ({ value, size }) => {
   const styles = useStyles();
   const [number, ...unit] = String(value).split(' ');
   return (
-    <AppText
-      variant="figure"
-      maxFontSizeMultiplier={textScales.figure}
-      style={{ fontSize: size, lineHeight: Math.round(size * LINE_SPACING) }}
-    >
-      {number}
+    <View style={styles.figure}>
+      <AppText
+        variant="figure"
+        maxFontSizeMultiplier={textScales.figure}
+        style={{ fontSize: size, lineHeight: Math.round(size * LINE_SPACING) }}
+      >
+        {number}
+      </AppText>
       {unit.length > 0 && (
         <AppText
           variant="label"
@@ -26,11 +29,12 @@ const Figure = ({ value, size }) => {
           {` ${unit.join(' ')}`}
         </AppText>
       )}
-    </AppText>
+    </View>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
+  figure: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   unit: { color: colors.textSecondary },
 }));
 

@@ -94,8 +94,8 @@ const Dashboard = ({ trace }) => {
 
 const styles = StyleSheet.create({
   dashboard: { flex: 1 },
-  content: { gap: 1, pointerEvents: 'none' },
-  spaced: { gap: 6 },
+  content: { gap: 3, pointerEvents: 'none' },
+  spaced: { gap: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
   reading: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
   label: { lineHeight: 14 },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext.js';
 import BatteryNote from './BatteryNote.js';
 import PlacesBar from './PlacesBar.js';
@@ -25,14 +26,23 @@ const Dock = ({ capture, view, onStarted }) => {
   return (
     <>
       {capture.bar ? (
-        (capture.panel ?? <RecordingPanel onSaved={handleSaved} />)
+        // Hidden and not removed, so that large figures are still large after a marker.
+        <View style={capture.panel ? styles.hidden : styles.shown}>
+          <RecordingPanel onSaved={handleSaved} />
+        </View>
       ) : (
         <RecordButton onStarted={handleStarted} />
       )}
+      {capture.panel}
       {capture.bar ?? <PlacesBar view={view} />}
       <BatteryNote visible={isNoteShown} onClose={() => setIsNoteShown(false)} />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  shown: { flexShrink: 1 },
+  hidden: { display: 'none' },
+});
 
 export default Dock;
