@@ -68,9 +68,10 @@ export const createServices = ({ config, adapters }) => {
 
   // Clearing up after a kill is safe only before any new work has begun, so no step runs twice.
   const findOwner = once(auth.start);
+  const findLanguage = once(language.start);
   const startUpSteps = [
     findOwner,
-    once(language.start),
+    findLanguage,
     display.start,
     once(storage.sweepUp),
     once(() => failInterruptedUploads({ storage, clock })),
@@ -90,6 +91,8 @@ export const createServices = ({ config, adapters }) => {
     /** The location task's entry. The system may call it in a process that shows no screen. */
     receiveFixes: async (fixes) => {
       await findOwner();
+      // For alerts, which are better in the phone's language than not at all.
+      await findLanguage().catch(reportError);
       await (account ? account.services.recorder.receiveFixes(fixes) : location.stopUpdates());
     },
   };

@@ -97,6 +97,15 @@ for (const [name, platform] of Object.entries(PLATFORMS)) {
   });
 }
 
+test('an app woken with no screens alerts in the language that the user chose', async () => {
+  const hike = await startHike();
+  await hike.phone.services.language.choose('es');
+  await hike.pocket();
+  await hike.phone.kill();
+  await hike.walk(10);
+  assert.equal(hike.phone.alertsOnShow[0].title, 'La grabación se ha detenido');
+});
+
 describe('a pause', () => {
   const pauseForLunch = async () => {
     const hike = await startHike();
