@@ -137,9 +137,9 @@ export const noteLateZones = (replica, reply) => {
 };
 
 /** Keeps the unsent edits in force on this phone, with their times, and stops them being sent. */
-export const withholdPending = (replica, { clockOffsetMs = 0 }, nowMs) => {
+const withholdPending = (replica, { signedInAt, clockOffsetMs }) => {
   const serverTimeOf = ({ updatedAt, replaces = NEVER }) => {
-    const timeMs = Math.min(Date.parse(updatedAt), nowMs) + clockOffsetMs;
+    const timeMs = Math.min(Date.parse(updatedAt), Date.parse(signedInAt)) + clockOffsetMs;
     return latest([new Date(timeMs).toISOString(), justAfter(replaces)]);
   };
   const withheld = mapValues(replica.pending, (edit, key) => {
@@ -158,11 +158,11 @@ export const withholdPending = (replica, { clockOffsetMs = 0 }, nowMs) => {
  * Withholds the edits if the server's copy was erased after they were made. An erasure ends every
  * session, so the `account` of the next sign-in tells of it before anything can be sent.
  */
-export const noteSignIn = (replica, account, nowMs) => {
+export const noteSignIn = (replica, account) => {
   const { storedSince, clockOffsetMs } = account;
   if (!storedSince || storedSince === replica.storedSince) return replica;
   const predatesCopy = (edit) =>
     Date.parse(edit.updatedAt) + clockOffsetMs < Date.parse(storedSince);
   const wasErased = replica.storedSince || Object.values(replica.pending).some(predatesCopy);
-  return { ...(wasErased ? withholdPending(replica, account, nowMs) : replica), storedSince };
+  return { ...(wasErased ? withholdPending(replica, account) : replica), storedSince };
 };

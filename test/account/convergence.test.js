@@ -143,7 +143,9 @@ const forAnyScript = (context, scripts, check) => {
     scripts,
     async (skewsMs, script) => {
       const world = await createSyncWorld(context.mock.timers, skewsMs);
-      await check(world, await play(world, script));
+      await play(world, script)
+        .then((edits) => check(world, edits))
+        .finally(world.close);
     },
   );
   return fc.assert(property, { seed: 20260601, numRuns: 80 });
@@ -181,3 +183,14 @@ test('with clocks that jump and requests that arrive late, they converge and los
     assert.ok(await world.use(phone, 'up'));
     assert.equal(shownOn(phone).settings.distanceM, 100);
   }));
+
+test('a clock that was set forward since sign-in dates nothing ahead at an erasure', async (context) => {
+  context.mock.timers.enable({ apis: ['Date'] });
+  const world = await createSyncWorld(context.mock.timers, [0]);
+  const edits = await play(world, [
+    { phone: 0, action: 'setClock', network: 'up', skewMs: HOUR_MS },
+    { phone: 0, action: 'set', network: 'down', pick: 1 },
+    { phone: 0, action: 'erase', network: 'refusingOneSetting' },
+  ]);
+  assertLastEditsWon(world, edits);
+});

@@ -113,6 +113,12 @@ describe('when the deletion gets no answer', () => {
     phone.fetch = fetch;
   };
 
+  test('a phone with no connection has not asked, and says just that', async () => {
+    const phone = Object.assign(await alice(), { isOffline: true });
+    await assert.rejects(phone.services.sync.deleteServerData(), { code: 'network.offline' });
+    assert.deepEqual(toldOn(phone), ['signedIn', null]);
+  });
+
   test('the app finds out at once, if it can', async () => {
     const phone = await alice();
     intercept(phone, '/account', offline);

@@ -73,6 +73,10 @@ export const createSyncWorld = async (timers, skewsMs) => {
     return (await sync()).status === 'fulfilled';
   };
 
+  world.close = async () => {
+    for (const phone of world.phones) await phone.kill().then(phone.database.closeAsync);
+  };
+
   for (const skewMs of skewsMs) {
     const phone = await createNodePhone({ authorize: () => ({ type: 'success' }), skewMs });
     await phone.relaunch();

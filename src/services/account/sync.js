@@ -10,7 +10,6 @@ import {
   noteSignIn,
   pendingChanges,
   postponeEdits,
-  withholdPending,
 } from '../../rules/replica-exchange.js';
 
 const describeReplica = (replica) => ({
@@ -61,7 +60,7 @@ export const createSync = ({ signal, auth, backend, replica, appState, onSynced,
     await replica.read();
     const { account } = auth.state.getState();
     if (!account) throw new AppError('network.unauthorized');
-    return replica.update((now) => noteSignIn(now, account, Date.now()));
+    return replica.update((now) => noteSignIn(now, account));
   };
 
   const roundTrip = async () => {
@@ -134,11 +133,13 @@ export const createSync = ({ signal, auth, backend, replica, appState, onSynced,
       if ((await replica.read()).lastSyncedAt === null) throw new AppError('sync.zonesNeeded');
     },
     deleteServerData: async () => {
-      const { account } = auth.state.getState();
+      // The phone's copy is about to be the only one, so it catches up first.
+      await syncNow().catch((error) => {
+        if (['network.offline', 'network.unauthorized'].includes(error.code)) throw error;
+        reportError(error);
+      });
       const outcome = await requestErasure();
       if (outcome !== 'done') throw new AppError(`sync.erasure.${outcome}`);
-      // If this cannot be saved, the next sign-in withholds them.
-      await replica.update((now) => withholdPending(now, account, Date.now())).catch(reportError);
       await auth.signOutLocally(outcome);
     },
     resendLocalOnly: () =>
