@@ -93,12 +93,15 @@ test('expired rows are deleted from every table that has them, and live ones sta
   await alice.get('/nearby?bbox=1,1,1.1,1.1');
   await sql("INSERT INTO tickets (queue, expires_at) VALUES ('abandoned', now())");
   await sql('INSERT INTO download_pauses VALUES (now())');
+  await sql("INSERT INTO request_counts VALUES ('from release 1.0.0', 1, now())");
+  await sql('INSERT INTO erased_sessions VALUES (gen_random_uuid(), now())');
   const tables = await sql(
     "SELECT table_name AS name FROM information_schema.columns WHERE column_name = 'expires_at'",
   );
   for (const { name } of tables) {
     const sparing = name === 'sessions' ? `WHERE user_id <> ${bob.account.userId}` : '';
-    const rows = await sql(`UPDATE ${name} SET expires_at = now() ${sparing} RETURNING 1`);
+    const expiry = name === 'rate_limits' ? 'expire = 0' : 'expires_at = now()';
+    const rows = await sql(`UPDATE ${name} SET ${expiry} ${sparing} RETURNING 1`);
     assert.ok(rows.length > 0, name);
   }
 
