@@ -9,16 +9,11 @@ import { gpxOf, importContent, SAMPLE_GPX, zipOf } from '../helpers/gpx-files.js
 import { fixAt, ORIGIN, secondsOf, startJourney, walk } from '../helpers/journey.js';
 import { seededPoints } from '../helpers/seeded-points.js';
 import { addMarkerHere } from '../helpers/survey.js';
-import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
+import { backUp, createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
 
 const WALK = walk(0, 200, { segment: 0 });
 const HOME = { name: 'Home', ...ORIGIN, radiusM: 100 };
 const UPLOADED = { uploadState: 'uploaded', remoteId: 12_345_678_901, remoteStatus: 'published' };
-
-const backUp = async ({ services, phone }) => {
-  await services.backup.exportAll();
-  return phone.sharedFiles.at(-1).bytes;
-};
 
 const textsIn = (zip) => Object.values(unzipSync(zip)).map((bytes) => strFromU8(bytes));
 

@@ -34,3 +34,9 @@ export const readAllPoints = async (services, trace, range) => {
   for await (const page of services.traces.readPages(trace, range)) points.push(...page);
   return points;
 };
+
+/** Resolves to the bytes of a backup of all that a phone holds. */
+export const backUp = async ({ services, phone }) => {
+  await services.backup.exportAll();
+  return phone.sharedFiles.at(-1).bytes;
+};

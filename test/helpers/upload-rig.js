@@ -71,9 +71,3 @@ export const reachesStep = ({ services, trace }, step) =>
       if (progress[trace.id]?.step === step) resolve();
     });
   });
-
-/** Resolves to the bytes of a backup of all that a phone holds. */
-export const takeBackup = async ({ phone, services }) => {
-  await services.backup.exportAll();
-  return phone.sharedFiles.at(-1).bytes;
-};

@@ -7,7 +7,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import { addMarkerHere, photoBytes, voiceBytes } from '../helpers/survey.js';
 import { importContent } from '../helpers/gpx-files.js';
 import { ORIGIN, placeAt, startJourney, walk } from '../helpers/journey.js';
-import { createTestApp, storeTrace } from '../helpers/test-app.js';
+import { backUp, createTestApp, storeTrace } from '../helpers/test-app.js';
 
 const OWN_PRESET = {
   id: randomUUID(),
@@ -49,11 +49,6 @@ const markersOn = async (phone) => {
     photo: bytesOf(marker.photo),
     audio: bytesOf(marker.audio),
   }));
-};
-
-const backUp = async ({ services, phone }) => {
-  await services.backup.exportAll();
-  return phone.sharedFiles.at(-1).bytes;
 };
 
 const ERASURES = {

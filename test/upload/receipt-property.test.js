@@ -8,8 +8,8 @@ import { createRandom } from '../../dev/seeded-random.js';
 import { mayBeOnline, receiptsToShow, uploadStatusOf } from '../../src/rules/receipts.js';
 import { importContent } from '../helpers/gpx-files.js';
 import { placeAt } from '../helpers/journey.js';
-import { createTestApp, readAllPoints } from '../helpers/test-app.js';
-import { intercept, setUpUploadRig, takeBackup } from '../helpers/upload-rig.js';
+import { backUp, createTestApp, readAllPoints } from '../helpers/test-app.js';
+import { intercept, setUpUploadRig } from '../helpers/upload-rig.js';
 
 const SEED_COUNT = Number(process.env.RECEIPT_SEEDS ?? 25);
 const STEPS_PER_SEED = 16;
@@ -131,9 +131,9 @@ const STEPS = {
   },
   addZone: (world) => world.app.services.preferences.saveZone(anyZone(world)),
   erase: (world) => world.app.services.zoneCleanup.erase(anyZone(world)),
-  backUp: async ({ app, backups }) => backups.push(await takeBackup(app)),
+  backUp: async ({ app, backups }) => backups.push(await backUp(app)),
   copyToOtherPhone: async (world) => {
-    const backups = [await takeBackup(world.app)];
+    const backups = [await backUp(world.app)];
     await restore({ ...world, backups, app: world.apps.find((app) => app !== world.app) });
   },
   deleteAndRestore: async (world) => {
@@ -183,7 +183,7 @@ for (let seed = 1; seed <= SEED_COUNT; seed += 1) {
     const pick = (choices) => choices[below(choices.length)];
     const first = await rig.phoneWithTrace();
     const apps = [first, await createTestApp({ servers: rig.servers })];
-    const backups = [await takeBackup(first)];
+    const backups = [await backUp(first)];
     await importContent(apps[1].services, backups[0]);
     apps.forEach(forgetUploads);
     const world = { id: first.trace.id, apps, backups, story: [], below, pick };

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 import { uploadStatusOf } from '../../src/rules/receipts.js';
 import { importContent } from '../helpers/gpx-files.js';
 import { ORIGIN } from '../helpers/journey.js';
-import { createTestApp } from '../helpers/test-app.js';
-import { loseReplies, setUpUploadRig, takeBackup } from '../helpers/upload-rig.js';
+import { backUp, createTestApp } from '../helpers/test-app.js';
+import { loseReplies, setUpUploadRig } from '../helpers/upload-rig.js';
 
 const TRIM = { fromSeq: 20, toSeq: 250 };
 /** Covers the first 34 points. */
@@ -17,13 +17,13 @@ const setUp = async () => {
   const first = await rig.phoneWithTrace();
   const second = await createTestApp({ servers: rig.servers });
   const { id } = first.trace;
-  const older = await takeBackup(first);
+  const older = await backUp(first);
   second.phone.isOffline = true;
   await importContent(second.services, older);
   await first.services.traces.update(id, { description: 'Newer', visibility: 'identifiable' });
   await first.services.traces.setTrim(id, [TRIM]);
   const restore = async (bytes) => ({
-    ...(await importContent(second.services, bytes ?? (await takeBackup(first)))),
+    ...(await importContent(second.services, bytes ?? (await backUp(first)))),
     trace: await second.services.traces.get(id),
   });
   return { first, second, older, restore };

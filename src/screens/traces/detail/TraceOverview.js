@@ -4,13 +4,13 @@ import AppText from '../../../components/AppText.js';
 import { column, space } from '../../../config/theme.js';
 import { useFormat, useServices } from '../../../context/ServicesContext.js';
 import { themedStyles } from '../../../context/ThemeContext.js';
-import { isUnanswered, mayBeOnline, sentRanges } from '../../../rules/receipts.js';
 import { useFindings } from '../check/use-findings.js';
 import ElevationChart from '../ElevationChart.js';
 import HeadlineFigures from '../HeadlineFigures.js';
 import TraceMap from '../TraceMap.js';
 import UploadStatusChip from '../UploadStatusChip.js';
 import { usePacedRead } from '../use-paced-read.js';
+import { useSentPart } from './use-sent-part.js';
 
 const MAP_SHARE_OF_WINDOW = 0.36;
 const CHART_HEIGHT = 72;
@@ -23,6 +23,7 @@ const TraceOverview = ({ trace, cut, markers }) => {
   const { height, fontScale } = useWindowDimensions();
   // Large text makes the header and footer taller, and the map gives way to keep the chart in view.
   const mapHeight = Math.round((height * MAP_SHARE_OF_WINDOW) / Math.sqrt(fontScale));
+  const sentPart = useSentPart(trace, cut);
   const findings = useFindings(cut);
   const [pick, setPick] = useState(null);
   // A new trim, or an erasure under a zone, may cut the picked place away.
@@ -36,10 +37,7 @@ const TraceOverview = ({ trace, cut, markers }) => {
   return (
     <View style={styles.overview}>
       <TraceMap
-        bounds={trace.bounds}
-        cut={cut}
-        sent={mayBeOnline(trace) && cut?.trace.trackKey === trace.trackKey && sentRanges(trace)}
-        canRetry={isUnanswered(trace)}
+        {...sentPart}
         markers={markers}
         stretches={findings?.stretches}
         dot={dot.data}
