@@ -2,27 +2,41 @@ import { useEffect, useRef } from 'react';
 import { requestMediaAccess, useMediaStream } from './media-stream.js';
 
 const SAMPLE_RATE_HZ = 16_000;
-const SAMPLES_PER_BUFFER = 2048;
 
-const toInt16 = (sample) => Math.max(-1, Math.min(1, sample)) * 32_767;
+/** Runs on the audio thread, and posts a tenth of a second at a time, as a phone does. */
+const WORKLET = `
+  registerProcessor('listener', class extends AudioWorkletProcessor {
+    heard = [];
+    process([[samples = []]]) {
+      for (const sample of samples) this.heard.push(Math.max(-1, Math.min(1, sample)) * 32767);
+      if (this.heard.length >= sampleRate / 10) {
+        this.port.postMessage(Int16Array.from(this.heard.splice(0)));
+      }
+      return true;
+    }
+  });`;
+
+const listen = async (audio, stream, onSamples) => {
+  await audio.audioWorklet.addModule(`data:text/javascript,${encodeURIComponent(WORKLET)}`);
+  if (!stream.active) return;
+  const node = new AudioWorkletNode(audio, 'listener');
+  node.port.onmessage = ({ data }) => onSamples(data);
+  audio.createMediaStreamSource(stream).connect(node).connect(audio.destination);
+};
 
 const Listener = ({ onBuffer, onError }) => {
-  const context = useRef(null);
-  useEffect(() => () => void context.current?.close(), []);
+  const audio = useRef(null);
+  const latestOnBuffer = useRef(onBuffer);
+  useEffect(() => void (latestOnBuffer.current = onBuffer));
+  useEffect(() => () => void audio.current?.close(), []);
 
-  const listen = (stream) => {
-    const audio = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
-    const processor = audio.createScriptProcessor(SAMPLES_PER_BUFFER, 1, 1);
-    processor.onaudioprocess = ({ inputBuffer }) =>
-      onBuffer({
-        samples: Int16Array.from(inputBuffer.getChannelData(0), toInt16),
-        sampleRateHz: SAMPLE_RATE_HZ,
-        channelCount: 1,
-      });
-    audio.createMediaStreamSource(stream).connect(processor).connect(audio.destination);
-    context.current = audio;
+  const handleOpen = (stream) => {
+    audio.current = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
+    return listen(audio.current, stream, (samples) =>
+      latestOnBuffer.current({ samples, sampleRateHz: SAMPLE_RATE_HZ, channelCount: 1 }),
+    );
   };
-  useMediaStream('audio', { onOpen: listen, onError });
+  useMediaStream('audio', { onOpen: handleOpen, onError });
 
   return null;
 };

@@ -144,7 +144,7 @@ test('markers are added while paused or by a long press, told apart, and moved',
   await phone.map.press(shop);
   await expect(button(page, /^Shop: Bakery/)).toBeVisible();
   await tapEach(page, [/^Steps/, 'Move']);
-  await expect(button(page, 'Move here')).toBeVisible();
+  await expect.poll(() => phone.map.drawn('track')).toHaveLength(1);
   const elsewhere = { lat: shop.lat + 0.001, lon: shop.lon };
   await phone.map.panTo({ center: [elsewhere.lon, elsewhere.lat] });
   await tap(page, 'Move here');

@@ -18,12 +18,12 @@ const COMPACT_ROWS = [
 ];
 const HANDLEBAR_ROWS = [
   { size: 84, names: ['speed'] },
-  { size: 60, names: ['distance'] },
-  { size: 36, names: ['time', 'ascent'] },
-  { size: 21, names: ['elevation', 'accuracy', 'points'] },
+  { size: 38, names: ['distance', 'time'] },
+  { size: 38, names: ['ascent', 'elevation'] },
+  { size: 21, names: ['accuracy', 'points'] },
 ];
 
-const Reading = ({ name, value, size }) => {
+const Reading = ({ name, value, size, minWidth }) => {
   const { t } = useTranslation();
   const label = t(`map.figures.${name}`);
   return (
@@ -32,7 +32,7 @@ const Reading = ({ name, value, size }) => {
       role="group"
       aria-label={`${label}: ${value === NO_VALUE ? t('map.noReading') : value}`}
       testID={`figure-${name}`}
-      style={styles.reading}
+      style={[styles.reading, { minWidth }]}
     >
       <Figure value={value} size={size} />
       <AppText variant="caption" maxFontSizeMultiplier={textScales.figure} style={styles.label}>
@@ -83,6 +83,7 @@ const Dashboard = ({ trace }) => {
                 name={name}
                 value={values[name]}
                 size={Math.round(size * scale)}
+                minWidth={`${Math.floor(99 / names.length)}%`}
               />
             ))}
           </View>
@@ -97,7 +98,7 @@ const styles = StyleSheet.create({
   content: { gap: 3, pointerEvents: 'none' },
   spaced: { gap: 10 },
   row: { flexDirection: 'row', flexWrap: 'wrap' },
-  reading: { flexGrow: 1, minWidth: '33%', alignItems: 'center' },
+  reading: { flexGrow: 1, alignItems: 'center' },
   label: { lineHeight: 14 },
 });
 

@@ -53,7 +53,7 @@ const SideButton = ({ side, pad }) => {
         size={iconSizes.bar}
         color={onAccent}
       />
-      <AppText variant="label" {...textProps}>
+      <AppText variant="caption" {...textProps}>
         {`${name} `}
       </AppText>
       <AppText variant={number?.length > 3 ? 'strong' : 'figure'} {...textProps}>
@@ -141,7 +141,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accent,
   },
-  sideText: { maxWidth: '100%' },
+  sideText: { maxWidth: '100%', fontWeight: '700' },
 }));
 
 export default HouseNumberPad;
