@@ -89,11 +89,28 @@ const checkAndroid = async (t, { manifest, read }) => {
     );
   });
 
-  await t.test('Android takes the sign-in redirect and has a notification icon', () => {
-    const [activity] = elements(manifest, 'activity');
-    assert.deepEqual(attributes(elements(activity, 'data'), 'android:scheme'), ['treadline']);
-    assert.ok(metaData(manifest, 'expo.modules.location.foreground_service_icon'));
-  });
+  await t.test(
+    'Android takes the sign-in redirect and GPX files, and has a notification icon',
+    () => {
+      const [activity] = elements(manifest, 'activity');
+      // A filter with a type takes no plain link, so the two must stay apart.
+      const filters = elements(activity, 'intent-filter').map((filter) => elements(filter, 'data'));
+      assert.deepEqual(
+        filters
+          .filter((data) => data.length > 0)
+          .map((data) => [
+            ...new Set(attributes(data, 'android:scheme')),
+            attributes(data, 'android:mimeType').includes('application/gpx+xml'),
+          ])
+          .sort(),
+        [
+          ['content', true],
+          ['treadline', false],
+        ],
+      );
+      assert.ok(metaData(manifest, 'expo.modules.location.foreground_service_icon'));
+    },
+  );
 
   await t.test('Android does not register for pushes', () => {
     const flag = metaData(manifest, 'firebase_messaging_auto_init_enabled');
@@ -115,6 +132,13 @@ const checkIos = async (t, { plist, read }) => {
   await t.test('iOS runs in the background for location alone, and takes the redirect', () => {
     assert.deepEqual(plistStrings(plist, 'UIBackgroundModes'), ['location']);
     assert.ok(plistStrings(plist, 'CFBundleURLTypes').includes('treadline'));
+  });
+
+  await t.test('iOS offers the app for GPX files, and hands over a copy', () => {
+    for (const key of ['CFBundleDocumentTypes', 'UTImportedTypeDeclarations']) {
+      assert.ok(plistStrings(plist, key).includes('com.topografix.gpx'));
+    }
+    assert.equal(plistValue(plist, 'LSSupportsOpeningDocumentsInPlace').tagName, 'false');
   });
 
   await t.test('iOS says why it wants location, in English and Spanish', async () => {

@@ -7,6 +7,7 @@ import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { runReplay } from '../../dev/replay/run-replay.js';
 import { destination } from '../../src/rules/geo.js';
+import { gpxOf, readGpx, zipOf } from '../helpers/gpx-files.js';
 import { EAST_RAD, HOUR_MS, START_MS, fixAt, placeAt, walk } from '../helpers/journey.js';
 import { elementsOf } from '../helpers/map-data.js';
 
@@ -139,4 +140,23 @@ test('--map prints the length that follows no way in that file', async () => {
   assert.equal((await replayOn(pathTo(240))).unmappedM, 0);
   assert.equal((await replayOn(`\ufeff${pathTo(60)}`)).unmappedM, 168);
   await assert.rejects(replayOn('<osm/>'), /--map takes the JSON/);
+});
+
+test('an import describes its first trace, writes each, and names the files that it skips', async () => {
+  const metadata = '<metadata><desc>Lanes</desc><keywords>foot</keywords></metadata><trk>';
+  const text = gpxOf([...shifted(walk(0, 30), 48 * HOUR_MS), ...walk(0, 40)]);
+  const zip = zipOf({ 'a.gpx': text.replace('<trk>', metadata), 'b.fit': '' });
+  const result = await runReplay([saved(zip), '--import', '--out', join(folder, 'x.gpx')]);
+
+  const expected = { pointCount: 41, description: 'Lanes', tags: ['foot'], skippedFileCount: 1 };
+  assert.deepEqual(result, { ...result, ...expected, traceCount: 2 });
+  assert.deepEqual(
+    ['x.gpx', 'x-2.gpx'].map(
+      (name) => readGpx(readFileSync(join(folder, name), 'utf8')).pointCount,
+    ),
+    [41, 31],
+  );
+  await assert.rejects(runReplay([saved(zipOf({ 'a.gpx': '', 'b.fit': '' })), '--import']), {
+    message: /^a.gpx: This file is empty.\nb.fit: This is not a GPX/,
+  });
 });

@@ -77,6 +77,17 @@ test('a picked file is read in pieces, and its copy is released', async () => {
   expect(cachedTexts()).toEqual([]);
 });
 
+test.each([
+  ['UTF-8', [0xc3, 0xb1], 'ñ'],
+  ['windows-1251', [0xcb], 'Л'],
+  ['Shift_JIS', [0x8e, 0x52], '山'],
+])('%s is decoded, though a phone itself knows only UTF-8', async (encoding, letter, expected) => {
+  const { readText } = require('../../src/services/files/gpx-text.js');
+  const head = new TextEncoder().encode(`<?xml version="1.0" encoding="${encoding}"?>`);
+  const pieces = readText({ readBytes: () => [{ bytes: Uint8Array.of(...head, ...letter) }] });
+  expect((await pieces.next()).value.text.at(-1)).toBe(expected);
+});
+
 describe('Open with', () => {
   const putInInbox = () => {
     const file = new disk.File(disk.Paths.document, 'Inbox', 'Año 1.gpx');

@@ -48,6 +48,15 @@ test('an unknown value is a dash, never a zero', () => {
   }
 });
 
+test('a duration in a list cannot be taken for a time of day', () => {
+  assert.deepEqual([59, 398, 3590, 90_061].map(metric.roundDuration), [
+    '59 s',
+    '7 min',
+    '1 h 0 min',
+    '25 h 1 min',
+  ]);
+});
+
 test('a duration reads like a stopwatch, past a day too', () => {
   assert.deepEqual([0, 59.9, 61, 3599, 3600, 90_061].map(metric.duration), [
     '00:00',

@@ -39,6 +39,14 @@ const openNativeBoundary = () => {
   };
 };
 
+/** Finding Node's Buffer, which no phone has, this library would take Expo's TextDecoder for Node's. */
+const loadTextEncodings = () => {
+  const nodeBuffer = globalThis.Buffer;
+  globalThis.Buffer = undefined;
+  require('@exodus/bytes/encoding.js');
+  globalThis.Buffer = nodeBuffer;
+};
+
 /**
  * A phone made of fakes for native code alone: the app and the JavaScript half of every library
  * are real. `startProcess()` forgets all JavaScript state, as a kill does; `require` after it.
@@ -88,6 +96,7 @@ export const createPhone = async ({ hasFirebase = false, androidVersion = 35 } =
 
   const startProcess = ({ state = 'active' } = {}) => {
     jest.resetModules();
+    loadTextEncodings();
     events.removeAllListeners();
     appState = state;
     const boundary = openNativeBoundary();
