@@ -2,14 +2,16 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../config/theme.js';
+import { useFormat, useServices } from '../context/ServicesContext.js';
 import { describeError } from '../rules/app-error.js';
 import { parseTypedAmount } from '../rules/typed-number.js';
 import AppText from './AppText.js';
 import FieldNote from './FieldNote.js';
 import Slider from './Slider.js';
+import Stepper from './Stepper.js';
 import TextField from './TextField.js';
 
-const unconverted = (symbol) => ({ symbol, toShown: Number, toStored: Number });
+const unconverted = (symbol) => ({ symbol, toShown: Number });
 
 const readTyped = (text, limits) => {
   if (text === null) return {};
@@ -22,7 +24,8 @@ const readTyped = (text, limits) => {
 
 /**
  * A whole number between limits, typed or slid. `value`, `min`, `max` and `onChange` are in stored
- * units; `unit` is a symbol, or `format.lengthUnit` for metres shown in the user's units.
+ * units; `unit` is a symbol, or `format.lengthUnit` for metres shown in the user's units. Few
+ * numbers of feet are a whole number of metres, so feet are stepped through and not typed.
  *
  * `onChange` gets only valid values: when the user is done or, with `isLive`, at every key and
  * move. A form with a Save button uses `isLive` and `onValidityChange`.
@@ -40,22 +43,28 @@ const NumberField = ({
   onValidityChange,
 }) => {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { appState } = useServices().adapters;
   const [text, setText] = useState(null);
   const [slidValue, setSlidValue] = useState(null);
   const unit = typeof unitOrSymbol === 'string' ? unconverted(unitOrSymbol) : unitOrSymbol;
-  const typed = readTyped(text, { min, max, unit });
-  const shown = unit.toShown(slidValue ?? value);
+  const limits = { min, max, symbol: unit.symbol };
+  const typed = readTyped(text, limits);
+  const current = typed.value ?? slidValue ?? value;
+  const valueText = `${format.count(unit.toShown(current))} ${unit.symbol}`;
+  const steps = { label, valueText, value: current, min, max, step };
 
   const report = (next) => {
     if (next !== undefined && next !== value) return onChange(next);
   };
 
-  // Leaving a screen does not blur its field, and what was typed must not be lost.
+  // Leaving the screen or the app does not blur the field, and what was typed must not be lost.
   const handleLeave = useEffectEvent(() => void report(typed.value));
+  useEffect(() => appState.subscribe(() => handleLeave()), [appState]);
   useEffect(() => () => handleLeave(), []);
 
   const handleText = (nextText) => {
-    const next = readTyped(nextText, { min, max, unit });
+    const next = readTyped(nextText, limits);
     setText(nextText);
     onValidityChange?.(!next.error);
     if (isLive) report(next.value);
@@ -68,11 +77,11 @@ const NumberField = ({
   };
 
   // The new value stays on show until it is saved, or the old one would flash back meanwhile.
-  const commit = async (next) => {
+  const commit = async (next, save = report) => {
     handleText(null);
     setSlidValue(next);
-    await report(next);
-    setSlidValue(null);
+    await save(next);
+    setSlidValue((latest) => (latest === next ? null : latest));
   };
 
   return (
@@ -80,34 +89,28 @@ const NumberField = ({
       <AppText variant="label">{label}</AppText>
       <FieldNote hint={hint} error={typed.error && describeError(t, typed.error)} />
       <View style={styles.controls}>
-        <Slider
-          label={label}
-          valueText={`${shown} ${unit.symbol}`}
-          value={typed.value ?? slidValue ?? value}
-          min={min}
-          max={max}
-          step={step}
-          onSlide={handleSlide}
-          onChange={commit}
-          style={styles.slider}
-        />
-        <TextField
-          label={label}
-          isLabelHidden
-          isInvalid={Boolean(typed.error)}
-          value={text ?? String(shown)}
-          inputMode="decimal"
-          returnKeyType="done"
-          selectTextOnFocus
-          onChangeText={handleText}
-          onBlur={() => typed.value !== undefined && commit(typed.value)}
-          trailing={
-            <AppText variant="secondary" style={styles.unit}>
-              {unit.symbol}
-            </AppText>
-          }
-          style={styles.input}
-        />
+        <Slider {...steps} onSlide={handleSlide} onChange={commit} style={styles.slider} />
+        {unit.toShown(1) === 1 ? (
+          <TextField
+            label={label}
+            isLabelHidden
+            isInvalid={Boolean(typed.error)}
+            value={text ?? String(current)}
+            inputMode="decimal"
+            returnKeyType="done"
+            selectTextOnFocus
+            onChangeText={handleText}
+            onBlur={() => typed.value !== undefined && commit(typed.value)}
+            trailing={
+              <AppText variant="secondary" style={styles.unit}>
+                {unit.symbol}
+              </AppText>
+            }
+            style={styles.input}
+          />
+        ) : (
+          <Stepper {...steps} onChange={(next) => commit(next, onChange)} />
+        )}
       </View>
     </View>
   );

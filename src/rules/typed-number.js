@@ -24,15 +24,17 @@ export const parseTypedNumber = (typed) => {
   return Number(ungrouped.replace(',', '.'));
 };
 
-/**
- * Reads text typed in `unit` as the whole stored value nearest to it. The limits are compared as
- * the user sees them, so that 164 ft passes for a minimum of 50 m.
- */
-export const parseTypedAmount = (typed, { min, max, unit }) => {
-  const shown = parseTypedNumber(typed);
-  const limits = { min: unit.toShown(min), max: unit.toShown(max) };
-  if (shown < limits.min || shown > limits.max) {
-    throw new AppError('common.number.outOfRange', { ...limits, unit: unit.symbol });
+/** Reads text as the nearest whole number, which must lie within the limits. */
+export const parseTypedAmount = (typed, { min, max, symbol }) => {
+  const amount = parseTypedNumber(typed);
+  if (amount < min || amount > max) {
+    throw new AppError('common.number.outOfRange', { min, max, unit: symbol });
   }
-  return Math.round(unit.toStored(shown));
+  return Math.round(amount);
+};
+
+/** The next multiple of `step` above (1) or below (-1) a value, within the limits. */
+export const stepFrom = (value, direction, { min, max, step = 1 }) => {
+  const stepCount = direction > 0 ? Math.floor(value / step) + 1 : Math.ceil(value / step) - 1;
+  return Math.min(max, Math.max(min, stepCount * step));
 };

@@ -11,11 +11,14 @@ export default {
   percent: '{{percent}}%',
   language: 'Language',
   languages: { en: 'English', es: 'Español' },
+  notices: { title: 'Notices', more_one: '1 more notice', more_other: '{{count}} more notices' },
   discard: { title: 'Discard your changes?', stay: 'Keep editing', confirm: 'Discard' },
   number: {
     invalid: 'Enter a number, such as 25.',
     ambiguous: '“{{text}}” could be thousands or a decimal. Type {{whole}}, or use fewer decimals.',
     outOfRange: 'Enter a number from {{min}} to {{max}} {{unit}}.',
+    less: '{{label}}: less',
+    more: '{{label}}: more',
   },
   visibility: {
     label: 'Visibility',

@@ -3,7 +3,7 @@ export default {
   cancel: 'Cancelar',
   close: 'Cerrar',
   delete: 'Eliminar',
-  dismiss: 'Descartar',
+  dismiss: 'Cerrar aviso',
   done: 'Listo',
   retry: 'Reintentar',
   save: 'Guardar',
@@ -11,12 +11,20 @@ export default {
   percent: '{{percent}} %',
   language: 'Idioma',
   languages: { en: 'English', es: 'Español' },
+  notices: {
+    title: 'Avisos',
+    more_one: '1 aviso más',
+    more_many: '{{count}} avisos más',
+    more_other: '{{count}} avisos más',
+  },
   discard: { title: '¿Descartar los cambios?', stay: 'Seguir editando', confirm: 'Descartar' },
   number: {
     invalid: 'Escribe un número, por ejemplo 25.',
     ambiguous:
       '«{{text}}» puede indicar miles o decimales. Escribe {{whole}} o usa menos decimales.',
     outOfRange: 'Escribe un número entre {{min}} y {{max}} {{unit}}.',
+    less: '{{label}}: menos',
+    more: '{{label}}: más',
   },
   visibility: {
     label: 'Visibilidad',
