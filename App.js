@@ -1,34 +1,39 @@
 import { StatusBar } from 'expo-status-bar';
+import { View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './src/components/ErrorBoundary.js';
-import ToastHost from './src/components/ToastHost.js';
 import { MapProvider } from './src/context/MapContext.js';
 import { ServicesProvider } from './src/context/ServicesContext.js';
-import { themedStyles } from './src/context/ThemeContext.js';
+import { ThemeProvider, useColors } from './src/context/ThemeContext.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 import StartupGate from './src/navigation/StartupGate.js';
 
-const App = ({ runtime, MapView, mapStyles }) => {
-  const styles = useStyles();
+const Backdrop = ({ children }) => {
+  const { scheme, screen } = useColors();
   return (
-    <SafeAreaProvider style={styles.app}>
-      <StatusBar style="light" />
-      <ServicesProvider runtime={runtime}>
-        <MapProvider MapView={MapView} mapStyles={mapStyles}>
-          <StartupGate start={runtime.start}>
-            <ErrorBoundary>
-              <AppNavigator />
-            </ErrorBoundary>
-          </StartupGate>
-        </MapProvider>
-        <ToastHost />
-      </ServicesProvider>
-    </SafeAreaProvider>
+    <View testID="app" style={{ flex: 1, backgroundColor: screen }}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      {children}
+    </View>
   );
 };
 
-const useStyles = themedStyles((colors) => ({
-  app: { backgroundColor: colors.screen },
-}));
+const App = ({ runtime, MapView, mapStyles }) => (
+  <SafeAreaProvider>
+    <ServicesProvider runtime={runtime}>
+      <ThemeProvider>
+        <Backdrop>
+          <MapProvider MapView={MapView} mapStyles={mapStyles}>
+            <StartupGate start={runtime.start}>
+              <ErrorBoundary>
+                <AppNavigator />
+              </ErrorBoundary>
+            </StartupGate>
+          </MapProvider>
+        </Backdrop>
+      </ThemeProvider>
+    </ServicesProvider>
+  </SafeAreaProvider>
+);
 
 export default App;

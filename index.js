@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import App from './App.js';
 import { readBuildSettings } from './src/config/build-settings.js';
@@ -16,6 +17,8 @@ const runtime = createServices({ config, adapters: createAdapters() });
 // The system may load this file only to deliver fixes, and never show a screen.
 defineRecordingTask(runtime.receiveFixes);
 prepareMapRequests(config);
+// The splash stays until the theme is known.
+preventAutoHideAsync();
 
 const Treadline = () => <App runtime={runtime} MapView={MapView} mapStyles={mapStyles} />;
 

@@ -39,7 +39,7 @@ const Banner = ({
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: fill }, style]}
+      style={[styles.banner, { backgroundColor: fill, borderColor: colors.cardBorder }, style]}
     >
       <View style={styles.lead}>
         <Icon name={icon} color={text} />
@@ -72,7 +72,7 @@ const Banner = ({
 const PADDING = 12;
 
 const styles = StyleSheet.create({
-  banner: { gap: 4, padding: PADDING, borderRadius: radii.row },
+  banner: { gap: 4, padding: PADDING, borderRadius: radii.row, borderWidth: 1 },
   lead: { zIndex: 1, flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   leadWords: { flex: 1, alignSelf: 'center' },
   action: {

@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
-import ToastHost from './ToastHost.js';
+import { WindowToastHost } from './ToastHost.js';
 import { useTapGuard } from './use-tap-guard.js';
 
 /** The dimmed window of a dialog or sheet. A tap outside, or Android's back button, closes it. */
@@ -22,10 +22,10 @@ const ModalLayer = ({ visible, label, onClose, style, children }) => {
       onRequestClose={handleClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <View
-          onAccessibilityEscape={handleClose}
-          style={[styles.stage, { paddingTop: insets.top + space.lg }, style]}
-        >
+        <View style={{ paddingTop: insets.top + space.lg }}>
+          {visible && <WindowToastHost style={styles.toast} />}
+        </View>
+        <View onAccessibilityEscape={handleClose} style={[styles.stage, style]}>
           {children}
         </View>
         <Pressable
@@ -35,13 +35,13 @@ const ModalLayer = ({ visible, label, onClose, style, children }) => {
           style={StyleSheet.absoluteFill}
         />
       </KeyboardAvoidingView>
-      {visible && <ToastHost />}
     </Modal>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  toast: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   stage: { flex: 1, zIndex: 1, pointerEvents: 'box-none' },
 }));
 

@@ -4,6 +4,7 @@ import { column, space } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
 import Header from './Header.js';
 import KeyboardScroll from './KeyboardScroll.js';
+import { ScreenToastHost } from './ToastHost.js';
 
 /**
  * The frame of a screen: a header if it has a `title`, its content, and a `footer` pinned above
@@ -31,6 +32,7 @@ const Screen = ({ title, actions, footer, scrolls = true, contentStyle, children
       ) : (
         <View style={[styles.bare, contentStyle]}>{children}</View>
       )}
+      <ScreenToastHost style={styles.toast} />
       <View style={[footer && styles.footerBar, { paddingBottom: insets.bottom }]}>
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
@@ -42,6 +44,7 @@ const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.screen },
   content: { ...column, padding: space.md, gap: space.md },
   bare: { flex: 1 },
+  toast: { paddingHorizontal: space.md, paddingVertical: space.sm },
   footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.cardBorder },
   footer: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 }));

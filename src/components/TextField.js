@@ -47,7 +47,7 @@ const TextField = ({
           aria-invalid={isInvalid}
           accessibilityHint={error || hint}
           maxFontSizeMultiplier={textScales.full}
-          keyboardAppearance="dark"
+          keyboardAppearance={colors.scheme}
           placeholderTextColor={colors.textFaint}
           cursorColor={colors.accent}
           onFocus={() => setIsFocused(true)}

@@ -35,6 +35,7 @@ const AppNavigator = () => {
   const reopenZoneDraft = useReopenDraft();
   const theme = {
     ...DarkTheme,
+    dark: colors.scheme === 'dark',
     colors: { ...DarkTheme.colors, background: colors.screen, primary: colors.accent },
   };
 

@@ -4,11 +4,16 @@ const SHORTEST_TOAST_MS = 4000;
 const READING_MS_PER_CHARACTER = 50;
 
 /**
- * One toast at a time. Its time runs only in the foreground, so none goes unseen. A sheet is a
- * window of its own, so each has a host, and the newest host draws the toast.
+ * A sheet or dialog draws only a toast that came while it was open. Any other toast belongs to the
+ * screen in front.
  */
+export const hostOfToast = ({ toast, hosts }) =>
+  hosts.findLast((host) => host.isWindow && toast?.hostsAtStart.includes(host)) ??
+  hosts.findLast((host) => !host.isWindow);
+
+/** One toast at a time. Its time runs only in the foreground, so none goes unseen. */
 export const createToastStore = ({ appState }) => {
-  const state = createStore(() => ({ toast: null, hostIds: [] }));
+  const state = createStore(() => ({ toast: null, hosts: [] }));
   let current = null;
   let timer;
 
@@ -22,14 +27,14 @@ export const createToastStore = ({ appState }) => {
   };
 
   const show = (toast) => {
-    current = toast;
+    current = toast && { ...toast, hostsAtStart: state.getState().hosts };
     present();
   };
 
-  const addHost = (id) => {
-    state.setState(({ hostIds }) => ({ hostIds: [...hostIds, id] }));
+  const addHost = (host) => {
+    state.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
     return () =>
-      state.setState(({ hostIds }) => ({ hostIds: hostIds.filter((other) => other !== id) }));
+      state.setState(({ hosts }) => ({ hosts: hosts.filter((other) => other !== host) }));
   };
 
   return { state, show, addHost, connect: () => appState.subscribe(present) };

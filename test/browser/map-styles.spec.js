@@ -39,7 +39,7 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
   await tap(page, 'Map style');
   await expect(page.getByRole('radio')).toHaveCount(7);
   await expect(radio(page, /OSM Raster/)).toBeChecked();
-  await expect(radio(page, /Transport.*no key/)).toBeDisabled();
+  await expect(radio(page, /Transport.*Not available/)).toBeDisabled();
   await expectAccessible(phone);
   await phone.screenshot('map-style-sheet');
   await radio(page, /Carto Vector/).click();
@@ -67,7 +67,7 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
 
   // Another device, whose build has the key, may choose this style.
   await phone.run(({ preferences }) => preferences.changeSettings({ mapStyle: 'topoRaster' }));
-  await expectPlainMap('This build has no key for Topo Raster');
+  await expectPlainMap('Topo Raster is not available');
   await expectAccessible(phone);
   await phone.screenshot('map-missing-key');
 });

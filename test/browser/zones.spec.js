@@ -49,10 +49,10 @@ test('a zone is added by a long press, edited in the user’s units, and deleted
   expect(distanceM((await savedZones(phone))[0], UP_THE_ROAD)).toBeLessThan(5);
   await phone.run(({ preferences }) => preferences.changeSettings({ units: 'imperial' }));
   await tap(page, /Home 1,640.ft radius/);
-  await field(page, 'Radius').fill('328');
-  await page.getByRole('switch', { name: /Publishing circle/ }).click();
+  await tap(page, 'Radius: less');
+  await page.getByRole('switch', { name: /Extra margin/ }).click();
   await tap(page, 'Save');
-  await expect(page.getByText('No publishing circle')).toBeVisible();
+  await expect(page.getByText('No extra margin')).toBeVisible();
   await expectAccessible(phone);
 
   await tap(page, /^Home/);
@@ -61,7 +61,7 @@ test('a zone is added by a long press, edited in the user’s units, and deleted
   await tap(page, 'Discard');
   await tap(page, 'Delete Home');
   expect(await savedZones(phone)).toMatchObject([
-    { name: 'Home', radiusM: 100, hasPublishingCircle: false },
+    { name: 'Home', radiusM: 490, hasPublishingCircle: false },
   ]);
   await expectDialog(phone, 'Delete “Home”?');
   await tap(page, 'Delete');

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createAppStore } from '../../src/stores/app-store.js';
 import { createLiveStore } from '../../src/stores/live-store.js';
-import { createToastStore } from '../../src/stores/toast-store.js';
+import { createToastStore, hostOfToast } from '../../src/stores/toast-store.js';
 import { startJourney, walk } from '../helpers/journey.js';
 
 /** Connects a store over a recording app, with the test in charge of the timers. */
@@ -101,4 +101,20 @@ test('a toast raised in the background waits for the user', async (t) => {
   assert.equal(updateCount(), 0);
   await journey.phone.setForeground(true);
   assert.equal(read().toast.text, 'Uploaded');
+});
+
+test('a toast stays out of the next dialog, and outlives the one that it came in', async (t) => {
+  const { store, read } = await connectStore(t, createToasts);
+  const [screen, nextScreen, dialog] = [false, false, true].map((isWindow) => ({ isWindow }));
+  const leaveScreen = store.addHost(screen);
+  store.show({ text: 'Zone saved' });
+  const closeDialog = store.addHost(dialog);
+  assert.equal(hostOfToast(read()), screen);
+
+  store.show({ text: 'Trace deleted' });
+  leaveScreen();
+  store.addHost(nextScreen);
+  assert.equal(hostOfToast(read()), dialog);
+  closeDialog();
+  assert.equal(hostOfToast(read()), nextScreen);
 });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import markerImages from '../../../assets/markers/index.js';
 import { mapColors, sizes, space } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
+import NoticeStack from '../NoticeStack.js';
 import MapCredit from './MapCredit.js';
 import MapServerNote from './MapServerNote.js';
 import ScaleBar from './ScaleBar.js';
-import StyleProblemBanner from './StyleProblemBanner.js';
 import { useBaseStyle } from './use-base-style.js';
 import { useFirstLabelLayerId } from './use-map-server.js';
 
@@ -31,7 +31,7 @@ const stack = (layers, firstLabelId) => [
  *
  * The scale and credit sit bottom left, and the notice of a style that is not showing top left. `inset`
  * (`{ top, right, bottom, left }`) keeps both clear of a screen's cards; a screen that lays them
- * out itself passes `renderChrome({ notice, credit })`.
+ * out itself passes `renderChrome({ notice, credit })`, and gets the notice as a Banner's props.
  */
 const BaseMap = ({
   overlays,
@@ -65,7 +65,7 @@ const BaseMap = ({
     .join();
   const images = useMemo(() => imagesNamed(imageNames.split(',')), [imageNames]);
 
-  const notice = <StyleProblemBanner baseStyle={baseStyle} />;
+  const { notice } = baseStyle;
   const credit = (
     <View style={styles.credit}>
       <MapServerNote mapStyle={baseStyle.mapStyle} view={view} />
@@ -98,7 +98,9 @@ const BaseMap = ({
       </View>
       {renderChrome?.({ notice, credit }) ?? (
         <View style={[styles.chrome, inset]}>
-          <View style={styles.notice}>{notice}</View>
+          <View style={styles.notice}>
+            <NoticeStack notices={[notice]} />
+          </View>
           {credit}
         </View>
       )}
@@ -120,7 +122,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   credit: { maxWidth: '100%', alignItems: 'flex-start', gap: 2, pointerEvents: 'box-none' },
-  notice: { flexShrink: 1, width: '100%', maxWidth: sizes.dialog, overflow: 'hidden' },
+  notice: { flexShrink: 1, width: '100%', maxWidth: sizes.dialog },
 });
 
 export default BaseMap;

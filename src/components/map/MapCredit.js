@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { mapColors, radii, textScales } from '../../config/theme.js';
-import { themedStyles } from '../../context/ThemeContext.js';
 import AppText from '../AppText.js';
 import Row from '../Row.js';
 import Sheet from '../Sheet.js';
@@ -14,7 +13,6 @@ import { useOpenUrl } from '../use-open-url.js';
  * target: it opens its only link, or a sheet of them. `children` use the room above the strip.
  */
 const MapCredit = ({ credits, children }) => {
-  const styles = useStyles();
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,7 +36,7 @@ const MapCredit = ({ credits, children }) => {
   );
 };
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   target: { maxWidth: '100%', justifyContent: 'flex-end' },
   strip: {
     paddingHorizontal: 6,
@@ -46,7 +44,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radii.chip,
     backgroundColor: mapColors.creditFill,
   },
-  words: { fontSize: 11, color: colors.onAccent },
-}));
+  words: { fontSize: 11, color: mapColors.darkCasing },
+});
 
 export default MapCredit;

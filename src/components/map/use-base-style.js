@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { mapColors } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
@@ -13,8 +14,9 @@ const PLAIN_STYLE = {
   layers: [{ id: 'plain', type: 'background', paint: { 'background-color': mapColors.plain } }],
 };
 
-/** The user's map style or, with the `problem` named, a plain background in its place. */
+/** The user's map style or, with a `notice` that says why, a plain background in its place. */
 export const useBaseStyle = () => {
+  const { t } = useTranslation();
   const { appState } = useServices().adapters;
   const styleId = useAppStore('preferences', ({ settings }) => settings.mapStyle);
   const { style, credits } = useMapKit().mapStyles[styleId];
@@ -40,13 +42,16 @@ export const useBaseStyle = () => {
 
   const problem = ['failed', 'missingKey'].includes(status) ? status : null;
   return {
-    styleId,
     // The first credit is OpenStreetMap's, whose public points may still be drawn.
     credits: problem ? credits.slice(0, 1) : credits,
-    problem,
+    notice: problem && {
+      icon: 'map-outline',
+      message: t(`map.styleProblems.${problem}`, { name: t(`map.styles.names.${styleId}`) }),
+      actionLabel: problem === 'failed' && t('map.reloadStyle'),
+      onAction: () => setAttempt({ styleId, status: 'loading' }),
+    },
     mapStyle: problem ? PLAIN_STYLE : style,
     onLoad: () => settle('loaded'),
     onError: () => settle('failed'),
-    retry: () => setAttempt({ styleId, status: 'loading' }),
   };
 };

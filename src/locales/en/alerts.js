@@ -21,7 +21,7 @@ export default {
       storageFull: 'Storage is full. Free some space, and recording carries on.',
       storageFailed: 'The phone’s storage is not responding. Treadline keeps trying.',
       zonesUnreadable: 'Your zones cannot be read. Unlock the phone and open Treadline.',
-      appFault: 'Treadline has met a fault of its own. Earlier points are safe.',
+      appFault: 'Something went wrong in Treadline. Earlier points are safe.',
     },
   },
 };

@@ -4,7 +4,7 @@ export default {
   accountChanged: 'Stopped, because the account was signed out.',
   export: {
     allInCircle:
-      'Nothing is left to publish: this trace lies in or near your zone “{{zone}}”. To publish any part outside the zone, edit the zone and switch off its publishing circle.',
+      'Nothing is left to publish: this trace lies in or near your zone “{{zone}}”. To publish any part outside the zone, edit the zone and switch off its extra margin.',
     allInZone: 'Nothing is left to publish: this trace lies inside your zone “{{zone}}”.',
     tooFewPoints: 'Nothing is left to publish: no part of this trace has two points in a row.',
     cannotWrite: 'The file could not be written. Free some storage space and try again.',
@@ -23,7 +23,7 @@ export default {
     tooLong:
       'Near line {{line}}, a text and the tags around it pass the limit of {{limit, number}} characters.',
     cutOff: 'This file is cut off before its track begins. Export or download it again.',
-    malformed: 'This GPX file is damaged: its XML is malformed near line {{line}}.',
+    malformed: 'This GPX file is damaged: it cannot be read near line {{line}}.',
     badPosition:
       'The point on line {{line}} has no valid position (“{{value}}”). It needs lat and lon in decimal degrees, such as 51.5.',
     badTime:
@@ -34,7 +34,7 @@ export default {
       'No point in this file has a time, so it cannot go to OpenStreetMap. Export the recorded activity, not a planned route.',
     madeUpTimes:
       'The times in this file cannot be true, so it cannot go to OpenStreetMap. Export the recorded activity, not a planned route.',
-    noPositions: 'This file’s points are at 0, 0, which loggers write while they have no fix.',
+    noPositions: 'This file’s points are at 0, 0, which loggers write while they have no position.',
     onePoint: 'This file has only one usable point with a time. A trace needs at least two.',
     allInZones: 'This track lies inside your exclusion zones, so nothing was stored.',
     tooManyPoints:
@@ -108,8 +108,12 @@ export default {
     title: 'Backup',
     purpose:
       'Your traces are stored only on this phone. Export them as one zip of GPX files, and restore it on a new phone.',
-    uncut:
-      'A backup is uncut: it holds trimmed ends, markers and all points stored in or near your zones. Keep it private.',
+    warning: {
+      title: 'Keep this backup private',
+      message:
+        'It is complete: it also holds what uploads hide, such as trimmed ends, markers and points in or near your zones.',
+      confirm: 'Export',
+    },
     recording: 'The trace being recorded is not included until you stop it.',
     exportAll: 'Export all',
     restore: 'Restore',

@@ -9,11 +9,12 @@ export default {
   ownTraces: { label: 'My traces', hint: 'Where you have been. Tap one to open it.' },
   styleProblems: {
     failed: '{{name}} did not load, so the map is plain.',
-    missingKey: 'This build has no key for {{name}}, so the map is plain. Choose another style.',
+    missingKey:
+      '{{name}} is not available in this version, so the map is plain. Choose another style.',
   },
   styles: {
     title: 'Map style',
-    missingKey: 'This build has no key for it',
+    missingKey: 'Not available in this version',
     names: {
       cartoVector: 'Carto Vector',
       topoVector: 'Topo Vector',
@@ -82,7 +83,7 @@ export default {
     storageFull: 'Free some space, and recording carries on.',
     storageFailed: 'Earlier points are safe. Treadline keeps trying.',
     zonesUnreadable: 'To keep them private, nothing is saved until they can.',
-    appFault: 'Treadline has met a fault of its own. Earlier points are safe.',
+    appFault: 'Something went wrong in Treadline. Earlier points are safe.',
   },
   openSettings: 'Open settings',
   access: {

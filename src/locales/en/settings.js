@@ -27,7 +27,10 @@ export default {
     title: 'Display',
     units: 'Units',
     systems: { metric: 'Metric (km, m)', imperial: 'Imperial (mi, ft)' },
-    nearbyHint: 'Public points, in grey on the map',
+    theme: 'Theme',
+    themes: { charcoal: 'Charcoal', daylight: 'Daylight' },
+    keepScreenOn: 'Keep screen on',
+    keepScreenOnHint: 'While recording. Uses more battery.',
   },
   account: {
     title: 'Account and sync',

@@ -5,7 +5,7 @@ export default {
   add: 'Add zone at my location',
   unnamed: 'Unnamed zone',
   radiusOf: '{{radius}} radius',
-  circleOff: 'No publishing circle',
+  circleOff: 'No extra margin',
   empty: {
     title: 'No exclusion zones yet',
     message:
@@ -15,7 +15,7 @@ export default {
     action: 'Delete {{name}}',
     title: 'Delete “{{name}}”?',
     message:
-      'This place will be recorded again on all your devices, and no longer cut from what you upload or share.',
+      'This place will be recorded again on all your devices, and no longer hidden in what you upload or share.',
   },
   editor: {
     newTitle: 'New zone',
@@ -32,9 +32,9 @@ export default {
     checkName: 'Not saved. Shorten the name first.',
     radius: 'Radius',
     checkRadius: 'Not saved. Correct the radius first.',
-    circle: 'Publishing circle',
+    circle: 'Extra margin',
     circleOn:
-      'Uploads also leave out the wider, off-centre dashed circle, so your traces do not point to the middle.',
+      'Uploads also hide the dashed circle. It is off-centre, so your traces do not point to the middle.',
     circleOff: 'Uploads stop at the zone’s edge. A few such traces can give away its middle.',
     saved: 'Zone saved',
   },

@@ -4,7 +4,7 @@ export default {
   accountChanged: 'Se detuvo porque se cerró la sesión.',
   export: {
     allInCircle:
-      'No queda nada que publicar: esta traza está dentro o cerca de tu zona «{{zone}}». Para publicar lo que quede fuera, edita la zona y desactiva su círculo de publicación.',
+      'No queda nada que publicar: esta traza está dentro o cerca de tu zona «{{zone}}». Para publicar lo que quede fuera, edita la zona y desactiva su margen extra.',
     allInZone: 'No queda nada que publicar: esta traza está dentro de tu zona «{{zone}}».',
     tooFewPoints:
       'No queda nada que publicar: ningún tramo de esta traza tiene dos puntos seguidos.',
@@ -118,8 +118,12 @@ export default {
     title: 'Copia de seguridad',
     purpose:
       'Tus trazas solo se guardan en este teléfono. Expórtalas en un zip de archivos GPX y restáuralo en un teléfono nuevo.',
-    uncut:
-      'La copia va sin recortar: incluye los extremos recortados, los marcadores y todos los puntos guardados dentro o cerca de tus zonas. No la compartas con nadie.',
+    warning: {
+      title: 'No compartas esta copia',
+      message:
+        'Está completa: incluye lo que se oculta al subir, como los extremos recortados, los marcadores y los puntos dentro o cerca de tus zonas.',
+      confirm: 'Exportar',
+    },
     recording: 'La traza que se está grabando no se incluye hasta que la detengas.',
     exportAll: 'Exportar todo',
     restore: 'Restaurar',

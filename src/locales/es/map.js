@@ -13,11 +13,11 @@ export default {
   styleProblems: {
     failed: '{{name}} no se ha cargado, así que el mapa está en blanco.',
     missingKey:
-      'Esta versión no tiene clave para {{name}}, así que el mapa está en blanco. Elige otro estilo.',
+      '{{name}} no está disponible en esta versión, así que el mapa está en blanco. Elige otro estilo.',
   },
   styles: {
     title: 'Estilo del mapa',
-    missingKey: 'Esta versión no tiene su clave',
+    missingKey: 'No disponible en esta versión',
     names: {
       cartoVector: 'Carto Vector',
       topoVector: 'Topo Vector',

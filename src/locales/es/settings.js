@@ -28,7 +28,10 @@ export default {
     title: 'Pantalla',
     units: 'Unidades',
     systems: { metric: 'Métrico (km, m)', imperial: 'Imperial (mi, ft)' },
-    nearbyHint: 'Puntos públicos, en gris en el mapa',
+    theme: 'Tema',
+    themes: { charcoal: 'Carbón', daylight: 'Luz de día' },
+    keepScreenOn: 'No apagar la pantalla',
+    keepScreenOnHint: 'Mientras grabas. Gasta más batería.',
   },
   account: {
     title: 'Cuenta y sincronización',

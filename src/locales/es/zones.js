@@ -5,7 +5,7 @@ export default {
   add: 'Añadir zona donde estoy',
   unnamed: 'Zona sin nombre',
   radiusOf: '{{radius}} de radio',
-  circleOff: 'Sin círculo de publicación',
+  circleOff: 'Sin margen extra',
   empty: {
     title: 'Aún no hay zonas de exclusión',
     message:
@@ -15,7 +15,7 @@ export default {
     action: 'Eliminar {{name}}',
     title: '¿Eliminar «{{name}}»?',
     message:
-      'Este lugar volverá a grabarse en todos tus dispositivos y ya no se recortará de lo que subas o compartas.',
+      'Este lugar volverá a grabarse en todos tus dispositivos y ya no se ocultará en lo que subas o compartas.',
   },
   editor: {
     newTitle: 'Nueva zona',
@@ -32,9 +32,9 @@ export default {
     checkName: 'No se ha guardado. Acorta antes el nombre.',
     radius: 'Radio',
     checkRadius: 'No se ha guardado. Corrige antes el radio.',
-    circle: 'Círculo de publicación',
+    circle: 'Margen extra',
     circleOn:
-      'Al subir se omite también el círculo discontinuo, mayor y descentrado, para que tus trazas no señalen el centro.',
+      'Al subir se oculta también el círculo discontinuo. Está descentrado para que tus trazas no señalen el centro.',
     circleOff:
       'Lo que subes llega hasta el borde de la zona. Unas pocas trazas así pueden revelar su centro.',
     saved: 'Zona guardada',

@@ -6,13 +6,12 @@ import Banner from '../../components/Banner.js';
 import BrandMark from '../../components/BrandMark.js';
 import Button from '../../components/Button.js';
 import Centred from '../../components/Centred.js';
-import KeyboardScroll from '../../components/KeyboardScroll.js';
 import LanguagePill from '../../components/LanguagePill.js';
 import LocationDisclosure from '../../components/LocationDisclosure.js';
 import Screen from '../../components/Screen.js';
 import TextLink from '../../components/TextLink.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { column, sizes, space } from '../../config/theme.js';
+import { space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import OngoingRecording from './OngoingRecording.js';
@@ -55,40 +54,35 @@ const SignInScreen = () => {
   const [handleSignIn, isSigningIn] = useBusyAction(auth.signIn);
 
   return (
-    <Screen scrolls={false}>
-      <KeyboardScroll alwaysBounceVertical={false} contentStyle={styles.column}>
-        <LanguagePill style={styles.language} />
-        <SessionNotice />
-        {hasSessionEnded && <OngoingRecording />}
-        <Welcome />
-        <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
-        <PrivacyLink />
-      </KeyboardScroll>
-      <View style={[styles.column, styles.actions]}>
-        {auth.mustLogOut() && (
-          <AppText variant="caption" isCentered>
-            {t('auth.logsOutFirst')}
-          </AppText>
-        )}
-        <Button label={t('auth.signIn')} isBusy={isSigningIn} onPress={handleSignIn} />
-      </View>
+    <Screen
+      contentStyle={styles.column}
+      footer={
+        <>
+          {auth.mustLogOut() && (
+            <AppText variant="caption" isCentered>
+              {t('auth.logsOutFirst')}
+            </AppText>
+          )}
+          <Button label={t('auth.signIn')} isBusy={isSigningIn} onPress={handleSignIn} />
+        </>
+      }
+    >
+      <LanguagePill style={styles.language} />
+      <SessionNotice />
+      {hasSessionEnded && <OngoingRecording />}
+      <Welcome />
+      <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
+      <PrivacyLink />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  column: {
-    ...column,
-    maxWidth: sizes.dialog,
-    gap: space.sm,
-    paddingTop: space.sm,
-    paddingHorizontal: space.md,
-  },
+  column: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
   language: { alignSelf: 'flex-end' },
   welcome: { padding: 0, paddingBottom: space.lg },
   purpose: { width: '100%', paddingHorizontal: space.sm },
   privacy: { alignSelf: 'center' },
-  actions: { paddingTop: space.xs, paddingBottom: space.lg },
 });
 
 export default SignInScreen;

@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
 import Button from '../../components/Button.js';
 import ButtonRow from '../../components/ButtonRow.js';
 import Card from '../../components/Card.js';
+import ConfirmDialog from '../../components/ConfirmDialog.js';
 import ProgressBar from '../../components/ProgressBar.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
 import { useAppStore, useFormat, useServices, useToast } from '../../context/ServicesContext.js';
@@ -43,6 +45,12 @@ const BackupSection = () => {
     onLeft: (result) => result ?? toast.show(t('files.backup.left')),
   });
   const restoring = useImportJob(importer.pickAndImport);
+  const [isWarning, setIsWarning] = useState(false);
+
+  const handleExport = () => {
+    setIsWarning(false);
+    exporting.start();
+  };
 
   const handleRestore = () => {
     exporting.close();
@@ -52,8 +60,6 @@ const BackupSection = () => {
   return (
     <Card title={t('files.backup.title')}>
       <AppText variant="secondary">{t('files.backup.purpose')}</AppText>
-      <Banner tone="warning" message={t('files.backup.uncut')} />
-      {isRecording && <Banner message={t('files.backup.recording')} />}
       {exporting.status === 'running' ? (
         <>
           <ProgressBar label={t('files.backup.writing')} fraction={exporting.fraction} />
@@ -65,7 +71,7 @@ const BackupSection = () => {
             variant="secondary"
             icon="share-outline"
             label={t('files.backup.exportAll')}
-            onPress={exporting.start}
+            onPress={() => setIsWarning(true)}
           />
           <Button
             variant="secondary"
@@ -80,6 +86,17 @@ const BackupSection = () => {
       {exporting.wasCancelled && (
         <Banner message={t('files.backup.cancelled')} onDismiss={exporting.close} />
       )}
+      <ConfirmDialog
+        visible={isWarning}
+        icon="lock-closed-outline"
+        title={t('files.backup.warning.title')}
+        message={t('files.backup.warning.message')}
+        confirmLabel={t('files.backup.warning.confirm')}
+        onConfirm={handleExport}
+        onClose={() => setIsWarning(false)}
+      >
+        {isRecording && <Banner message={t('files.backup.recording')} />}
+      </ConfirmDialog>
       <ImportDialog job={restoring} />
     </Card>
   );

@@ -1,5 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScreenToastHost } from '../../components/ToastHost.js';
 import { column, radii, shadows, sizes, space } from '../../config/theme.js';
 import { themedStyles } from '../../context/ThemeContext.js';
 
@@ -7,10 +8,11 @@ const TOOL_PITCH = 48 + space.sm;
 
 /**
  * Places the Map's controls over the map. They share one column, so none can cover another: when
- * room runs out, the notices and the dashboard scroll. `children` fill the dock at the bottom.
+ * room runs out, the banner and the dashboard scroll. `children` fill the dock at the bottom.
  */
 const MapLayout = ({
   notices,
+  note,
   menu,
   tools,
   credit,
@@ -29,13 +31,9 @@ const MapLayout = ({
       <View style={[styles.statusBar, { height: insets.top }]} />
       <View style={[styles.open, { minHeight: space.sm + (menu ? 4 : 3) * TOOL_PITCH }]}>
         <View style={styles.left}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={styles.noticeScroll}
-            contentContainerStyle={styles.notices}
-          >
-            {notices}
-          </ScrollView>
+          <View style={styles.notices}>{notices}</View>
+          <ScreenToastHost />
+          {note}
           {credit}
         </View>
         <View style={styles.right}>
@@ -70,11 +68,10 @@ const useStyles = themedStyles((colors) => ({
   left: {
     flex: 1,
     alignItems: 'flex-start',
-    justifyContent: 'space-between',
+    gap: space.xs,
     pointerEvents: 'box-none',
   },
-  noticeScroll: { flexGrow: 0, width: '100%', maxWidth: sizes.dialog, borderRadius: radii.row },
-  notices: { gap: space.xs },
+  notices: { flex: 1, width: '100%', maxWidth: sizes.dialog, pointerEvents: 'box-none' },
   right: { gap: space.sm, pointerEvents: 'box-none' },
   centreButton: { marginTop: 'auto' },
   prompt: { ...column, paddingHorizontal: space.sm, paddingBottom: space.sm },

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import BaseMap from '../../components/map/BaseMap.js';
+import MapNote from '../../components/map/MapNote.js';
 import { dotOverlay, zonesOverlay } from '../../components/map/overlays.js';
 import { useMarkers, useMarkersOverlay } from '../../components/markers/use-markers.js';
 import { useAppStore } from '../../context/ServicesContext.js';
@@ -50,7 +51,8 @@ const MapScreen = ({ navigation }) => {
 
   const renderChrome = ({ notice, credit }) => (
     <MapLayout
-      notices={<MapNotices nearbyNotice={nearby.notice}>{notice}</MapNotices>}
+      notices={<MapNotices others={[nearby.notice, notice]} />}
+      note={nearby.note && <MapNote icon="people-outline" text={nearby.note} />}
       menu={trace && !capture.panel && <PlacesMenu view={view} />}
       tools={<MapTools />}
       credit={credit}

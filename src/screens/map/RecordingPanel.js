@@ -36,7 +36,7 @@ const RecordingPanel = ({ onSaved }) => {
         <DockButton
           icon={isPaused ? 'play' : 'pause'}
           iconSize={iconSizes.row}
-          color={isPaused ? colors.onAccent : colors.accent}
+          color={isPaused ? colors.onPaused : colors.accent}
           aria-busy={isBusy}
           style={[styles.control, isPaused && styles.resume]}
           {...switchProps}
@@ -61,7 +61,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.controlBorder,
     backgroundColor: colors.screen,
   },
-  resume: { backgroundColor: colors.warning },
+  resume: { backgroundColor: colors.paused },
 }));
 
 export default RecordingPanel;

@@ -7,7 +7,7 @@ import { useAppStore } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import { useLiveReading } from './use-live-reading.js';
 
-const PAUSED = { fill: 'warning', color: 'onAccent', iconColor: 'onAccent' };
+const PAUSED = { fill: 'paused', color: 'onPaused', iconColor: 'onPaused' };
 const RECORDING = { fill: 'screen', color: 'accent', iconColor: 'stop', icon: 'radio-button-on' };
 const STALLED = { ...PAUSED, icon: 'alert-circle' };
 const LOOKS = {

@@ -13,7 +13,10 @@ const describeStatus = (t, { status, loaded }) => {
   return isPartial(loaded) ? t('nearby.partialNotice') : null;
 };
 
-/** The grey points for the Map's toggle, and a Banner's props whenever they are not all there. */
+/**
+ * The grey points for the Map's toggle. Whenever they are not all there, a `note` says why or, after
+ * a failure, a `notice`.
+ */
 export const useNearbyOverlay = (view, isOn) => {
   const { t } = useTranslation();
   const { nearby } = useServices();
@@ -22,6 +25,5 @@ export const useNearbyOverlay = (view, isOn) => {
   if (progress.status === 'failed') {
     return { overlay, notice: describeFailure(t, progress, nearby.retry) };
   }
-  const message = describeStatus(t, progress);
-  return { overlay, notice: message && { message } };
+  return { overlay, note: describeStatus(t, progress) };
 };

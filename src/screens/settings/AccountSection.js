@@ -5,13 +5,12 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import { useMarkersLostByStop } from '../../components/markers/use-markers-lost-by-stop.js';
 import Row from '../../components/Row.js';
-import SyncNotice from '../../components/SyncNotice.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useFinishRecording } from '../../components/use-finish-recording.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
 import Section from './Section.js';
+import SyncNotices from './SyncNotices.js';
 import SyncStatus from './SyncStatus.js';
-import UnsyncedNotice from './UnsyncedNotice.js';
 
 const AccountSection = () => {
   const { t } = useTranslation();
@@ -47,8 +46,7 @@ const AccountSection = () => {
     <Section title={t('settings.account.title')}>
       <Row isPlain icon="person-outline" title={displayName} detail={t('settings.account.kind')} />
       <SyncStatus />
-      <SyncNotice />
-      <UnsyncedNotice />
+      <SyncNotices />
       <Button
         variant="secondary"
         icon="log-out-outline"

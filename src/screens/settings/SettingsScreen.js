@@ -17,9 +17,9 @@ const SettingsScreen = ({ navigation }) => {
     <Screen title={t('settings.title')}>
       {isLoaded ? (
         <>
+          <DisplaySection />
           <RecordingSection />
           <PrivacySection />
-          <DisplaySection />
         </>
       ) : (
         <PreferencesUnavailable />

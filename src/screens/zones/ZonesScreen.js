@@ -6,12 +6,11 @@ import Button from '../../components/Button.js';
 import ConfirmDialog from '../../components/ConfirmDialog.js';
 import EmptyState from '../../components/EmptyState.js';
 import Screen from '../../components/Screen.js';
-import SyncNotice from '../../components/SyncNotice.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { column, space } from '../../config/theme.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
 import PreferencesUnavailable from '../settings/PreferencesUnavailable.js';
-import UnsyncedNotice from '../settings/UnsyncedNotice.js';
+import SyncNotices from '../settings/SyncNotices.js';
 import ZoneRow from './ZoneRow.js';
 
 const Introduction = () => {
@@ -19,8 +18,7 @@ const Introduction = () => {
   return (
     <View style={styles.introduction}>
       <AppText variant="secondary">{t('zones.purpose')}</AppText>
-      <SyncNotice />
-      <UnsyncedNotice />
+      <SyncNotices />
     </View>
   );
 };

@@ -22,13 +22,17 @@ const findSmallTargets = () => {
     );
 };
 
+const runAxe = () => {
+  const isDaylight = window.treadline?.services.display.state.getState().theme === 'daylight';
+  const rules = { 'color-contrast-enhanced': { enabled: isDaylight } };
+  return window.axe.run({ resultTypes: ['violations'], iframes: false, rules });
+};
+
 /** One line for each serious or critical fault that axe-core finds, and each small target. */
 export const findAccessibilityFaults = async (page) => {
   await page.evaluate(axe.source);
   await page.waitForFunction(isAtRest);
-  const { violations } = await page.evaluate(() =>
-    window.axe.run({ resultTypes: ['violations'], iframes: false }),
-  );
+  const { violations } = await page.evaluate(runAxe);
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`))

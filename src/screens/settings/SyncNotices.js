@@ -1,13 +1,14 @@
 import { MAX_ZONES } from '@treadline/contract/zone.js';
 import { useTranslation } from 'react-i18next';
-import Banner from '../../components/Banner.js';
+import NoticeStack from '../../components/NoticeStack.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
+import { useSyncNotice } from '../../components/use-sync-notice.js';
 import { useAppStore, useServices } from '../../context/ServicesContext.js';
 
 const LOOK = { tone: 'warning', icon: 'phone-portrait-outline' };
 
 /** Says why something is only on this phone although syncing works, and what to do about it. */
-const UnsyncedNotice = () => {
+const useUnsyncedNotice = () => {
   const { t } = useTranslation();
   const { sync } = useServices();
   const { hasLocalOnly, refusedCount } = useAppStore('sync');
@@ -15,23 +16,19 @@ const UnsyncedNotice = () => {
   const [handleResend] = useBusyAction(sync.resendLocalOnly);
 
   if (excessCount > 0) {
-    return (
-      <Banner {...LOOK} message={t('sync.overLimit', { count: excessCount, limit: MAX_ZONES })} />
-    );
+    return { ...LOOK, message: t('sync.overLimit', { count: excessCount, limit: MAX_ZONES }) };
   }
   if (hasLocalOnly) {
-    return (
-      <Banner
-        {...LOOK}
-        message={t('settings.sync.localOnly')}
-        actionLabel={t('settings.sync.resend')}
-        onAction={handleResend}
-      />
-    );
+    return {
+      ...LOOK,
+      message: t('settings.sync.localOnly'),
+      actionLabel: t('settings.sync.resend'),
+      onAction: handleResend,
+    };
   }
-  return (
-    refusedCount > 0 && <Banner {...LOOK} message={t('sync.refused', { count: refusedCount })} />
-  );
+  return refusedCount > 0 && { ...LOOK, message: t('sync.refused', { count: refusedCount }) };
 };
 
-export default UnsyncedNotice;
+const SyncNotices = () => <NoticeStack notices={[useSyncNotice(), useUnsyncedNotice()]} />;
+
+export default SyncNotices;

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText.js';
-import Banner from '../../components/Banner.js';
 import { useAnnouncement } from '../../components/use-announcement.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
 import { useAppStore, useFormat, useServices } from '../../context/ServicesContext.js';
@@ -8,35 +7,30 @@ import { useColors } from '../../context/ThemeContext.js';
 import { useBatterySettings } from './use-open-settings.js';
 
 /** Each stretch of this recording that has no points: when, for how long, and why. */
-const LossesNotice = () => {
+export const useLossesNotice = () => {
   const { t } = useTranslation();
   const colors = useColors();
   const format = useFormat();
   const batterySettings = useBatterySettings();
   const losses = useAppStore('recorder', (recorder) => recorder.losses);
-  const [handleDismiss] = useBusyAction(useServices().recorder.dismissLosses);
+  const [onDismiss] = useBusyAction(useServices().recorder.dismissLosses);
   const title = losses.length > 0 && t('recorder.losses.title', { count: losses.length });
   useAnnouncement(title);
 
   if (!title) return null;
-  return (
-    <Banner
-      tone="warning"
-      title={title}
-      onDismiss={handleDismiss}
-      {...(losses.some(({ cause }) => cause === 'noSignal') && batterySettings)}
-    >
-      {losses.map(({ fromMs, lengthS, cause }) => (
-        <AppText key={fromMs} variant="secondary" color={colors.text}>
-          {t('recorder.losses.line', {
-            length: format.durationInWords(lengthS),
-            time: format.time(fromMs),
-            cause: t(`recorder.losses.causes.${cause}`),
-          })}
-        </AppText>
-      ))}
-    </Banner>
-  );
+  return {
+    tone: 'warning',
+    title,
+    children: losses.map(({ fromMs, lengthS, cause }) => (
+      <AppText key={fromMs} variant="secondary" color={colors.text}>
+        {t('recorder.losses.line', {
+          length: format.durationInWords(lengthS),
+          time: format.time(fromMs),
+          cause: t(`recorder.losses.causes.${cause}`),
+        })}
+      </AppText>
+    )),
+    onDismiss,
+    ...(losses.some(({ cause }) => cause === 'noSignal') && batterySettings),
+  };
 };
-
-export default LossesNotice;
