@@ -218,6 +218,9 @@ test('a file that only looks like a backup does not skip the zone check', async 
 
   const damaged = { code: 'files.import.damagedBackup' };
   await assert.rejects(importChanged(/<trkpt.*/, ''), damaged);
+  await assert.rejects(importChanged('</gpx>', ''), damaged);
+  await assert.rejects(importChanged('{"version"', '\0'), damaged);
+  await assert.rejects(importChanged('<ele>500', '<ele>5?0'), damaged);
   await assert.rejects(importChanged('"trackable"', '"secret"'), damaged);
   await assert.rejects(importChanged('accuracyM="5', 'accuracyM="good'), damaged);
   await assert.rejects(importChanged('"version":2', '"version":3'), {
