@@ -75,7 +75,8 @@ test('Upload asks about each place where three traces start or end', async ({
 test('the first recording offers to hide the place where it starts', async ({ phone, page }) => {
   await phone.signIn();
   await tap(page, 'Record');
-  await page.getByRole('dialog').waitFor();
+  await tap(page, 'Continue');
+  await page.getByRole('dialog', { name: 'Recording uses battery' }).waitFor();
   await phone.stand(3);
   await phone.screenshot('battery-note');
   await tap(page, 'Hide this place');

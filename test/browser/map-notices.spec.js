@@ -16,6 +16,7 @@ test('denied access disables Record, and "while using" is warned about', async (
   expect((await phone.read()).permission).toBe('undetermined');
   await phone.set({ promptAnswer: 'denied' });
   await tap(page, 'Record');
+  await tap(page, 'Continue');
   await expect(page.getByText('Location access is denied')).toBeVisible();
   await expect(button(page, 'Record')).toBeDisabled();
   await expectAccessible(phone);

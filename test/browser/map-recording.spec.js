@@ -5,10 +5,22 @@ import { mapScreen } from './support/map-screen.js';
 
 test.beforeEach(({ phone }) => phone.signIn());
 
-test('Record, Pause, Resume and Stop, with the battery note once', async ({ phone, page }) => {
+test('Record, Pause, Resume and Stop, with the disclosure and the battery note once', async ({
+  phone,
+  page,
+}) => {
   const { status, toast } = mapScreen(phone);
   await tap(page, 'Record');
-  await expect(page.getByRole('dialog')).toContainText('drain the battery heavily');
+  await expect(page.getByRole('dialog')).toContainText('even when the app is closed');
+  await expectAccessible(phone);
+  await tap(page, 'Not now');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect((await phone.read()).permission).toBe('undetermined');
+  await tap(page, 'Record');
+  await tap(page, 'Continue');
+  await expect(page.getByRole('dialog', { name: 'battery' })).toContainText(
+    'drain the battery heavily',
+  );
   await expectAccessible(phone);
   await tap(page, 'Got it');
   await tap(page, 'Stop');

@@ -1,5 +1,6 @@
 import { button, radio, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { mapScreen } from './support/map-screen.js';
 import { answerLoginPopup } from './support/phone.js';
 
 const NO_TRACES = 'No traces yet; tap Record on the map';
@@ -93,8 +94,27 @@ test('a rejected token leads to Sign-in while the recording goes on, for its own
 
   await expect(page.getByText('Your session has ended', { exact: true })).toBeVisible();
   await phone.walk(150);
-  await expect(page.getByText(/^0\.(19|20).km · \d+ points$/)).toBeVisible();
+  const { status, figure } = mapScreen(phone);
+  await expect(figure('distance')).toContainText(/0\.(19|20)/);
+  await phone.set({ isBackground: true, hasScreens: false });
+  await phone.walk(50);
+  await phone.set({ isBackground: false });
+  await expect(figure('distance')).toContainText(/0\.2[45]/);
+
+  await phone.set({ isBackground: true, hasScreens: false });
+  await phone.kill();
+  await expect
+    .poll(phone.read)
+    .toMatchObject({ alertsOnShow: [{ title: 'Recording has stopped' }] });
+  await phone.set({ isBackground: false, isEnabled: false });
+  await expect(page.getByText('Recording was interrupted')).toBeVisible();
+  await tap(page, 'Dismiss');
+  await expect(page.getByText('Location is switched off')).toBeVisible();
+  await expect(button(page, 'Open settings')).toBeVisible();
+  await tap(page, 'Resume');
+  await expect(status).toHaveText('Not recording');
   await expectAccessible(phone);
+  await phone.screenshot('session-ended');
   await tap(page, 'Stop');
   await expect(page.getByRole('dialog', { name: 'Stop recording?' })).toBeVisible();
   await expectAccessible(phone);

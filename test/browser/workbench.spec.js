@@ -41,6 +41,7 @@ test.describe('in a wide window', () => {
     );
 
     await record.click();
+    await app.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('button', { name: 'Allow all the time' }).click();
     await app.getByRole('button', { name: 'Got it' }).click();
     await expect(app.getByTestId('figure-points')).toHaveAccessibleName(/: ([3-9]|\d\d+)$/);

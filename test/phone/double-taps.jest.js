@@ -23,6 +23,7 @@ const doubleTap = async (name) => {
 
 beforeAll(async () => {
   phone = await createPhone();
+  Object.assign(phone.gps, { foreground: 'granted', background: 'granted' });
   jest.useFakeTimers();
   app = await launchApp(phone);
   await app.tap('Sign in with map account');

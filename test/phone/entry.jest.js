@@ -13,6 +13,9 @@ const startRecording = async () => {
   const app = await launchApp(phone);
   await app.tap('Sign in with map account');
   await app.tap('Record');
+  expect(phone.gps.dialogs).toEqual([]);
+  await app.tap('Continue');
+  expect(phone.gps.dialogs).toEqual(['foreground', 'background', 'notifications']);
   return app;
 };
 

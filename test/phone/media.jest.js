@@ -21,7 +21,8 @@ beforeAll(async () => {
   jest.useFakeTimers();
   app = await launchApp(phone);
   disk = require('expo-file-system');
-  for (const name of ['Sign in with map account', 'Record', 'Got it']) await app.tap(name);
+  for (const name of ['Sign in with map account', 'Record', 'Continue', 'Got it'])
+    await app.tap(name);
   await takeSteps(5);
 });
 

@@ -12,6 +12,7 @@ const spokenAfterTap = async (name) => {
 
 beforeAll(async () => {
   const phone = await createPhone();
+  Object.assign(phone.gps, { foreground: 'granted', background: 'granted' });
   jest.useFakeTimers();
   app = await launchApp(phone);
   announce = jest.spyOn(require('react-native').AccessibilityInfo, 'announceForAccessibility');

@@ -64,13 +64,14 @@ describe('the whole app, through the phone entry', () => {
     );
     expect(phone.map.headers['User-Agent']).toMatch(/^Treadline\/1\.2\.3 /);
 
-    await open('Map style', /This build has no key/);
+    await open('Map style', /Not available in this version/);
     await app.tap(/OpenTopoMap/, 'radio');
     expectShown(/© OpenTopoMap/);
   });
 
   test('a recording is drawn and followed, and takes a marker', async () => {
-    await open('Record', 'Recording uses battery');
+    await open('Record', 'Location and privacy');
+    await open('Continue', 'Recording uses battery');
     await app.tap('Got it');
     await app.act(async () => phone.gps.deliver(await createWalker()(5)));
 

@@ -10,8 +10,6 @@ export default {
     message: 'Nothing is lost. Sign in again to see and upload your traces.',
   },
   recording: {
-    figures_one: '{{distance}} · {{points}} point',
-    figures_other: '{{distance}} · {{points}} points',
     saved: 'Trace saved. Sign in to review it.',
   },
   cancelled: 'Sign-in was cancelled.',

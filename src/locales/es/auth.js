@@ -10,9 +10,6 @@ export default {
     message: 'No se ha perdido nada. Vuelve a entrar para ver y subir tus trazas.',
   },
   recording: {
-    figures_one: '{{distance}} · {{points}} punto',
-    figures_many: '{{distance}} · {{points}} puntos',
-    figures_other: '{{distance}} · {{points}} puntos',
     saved: 'Traza guardada. Inicia sesión para revisarla.',
   },
   cancelled: 'Se ha cancelado el inicio de sesión.',

@@ -50,12 +50,12 @@ const useKilledNotice = () => {
  * What the Map has to say, followed by its `others`. "While using" comes before a wait for the GPS,
  * which would hide it just as the phone goes into a pocket.
  */
-const MapNotices = ({ others }) => {
+const MapNotices = ({ others = [] }) => {
   const notices = [
     useKilledNotice(),
+    useLossesNotice(),
     useWhileUsingNotice(),
     useObstacleNotice(),
-    useLossesNotice(),
     useSyncNotice(),
   ];
   return <NoticeStack notices={[...notices, ...others]} />;

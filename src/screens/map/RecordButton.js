@@ -6,15 +6,18 @@ import { useRecorderSwitch } from './use-recorder-switch.js';
 
 const RecordButton = ({ onStarted }) => {
   const colors = useColors();
-  const buttonProps = useRecorderSwitch('record', onStarted);
+  const { disclosure, ...buttonProps } = useRecorderSwitch('record', onStarted);
   return (
-    <Button
-      icon="radio-button-on"
-      iconColor={colors.record}
-      maxTextScale={textScales.bar}
-      style={styles.button}
-      {...buttonProps}
-    />
+    <>
+      <Button
+        icon="radio-button-on"
+        iconColor={colors.record}
+        maxTextScale={textScales.bar}
+        style={styles.button}
+        {...buttonProps}
+      />
+      {disclosure}
+    </>
   );
 };
 

@@ -17,7 +17,7 @@ const RecordingPanel = ({ onSaved }) => {
   const { status, trace } = useAppStore('recorder');
   const [isStopping, setIsStopping] = useState(false);
   const isPaused = status === 'paused';
-  const { isBusy, ...switchProps } = useRecorderSwitch(isPaused ? 'resume' : 'pause');
+  const { isBusy, disclosure, ...switchProps } = useRecorderSwitch(isPaused ? 'resume' : 'pause');
 
   if (!trace) return null;
   return (
@@ -42,6 +42,7 @@ const RecordingPanel = ({ onSaved }) => {
           {...switchProps}
         />
       </View>
+      {disclosure}
       <StopDialog visible={isStopping} onSaved={onSaved} onClose={() => setIsStopping(false)} />
     </View>
   );

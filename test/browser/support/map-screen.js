@@ -1,4 +1,4 @@
-import { tap } from './controls.js';
+import { button, tap } from './controls.js';
 
 /** The Map screen's controls, in English. */
 export const mapScreen = ({ page }) => ({
@@ -8,6 +8,8 @@ export const mapScreen = ({ page }) => ({
   figure: (name) => page.getByTestId(`figure-${name}`),
   recordFirstTrace: async () => {
     await tap(page, 'Record');
+    await button(page, 'Continue').or(button(page, 'Got it')).waitFor();
+    if (await button(page, 'Continue').isVisible()) await tap(page, 'Continue');
     await tap(page, 'Got it');
     await page.getByRole('dialog').waitFor({ state: 'hidden' });
   },
