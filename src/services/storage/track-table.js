@@ -26,7 +26,7 @@ export class TrackNotPacked extends Error {
 
 export const pointCountOf = (track) => track.summary?.pointCount ?? 0;
 
-export const tailPackOf = (track) => packOf(track, pointCountOf(track));
+const tailPackOf = (track) => packOf(track, pointCountOf(track));
 
 /** Returns the key of a new track: an empty one, or one that takes over another's contents. */
 export const insertTrack = async (sql, contentsKey = null) => {
