@@ -72,3 +72,20 @@ test('an opened file is mended, its words are shown first, and it is uploaded on
   await expect(shown(second.page, '2 marcadas')).toBeVisible();
   await second.screenshot('list-selection-small-es');
 });
+
+test('leaving during a backup says that none was made', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.seedTrace();
+  await phone.run(({ adapters: { files } }) => {
+    const { createTemporary } = files;
+    const slowDisk = new Promise((resolve) => (window.freeDisk = resolve));
+    files.createTemporary = (name) => slowDisk.then(() => createTemporary(name));
+  });
+  await tap(page, 'Settings');
+  await tap(page, 'Export all');
+  await tap(page.getByRole('dialog'), 'Export');
+  await tap(page, 'Back');
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.evaluate(() => window.freeDisk());
+  await expect(page.getByText('No backup was made, because you left')).toBeVisible();
+});
