@@ -1,12 +1,15 @@
 import { pairPoints, SAME_TIME_MS } from '../../rules/import/same-journey.js';
 
+/** Reading this many points costs no more than halving further. */
+const NEAR_ENOUGH_COUNT = 512;
+
 const readPoint = async (track, seq) =>
   (await track.readPages({ fromSeq: seq, toSeq: seq }).next()).value[0];
 
-/** The pages of a track from a time on. Its start is found by halving, so the rest is never read. */
+/** The pages of a track from shortly before a time. Halving finds the place, so the rest is never read. */
 const readFrom = async (track, timeMs) => {
   let [fromSeq, beyondSeq] = [0, track.pointCount];
-  while (fromSeq < beyondSeq) {
+  while (beyondSeq - fromSeq > NEAR_ENOUGH_COUNT) {
     const seq = (fromSeq + beyondSeq) >> 1;
     if ((await readPoint(track, seq)).timeMs < timeMs) fromSeq = seq + 1;
     else beyondSeq = seq;
