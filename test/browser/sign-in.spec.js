@@ -106,9 +106,9 @@ test('a rejected token leads to Sign-in while the recording goes on, for its own
   await expect
     .poll(phone.read)
     .toMatchObject({ alertsOnShow: [{ title: 'Recording has stopped' }] });
-  await phone.set({ isBackground: false, isEnabled: false });
+  await phone.set({ isBackground: false });
   await expect(page.getByText('Recording was interrupted')).toBeVisible();
-  await tap(page, 'Dismiss');
+  await phone.set({ isEnabled: false });
   await expect(page.getByText('Location is switched off')).toBeVisible();
   await expect(button(page, 'Open settings')).toBeVisible();
   await tap(page, 'Resume');
