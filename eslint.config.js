@@ -51,6 +51,49 @@ const SHIPPED_SYNTAX = [
   },
 ];
 
+// Tests run on V8, and the app on Hermes. These lists follow the source of Hermes 250829098.0.17
+// and of what React Native 0.86 and Expo 57 add to it, so check them again after an upgrade.
+const NOT_ON_PHONES = 'A phone lacks this, or part of it.';
+
+const words = (text) => text.trim().split(/\s+/);
+
+// Blob and TextDecoder are left out: one cannot hold bytes, and the other reads only UTF-8.
+const WEB_GLOBALS_ON_PHONES = words(`
+  AbortController AbortSignal DOMException FormData Headers Request Response TextEncoder URL
+  URLSearchParams WebSocket XMLHttpRequest atob btoa cancelAnimationFrame cancelIdleCallback
+  clearInterval clearTimeout console fetch performance queueMicrotask requestAnimationFrame
+  requestIdleCallback setInterval setTimeout structuredClone
+`);
+
+const MISSING_GLOBALS = [
+  ...Object.keys(globals.browser).filter((name) => !WEB_GLOBALS_ON_PHONES.includes(name)),
+  ...words('Atomics FinalizationRegistry Float16Array Iterator SharedArrayBuffer'),
+].map((name) => ({ name, message: NOT_ON_PHONES }));
+
+const MISSING_PROPERTIES = [
+  ...words(`
+    Array.fromAsync JSON.rawJSON Map.groupBy Math.f16round Math.sumPrecise Object.groupBy
+    RegExp.escape Symbol.asyncDispose Symbol.dispose Uint8Array.fromBase64 Uint8Array.fromHex
+    signal.reason formatRange formatToParts getOrInsert getOrInsertComputed throwIfAborted toBase64
+    toHex toSorted transferToFixedLength
+  `).map((name) => {
+    const [property, object] = name.split('.').reverse();
+    return { property, ...(object && { object }) };
+  }),
+  { object: 'Intl', allowProperties: words('Collator DateTimeFormat NumberFormat') },
+].map((entry) => ({ ...entry, message: NOT_ON_PHONES }));
+
+const ITERATOR =
+  'CallExpression[callee.property.name=/^(entries|keys|matchAll|values)$/][callee.object.name!="Object"]';
+
+const MISSING_SYNTAX = [
+  {
+    selector: `MemberExpression[property.name!="next"] > ${ITERATOR}.object`,
+    message: "A phone's iterators have no methods but next(). Spread this one into an array.",
+  },
+  { selector: 'Literal[regex.flags=/v/]', message: NOT_ON_PHONES },
+];
+
 export default [
   { ignores: ['**/dist/', '**/.expo/', 'android/', 'ios/', 'dev/public/', 'test-results/'] },
   ...expo,
@@ -74,7 +117,12 @@ export default [
   {
     files: ['src/**', 'contract/**', 'App.js', 'index.js'],
     ignores: ['src/config/theme.js'],
-    rules: { 'no-console': 'error', 'no-restricted-syntax': ['error', ...SHIPPED_SYNTAX] },
+    rules: {
+      'no-console': 'error',
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS],
+      'no-restricted-properties': ['error', ...MISSING_PROPERTIES],
+      'no-restricted-syntax': ['error', ...SHIPPED_SYNTAX, ...MISSING_SYNTAX],
+    },
   },
   {
     files: ['src/**', 'App.js'],
