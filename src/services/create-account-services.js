@@ -27,7 +27,6 @@ import { createOwnUploads } from './nearby/own-uploads.js';
 import { once } from './once.js';
 import { createGpsSwitch } from './recorder/gps-switch.js';
 import { createListening } from './recorder/listening.js';
-import { createMarkerInserter } from './recorder/new-marker.js';
 import { createTraceInserter } from './recorder/new-trace.js';
 import { createPocketAlerts } from './recorder/pocket-alerts.js';
 import { createRecorder } from './recorder/recorder.js';
@@ -119,7 +118,6 @@ export const createAccountServices = (
       clock,
       randomUUID,
     }),
-    insertMarkerHere: createMarkerInserter({ storage, preferences, haptics, randomUUID }),
   });
   const spot = createSpot({ position, preferences, recorder, markers, clock, signal });
   const zoneCleanup = createZoneCleanup({ ownerId, storage, recorder });

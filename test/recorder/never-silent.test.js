@@ -131,5 +131,5 @@ test('a batch that arrives minutes late is stored, but neither poses as live nor
   const { recorder } = journey.services;
   await journey.deliverAtS(200, walk(1, 10, { speedMs: 6 }));
   assert.deepEqual([journey.state().trace.pointCount, recorder.readLive().ele], [10, null]);
-  await assert.rejects(recorder.dropMarker(), { code: 'recorder.noPosition' });
+  await assert.rejects(journey.services.spot.here(), { code: 'markers.errors.noFreshFix' });
 });

@@ -4,6 +4,7 @@ import { createRandom } from '../../dev/seeded-random.js';
 import { distanceM } from '../../src/rules/geo.js';
 import { assertNear } from '../helpers/assert-near.js';
 import { START_MS, placeAt, walk } from '../helpers/journey.js';
+import { addMarkerHere, photoBytes } from '../helpers/survey.js';
 import { createTestApp, readAllPoints } from '../helpers/test-app.js';
 import { allStoredPoints } from '../helpers/stored-points.js';
 
@@ -17,7 +18,7 @@ const ACTIONS = [
   'pause',
   'resume',
   'zone',
-  'dropMarker',
+  'photo',
   'stop',
   'record',
 ];
@@ -40,6 +41,7 @@ const perform = ({ services, phone }, { name, fixCount }, zones) => {
     zones.push({ name: 'Home', ...placeAt(6 * nowS + 70), radiusM: 50, sinceMs: phone.nowMs });
     return services.preferences.saveZone(zones.at(-1));
   }
+  if (name === 'photo') return addMarkerHere(services, { photo: photoBytes() });
   if (name !== 'fixes') return services.recorder[name]();
   phone.passTime(1000 * fixCount);
   return services.recorder.receiveFixes(walk(nowS + 1, nowS + fixCount));

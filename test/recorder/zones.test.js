@@ -17,7 +17,7 @@ test('a zone pauses recording, stores nothing, and counts no time or distance', 
     ['autoPaused', 'autoPaused'],
   );
   assert.notEqual(journey.phone.notification, null);
-  await assert.rejects(journey.services.recorder.dropMarker(), { code: 'recorder.markerInZone' });
+  await assert.rejects(journey.services.spot.here(), { code: 'markers.errors.inZone' });
   await journey.live(walk(21, 40));
   assert.equal(journey.state().status, 'recording');
 

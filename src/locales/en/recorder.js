@@ -7,8 +7,6 @@ export default {
   locationOff: 'Location is switched off. Turn it on and try again.',
   noPosition: 'No GPS position yet. Try again with a clear view of the sky.',
   cannotStart: 'The GPS would not start, so the trace is paused. Tap Resume to try again.',
-  markerNeedsRecording: 'Markers can be dropped only while recording.',
-  markerInZone: 'No marker was saved: you are inside an exclusion zone.',
   batterySettings: 'Exempt Treadline from battery saving',
   losses: {
     title_one: 'A stretch was not recorded',

@@ -8,8 +8,6 @@ export default {
   noPosition: 'Aún no hay posición GPS. Vuelve a intentarlo a cielo abierto.',
   cannotStart:
     'El GPS no se ha iniciado y la traza está en pausa. Toca Reanudar para reintentarlo.',
-  markerNeedsRecording: 'Solo se pueden poner marcadores durante la grabación.',
-  markerInZone: 'No se ha guardado el marcador: estás dentro de una zona de exclusión.',
   batterySettings: 'Excluir Treadline del ahorro de batería',
   losses: {
     title_one: 'Un tramo no se grabó',

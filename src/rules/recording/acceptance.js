@@ -113,7 +113,6 @@ export const createAcceptance = ({ periods, lastStored }) => {
       rests.release();
     },
     isResting: rests.isResting,
-    lastTrustedFix: () => lastTrusted,
     /** What the dashboard's speed may rest on. The `fix` is never one that was rejected. */
     readMotion: () => ({
       fix: periods.isInZone() ? lastInZone : lastTrusted,

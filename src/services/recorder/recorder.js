@@ -36,7 +36,6 @@ export const createRecorder = ({
   listening,
   alerts,
   insertNewTrace,
-  insertMarkerHere,
 }) => {
   const state = createStore(() => IDLE);
   const queue = new Mutex();
@@ -215,7 +214,6 @@ export const createRecorder = ({
       if (isRunning() && !recording.freshFix()) position.refreshAccess();
       return recording?.readLive() ?? NO_READING;
     },
-    dropMarker: () => enqueue(() => insertMarkerHere(recording)),
     dismissNotice: () =>
       enqueue(() => {
         notice = null;

@@ -165,10 +165,6 @@ export const openRecording = async ({ storage, preferences, clock, steadyClock }
         health.noteFailure(error);
         throw error;
       }),
-    /** Where the user is now, if the GPS is good enough to say. */
-    trustedFix: () =>
-      ifFresh(acceptance.lastTrustedFix()) ??
-      (settings && latest && isAccurateEnough(latest, settings) ? freshFix() : null),
     readLive: () => {
       const fix = settings && freshFix();
       const motion = acceptance.readMotion();

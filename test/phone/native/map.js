@@ -40,6 +40,8 @@ export const createMapModules = () => {
           return { remove: () => {} };
         },
       });
+      // Jest's images are objects that it cannot resolve, where Metro's are numbers.
+      require('react-native').Image.resolveAssetSource = () => ({ uri: 'bundled', scale: 1 });
       // The test renderer mounts no native view, so none has a tag.
       jest.doMock('react-native/Libraries/ReactNative/RendererProxy', () => ({
         ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
