@@ -38,7 +38,7 @@ const ShareSheet = ({ trace, onClose }) => {
   const { t } = useTranslation();
   const { exporter, editorExport } = useServices();
   const colors = useColors();
-  const leftOut = useLeftOut(trace.id);
+  const leftOut = useLeftOut(trace);
   const published = useFileJob((pacing) => exporter.share(trace, pacing).then(onClose));
   const forEditor = useFileJob((pacing) => editorExport.share(trace, pacing).then(onClose));
   const running = [published, forEditor].find(({ status }) => status === 'running');
