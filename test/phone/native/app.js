@@ -48,6 +48,8 @@ export const launchApp = async (phone) => {
 
   const settle = async () => {
     await waitMs(500);
+    // A map mounts a moment after its screen, once the tile cache has its size.
+    await waitMs(1);
     await library.act(async () => layOutMaps(root));
     for (const map of findNativeViews(root, 'MapView')) {
       if (loadedMaps.get(map) === map.props.mapStyle) continue;
