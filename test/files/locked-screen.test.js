@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { importContent } from '../helpers/gpx-files.js';
-import { createTestApp } from '../helpers/test-app.js';
-import { setUpUploadRig, takeBackup, WALK } from '../helpers/upload-rig.js';
+import { backUp, createTestApp } from '../helpers/test-app.js';
+import { setUpUploadRig, WALK } from '../helpers/upload-rig.js';
 
 const rig = setUpUploadRig();
 
@@ -17,7 +17,7 @@ test('an upload, a backup and an import finish while Android has frozen the time
   t.mock.method(globalThis, 'setTimeout', () => setRealTimeout(() => {}));
 
   await app.upload();
-  await importContent(otherApp.services, await takeBackup(app));
+  await importContent(otherApp.services, await backUp(app));
 
   assert.equal((await app.stored()).uploadState, 'uploaded');
   assert.equal((await otherApp.services.traces.list())[0].pointCount, WALK.length);
