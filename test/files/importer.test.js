@@ -164,7 +164,7 @@ const REFUSALS = [
     /line 8/,
   ],
   ['a file with decimal commas', () => SAMPLE_GPX.replaceAll('48.', '48,'), /decimal degrees/],
-  ['a logger that never had a fix', () => SAMPLE_GPX.replace(/"(48|11)\.\d+"/g, '"0"'), /no fix/],
+  ['a logger that never had a fix', () => SAMPLE_GPX.replace(/"(48|11)\.\d+"/g, '"0"'), /at 0, 0/],
   ['a spreadsheet', () => 'lat,lon\n1,2\n', /not a GPX file/],
   ['a track with no times', () => SAMPLE_GPX.replace(/<time>.*?<\/time>/g, ''), /No point.*time/],
   ['a route', () => '<gpx><rte><rtept lat="1" lon="1"/></rte></gpx>', /routes/],
