@@ -81,5 +81,6 @@ export const zones = async ({ phone, page, look, taps, toastBy }) => {
   await look('delete');
   await tap(page.getByRole('dialog'), 'Cancel');
   await taps(/^Home/);
-  await look('contents');
+  await button(page, 'Erase').waitFor();
+  await look('contents', { scrolled: 1 });
 };

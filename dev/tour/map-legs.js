@@ -1,4 +1,4 @@
-import { button, field, radio } from '../../test/browser/support/controls.js';
+import { button, field } from '../../test/browser/support/controls.js';
 import { TOWN_CENTER } from '../town/town.js';
 
 export const recording = async ({ phone, page, look, taps }) => {
@@ -6,9 +6,6 @@ export const recording = async ({ phone, page, look, taps }) => {
   await look('first-launch');
   await taps('Map style');
   await look('styles');
-  await radio(page, /Topo Vector/).click();
-  await page.getByRole('link').click();
-  await look('credits');
   await taps('Close', 'Record');
   await look('disclosure');
   await taps('Continue');
@@ -43,7 +40,7 @@ export const notices = async ({ phone, page, look, taps, toastBy }) => {
   await taps('Record', 'Continue');
   await look('denied');
   await phone.set({ permission: 'whileUsing', promptAnswer: 'whileUsing' });
-  await taps('Record', 'Got it');
+  await taps('Record', 'Continue', 'Got it');
   await phone.walk(50);
   await phone.kill();
   await button(page, 'Resume').waitFor();
@@ -66,7 +63,7 @@ export const survey = async ({ phone, page, look, taps }) => {
   await taps('Marker', 'Bench', 'Stop');
   await look('too-short');
   await taps('Keep recording');
-  await phone.walk(120);
+  await phone.walk(40);
   await taps('Marker');
   await keepOpen();
   await look('presets');

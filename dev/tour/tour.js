@@ -11,6 +11,7 @@ import * as mapLegs from './map-legs.js';
 import * as traceLegs from './trace-legs.js';
 
 const LEGS = { ...accountLegs, ...mapLegs, ...traceLegs };
+const STEP_TIMEOUT_MS = 15_000;
 const DEFAULT_FOLDER = path.join(import.meta.dirname, '../../test-results/tour');
 
 const { values, positionals } = parseArgs({
@@ -31,6 +32,7 @@ const report = (fault) => {
 const walkLeg = async (name, { browser, exportFolder }) => {
   const servers = await startStage(exportFolder);
   const phone = await openPhone(browser, servers, { permissions: ['camera', 'microphone'] });
+  phone.page.setDefaultTimeout(STEP_TIMEOUT_MS);
   try {
     const guide = createGuide({ phone, legName: name, folder: values.out, report });
     await LEGS[name]({ ...guide, phone, page: phone.page, servers });

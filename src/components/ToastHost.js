@@ -19,11 +19,11 @@ const Host = ({ isWindow, style }) => {
   useEffect(() => addHost(host), [addHost, host]);
 
   if (!toast) return null;
-  const { text: accent, fill } = toast.isError ? colors.tones.error : colors.tones.neutral;
+  const { text: accent, fill } = toast.error ? colors.tones.error : colors.tones.neutral;
   return (
     <View style={[styles.host, style]}>
       <View style={[styles.toast, { backgroundColor: fill, borderColor: accent }]}>
-        <Icon name={toast.isError ? 'alert-circle' : 'information-circle'} color={accent} />
+        <Icon name={toast.error ? 'alert-circle' : 'information-circle'} color={accent} />
         <AppText
           role="alert"
           testID="toast"

@@ -2,7 +2,8 @@ import { useRef, useState } from 'react';
 import { useToast } from '../context/ServicesContext.js';
 
 /**
- * Wraps what a tap does: taps are ignored while it runs, and a failure becomes a toast.
+ * Wraps what a tap does: taps are ignored while it runs, and a failure becomes a toast, which goes
+ * at the next try.
  * @returns {[Function, boolean]} The handler, which never rejects, and whether it is running.
  */
 export const useBusyAction = (action) => {
@@ -10,14 +11,17 @@ export const useBusyAction = (action) => {
   const [isBusy, setIsBusy] = useState(false);
   // State would let through a second tap that lands before the next render.
   const isRunning = useRef(false);
+  const lastError = useRef(null);
 
   const run = async (...args) => {
     if (isRunning.current) return;
     isRunning.current = true;
     setIsBusy(true);
+    toast.withdraw(lastError.current);
     try {
       await action(...args);
     } catch (error) {
+      lastError.current = error;
       toast.showError(error);
     } finally {
       isRunning.current = false;

@@ -52,7 +52,7 @@ const daylight = {
   cardBorder: ink(0.18),
   controlBorder: ink(0.5),
   fieldBorder: ink(0.65),
-  fieldFill: ink(0.03),
+  fieldFill: '#ffffff',
   selectedFill: ink(0.12),
   trough: '#b9ae9f',
   backdrop: ink(0.6),
@@ -104,7 +104,7 @@ export const space = { xs: 5, sm: 10, md: 15, lg: 20, xl: 30 };
 
 export const radii = { chip: 6, field: 8, row: 10, card: 15, pill: 20, round: 999 };
 
-export const sizes = { touch: 44, button: 50, column: 600, dialog: 420 };
+export const sizes = { touch: 44, button: 50, column: 600, dialog: 420, shortScreen: 650 };
 
 /** Fills a phone's width, and keeps to the middle of a tablet's. */
 export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'center' };

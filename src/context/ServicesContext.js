@@ -75,16 +75,17 @@ export const useToastStore = () => useProvided(ServicesContext).toastStore;
 export const useToast = () => {
   const { services, toastStore } = useProvided(ServicesContext);
   return useMemo(() => {
-    const say = (text, isError) => {
-      toastStore.show({ text, isError });
+    const say = (text, error) => {
+      toastStore.show({ text, error });
       AccessibilityInfo.announceForAccessibility(text);
     };
     return {
-      show: (text) => say(text, false),
+      show: (text) => say(text),
       showError: (error) => {
         services.reportError(error);
-        say(describeError(services.language.i18n.t, error), true);
+        say(describeError(services.language.i18n.t, error), error);
       },
+      withdraw: toastStore.withdraw,
     };
   }, [services, toastStore]);
 };

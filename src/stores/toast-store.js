@@ -31,11 +31,15 @@ export const createToastStore = ({ appState }) => {
     present();
   };
 
+  const withdraw = (error) => {
+    if (error && current?.error === error) show(null);
+  };
+
   const addHost = (host) => {
     state.setState(({ hosts }) => ({ hosts: [...hosts, host] }));
     return () =>
       state.setState(({ hosts }) => ({ hosts: hosts.filter((other) => other !== host) }));
   };
 
-  return { state, show, addHost, connect: () => appState.subscribe(present) };
+  return { state, show, withdraw, addHost, connect: () => appState.subscribe(present) };
 };

@@ -73,7 +73,7 @@ test('privacy can be read first, and Sign out lets the next person choose an acc
 
 test("the language starts as the phone's, and a choice is remembered", async ({ newPhone }) => {
   const { page, kill } = await newPhone({ locale: 'es-MX' });
-  await expect(page.getByRole('button', { name: /^Iniciar sesión/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Entrar con/ })).toBeVisible();
   await radio(page, 'English').click();
   await expect(signInButton(page)).toBeVisible();
   await kill();

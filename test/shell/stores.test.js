@@ -118,3 +118,13 @@ test('a toast stays out of the next dialog, and outlives the one that it came in
   closeDialog();
   assert.equal(hostOfToast(read()), nextScreen);
 });
+
+test('trying again withdraws the toast of that failure, and no other', async (t) => {
+  const { store, read } = await connectStore(t, createToasts);
+  const error = new Error('Not saved');
+  store.show({ text: 'Not saved', error });
+  store.withdraw(new Error('Another failure'));
+  assert.equal(read().toast.text, 'Not saved');
+  store.withdraw(error);
+  assert.equal(read().toast, null);
+});

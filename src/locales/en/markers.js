@@ -57,9 +57,9 @@ export default {
   },
   own: {
     title: 'Your presets',
-    summary: 'Things you survey that the grid lacks',
+    summary: 'Your own kinds of marker',
     purpose:
-      'They follow the recent ones in the marker grid, in this order, and sync to your other phones.',
+      'They follow the recent ones when you tap Marker, in this order, and sync to your other phones.',
     emptyTitle: 'No presets of your own yet',
     empty:
       'Add what you often survey, with its OpenStreetMap tags. Presets sync to your other phones.',

@@ -3,7 +3,7 @@ export default {
   purpose:
     'Graba tus recorridos como trazas GPS y súbelos a OpenStreetMap con un toque. Tus lugares privados siguen siéndolo.',
   batteryNote: 'Usar el GPS en segundo plano mucho tiempo puede gastar mucha batería.',
-  signIn: 'Iniciar sesión con cuenta del mapa',
+  signIn: 'Entrar con tu cuenta del mapa',
   logsOutFirst: 'OpenStreetMap te pedirá antes cerrar su sesión, para que puedas elegir la cuenta.',
   ended: {
     title: 'Tu sesión ha terminado',

@@ -66,7 +66,7 @@ export default {
   },
   own: {
     title: 'Tus tipos de marcador',
-    summary: 'Lo que anotas y falta en la lista',
+    summary: 'Añade los que te falten',
     purpose:
       'Aparecen tras los recientes, en este orden, y se sincronizan con tus otros teléfonos.',
     emptyTitle: 'Aún no tienes tipos propios',

@@ -11,18 +11,16 @@ import LocationDisclosure from '../../components/LocationDisclosure.js';
 import Screen from '../../components/Screen.js';
 import TextLink from '../../components/TextLink.js';
 import { useBusyAction } from '../../components/use-busy-action.js';
-import { space } from '../../config/theme.js';
+import { sizes, space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import OngoingRecording from './OngoingRecording.js';
 import SessionNotice from './SessionNotice.js';
 
-const SHORT_SCREEN_HEIGHT = 650;
-
 const Welcome = () => {
   const colors = useColors();
   const { t } = useTranslation();
-  const isShort = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const isShort = useWindowDimensions().height < sizes.shortScreen;
   return (
     <Centred style={styles.welcome}>
       <BrandMark size={isShort ? 64 : 132} />
@@ -40,10 +38,10 @@ const PrivacyLink = () => {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View style={styles.privacy}>
+    <>
       <TextLink label={t('recorder.disclosure.title')} onPress={() => setIsOpen(true)} />
       <LocationDisclosure visible={isOpen} onClose={() => setIsOpen(false)} />
-    </View>
+    </>
   );
 };
 
@@ -67,22 +65,23 @@ const SignInScreen = () => {
         </>
       }
     >
-      <LanguagePill style={styles.language} />
+      <View style={styles.top}>
+        <PrivacyLink />
+        <LanguagePill />
+      </View>
       <SessionNotice />
       {hasSessionEnded && <OngoingRecording />}
       <Welcome />
       <Banner icon="battery-half-outline" message={t('auth.batteryNote')} />
-      <PrivacyLink />
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
-  column: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.xs },
-  language: { alignSelf: 'flex-end' },
-  welcome: { padding: 0, paddingBottom: space.lg },
+  column: { gap: space.sm, paddingTop: space.sm },
+  top: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  welcome: { padding: 0 },
   purpose: { width: '100%', paddingHorizontal: space.sm },
-  privacy: { alignSelf: 'center' },
 });
 
 export default SignInScreen;

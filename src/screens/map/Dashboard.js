@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native'
 import AppText from '../../components/AppText.js';
 import Figure from '../../components/Figure.js';
 import Touchable from '../../components/Touchable.js';
-import { textScales } from '../../config/theme.js';
+import { sizes, textScales } from '../../config/theme.js';
 import { useFormat } from '../../context/ServicesContext.js';
 import { NO_VALUE } from '../../rules/format.js';
 import StatusBand from './StatusBand.js';
@@ -47,7 +47,10 @@ const Dashboard = ({ trace }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const live = useLiveReading();
-  const scale = Math.min(1, useWindowDimensions().width / FULL_WIDTH);
+  const { width, height } = useWindowDimensions();
+  const scale = Math.min(1, width / FULL_WIDTH);
+  const isShort = height < sizes.shortScreen;
+  const largeRows = isShort ? HANDLEBAR_ROWS.slice(0, -1) : HANDLEBAR_ROWS;
   const [isLarge, setIsLarge] = useState(false);
   const values = {
     distance: format.distance(trace.distanceM),
@@ -73,9 +76,9 @@ const Dashboard = ({ trace }) => {
         onPress={() => setIsLarge(!isLarge)}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.content, isLarge && styles.spaced]}>
+      <View style={[styles.content, isLarge && !isShort && styles.spaced]}>
         <StatusBand />
-        {(isLarge ? HANDLEBAR_ROWS : COMPACT_ROWS).map(({ size, names }) => (
+        {(isLarge ? largeRows : COMPACT_ROWS).map(({ size, names }) => (
           <View key={names[0]} style={styles.row}>
             {names.map((name) => (
               <Reading

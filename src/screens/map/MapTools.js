@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton.js';
-import StylePicker from '../../components/StylePicker.js';
 import { useSetting } from '../../components/use-setting.js';
+import StylePicker from './StylePicker.js';
 
 const MapTools = () => {
   const { t } = useTranslation();

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText.js';
 import Banner from '../../components/Banner.js';
+import Button from '../../components/Button.js';
 import { useDescribeCovered } from '../../components/use-describe-covered.js';
 import { useRead } from '../../components/use-read.js';
+import { space } from '../../config/theme.js';
 import { useServices } from '../../context/ServicesContext.js';
 import { describeError } from '../../rules/app-error.js';
 import { TOPICS } from '../../rules/topics.js';
@@ -40,17 +44,26 @@ const ZoneContents = ({ zone }) => {
   return (
     <>
       {things && (
-        <Banner
-          icon="phone-portrait-outline"
-          message={t('zones.contents', { things })}
-          actionLabel={t('zones.erase.confirm')}
-          onAction={() => setAskedAbout(survey)}
-        />
+        <View style={styles.stored}>
+          <AppText variant="secondary" style={styles.words}>
+            {t('zones.contents', { things })}
+          </AppText>
+          <Button
+            variant="dangerOutline"
+            label={t('zones.erase.confirm')}
+            onPress={() => setAskedAbout(survey)}
+          />
+        </View>
       )}
       <UploadedTraces traces={survey.uploadedTraces} />
       {askedAbout && <EraseDialog zone={zone} survey={askedAbout} onAnswered={handleAnswered} />}
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  stored: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});
 
 export default ZoneContents;

@@ -98,7 +98,6 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
         style={styles.map}
       />
       <KeyboardScroll alwaysBounceVertical={false} style={styles.card} contentStyle={styles.fields}>
-        {current && !isSaved && <ZoneContents zone={current} />}
         <TextField
           label={t('zones.editor.name')}
           placeholder={defaultName}
@@ -125,6 +124,7 @@ const ZoneEditorScreen = ({ route: { params = {} } }) => {
           value={draft.hasPublishingCircle}
           onChange={(hasPublishingCircle) => actions.change({ hasPublishingCircle })}
         />
+        {current && !isSaved && <ZoneContents zone={current} />}
       </KeyboardScroll>
       {discardDialog}
       {eraseDialog}

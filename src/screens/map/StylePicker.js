@@ -1,21 +1,21 @@
 import { MAP_STYLE_IDS } from '@treadline/contract/settings.js';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet } from 'react-native';
-import cartoVector from '../../assets/styles/cartoVector.png';
-import openTopo from '../../assets/styles/openTopo.png';
-import osmRaster from '../../assets/styles/osmRaster.png';
-import protomaps from '../../assets/styles/protomaps.png';
-import topoRaster from '../../assets/styles/topoRaster.png';
-import topoVector from '../../assets/styles/topoVector.png';
-import transport from '../../assets/styles/transport.png';
-import RadioList from './RadioList.js';
-import Sheet from './Sheet.js';
-import SwitchRow from './SwitchRow.js';
-import { useBusyAction } from './use-busy-action.js';
-import { useSetting } from './use-setting.js';
-import { radii } from '../config/theme.js';
-import { useMapKit } from '../context/MapContext.js';
-import { useAppStore, useServices } from '../context/ServicesContext.js';
+import cartoVector from '../../../assets/styles/cartoVector.png';
+import openTopo from '../../../assets/styles/openTopo.png';
+import osmRaster from '../../../assets/styles/osmRaster.png';
+import protomaps from '../../../assets/styles/protomaps.png';
+import topoRaster from '../../../assets/styles/topoRaster.png';
+import topoVector from '../../../assets/styles/topoVector.png';
+import transport from '../../../assets/styles/transport.png';
+import RadioList from '../../components/RadioList.js';
+import Sheet from '../../components/Sheet.js';
+import SwitchRow from '../../components/SwitchRow.js';
+import { useBusyAction } from '../../components/use-busy-action.js';
+import { useSetting } from '../../components/use-setting.js';
+import { radii } from '../../config/theme.js';
+import { useMapKit } from '../../context/MapContext.js';
+import { useAppStore, useServices } from '../../context/ServicesContext.js';
 
 const THUMBNAILS = {
   cartoVector,
