@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { ownPresetsSchema } from './own-presets.js';
-import { VISIBILITIES } from './trace-details.js';
+import { storedDescriptionSchema, storedTagsSchema, VISIBILITIES } from './trace-details.js';
 
 export const UNITS = ['metric', 'imperial'];
 export const RECORD_MODES = ['distance', 'time'];
@@ -43,6 +43,8 @@ const SETTINGS = {
   ...FIRST_SETTINGS,
   ownPresets: setting(ownPresetsSchema, []),
   showOwnTraces: setting(z.boolean(), true),
+  defaultDescription: setting(storedDescriptionSchema, ''),
+  defaultTags: setting(storedTagsSchema, []),
 };
 
 export const SETTING_NAMES = Object.keys(SETTINGS);

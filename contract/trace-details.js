@@ -20,7 +20,7 @@ const REFUSED_IN_TEXT = /[\u0000-\u001f\u007f\ufffe\uffff]/;
 const REFUSED_IN_TAG = /[/;.?%#]/;
 
 // Forms send a line break as two characters, which could push a text past the limit.
-const toOneLine = (text) => text.replace(WHITESPACE, ' ').trim();
+export const toOneLine = (text) => text.replace(WHITESPACE, ' ').trim();
 
 /** Splits on commas alone, so `Lake District` is one tag. Blanks and repeats are dropped. */
 export const splitTags = (text) => [...new Set(text.split(COMMA).map(toOneLine).filter(Boolean))];
@@ -64,6 +64,12 @@ const findVisibilityFault = (visibility) =>
   UPLOADABLE_VISIBILITIES.includes(visibility)
     ? null
     : { reason: 'retired', message: `Visibility must be ${UPLOADABLE_VISIBILITIES.join(' or ')}` };
+
+/** A description, which may be empty, and a list of tags, as they are kept for later uploads. */
+export const storedDescriptionSchema = z
+  .string()
+  .refine((text) => text === '' || !findDescriptionFault(text));
+export const storedTagsSchema = z.array(z.string().min(1)).refine((tags) => !findTagsFault(tags));
 
 const textField = (clean, findFault) =>
   z

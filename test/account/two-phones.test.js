@@ -184,3 +184,16 @@ test('past 200 zones together, all still protect, uploads go on, and deleting me
   await sync.syncNow();
   assert.deepEqual(zonesOn(await alice()), zonesOn(app));
 });
+
+test('default words that OpenStreetMap accepts reach the other phone, and no others', async () => {
+  const [first, second] = [(await alice()).services, (await alice()).services];
+  const words = { defaultDescription: '🚲'.repeat(255), defaultTags: ['bicycle', 'Old Town'] };
+  await first.preferences.changeSettings(words);
+  for (const refused of [{ defaultDescription: 'a'.repeat(256) }, { defaultTags: ['St. Ives'] }]) {
+    await assert.rejects(first.preferences.changeSettings(refused), { code: 'settings.invalid' });
+  }
+  await first.sync.syncNow();
+  await second.sync.syncNow();
+  const { defaultDescription, defaultTags } = (await second.preferences.load()).settings;
+  assert.deepEqual({ defaultDescription, defaultTags }, words);
+});

@@ -16,12 +16,16 @@ export default {
     },
   },
   privacy: {
-    title: 'Privacy',
+    title: 'Privacy and uploads',
     zones_one: '{{count}} zone',
     zones_other: '{{count}} zones',
     noZones: 'None yet. Hide your home or workplace.',
     defaultVisibility: 'Default visibility',
     visibilityHint: 'For new traces. You can change it on each one before uploading.',
+    defaultWords: 'Default description and tags',
+    noWords: 'None. Set them to upload without typing.',
+    wordsHint:
+      'New recordings start with these. Others may read them on OpenStreetMap, so name no private place.',
   },
   display: {
     title: 'Display',

@@ -16,13 +16,17 @@ export default {
     },
   },
   privacy: {
-    title: 'Privacidad',
+    title: 'Privacidad y subidas',
     zones_one: '{{count}} zona',
     zones_many: '{{count}} zonas',
     zones_other: '{{count}} zonas',
     noZones: 'Aún no hay. Oculta tu casa o tu trabajo.',
     defaultVisibility: 'Visibilidad por defecto',
     visibilityHint: 'Para las trazas nuevas. Puedes cambiarla en cada una antes de subirla.',
+    defaultWords: 'Descripción y etiquetas por defecto',
+    noWords: 'Ninguna. Ponlas para subir sin escribir.',
+    wordsHint:
+      'Las grabaciones nuevas empiezan con ellas. Podrían leerse en OpenStreetMap, así que no nombres lugares privados.',
   },
   display: {
     title: 'Pantalla',

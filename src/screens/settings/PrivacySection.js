@@ -6,6 +6,7 @@ import StatusChip from '../../components/StatusChip.js';
 import { useSetting } from '../../components/use-setting.js';
 import VisibilitySheet, { isRetired } from '../../components/VisibilitySheet.js';
 import { useAppStore } from '../../context/ServicesContext.js';
+import DefaultWordsRow from './DefaultWordsRow.js';
 import Section from './Section.js';
 
 const PrivacySection = () => {
@@ -38,6 +39,7 @@ const PrivacySection = () => {
           <StatusChip tone="warning" label={t('common.visibility.retired')} />
         )}
       </Row>
+      <DefaultWordsRow />
       <VisibilitySheet
         visible={isPicking}
         title={label}

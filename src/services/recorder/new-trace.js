@@ -14,6 +14,8 @@ export const createTraceInserter =
         trackKey: await insertTrack(sql),
         state: 'recording',
         name: defaultTraceName(language.i18n.t, startedAt),
+        description: settings.defaultDescription,
+        tags: settings.defaultTags,
         visibility: settings.defaultVisibility,
         startedAt,
         recordedUntilMs: startedAt,

@@ -1,4 +1,5 @@
 import { AppError } from '../../rules/app-error.js';
+import { withoutImportedWords } from '../../rules/import/details.js';
 import { EDITED_FIELDS } from '../../rules/restored-trace.js';
 import { topicsOfTrace } from '../../rules/topics.js';
 import { intersectRanges, mergeRanges } from '../../rules/track/range-sets.js';
@@ -97,8 +98,13 @@ export const createTraces = ({ ownerId, storage, preferences, randomUUID }) => {
       const trace = await get(id);
       if (trace?.state === 'finished') await storage.eraseTrace(trace);
     },
+    /** Words to suggest: the defaults, then those that the user gave the newest traces. */
     recentDetails: async () => {
-      const recent = await list({ limit: RECENT_TRACE_COUNT });
+      const { defaultDescription, defaultTags } = preferences.state.getState().settings;
+      const recent = [
+        { description: defaultDescription, tags: defaultTags },
+        ...(await list({ limit: RECENT_TRACE_COUNT })).map(withoutImportedWords),
+      ];
       return {
         descriptions: firstDistinct(recent.map((trace) => trace.description)),
         tags: firstDistinct(recent.flatMap((trace) => trace.tags)),
