@@ -33,7 +33,7 @@ const useStyles = themedStyles((colors) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.cardBorder,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   actions: { minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center' },
 }));
 

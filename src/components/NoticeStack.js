@@ -14,6 +14,11 @@ const OtherNotices = ({ notices }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+  // An action may lead to another screen, which the sheet would cover.
+  const handleAction = (notice) => {
+    setIsOpen(false);
+    notice.onAction();
+  };
   return (
     <>
       <Touchable onPress={() => setIsOpen(true)} style={styles.target}>
@@ -26,7 +31,11 @@ const OtherNotices = ({ notices }) => {
       </Touchable>
       <Sheet visible={isOpen} title={t('common.notices.title')} onClose={() => setIsOpen(false)}>
         {notices.map((notice) => (
-          <Banner key={notice.title ?? notice.message} {...notice} />
+          <Banner
+            key={notice.title ?? notice.message}
+            {...notice}
+            onAction={() => handleAction(notice)}
+          />
         ))}
       </Sheet>
     </>

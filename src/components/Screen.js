@@ -45,7 +45,11 @@ const useStyles = themedStyles((colors) => ({
   content: { ...column, padding: space.md, gap: space.md },
   bare: { flex: 1 },
   toast: { paddingHorizontal: space.md, paddingVertical: space.sm },
-  footerBar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  footerBar: {
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderTopColor: colors.controlBorder,
+  },
   footer: { ...column, paddingHorizontal: space.md, paddingVertical: space.sm, gap: space.sm },
 }));
 

@@ -16,6 +16,7 @@ const TextField = ({
   isInvalid = Boolean(error),
   icon,
   trailing,
+  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -31,6 +32,11 @@ const TextField = ({
     keepInView(field.current);
     return () => keepInView(null);
   }, [isFocused, error, keepInView]);
+
+  const handleFocus = (event) => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
 
   const handleBlur = (event) => {
     setIsFocused(false);
@@ -50,7 +56,7 @@ const TextField = ({
           keyboardAppearance={colors.scheme}
           placeholderTextColor={colors.textFaint}
           cursorColor={colors.accent}
-          onFocus={() => setIsFocused(true)}
+          onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputProps.multiline && styles.multiline]}
           {...inputProps}

@@ -14,6 +14,7 @@ import AboutScreen from '../screens/settings/AboutScreen.js';
 import SettingsScreen from '../screens/settings/SettingsScreen.js';
 import MapCheckScreen from '../screens/traces/MapCheckScreen.js';
 import TraceDetailScreen from '../screens/traces/TraceDetailScreen.js';
+import TraceMapScreen from '../screens/traces/TraceMapScreen.js';
 import TracesScreen from '../screens/traces/TracesScreen.js';
 import TraceTrimScreen from '../screens/traces/TraceTrimScreen.js';
 import { useReopenDraft } from '../screens/zones/use-kept-draft.js';
@@ -48,6 +49,7 @@ const AppNavigator = () => {
             <Stack.Screen name="Map" component={MapScreen} listeners={reopenZoneDraft} />
             <Stack.Screen name="Traces" component={TracesScreen} />
             <Stack.Screen name="TraceDetail" component={TraceDetailScreen} />
+            <Stack.Screen name="TraceMap" component={TraceMapScreen} />
             <Stack.Screen name="TraceTrim" component={TraceTrimScreen} />
             <Stack.Screen name="MapCheck" component={MapCheckScreen} />
             <Stack.Screen name="MoveMarker" component={MoveMarkerScreen} />

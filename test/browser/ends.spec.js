@@ -2,7 +2,7 @@ import { distanceM } from '../../src/rules/geo.js';
 import { shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
 import { townPoints } from './support/town-trace.js';
-import { onlyUpload, openDetail, storedTrace, timesOf } from './support/traces.js';
+import { onlyUpload, openDetail, storedTrace, tapInMenu, timesOf } from './support/traces.js';
 
 const EXPOSED_ENDS = 'This trace’s start and end will be published.';
 const points = townPoints({ seed: 9, lengthM: 3200 });
@@ -29,7 +29,7 @@ test('hidden ends and a left-out stretch stay out of the upload', async ({
   await tap(page, 'Trim this trace');
   await expect(shown(page, 'The ends are hidden.')).toBeVisible();
 
-  await tap(page, 'Trim');
+  await tapInMenu(page, 'Trim');
   await tap(page, 'Leave out a stretch');
   await tap(page, 'Leave out until: a little later');
   await expect.poll(async () => (await phone.map.drawn('track')).flat().length).toBe(2);

@@ -1,6 +1,6 @@
 import { field, radio, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { openDetail, traceRows } from './support/traces.js';
+import { openDetail, tapInMenu, traceRows } from './support/traces.js';
 
 test('after a lost reply and edits, the screens show what went', async ({
   phone,
@@ -29,7 +29,7 @@ test('after a lost reply and edits, the screens show what went', async ({
     trace,
   );
   await expect(shown(page, /^Your trim and zones now hide 133 of them/)).toBeVisible();
-  await tap(page, 'Delete');
+  await tapInMenu(page, 'Delete');
   await expect(page.getByRole('dialog')).toContainText('It may already be online');
   await tap(page, 'Cancel');
 
@@ -44,6 +44,7 @@ test('after a lost reply and edits, the screens show what went', async ({
   for (const sent of ['From my house', 'Identifiable'])
     await expect(shown(page, sent)).toBeVisible();
   await expect(shown(page, /trimmed off/)).toBeHidden();
+  await expect(page.getByText(`Points sent: ${trace.pointCount}. These figures`)).toBeInViewport();
   const startOf = (line) => JSON.stringify(line).match(/\[-?[\d.]+,-?[\d.]+\]/)?.[0];
   await expect.poll(async () => startOf(await phone.map.drawn('track'))).toBe(startOf(wholeLine));
   await expectAccessible(phone);

@@ -1,6 +1,6 @@
 import { button, field, shown, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
-import { openList, receiveShared, traceRows } from './support/traces.js';
+import { openList, receiveShared, tapInMenu, traceRows } from './support/traces.js';
 
 const CANAL = {
   seed: 1,
@@ -18,21 +18,19 @@ const QUARRY = {
   lastError: 'No connection',
 };
 
-test('the empty list says what to do, and leads to the map', async ({ phone, page }) => {
+test('the list starts empty, shows the newest first, and can be searched and filtered', async ({
+  phone,
+  page,
+}) => {
   await openList(phone);
   await expect(shown(page, 'No traces yet; tap Record on the map')).toBeVisible();
   await expect(page.getByRole('button', { name: /^Import/ })).toBeVisible();
   await expectAccessible(phone);
-
   await tap(page, 'Open the map');
   await expect(button(page, 'Record')).toBeVisible();
-});
 
-test('traces are listed newest first, and can be searched and filtered', async ({
-  phone,
-  page,
-}) => {
-  await openList(phone, AVILA, CANAL, QUARRY);
+  for (const seed of [AVILA, CANAL, QUARRY]) await phone.seedTrace(seed);
+  await tap(page, 'Traces');
   await expect(traceRows(page)).toHaveText([
     /Quarry.*Failed.*No connection/,
     /Ávila walls.*May 3, 2026.*1\.5\d km · \d\d min.*Not uploaded/,
@@ -57,6 +55,15 @@ test('traces are listed newest first, and can be searched and filtered', async (
   await tap(page, 'Clear search');
   await page.getByRole('checkbox', { name: 'Not uploaded' }).click();
   await expect(traceRows(page)).toHaveText([/Quarry/, /Ávila/]);
+
+  await test.step('going back ends a selection before it leaves the list', async () => {
+    await tap(page, 'Select');
+    await expect(traceRows(page).first()).not.toBeChecked();
+    await tap(page, 'Back');
+    await expect(traceRows(page).first()).toBeVisible();
+    await tap(page, 'Back');
+    await expect(button(page, 'Record')).toBeVisible();
+  });
 });
 
 test('a long list loads as it is scrolled', async ({ phone, page }) => {
@@ -105,7 +112,7 @@ test('several traces upload at once, and one failure does not stop the rest', as
   await expectAccessible(phone);
 
   await traceRows(page).first().click();
-  await tap(page, 'Delete');
+  await tapInMenu(page, 'Delete');
   await tap(page.getByRole('dialog'), 'Delete');
   await expect(traceRows(page)).toHaveCount(3);
   await expect(shown(page, '1 trace was not uploaded')).toBeHidden();
@@ -153,15 +160,4 @@ test('a month is found, selected, tagged, shared, kept and deleted', async ({ ph
   await tap(page.getByRole('dialog'), 'Delete');
   await tap(page, 'Clear search');
   await expect(headings).toHaveText([/^June 2026/]);
-});
-
-test('going back ends a selection before it leaves the list', async ({ phone, page }) => {
-  await openList(phone, CANAL);
-  await tap(page, 'Select');
-  await expect(traceRows(page)).not.toBeChecked();
-
-  await tap(page, 'Back');
-  await expect(traceRows(page)).toBeVisible();
-  await tap(page, 'Back');
-  await expect(button(page, 'Record')).toBeVisible();
 });

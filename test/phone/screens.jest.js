@@ -94,12 +94,41 @@ describe('the whole app, through the phone entry', () => {
     expect(phone.gps.tasks.size).toBe(0);
 
     await open('Upload', 'Description required');
-    await open('Trim', 'Trim trace');
+    for (const [action, title, wayOut] of [
+      ['Trim', 'Trim trace', 'Back'],
+      ['Rename', 'Rename trace', 'Cancel'],
+      ['Delete', 'Delete this trace?', 'Cancel'],
+    ]) {
+      await open('More actions', 'Keep on phone');
+      await open(action, title);
+      await app.tap(wayOut);
+    }
+    await open('Full-screen map', /^Trace \d{4}/);
     await app.tap('Back');
-    await open('Rename', 'Rename trace');
-    await app.tap('Cancel');
-    await open('Delete', 'Delete this trace?');
-    await app.tap('Cancel');
+  });
+
+  test('Trace Detail pins only what leaves room for large text and the keyboard', async () => {
+    const { DeviceEventEmitter, Dimensions } = require('react-native');
+    const original = Dimensions.get('window');
+    const keyboard = { endCoordinates: { screenX: 0, screenY: 308, width: 320, height: 260 } };
+    const layoutWith = async (size, keyboardEvent) => {
+      await app.act(async () => {
+        Dimensions.set({ window: { ...original, ...size } });
+        DeviceEventEmitter.emit(keyboardEvent, keyboard);
+      });
+      let holder = app.screen.getByLabelText('Description');
+      while (holder && holder.type !== 'RCTScrollView') holder = holder.parent;
+      const upload = app.screen.queryByRole('button', { name: 'Upload' });
+      return [holder ? 'form scrolls' : 'form pinned', upload ? 'Upload' : 'no Upload'].join(', ');
+    };
+    const usual = { height: 844, fontScale: 1 };
+    const largeText = { height: 844, fontScale: 2 };
+    const small = { height: 568, fontScale: 1 };
+
+    expect(await layoutWith(usual, 'keyboardDidShow')).toBe('form pinned, Upload');
+    expect(await layoutWith(largeText, 'keyboardDidHide')).toBe('form scrolls, Upload');
+    expect(await layoutWith(small, 'keyboardDidShow')).toBe('form scrolls, no Upload');
+    await layoutWith(original, 'keyboardDidHide');
     await app.tap('Back');
   });
 

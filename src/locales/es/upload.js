@@ -27,7 +27,7 @@ export default {
       'OpenStreetMap admite como máximo {{limit, number}} de puntos por traza, así que no se envió nada. Recórtala y reintenta.',
     tooLarge: 'Esta traza es demasiado grande para subirla. Recórtala y reintenta.',
     rateLimited: 'Demasiadas subidas en poco tiempo.',
-    withWait: '{{message}} Hora para reintentar: {{time}}.',
+    withWait: '{{message}} Hora para reintentar: {{time}}',
     osmUnreachable: 'No se pudo contactar con OpenStreetMap. Reintenta en unos minutos.',
     osmUnavailable: 'OpenStreetMap no acepta subidas en este momento. Reintenta más tarde.',
     serverUnavailable: 'El servidor de Treadline no está disponible. Reintenta en unos minutos.',

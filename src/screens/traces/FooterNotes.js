@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { space } from '../../config/theme.js';
 
-const MAX_SHARE_OF_WINDOW = 0.3;
+export const NOTES_SHARE_OF_WINDOW = 0.3;
 
 /** Notes above a pinned button. With large text they scroll, and leave the screen its room. */
 const FooterNotes = ({ children }) => {
@@ -12,7 +12,7 @@ const FooterNotes = ({ children }) => {
       alwaysBounceVertical={false}
       persistentScrollbar
       keyboardShouldPersistTaps="handled"
-      style={{ maxHeight: height * MAX_SHARE_OF_WINDOW }}
+      style={{ maxHeight: height * NOTES_SHARE_OF_WINDOW }}
       contentContainerStyle={styles.notes}
     >
       {children}

@@ -3,7 +3,7 @@ import Chip from '../../components/Chip.js';
 import { space } from '../../config/theme.js';
 
 /** One scrolling line of values that were used lately. */
-const Suggestions = ({ label, icon, values, onChoose }) =>
+const Suggestions = ({ label, icon, values, onChoose, style }) =>
   values.length > 0 && (
     <ScrollView
       horizontal
@@ -11,7 +11,7 @@ const Suggestions = ({ label, icon, values, onChoose }) =>
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.line}
+      style={[styles.line, style]}
       contentContainerStyle={styles.chips}
     >
       {values.map((value) => (
@@ -27,9 +27,9 @@ const Suggestions = ({ label, icon, values, onChoose }) =>
   );
 
 const styles = StyleSheet.create({
-  // Runs to the edges of its card, so that a cut-off chip shows that there are more.
-  line: { flexGrow: 0, marginHorizontal: -space.md },
-  chips: { alignItems: 'center', gap: 8, paddingHorizontal: space.md },
+  // Runs to the edge of its card, so that a cut-off chip shows that there are more.
+  line: { flexGrow: 0, marginRight: -space.md },
+  chips: { alignItems: 'center', gap: 8, paddingRight: space.md },
   chip: { maxWidth: 240 },
 });
 

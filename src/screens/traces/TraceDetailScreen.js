@@ -1,32 +1,43 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Banner from '../../components/Banner.js';
+import Card from '../../components/Card.js';
 import { useMarkers } from '../../components/markers/use-markers.js';
+import NoticeStack from '../../components/NoticeStack.js';
 import Screen from '../../components/Screen.js';
 import { column, space } from '../../config/theme.js';
-import { useFormat } from '../../context/ServicesContext.js';
-import { describeError } from '../../rules/app-error.js';
-import { mayBeOnline, mayBeOnlineOutside } from '../../rules/receipts.js';
+import { uploadStatusOf } from '../../rules/receipts.js';
+import { awaitsUpload } from '../../rules/upload-holds.js';
 import MapCheckRow from './check/MapCheckRow.js';
 import DetailsForm from './detail/DetailsForm.js';
+import LeftOutRows from './detail/LeftOutRows.js';
 import MarkersCard from './detail/MarkersCard.js';
 import Receipts from './detail/Receipts.js';
-import RenameButton from './detail/RenameButton.js';
+import ShareButton from './detail/ShareButton.js';
 import StatisticsCard from './detail/StatisticsCard.js';
-import TraceActions from './detail/TraceActions.js';
+import TraceMenu from './detail/TraceMenu.js';
 import TraceOverview from './detail/TraceOverview.js';
 import UploadBar from './detail/UploadBar.js';
-import { useIsCramped } from './detail/use-is-cramped.js';
-import WithheldNotice from './detail/WithheldNotice.js';
+import { useDetailsForm } from './detail/use-details-form.js';
+import { useHiddenPart } from './detail/use-hidden-part.js';
+import { useRoom } from './detail/use-room.js';
+import { useTraceNotices } from './detail/use-trace-notices.js';
+import { useExposedEnds } from './ends/use-exposed-ends.js';
 import TraceGate from './TraceGate.js';
 import { useCut } from './use-cut.js';
 import { useOnlineRefresh } from './use-online-refresh.js';
 
+/** The form is next to Upload, except where its words may not be the ones that count. */
+const placeOfForm = (trace, room) => {
+  if (trace.remoteId !== null) return null;
+  if (trace.uploadHold !== null) return 'last';
+  if (uploadStatusOf(trace) === 'unanswered') return 'underReceipt';
+  return room.pinsForm ? 'footer' : 'underMap';
+};
+
 const TraceDetail = ({ trace }) => {
   const { t } = useTranslation();
-  const format = useFormat();
-  const isCramped = useIsCramped();
+  const room = useRoom();
   const detailsForm = useRef(null);
   const cut = useCut(trace);
   const markers = useMarkers(trace);
@@ -34,49 +45,61 @@ const TraceDetail = ({ trace }) => {
 
   // Just after an erasure, the last plan still has the points' old numbers.
   const plan = cut.data?.trace.trackKey === trace.trackKey ? cut.data.plan : null;
-  // Where hidden points may have gone all the same, the receipt says so instead.
-  const isHiddenPartUnsent = plan && !mayBeOnlineOutside(trace, plan.ranges);
-  const trimmedCount = trace.storedPointCount - trace.pointCount;
-  const failedRead = [cut, markers].find(({ error }) => error);
+  const hidden = useHiddenPart(trace, plan);
+  const notices = useTraceNotices(trace, { hidden, reads: [cut, markers] });
+
+  // The form moves when the window or the text changes size, so its state is kept here.
+  const details = useDetailsForm(trace);
+  const { endsNote, endsSheet } = useExposedEnds([trace.id]);
+  const formPlace = placeOfForm(trace, room);
+  const form = (
+    <View style={styles.form}>
+      {awaitsUpload(trace) && endsNote}
+      <DetailsForm
+        ref={detailsForm}
+        details={details}
+        isLocked={trace.uploadState === 'uploading'}
+      />
+    </View>
+  );
 
   return (
     <Screen
       title={trace.name}
-      actions={<RenameButton trace={trace} />}
+      actions={
+        <>
+          <ShareButton trace={trace} />
+          <TraceMenu trace={trace} />
+        </>
+      }
       contentStyle={styles.content}
       footer={
-        !isCramped && <UploadBar trace={trace} submitDetails={() => detailsForm.current.submit()} />
+        room.hasFooter && (
+          <>
+            {room.noticeHeight > 0 && (
+              <NoticeStack notices={notices} style={{ maxHeight: room.noticeHeight }} />
+            )}
+            {formPlace === 'footer' && form}
+            <UploadBar trace={trace} submitDetails={() => detailsForm.current.submit()} />
+          </>
+        )
       }
     >
-      <TraceOverview trace={trace} cut={cut.data} markers={markers} />
+      <TraceOverview trace={trace} cut={cut.data} markers={markers} mapHeight={room.mapHeight}>
+        {formPlace === 'underMap' && form}
+      </TraceOverview>
       <View style={styles.cards}>
-        {failedRead && (
-          <Banner
-            tone="error"
-            message={describeError(t, failedRead.error)}
-            actionLabel={t('traces.detail.reload')}
-            onAction={failedRead.reload}
-          />
-        )}
-        {isHiddenPartUnsent && <WithheldNotice plan={plan} isUploaded={mayBeOnline(trace)} />}
-        {isHiddenPartUnsent && trimmedCount > 0 && (
-          <Banner
-            icon="cut-outline"
-            message={t('traces.trim.note', {
-              count: trimmedCount,
-              points: format.count(trimmedCount),
-            })}
-          />
-        )}
-        <MapCheckRow traceId={trace.id} cut={cut.data} />
-        <TraceActions trace={trace} />
         <Receipts trace={trace} plan={plan} />
-        {trace.remoteId === null && <DetailsForm ref={detailsForm} trace={trace} />}
-        <StatisticsCard trace={trace} />
+        {formPlace === 'underReceipt' && <Card title={t('traces.form.ifRetried')}>{form}</Card>}
+        <LeftOutRows trace={trace} hidden={hidden} />
+        <MapCheckRow traceId={trace.id} cut={cut.data} />
         {markers.list.length > 0 && (
           <MarkersCard markers={markers.list} onMarkerPress={markers.open} />
         )}
+        <StatisticsCard trace={trace} />
+        {formPlace === 'last' && <Card title={t('traces.form.ifUploaded')}>{form}</Card>}
       </View>
+      {endsSheet}
       {markers.sheet}
     </Screen>
   );
@@ -91,7 +114,8 @@ const TraceDetailScreen = ({ route }) => (
 const styles = StyleSheet.create({
   // The map fills the width; only the cards keep to a column.
   content: { maxWidth: '100%', padding: 0, gap: 0 },
-  cards: { ...column, padding: space.md, gap: space.md },
+  cards: { ...column, padding: space.md, gap: space.sm },
+  form: { gap: 8 },
 });
 
 export default TraceDetailScreen;

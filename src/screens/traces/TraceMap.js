@@ -18,8 +18,8 @@ import { subtractRanges } from '../../rules/track/range-sets.js';
 import { gapsBetween, keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { framedBounds } from '../../rules/track/drawing.js';
 
-const FRAME_PADDING = { top: 24, right: 24, bottom: 52, left: 24 };
 const CHROME_INSET = { right: sizes.touch + space.md };
+const FRAME_PADDING = { top: 24, right: CHROME_INSET.right + space.sm, bottom: 52, left: 40 };
 const REFRAME_MS = 500;
 
 const cameraOn = (bounds, durationMs) => ({
@@ -39,8 +39,20 @@ const useTrackOverlay = (variant, trace, ranges, view, id = variant) => {
  * or, while Retry could still send it, stands out. `markers` is what `useMarkers` gives.
  *
  * `stretches` are marked as unmapped, and each new `focus`, `{ bounds }`, is brought into view.
+ * With `onExpand`, it has a button for the full screen.
  */
-const TraceMap = ({ bounds, cut, sent, canRetry, markers, stretches, focus, dot, style }) => {
+const TraceMap = ({
+  bounds,
+  cut,
+  sent,
+  canRetry,
+  markers,
+  stretches,
+  focus,
+  dot,
+  onExpand,
+  style,
+}) => {
   const { t } = useTranslation();
   const zones = useAppStore('preferences', (state) => state.zones);
   const [camera, setCamera] = useState(() => cameraOn(bounds, 0));
@@ -86,27 +98,42 @@ const TraceMap = ({ bounds, cut, sent, canRetry, markers, stretches, focus, dot,
         accessibilityLabel={t('traces.map.label')}
         overlays={overlays}
         camera={camera}
-        inset={hasMoved && CHROME_INSET}
+        inset={(hasMoved || onExpand) && CHROME_INSET}
         onViewChange={setView}
         onUserPan={() => setHasMoved(true)}
         onPress={(place) => markers?.handlePress(place, view)}
         onLongPress={markers?.handleLongPress}
       />
-      {hasMoved && (
-        <IconButton
-          variant="floating"
-          icon="scan-outline"
-          label={t('traces.map.reframe')}
-          onPress={handleReframe}
-          style={styles.reframe}
-        />
-      )}
+      <View style={styles.buttons}>
+        {hasMoved && (
+          <IconButton
+            variant="floating"
+            icon="scan-outline"
+            label={t('traces.map.reframe')}
+            onPress={handleReframe}
+          />
+        )}
+        {onExpand && (
+          <IconButton
+            variant="floating"
+            icon="expand-outline"
+            label={t('traces.map.expand')}
+            onPress={onExpand}
+          />
+        )}
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  reframe: { position: 'absolute', right: space.sm, bottom: space.sm },
+  buttons: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    gap: space.sm,
+    pointerEvents: 'box-none',
+  },
 });
 
 export default TraceMap;

@@ -23,6 +23,12 @@ export const openDetail = async (phone, seed = {}, ...otherSeeds) => {
   return trace;
 };
 
+/** Chooses an action from Trace Detail's menu. */
+export const tapInMenu = async (page, name) => {
+  await tap(page, 'More actions');
+  await tap(page.getByRole('dialog', { name: 'More actions' }), name);
+};
+
 export const storedTrace = (phone, { id }) => phone.run(({ traces }, key) => traces.get(key), id);
 
 /** Taps a button that opens the share sheet, and gives the file that it shares. */

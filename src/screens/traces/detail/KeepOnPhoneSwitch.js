@@ -14,6 +14,8 @@ const KeepOnPhoneSwitch = ({ trace }) => {
   if (!isUnsent(trace) || trace.uploadHold?.reason === 'alreadyOnline') return null;
   return (
     <SwitchRow
+      isPlain={false}
+      icon="lock-closed-outline"
       label={t('library.hold.keep')}
       hint={t('library.hold.keepHint')}
       value={trace.uploadHold !== null}

@@ -1,72 +1,57 @@
-import { useState } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import AppText from '../../../components/AppText.js';
 import { column, space } from '../../../config/theme.js';
-import { useFormat, useServices } from '../../../context/ServicesContext.js';
+import { useFormat } from '../../../context/ServicesContext.js';
 import { themedStyles } from '../../../context/ThemeContext.js';
-import { useFindings } from '../check/use-findings.js';
 import ElevationChart from '../ElevationChart.js';
 import HeadlineFigures from '../HeadlineFigures.js';
 import TraceMap from '../TraceMap.js';
 import UploadStatusChip from '../UploadStatusChip.js';
-import { usePacedRead } from '../use-paced-read.js';
-import { useSentPart } from './use-sent-part.js';
+import FiguresNote from './FiguresNote.js';
+import { useTraceView } from './use-trace-view.js';
 
-const MAP_SHARE_OF_WINDOW = 0.36;
-const CHART_HEIGHT = 72;
-
-/** The map, and right under it the chart that moves its dot, so that both are in view at once. */
-const TraceOverview = ({ trace, cut, markers }) => {
+/** The map, then any `children`, then the trace's status, main figures and chart. */
+const TraceOverview = ({ trace, cut, markers, mapHeight, children }) => {
   const styles = useStyles();
-  const { review } = useServices();
   const format = useFormat();
-  const { height, fontScale } = useWindowDimensions();
-  // Large text makes the header and footer taller, and the map gives way to keep the chart in view.
-  const mapHeight = Math.round((height * MAP_SHARE_OF_WINDOW) / Math.sqrt(fontScale));
-  const sentPart = useSentPart(trace, cut);
-  const findings = useFindings(cut);
-  const [pick, setPick] = useState(null);
-  // A new trim, or an erasure under a zone, may cut the picked place away.
-  const shape = JSON.stringify([trace.trackKey, trace.trim]);
-  const picked = pick?.shape === shape ? pick.sample : null;
-  const dot = usePacedRead(
-    ['point', trace.trackKey, picked?.seq],
-    () => picked && review.readPoint(trace, picked.seq),
-  );
+  const navigation = useNavigation();
+  const { mapProps, chartProps } = useTraceView(trace, cut);
 
   return (
     <View style={styles.overview}>
       <TraceMap
-        {...sentPart}
+        // A map frames its trace for the size that it starts with.
+        key={mapHeight}
+        {...mapProps}
         markers={markers}
-        stretches={findings?.stretches}
-        dot={dot.data}
+        onExpand={() => navigation.navigate('TraceMap', { traceId: trace.id })}
         style={{ height: mapHeight }}
       />
-      <View style={styles.summary}>
-        <ElevationChart
-          trace={trace}
-          picked={picked}
-          height={CHART_HEIGHT}
-          onPick={(sample) => setPick({ sample, shape })}
-        />
-        <HeadlineFigures figures={trace} />
+      {children && <View style={styles.part}>{children}</View>}
+      <View style={styles.part}>
         <View style={styles.byline}>
           <AppText variant="secondary">{format.dateTime(trace.keptStartedAt)}</AppText>
           <UploadStatusChip trace={trace} />
         </View>
+        <HeadlineFigures figures={trace} />
+        <FiguresNote trace={trace} />
+        <ElevationChart {...chartProps} />
       </View>
     </View>
   );
 };
 
 const useStyles = themedStyles((colors) => ({
-  overview: {
-    backgroundColor: colors.card,
+  overview: { backgroundColor: colors.card },
+  part: {
+    ...column,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.cardBorder,
   },
-  summary: { ...column, gap: 12, padding: space.md, paddingTop: 12 },
   byline: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,16 +9,13 @@ import { useServices, useToast } from '../../../context/ServicesContext.js';
 import { hasUnseenWords } from '../../../rules/import/details.js';
 import { uploadStatusOf } from '../../../rules/receipts.js';
 import DescribeSheet from '../DescribeSheet.js';
-import ExposedEndsNotice from '../ends/ExposedEndsNotice.js';
 import { usePlaceQuestion } from '../ends/use-place-question.js';
-import FooterNotes from '../FooterNotes.js';
 import UploadProgress from '../UploadProgress.js';
 import { useUploadError } from '../use-upload-error.js';
-import RemoteStatus from './RemoteStatus.js';
-import UploadFailure from './UploadFailure.js';
-import UploadHold from './UploadHold.js';
+import AllowUploadButton from './AllowUploadButton.js';
+import PublishedLink from './PublishedLink.js';
 
-/** Pinned under the trace: Upload, then its progress, then Retry or what became of it. */
+/** Pinned under the trace: Upload, then its progress, then Retry or a link to it. */
 const UploadBar = ({ trace, submitDetails }) => {
   const { t } = useTranslation();
   const { traces, uploader } = useServices();
@@ -48,7 +45,7 @@ const UploadBar = ({ trace, submitDetails }) => {
     else toast.show(outcome);
   });
 
-  if (trace.remoteId !== null) return <RemoteStatus trace={trace} />;
+  if (trace.remoteId !== null) return <PublishedLink trace={trace} />;
   if (trace.uploadState === 'uploading') {
     return (
       <View style={styles.progress}>
@@ -56,15 +53,9 @@ const UploadBar = ({ trace, submitDetails }) => {
       </View>
     );
   }
-  if (trace.uploadHold !== null) return <UploadHold trace={trace} />;
+  if (trace.uploadHold !== null) return <AllowUploadButton trace={trace} />;
   return (
     <>
-      {hasFailed && (
-        <FooterNotes>
-          <UploadFailure trace={trace} />
-        </FooterNotes>
-      )}
-      <ExposedEndsNotice traceIds={[trace.id]} />
       <Button
         icon={hasFailed ? 'refresh' : 'cloud-upload-outline'}
         label={hasFailed ? t('common.retry') : t('traces.upload.action')}

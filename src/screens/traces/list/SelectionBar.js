@@ -4,7 +4,7 @@ import Button from '../../../components/Button.js';
 import { useBusyAction } from '../../../components/use-busy-action.js';
 import { awaitsUpload } from '../../../rules/upload-holds.js';
 import DescribeSheet, { needsDescribing } from '../DescribeSheet.js';
-import ExposedEndsNotice from '../ends/ExposedEndsNotice.js';
+import { useExposedEnds } from '../ends/use-exposed-ends.js';
 import { usePlaceQuestion } from '../ends/use-place-question.js';
 import SelectionTools from './SelectionTools.js';
 
@@ -15,6 +15,7 @@ const SelectionBar = ({ selection, onUpload }) => {
   const waiting = selection.traces.filter(awaitsUpload);
   const count = waiting.length;
   const traceIds = waiting.map(({ id }) => id);
+  const { endsNote, endsSheet } = useExposedEnds(traceIds);
   const { askAboutPlaces, placeDialog } = usePlaceQuestion();
 
   const [upload, isAsking] = useBusyAction(async () => {
@@ -29,7 +30,7 @@ const SelectionBar = ({ selection, onUpload }) => {
 
   return (
     <>
-      {count > 0 && <ExposedEndsNotice traceIds={traceIds} />}
+      {count > 0 && endsNote}
       <SelectionTools selection={selection} />
       <Button
         icon="cloud-upload-outline"
@@ -46,6 +47,7 @@ const SelectionBar = ({ selection, onUpload }) => {
           onClose={() => setIsDescribing(false)}
         />
       )}
+      {endsSheet}
       {placeDialog}
     </>
   );

@@ -31,8 +31,11 @@ const describeExposed = (t, exposed, traceCount) => {
   return t(`ends.exposed.${exposed.length > 1 ? 'both' : exposed[0].side}`);
 };
 
-/** Says which ends an upload of these traces would give away, and offers to trim them off. */
-const ExposedEndsNotice = ({ traceIds }) => {
+/**
+ * `endsNote` says which ends an upload of these traces would give away, and offers to trim them off
+ * in `endsSheet`. Render both.
+ */
+export const useExposedEnds = (traceIds) => {
   const colors = useColors();
   const { t } = useTranslation();
   const { ends } = useServices();
@@ -65,24 +68,20 @@ const ExposedEndsNotice = ({ traceIds }) => {
     ? { icon: 'arrow-undo-outline', label: t('ends.undo'), onPress: handleUndo }
     : { icon: 'cut-outline', label: t('ends.hide'), onPress: handlePreview };
 
-  return (
-    <>
-      {(canUndo || exposed.length > 0) && <Note {...words} {...action} />}
-      {previewed && (
-        <HideEndsSheet
-          trims={previewed}
-          isBusy={isHiding}
-          onConfirm={handleHide}
-          onClose={() => setPreviewed(null)}
-        />
-      )}
-    </>
-  );
+  return {
+    endsNote: (canUndo || exposed.length > 0) && <Note {...words} {...action} />,
+    endsSheet: previewed && (
+      <HideEndsSheet
+        trims={previewed}
+        isBusy={isHiding}
+        onConfirm={handleHide}
+        onClose={() => setPreviewed(null)}
+      />
+    ),
+  };
 };
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   words: { flexGrow: 1, flexBasis: 100 },
 });
-
-export default ExposedEndsNotice;
