@@ -2,17 +2,30 @@ import { button, field, shown } from '../../test/browser/support/controls.js';
 import { townPoints } from '../../test/browser/support/town-trace.js';
 import { gpxOf } from '../../test/helpers/gpx-files.js';
 
+/** Three share a route, so that Upload asks about its ends. */
 const LIBRARY = [
-  { seed: 1, name: 'Canal towpath', description: 'Towpath', uploadState: 'uploaded', remoteId: 7 },
+  {
+    seed: 1,
+    name: 'Canal towpath',
+    description: 'Towpath',
+    uploadState: 'uploaded',
+    remoteId: 7,
+    remoteStatus: 'published',
+  },
   { seed: 2, name: 'Old Town alleys' },
   {
-    seed: 3,
+    seed: 2,
+    startMs: Date.parse('2026-05-04T09:00:00Z'),
     name: 'Quarry',
     description: 'Tracks',
     uploadState: 'failed',
     lastError: 'No connection',
   },
-  { seed: 34, name: 'Footpath through the woods, past the mill and back along the river' },
+  {
+    seed: 2,
+    startMs: Date.parse('2026-06-04T09:00:00Z'),
+    name: 'Footpath through the woods, past the mill and back along the river',
+  },
 ];
 
 const WORDY_METADATA = `<metadata><name>2026-05-03_09-00-00_Footpath_through_the_woods_past_the_mill</name>
