@@ -1,9 +1,11 @@
 import { FIREBASE_FILES, hasFirebaseFiles } from './plugins/firebase-files.js';
 import { GPX_INFO_PLIST, GPX_INTENT_FILTER } from './plugins/gpx-file-types.js';
 import { PERMISSION_TEXTS, toInfoPlistStrings } from './plugins/permission-texts.js';
+import { UNUSED_PERMISSIONS } from './plugins/unused-permissions.js';
 import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
 import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
 import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
+import { withOptionalHardware } from './plugins/with-optional-hardware.js';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
 import { withoutPush } from './plugins/without-push.js';
 import { SPLASH_COLOR, palettes } from './src/config/theme.js';
@@ -93,12 +95,7 @@ export default ({ config }) => ({
       // An alert that is waiting outlasts a restart of the phone.
       'android.permission.RECEIVE_BOOT_COMPLETED',
     ],
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'com.google.android.c2dm.permission.RECEIVE',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS,
     ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.android }),
   },
   plugins: [
@@ -117,6 +114,7 @@ export default ({ config }) => ({
     ['expo-splash-screen', SPLASH],
     withBuildSettingsCheck,
     withDatabaseOutOfBackups,
+    withOptionalHardware,
     withoutBackgroundFetch,
     ...(hasFirebase ? FIREBASE_PLUGINS : []),
   ],

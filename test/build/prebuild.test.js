@@ -67,7 +67,7 @@ const metaData = (manifest, name) =>
   elements(manifest, 'meta-data').find((item) => item.getAttribute('android:name') === name);
 
 const checkAndroid = async (t, { manifest, read }) => {
-  await t.test('Android has the permissions that recording needs, and no others', () => {
+  await t.test('Android has the permissions that the app needs, and no others', () => {
     const kept = elements(manifest, 'uses-permission').filter(
       (permission) => permission.getAttribute('tools:node') !== 'remove',
     );
@@ -81,11 +81,22 @@ const checkAndroid = async (t, { manifest, read }) => {
         'FOREGROUND_SERVICE',
         'FOREGROUND_SERVICE_LOCATION',
         'INTERNET',
+        'MODIFY_AUDIO_SETTINGS',
         'POST_NOTIFICATIONS',
         'RECEIVE_BOOT_COMPLETED',
         'RECORD_AUDIO',
         'VIBRATE',
       ],
+    );
+  });
+
+  await t.test('Android installs on a phone with no camera or microphone', () => {
+    const optional = elements(manifest, 'uses-feature').filter(
+      (feature) => feature.getAttribute('android:required') === 'false',
+    );
+    assert.deepEqual(
+      attributes(optional, 'android:name').map((name) => name.replace('android.hardware.', '')),
+      ['camera', 'camera.autofocus', 'microphone'],
     );
   });
 
@@ -148,15 +159,29 @@ const checkIos = async (t, { plist, read }) => {
       assert.match(plistValue(plist, key).textContent, /record/);
       assert.match(spanish, new RegExp(`${key} = ".*graba`));
     }
-    assert.equal(plistValue(plist, 'NSFaceIDUsageDescription'), undefined);
   });
 
-  await t.test('iOS keeps the database out of backups, and readable while locked', async () => {
+  await t.test('iOS can ask for what the app needs, and nothing else', () => {
+    const subjects = elements(plist, 'key').flatMap(
+      ({ textContent }) => /^NS(\w+)UsageDescription$/.exec(textContent)?.[1] ?? [],
+    );
+    assert.deepEqual(subjects, [
+      'Camera',
+      // The dev client's own build step takes this one out of a release.
+      'LocalNetwork',
+      'LocationAlwaysAndWhenInUse',
+      'LocationAlways',
+      'LocationWhenInUse',
+      'Microphone',
+      'Motion',
+    ]);
+  });
+
+  await t.test('iOS keeps the database out of backups', async () => {
     assert.match(
       await read('ios/Treadline/AppDelegate.swift'),
       /"SQLite".*isExcludedFromBackup = true.*setResourceValues.*ExpoReactNativeFactory\(/s,
     );
-    assert.doesNotMatch(await read('ios/Treadline/Treadline.entitlements'), /data-protection/);
   });
 
   await t.test('iOS has the scene that Xcode 27 requires, and starts the app in it', async () => {
@@ -167,9 +192,12 @@ const checkIos = async (t, { plist, read }) => {
     assert.doesNotMatch(appDelegate, /startReactNative/);
   });
 
-  await t.test('iOS cannot register for pushes', async () => {
-    assert.doesNotMatch(await read('ios/Treadline/Treadline.entitlements'), /aps-environment/);
-  });
+  await t.test(
+    'iOS has no entitlement, so no pushes, and files readable while locked',
+    async () => {
+      assert.doesNotMatch(await read('ios/Treadline/Treadline.entitlements'), /<key>/);
+    },
+  );
 
   await t.test('iOS installs MapLibre', async () => {
     assert.match(await read('ios/Podfile'), /\$MLRN\.post_install/);
