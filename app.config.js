@@ -5,6 +5,7 @@ import { UNUSED_PERMISSIONS } from './plugins/unused-permissions.js';
 import { withBuildSettingsCheck } from './plugins/with-build-settings-check.js';
 import { withDatabaseOutOfBackups } from './plugins/with-database-out-of-backups.js';
 import { withFirebaseSessionsOff } from './plugins/with-firebase-sessions-off.js';
+import { withIosSourceMap } from './plugins/with-ios-source-map.js';
 import { withOptionalHardware } from './plugins/with-optional-hardware.js';
 import { withoutBackgroundFetch } from './plugins/without-background-fetch.js';
 import { withoutPush } from './plugins/without-push.js';
@@ -114,6 +115,7 @@ export default ({ config }) => ({
     ['expo-splash-screen', SPLASH],
     withBuildSettingsCheck,
     withDatabaseOutOfBackups,
+    withIosSourceMap,
     withOptionalHardware,
     withoutBackgroundFetch,
     ...(hasFirebase ? FIREBASE_PLUGINS : []),

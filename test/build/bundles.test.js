@@ -1,37 +1,19 @@
 import assert from 'node:assert/strict';
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 
-import { BUILD_SETTINGS, createTemporaryFolder, runExpoTool } from '../helpers/expo-cli.js';
+import { BUILD_SETTINGS, createTemporaryFolder, exportPhoneBundles } from '../helpers/expo-cli.js';
 
 const SHIPPED = /^\/(index\.js|App\.js|src\/|contract\/|assets\/)/;
 const DEV_LIBRARY =
   /\/node_modules\/(@treadline\/(dev|backend)|sql\.js|maplibre-gl|react-native-web|react-dom)\//;
 
-const readOutput = async (outputFolder, platform) => {
-  const folder = join(outputFolder, '_expo/static/js', platform);
-  const bundle = (await readdir(folder)).find((name) => name.endsWith('.js'));
-  return {
-    code: await readFile(join(folder, bundle), 'utf8'),
-    sources: JSON.parse(await readFile(join(folder, `${bundle}.map`), 'utf8')).sources,
-  };
-};
-
 test('the phone bundles', async (t) => {
-  const folder = await createTemporaryFolder(t);
-  await runExpoTool([
-    'expo',
-    'export',
-    '--source-maps',
-    '--no-bytecode',
-    '--no-minify',
-    '--output-dir',
-    folder,
-  ]);
+  const bundles = await exportPhoneBundles(await createTemporaryFolder(t));
 
-  for (const platform of ['android', 'ios']) {
-    const { code, sources } = await readOutput(folder, platform);
+  for (const { platform, path: bundlePath } of bundles) {
+    const code = await readFile(bundlePath, 'utf8');
+    const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
     const ownFiles = sources.filter(
       (path) => path.startsWith('/') && !path.includes('/node_modules/'),
     );

@@ -199,6 +199,13 @@ const checkIos = async (t, { plist, read }) => {
     },
   );
 
+  await t.test('an iOS release writes a source map', async () => {
+    assert.match(
+      await read('ios/Treadline.xcodeproj/project.pbxproj'),
+      /SOURCEMAP_FILE = "\$\(SRCROOT\)\/main\.jsbundle\.map";[^}]*};\s*name = Release;/,
+    );
+  });
+
   await t.test('iOS installs MapLibre', async () => {
     assert.match(await read('ios/Podfile'), /\$MLRN\.post_install/);
   });

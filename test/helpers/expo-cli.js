@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -36,6 +36,19 @@ export const runExpoTool = async (
     env: { ...BASE_ENV, ...env },
   });
   return stdout;
+};
+
+/** Writes each platform's JavaScript as a release hands it to Hermes, with a `.map` beside it. */
+export const exportPhoneBundles = async (outputFolder) => {
+  const options = ['--source-maps', '--no-bytecode', '--no-minify', '--output-dir', outputFolder];
+  await runExpoTool(['expo', 'export', ...options]);
+  return Promise.all(
+    ['android', 'ios'].map(async (platform) => {
+      const folder = join(outputFolder, '_expo/static/js', platform);
+      const name = (await readdir(folder)).find((file) => file.endsWith('.js'));
+      return { platform, path: join(folder, name) };
+    }),
+  );
 };
 
 export const createTemporaryFolder = async (testContext) => {
