@@ -76,6 +76,12 @@ export const mayBeOnlineOutside = (trace, ranges) =>
 export const receiptsCrossing = (trace, zone) =>
   receiptsOf(trace).map((it) => ({ ...it, erasedZoneIds: [...(it.erasedZoneIds ?? []), zone.id] }));
 
+/** For a receipt that replaces a trace's own, which alone know what was erased on this phone. */
+export const withErasedZones = (receipt, { receipts }) => {
+  const ids = new Set([receipt, ...receipts].flatMap(({ erasedZoneIds = [] }) => erasedZoneIds));
+  return ids.size > 0 ? { ...receipt, erasedZoneIds: [...ids] } : receipt;
+};
+
 /** Whether a copy that may be online crosses a zone. `outside` are the trace's ranges outside it. */
 export const mayBeOnlineIn = (trace, zone, outside) =>
   mayBeOnlineOutside(trace, outside) ||

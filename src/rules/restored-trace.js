@@ -1,7 +1,13 @@
 // What a backup's record of a trace means on the phone that restores it. `surviving` are the ranges
 // of the backup's points that the phone has, or null if it also has points that the backup lacks.
-import { isUnanswered, receiptsAfterErasure, receiptsOf } from './receipts.js';
-import { trimAfterErasure } from './track/trim.js';
+import {
+  isUnanswered,
+  isUnsent,
+  receiptsAfterErasure,
+  receiptsOf,
+  withErasedZones,
+} from './receipts.js';
+import { trimAfterErasure, trimmedFurther } from './track/trim.js';
 import { asFailed } from './upload-outcomes.js';
 
 const UPLOAD_FIELDS = [
@@ -45,11 +51,15 @@ const mergeUploads = (copy, restored) => {
     const [receipt] = receiptsOf(restored);
     const { ranges, pointCount } = ownReceipt(receipt) ?? receipt;
     if (copy.remoteId === null) {
-      return { ...pick(restored, UPLOAD_FIELDS), receipts: [{ ...receipt, ranges, pointCount }] };
+      return {
+        ...pick(restored, UPLOAD_FIELDS),
+        receipts: [withErasedZones({ ...receipt, ranges, pointCount }, copy)],
+      };
     }
     const [known] = receiptsOf(copy);
     if (known.ranges || !ranges || copy.remoteId !== restored.remoteId) return {};
-    return { receipts: [{ ...receipt, details: known.details ?? receipt.details }] };
+    const details = known.details ?? receipt.details;
+    return { receipts: [withErasedZones({ ...receipt, details }, copy)] };
   }
   if (!isUnanswered(restored) || !['local', 'failed'].includes(copy.uploadState)) return {};
   const known = receiptsOf(copy);
@@ -62,26 +72,31 @@ const mergeUploads = (copy, restored) => {
 
 /**
  * The changes that a backup brings to the phone's `copy` of a trace. The copy learns of every
- * upload, and takes the words and trim if they were edited later than its own. `outcome` is
- * `updated`, `same`, or `kept` if the two still differ.
+ * upload, and takes the words, trim and hold if they were edited later than its own. One time dates
+ * them all, so a later backup may never have known of the copy's trim or hold: those stay.
+ * `outcome` is `updated`, `same`, or `kept` if the two still differ.
  */
 export const mergeRestored = (copy, backedUp, surviving) => {
-  const uploadChanges = mergeUploads(copy, withRestoredUpload(backedUp, surviving));
-  const canMoveTrim = surviving !== null || (backedUp.trim === null && copy.trim === null);
+  const changes = mergeUploads(copy, withRestoredUpload(backedUp, surviving));
+  const canMoveTrim = surviving !== null || backedUp.trim === null;
   const edits = {
     ...pick(backedUp, EDITED_FIELDS),
     visibility: backedUp.visibility ?? copy.visibility,
     trim: canMoveTrim ? trimAfterErasure(backedUp.trim, surviving) : copy.trim,
   };
-  const isDifferent = JSON.stringify(edits) !== JSON.stringify(pick(copy, EDITED_FIELDS));
-  const takesEdits = isDifferent && backedUp.editedAtMs > (copy.editedAtMs ?? 0);
-  const changes = {
-    ...uploadChanges,
-    ...(takesEdits && {
-      ...edits,
-      ...pick(backedUp, ['editedAtMs', 'importedWords', 'uploadHold']),
-    }),
-  };
-  if (!canMoveTrim || (isDifferent && !takesEdits)) return { changes, outcome: 'kept' };
+  const lacksEdits = (trace) =>
+    JSON.stringify(edits) !== JSON.stringify(pick(trace, EDITED_FIELDS));
+
+  const isLater = backedUp.editedAtMs > (copy.editedAtMs ?? 0);
+  if (isLater && lacksEdits(copy)) {
+    Object.assign(changes, edits, pick(backedUp, ['editedAtMs', 'importedName', 'importedWords']), {
+      trim: trimmedFurther(copy, edits.trim),
+    });
+  }
+  if (isLater && backedUp.uploadHold && !copy.uploadHold && isUnsent({ ...copy, ...changes })) {
+    changes.uploadHold = backedUp.uploadHold;
+  }
+
+  if (!canMoveTrim || lacksEdits({ ...copy, ...changes })) return { changes, outcome: 'kept' };
   return { changes, outcome: Object.keys(changes).length > 0 ? 'updated' : 'same' };
 };

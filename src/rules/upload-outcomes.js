@@ -1,6 +1,6 @@
 // The changes to a trace that each step of an upload brings. Each takes the trace as it is stored.
 import { checkTraceDetails, joinTags } from '@treadline/contract/trace-details.js';
-import { BLANK_RECEIPT, receiptsOf } from './receipts.js';
+import { BLANK_RECEIPT, receiptsOf, withErasedZones } from './receipts.js';
 import { subtractRanges } from './track/range-sets.js';
 import { totalLength } from './track/ranges.js';
 
@@ -66,7 +66,7 @@ const isEarlierVersion = (trace, receipt, wantedRanges) => {
 export const asUploaded = (trace, copy, wantedRanges) => {
   const isOfCopy = ({ id }) =>
     trace.remoteId === copy.remoteId || (id !== null && id === copy.receiptId);
-  const sent = trace.receipts.find(isOfCopy) ?? BLANK_RECEIPT;
+  const sent = trace.receipts.find(isOfCopy) ?? withErasedZones(BLANK_RECEIPT, trace);
   const receipt = {
     ...sent,
     sentAtMs: sent.sentAtMs ?? (copy.uploadedAt ? Date.parse(copy.uploadedAt) : null),

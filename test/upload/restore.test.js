@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { uploadStatusOf } from '../../src/rules/receipts.js';
-import { importContent } from '../helpers/gpx-files.js';
+import { KEEP_ON_PHONE } from '../../src/rules/upload-holds.js';
+import { gpxOf, importContent } from '../helpers/gpx-files.js';
 import { ORIGIN } from '../helpers/journey.js';
 import { backUp, createTestApp } from '../helpers/test-app.js';
-import { loseReplies, setUpUploadRig } from '../helpers/upload-rig.js';
+import { WALK, loseReplies, setUpUploadRig } from '../helpers/upload-rig.js';
 
 const TRIM = { fromSeq: 20, toSeq: 250 };
 /** Covers the first 34 points. */
@@ -67,4 +68,75 @@ test('an unanswered upload is unanswered on the phone that restores it', async (
 
   const { trace } = await restore();
   assert.deepEqual([uploadStatusOf(trace), trace.receipts], ['unanswered', receipts]);
+});
+
+/** Edits are dated to the millisecond, and these tests can make two in one. */
+const editLater = ({ services }, id, changes) =>
+  services.traces.update(id, { ...changes, editedAtMs: Date.now() + 1000 });
+
+test('a backup that was edited later uncovers nothing, and lifts no hold', async () => {
+  const { first, second, restore } = await setUp();
+  const { id } = first.trace;
+  await second.services.traces.setTrim(id, [
+    { fromSeq: 0, toSeq: 99 },
+    { fromSeq: 151, toSeq: 200 },
+  ]);
+  await second.services.library.setHold([{ id }], KEEP_ON_PHONE);
+  await editLater(first, id, { name: 'Renamed' });
+
+  const { trace, keptCount } = await restore();
+  const trim = { fromSeq: TRIM.fromSeq, toSeq: 200, leftOut: [{ fromSeq: 100, toSeq: 150 }] };
+  assert.deepEqual(
+    [trace.name, trace.trim, trace.uploadHold, keptCount],
+    ['Renamed', trim, KEEP_ON_PHONE, 1],
+  );
+});
+
+test('a hold comes with a backup that differs in nothing else', async () => {
+  const { first, restore } = await setUp();
+  await restore();
+  await editLater(first, first.trace.id, { uploadHold: KEEP_ON_PHONE });
+
+  assert.deepEqual((await restore()).trace.uploadHold, KEEP_ON_PHONE);
+});
+
+test('a file’s own name does not become the user’s by way of a backup', async () => {
+  const [first, second] = [await createTestApp(), await createTestApp()];
+  const { traces } = await importContent(first.services, gpxOf(WALK, { name: 'From home 07:42' }));
+  await importContent(second.services, gpxOf(WALK));
+  await first.services.traces.setTrim(traces[0].id, [TRIM]);
+  await importContent(second.services, await backUp(first));
+
+  const [trace] = await second.services.traces.list();
+  await second.services.exporter.share(trace);
+  assert.equal(trace.name, 'From home 07:42');
+  assert.doesNotMatch(`${second.phone.sharedFiles[0].bytes}`, /From home/);
+});
+
+test('an upload still crosses an erased zone once a backup has confirmed it', async () => {
+  const { first, second, restore } = await setUp();
+  const repair = loseReplies(first.phone);
+  await first.upload();
+  await restore();
+  const home = await second.services.preferences.saveZone({ name: 'Home', ...HOME });
+  await second.services.zoneCleanup.erase(home);
+  repair();
+  await first.upload();
+
+  const { trace } = await restore();
+  assert.deepEqual((await second.services.zoneCleanup.survey(home)).uploadedTraces, [trace]);
+});
+
+test('so does one from before receipts, once a look-up has', async () => {
+  const app = await rig.phoneWithTrace();
+  const { preferences, zoneCleanup, traces, onlineTraces } = app.services;
+  loseReplies(app.phone);
+  await app.upload();
+  await traces.update(app.trace.id, { receipts: [] });
+  const home = await preferences.saveZone({ name: 'Home', ...HOME });
+  await zoneCleanup.erase(home);
+  await onlineTraces.refresh();
+
+  const { uploadedTraces } = await zoneCleanup.survey(home);
+  assert.deepEqual(uploadedTraces.map(uploadStatusOf), ['uploaded']);
 });

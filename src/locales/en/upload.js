@@ -65,9 +65,9 @@ export default {
     updated_one: '1 trace took newer words, a newer trim or news of its upload from the backup.',
     updated_other:
       '{{count, number}} traces took newer words, a newer trim or news of their upload from the backup.',
-    kept_one: 'The backup has other words or another trim for 1 trace. This phone’s were kept.',
+    kept_one: '1 trace differs from the backup: it keeps this phone’s later words or its trim.',
     kept_other:
-      'The backup has other words or another trim for {{count, number}} traces. This phone’s were kept.',
+      '{{count, number}} traces differ from the backup: they keep this phone’s later words or their trim.',
   },
   steps: {
     waiting: 'Waiting its turn',

@@ -70,11 +70,11 @@ export default {
     updated_other:
       '{{count, number}} trazas tomaron de la copia un texto, un recorte o una subida más recientes.',
     kept_one:
-      'La copia tiene otro texto u otro recorte para 1 traza. Se conservan los de este teléfono.',
+      '1 traza difiere de la copia: conserva el texto más reciente o el recorte de este teléfono.',
     kept_many:
-      'La copia tiene otro texto u otro recorte para {{count, number}} de trazas. Se conservan los de este teléfono.',
+      '{{count, number}} de trazas difieren de la copia: conservan el texto más reciente o el recorte de este teléfono.',
     kept_other:
-      'La copia tiene otro texto u otro recorte para {{count, number}} trazas. Se conservan los de este teléfono.',
+      '{{count, number}} trazas difieren de la copia: conservan el texto más reciente o el recorte de este teléfono.',
   },
   steps: {
     waiting: 'Esperando su turno',

@@ -1,7 +1,7 @@
 import { AppError } from '../app-error.js';
 import { markersOutside } from '../import/details.js';
 import { withRestoredUpload } from '../restored-trace.js';
-import { intersectRanges } from '../track/range-sets.js';
+import { appendSeq, intersectRanges } from '../track/range-sets.js';
 import { keptRanges, MIN_TRACE_POINTS, totalLength } from '../track/ranges.js';
 import { trimAfterErasure } from '../track/trim.js';
 import { createZoneGate } from '../zones.js';
@@ -28,11 +28,7 @@ export const createRestoring = (found, { zones: ownersZones, ownerId }) => {
     admit: (points) => {
       readCount += points.length;
       const kept = keepOutsideZones(points);
-      for (const { seq } of kept) {
-        const range = surviving[surviving.length - 1];
-        if (range?.toSeq === seq - 1) range.toSeq = seq;
-        else surviving.push({ fromSeq: seq, toSeq: seq });
-      }
+      for (const { seq } of kept) appendSeq(surviving, seq);
       return kept;
     },
     finish: () => {

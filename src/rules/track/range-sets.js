@@ -33,6 +33,13 @@ export const mergeRanges = (ranges) => {
   return merged;
 };
 
+/** Adds, in place, a point that comes after all the others. */
+export const appendSeq = (ranges, seq) => {
+  const last = ranges[ranges.length - 1];
+  if (last?.toSeq === seq - 1) last.toSeq = seq;
+  else ranges.push({ fromSeq: seq, toSeq: seq });
+};
+
 /** Unlike `mergeRanges`, this leaves ranges that follow on apart, so that no line joins them. */
 export const uniteRanges = (ranges, others) =>
   [...ranges, ...subtractRanges(others, ranges)].sort((a, b) => a.fromSeq - b.fromSeq);

@@ -1,4 +1,4 @@
-import { mergeRanges, rangesAfterErasure, subtractRanges } from './range-sets.js';
+import { intersectRanges, mergeRanges, rangesAfterErasure, subtractRanges } from './range-sets.js';
 import { MIN_TRACE_POINTS, keptRanges, totalLength } from './ranges.js';
 
 /**
@@ -20,6 +20,14 @@ export const trimKeeping = (ranges, pointCount) => {
   const ends = { fromSeq: ranges[0].fromSeq, toSeq: ranges.at(-1).toSeq };
   const leftOut = subtractRanges([ends], ranges);
   return leftOut.length > 0 ? { ...ends, leftOut } : ends;
+};
+
+/** A trace's trim, less what another leaves out. If that would leave no line, it stays as it is. */
+export const trimmedFurther = (trace, trim) => {
+  const kept = intersectRanges(keptRanges(trace), keptRanges({ ...trace, trim }));
+  return totalLength(kept) >= MIN_TRACE_POINTS
+    ? trimKeeping(kept, trace.storedPointCount)
+    : trace.trim;
 };
 
 /** Where a trim, which may be null, lies once only the `surviving` ranges are left. */

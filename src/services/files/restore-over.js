@@ -1,5 +1,6 @@
 import { mergeRestored } from '../../rules/restored-trace.js';
 import { topicsOfTrace } from '../../rules/topics.js';
+import { appendSeq } from '../../rules/track/range-sets.js';
 import { wholeRange } from '../../rules/track/ranges.js';
 import { refreshOverview } from '../storage/trace-storage.js';
 import { selectTrace, updateTrace } from '../storage/trace-table.js';
@@ -26,9 +27,7 @@ export const createRestoreOver = ({ storage }) => {
           index = 0;
         }
         if (index < ownPage.length && isSamePoint(point, ownPage[index])) {
-          const last = surviving.at(-1);
-          if (last?.toSeq === seq - 1) last.toSeq = seq;
-          else surviving.push({ fromSeq: seq, toSeq: seq });
+          appendSeq(surviving, seq);
           index += 1;
           matchedCount += 1;
         }
