@@ -28,3 +28,6 @@ export const publishingCircle = (zone, secret) => {
   if (!secret) return { zone, lat, lon, radiusM: radiusM + 2 * PUBLISHING_MARGIN_M };
   return { zone, ...secretCentre(zone, secret), radiusM: radiusM + PUBLISHING_MARGIN_M };
 };
+
+export const publishingCircles = ({ zones, publishingSecret }) =>
+  zones.map((zone) => publishingCircle(zone, publishingSecret));

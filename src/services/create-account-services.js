@@ -125,7 +125,7 @@ export const createAccountServices = (
   const zoneDraft = createZoneDraft({ ownerId, keyValue });
 
   const traceToGpx = createTraceToGpx({ traces, language });
-  const noteShownZones = createShownZones({ storage, preferences });
+  const noteShownZones = createShownZones({ preferences, publishing });
   const exporter = createExporter({
     language,
     sync,
@@ -172,7 +172,14 @@ export const createAccountServices = (
     onlineTraces,
   });
   const onImported = () => onlineImports.check().then(onlineTraces.refresh).catch(reportError);
-  const importer = createImporter({ phoneFiles, importJourneys, restore, startPacing, onImported });
+  const importer = createImporter({
+    phoneFiles,
+    importJourneys,
+    restore,
+    lateZones,
+    startPacing,
+    onImported,
+  });
   const send = createTraceSender({
     onlineImports,
     backend,

@@ -10,6 +10,7 @@ import { createStore } from 'zustand/vanilla';
 export const createLateZones = ({ replica, zoneCleanup, reportError }) => {
   const state = createStore(() => ({ erased: null }));
   const mutex = new Mutex();
+  let runningJobCount = 0;
 
   const eraseUnder = async (zone) => {
     const found = await zoneCleanup.survey(zone);
@@ -23,17 +24,27 @@ export const createLateZones = ({ replica, zoneCleanup, reportError }) => {
     }));
   };
 
-  const apply = async () => {
+  const eraseUnderAll = async () => {
     const { lateZones } = await replica.read();
     if (!lateZones) return;
+    const isAllStored = runningJobCount === 0;
     for (const zone of lateZones) await eraseUnder(zone);
-    await replica.update((now) => ({ ...now, lateZones: undefined }));
+    if (isAllStored) await replica.update((now) => ({ ...now, lateZones: undefined }));
   };
 
-  return {
-    state,
-    /** After a failure, the next sync or launch tries again. */
-    apply: () => mutex.runExclusive(apply).catch(reportError),
-    dismiss: () => state.setState({ erased: null }),
+  /** After a failure, the next sync or launch tries again. */
+  const apply = () => mutex.runExclusive(eraseUnderAll).catch(reportError);
+
+  /** For a job that stores points by the zones that it began with, as an import does. */
+  const applyAfter = async (job) => {
+    runningJobCount += 1;
+    try {
+      return await job();
+    } finally {
+      runningJobCount -= 1;
+      await apply();
+    }
   };
+
+  return { state, apply, applyAfter, dismiss: () => state.setState({ erased: null }) };
 };

@@ -15,6 +15,7 @@ export const createImporter = ({
   phoneFiles,
   importJourneys,
   restore,
+  lateZones,
   startPacing,
   onImported,
 }) => {
@@ -86,7 +87,9 @@ export const createImporter = ({
    * @returns {Promise<ImportResult>}
    */
   const importFiles = async (files, pacing) => {
-    const result = await queue.runExclusive(() => importAll(files, pacing));
+    const result = await queue.runExclusive(() =>
+      lateZones.applyAfter(() => importAll(files, pacing)),
+    );
     onImported();
     return result;
   };

@@ -59,9 +59,10 @@ export const createMarkers = ({
     attachments.withNewFiles(async (storeFile) => {
       const { timeMs, lat, lon, ele } = details.side ? besideTheWay(spot, details.side) : spot;
       const marker = { ...tidied(details), id: randomUUID(), timeMs, lat, lon, ele };
-      await requireOutsideZones(marker);
       for (const kind of attachedKinds(details))
         marker[kind] = await storeFile(kind, details[kind]);
+      // Last, since a zone can arrive while the files are written.
+      await requireOutsideZones(marker);
       await insert(traceId, marker);
       haptics.tick();
       return marker.id;

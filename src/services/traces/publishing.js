@@ -1,4 +1,4 @@
-import { publishingCircle } from '../../rules/publishing-circle.js';
+import { publishingCircles } from '../../rules/publishing-circle.js';
 import { intersectRanges, subtractRanges } from '../../rules/track/range-sets.js';
 import { gapsBetween, keptRanges, totalLength } from '../../rules/track/ranges.js';
 import { createZoneFinder } from '../../rules/zones.js';
@@ -17,10 +17,7 @@ import { markersAlongKeptPart } from './kept-markers.js';
 
 /** Decides what may leave the phone: a trace within its trim and outside today's zones. */
 export const createPublishing = ({ storage, preferences }) => {
-  const readCircles = async () => {
-    const { zones, publishingSecret } = await preferences.load();
-    return zones.map((zone) => publishingCircle(zone, publishingSecret));
-  };
+  const readCircles = async () => publishingCircles(await preferences.load());
 
   const planWith = async (trace, circles) => {
     const kept = keptRanges(trace);
@@ -49,6 +46,7 @@ export const createPublishing = ({ storage, preferences }) => {
   };
 
   return {
+    planWith,
     plan: async (trace) => planWith(trace, await readCircles()),
 
     /** The plan, with the `markers` that may be shared and the `leftOutMarkerCount`. */

@@ -1,15 +1,19 @@
+import { differingFields } from '@treadline/contract/zone.js';
 import { AppError } from '../../rules/app-error.js';
-import { publishingCircle } from '../../rules/publishing-circle.js';
-import { rangeLength, totalLength } from '../../rules/track/ranges.js';
-import { isInside } from '../../rules/zones.js';
-import { cutByCircles } from './cut-by-circles.js';
+import { publishingCircles } from '../../rules/publishing-circle.js';
+import { subtractRanges } from '../../rules/track/range-sets.js';
+import { totalLength } from '../../rules/track/ranges.js';
+import { createZoneFinder } from '../../rules/zones.js';
+
+const isUnchangedIn = (zones, zone) =>
+  zones.some((other) => other.id === zone.id && differingFields(other, zone).length === 0);
 
 /**
  * Gives `noteShownZones`, to call as the user taps Upload or Share. It returns a check that
  * throws if a later plan gives away anything that the zones on show at that tap were hiding.
  */
 export const createShownZones =
-  ({ storage, preferences }) =>
+  ({ preferences, publishing }) =>
   () => {
     const shown = preferences.state.getState();
 
@@ -17,16 +21,15 @@ export const createShownZones =
       const { zones, publishingSecret } = await preferences.load();
       if (zones === shown.zones && publishingSecret === shown.publishingSecret) return;
 
-      const circles = shown.zones.map((zone) => publishingCircle(zone, shown.publishingSecret));
-      const entered = markers
-        .map((marker) => circles.find((circle) => isInside(circle, marker)))
-        .filter(Boolean);
-      let count = entered.length;
-      for (const range of ranges) {
-        const cut = await cutByCircles(storage, trace, range, circles);
-        count += rangeLength(range) - totalLength(cut.ranges);
-        entered.push(...cut.circles);
-      }
-      if (count > 0) throw new AppError('sync.hidesLess', { count, name: entered[0].zone.name });
+      const circles = publishingCircles(shown);
+      const { zoneAt } = createZoneFinder(circles);
+      const planShown = await publishing.planWith(trace, circles);
+      const zonesOfMarkers = markers.flatMap((marker) => zoneAt(marker)?.zone ?? []);
+      const count = totalLength(subtractRanges(ranges, planShown.ranges)) + zonesOfMarkers.length;
+      if (count === 0) return;
+
+      const hiding = [...planShown.withheld.zones, ...zonesOfMarkers];
+      const { name } = hiding.find((zone) => !isUnchangedIn(zones, zone)) ?? hiding[0];
+      throw new AppError('sync.hidesLess', { count, name });
     };
   };
