@@ -157,6 +157,19 @@ test('a zone made while the file is being written still cuts it', async () => {
   await assertUploadedOnce(app);
 });
 
+test('so does a trim, as a restore can bring', async () => {
+  const app = await rig.phoneWithTrace();
+  app.phone.beforeSql = () => {
+    if (app.phone.temporaryFiles.size === 0) return;
+    app.phone.beforeSql = null;
+    app.services.traces.setTrim(app.trace.id, [{ fromSeq: 100, toSeq: 199 }]);
+  };
+
+  await app.upload();
+  await rig.osm.finishImports();
+  assert.equal(rig.osm.uploads[0].points.length, 100);
+});
+
 for (const step of ['waiting', 'syncing', 'preparing']) {
   test(`another account signs in at the step "${step}"`, async () => {
     const app = await phoneWithZone();

@@ -58,6 +58,19 @@ test('two phones that import one journey, under any name and zones, upload it on
   assert.notEqual(bobsCopy.uploadKey, one.uploadKey);
 });
 
+test('a fuller copy of a journey that another phone has uploaded is held back', async () => {
+  const [first, second] = [await startPhone(), await startPhone()];
+  await first.preferences.saveZone({ name: 'Home', ...ORIGIN, radiusM: 100 });
+  const shorter = gpxOf(WALK.slice(0, 250));
+  const [{ id }] = await second.bringIn(shorter, 'walk.gpx');
+  await second.onlineTraces.refresh();
+  const { remoteId } = await first.describeAndUpload(...(await first.bringIn(shorter, 'walk.gpx')));
+  await rig.osm.finishImports();
+
+  await second.bringIn(TEXT, 'walk.gpx');
+  assert.equal((await second.traces.get(id)).uploadHold?.remoteId, remoteId);
+});
+
 const COARSE = walk(0, 300);
 const TWO_OUTINGS = gpxOf([...WALK, ...laterBy(MONTH_S, WALK.slice(9))]);
 const FROM_NOWHERE = gpxOf([{ ...WALK[0], lat: 0, lon: 0 }, ...WALK.slice(1)]);

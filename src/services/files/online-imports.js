@@ -30,6 +30,7 @@ export const createOnlineImports = ({
     const { publishingSecret } = await preferences.load();
     const online = await onlineTraces.list();
     const byName = new Map(online.map((copy) => [copy.fileName, copy]));
+    const findByKey = (uploadKey) => byName.get(uploadFileName(uploadKey));
     const findByOrigin = createOnlineMatcher(online);
 
     await library.changeEach(unchecked, (trace) => {
@@ -37,7 +38,8 @@ export const createOnlineImports = ({
       // A backup may have told it of an upload under another key.
       if (receiptsOf(trace).length > 0) return { importOrigin: null };
       const uploadKey = uploadKeyOf(trace.contentHash, publishingSecret);
-      const copy = byName.get(uploadFileName(uploadKey)) ?? findByOrigin(trace);
+      // Before a fuller copy replaced its points it had another key, which a second phone may have used.
+      const copy = findByKey(uploadKey) ?? findByKey(trace.uploadKey) ?? findByOrigin(trace);
       const { remoteId, fileName } = copy ?? {};
       const uploadHold = copy && { reason: 'alreadyOnline', remoteId, fileName };
       return { importOrigin: null, uploadKey, uploadHold };

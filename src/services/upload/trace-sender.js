@@ -65,8 +65,8 @@ export const createTraceSender = ({
   return async (attempt) => {
     const { traceId, details, checkStillHidden, onProgress } = attempt;
     await syncZones(attempt);
-    // A long trace takes a while to write. If its zones or points change meanwhile, it is written
-    // again.
+    // A long trace takes a while to write. If its zones, points or trim change meanwhile, it is
+    // written again.
     for (;;) {
       onProgress('preparing', 0);
       const zones = await readZones();

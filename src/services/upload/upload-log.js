@@ -14,6 +14,11 @@ const FINDINGS_PER_WRITE = 50;
 const hasMovedOn = (trace, seen) =>
   ['uploadState', 'remoteId', 'unansweredAtMs'].some((field) => trace[field] !== seen[field]);
 
+const isAsPlanned = (trace, planned) =>
+  ['trackKey', 'trim', 'uploadHold'].every(
+    (field) => JSON.stringify(trace[field]) === JSON.stringify(planned[field]),
+  );
+
 /**
  * Writes down each step of an upload. A step reads its trace within its own transaction, since an
  * erasure can renumber the points of a receipt at any time.
@@ -58,12 +63,12 @@ export const createUploadLog = ({ ownerId, storage, publishing, clock, randomUUI
     readStates: () => storage.read((sql) => selectUploadStates(sql, ownerId)),
     hasUnanswered: () => storage.read((sql) => hasUnansweredUpload(sql, ownerId)),
 
-    /** Resolves to the new receipt's id, or to null if the trace no longer has the planned points. */
-    noteSending: async ({ id, trackKey }, details, { ranges, pointCount }) => {
+    /** Resolves to the new receipt's id, or to null if the trace is no longer as it was `planned`. */
+    noteSending: async (planned, details, { ranges, pointCount }) => {
       const receipt = { id: randomUUID(), sentAtMs: clock.nowMs(), details, ranges, pointCount };
       const noted = await amendUnlessUploaded(
-        id,
-        (trace) => trace.trackKey === trackKey && asSending(trace, receipt),
+        planned.id,
+        (trace) => isAsPlanned(trace, planned) && asSending(trace, receipt),
       );
       return noted?.receipts.at(-1)?.id === receipt.id ? receipt.id : null;
     },
