@@ -13,3 +13,6 @@ export const TOPICS = {
 
 /** A trace shows on its own screens and in lists. */
 export const topicsOfTrace = (traceId) => [TOPICS.trace(traceId), TOPICS.library];
+
+/** A trace's tiles are deleted with its points, and the map must not go on showing them. */
+export const topicsOfErasure = (traceId) => [...topicsOfTrace(traceId), TOPICS.tiles];

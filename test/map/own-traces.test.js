@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { traceIdAt } from '../../src/components/map/own-traces-overlay.js';
 import { circleBounds, destination, distanceM } from '../../src/rules/geo.js';
+import { TOPICS } from '../../src/rules/topics.js';
 import { tilesInView } from '../../src/rules/track/tiles.js';
 import { metresPerPixel } from '../../src/rules/track/view.js';
 import { EAST_RAD, ORIGIN, placeAt } from '../helpers/journey.js';
@@ -98,4 +99,17 @@ test('what is trimmed, erased or another account’s is not drawn', async () => 
   await services.auth.signOut();
   await phone.signIn('bob');
   assert.deepEqual(await drawnAt(900), [false]);
+});
+
+test('the map is told of an erasure or a deletion at once, before any trace is tiled again', async () => {
+  const { services, phone } = await createTestApp();
+  const { id } = await storeTrace(services, pointsAlong('0,0 1000,0'));
+  let redrawCount = 0;
+  phone.runtime.changes.subscribe(({ topics }) => {
+    if (topics.includes(TOPICS.tiles)) redrawCount += 1;
+  });
+
+  await services.zoneCleanup.erase({ ...ORIGIN, radiusM: 100 });
+  await services.traces.remove(id);
+  assert.equal(redrawCount, 2);
 });

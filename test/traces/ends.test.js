@@ -63,6 +63,15 @@ describe('hiding the ends', () => {
     );
   });
 
+  test('is refused once an erasure has numbered the points afresh', async () => {
+    const { services, ids } = await appWith([commute()]);
+    const trims = await services.ends.planHiding(ids);
+    await services.zoneCleanup.erase(HOME);
+    for (const change of [services.ends.hide, services.ends.undoHiding]) {
+      await assert.rejects(change(trims), { code: 'storage.traceChanged' });
+    }
+  });
+
   test('does not count pacing about at the place', async () => {
     const pacing = Array.from({ length: 100 }, (_, step) => fixAt(step - 100, 10 * (step % 2)));
     const { services, ids } = await appWith([[...pacing, ...commute()]]);

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { topicsOfTrace } from '../../rules/topics.js';
+import { topicsOfErasure } from '../../rules/topics.js';
 import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
 import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
@@ -149,7 +149,7 @@ export const createTraceStorage = ({
     eraseTrack,
     readPages,
     eraseTrace: async (reference) => {
-      const trace = await remove(topicsOfTrace(reference.id), async (sql) => {
+      const trace = await remove(topicsOfErasure(reference.id), async (sql) => {
         // An erasure may have given it another track since the caller read it.
         const current = await selectTrace(sql, reference);
         await deleteTrace(sql, reference);

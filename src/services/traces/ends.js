@@ -1,3 +1,4 @@
+import { AppError } from '../../rules/app-error.js';
 import { HIDDEN_BEYOND_M, exposedEnds, randomHiddenLengthM } from '../../rules/ends.js';
 import { distanceM } from '../../rules/geo.js';
 import { intersectRanges } from '../../rules/track/range-sets.js';
@@ -65,8 +66,12 @@ export const createEnds = ({ ownerId, storage, preferences, traces }) => {
   };
 
   const trimEach = async (trims, chooseRanges) => {
-    for (const trim of trims)
-      if (trim.ranges) await traces.setTrim(trim.trace.id, chooseRanges(trim));
+    for (const trim of trims.filter(({ ranges }) => ranges)) {
+      const { id, trackKey } = trim.trace;
+      // After an erasure, the same numbers would keep other points.
+      if ((await traces.get(id))?.trackKey !== trackKey) throw new AppError('storage.traceChanged');
+      await traces.setTrim(id, chooseRanges(trim));
+    }
   };
 
   return {

@@ -1,5 +1,5 @@
 import { receiptsAfterErasure } from '../../rules/receipts.js';
-import { topicsOfTrace } from '../../rules/topics.js';
+import { topicsOfErasure } from '../../rules/topics.js';
 import { rangeLength } from '../../rules/track/ranges.js';
 import { trimAfterErasure } from '../../rules/track/trim.js';
 import { refreshOverview } from '../storage/trace-storage.js';
@@ -74,7 +74,9 @@ export const erasePointsOutside = async (storage, trace, surviving, onProgress) 
   let current = trace;
   for (const [index, gaps] of steps.entries()) {
     const before = current;
-    current = await storage.remove(topicsOfTrace(trace.id), (sql) => eraseGaps(sql, before, gaps));
+    current = await storage.remove(topicsOfErasure(trace.id), (sql) =>
+      eraseGaps(sql, before, gaps),
+    );
     if (!current) return;
     onProgress?.((index + 1) / steps.length);
   }
