@@ -1,4 +1,4 @@
-import { distanceToLegM } from '../../rules/geo.js';
+import { measureToLine } from '../../rules/track/nearest-leg.js';
 import { subtractRanges } from '../../rules/track/range-sets.js';
 import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { circlesWithin } from '../../rules/zones.js';
@@ -16,17 +16,20 @@ const measureDistances = async (storage, trace, ranges, markers) => {
   const circles = markers.map(({ lat, lon }) => ({ lat, lon, radiusM: REACH_M }));
   for (const range of ranges) {
     let nearby = [];
-    let previous = null;
+    let lastSeq = null;
+    // Each stretch begins with the last point of the one before, so that the leg between counts.
+    let stretch = [];
     const takePoint = (point) => {
-      const from = previous?.segment === point.segment ? previous : point;
-      for (const circle of nearby) {
-        circle.radiusM = Math.min(circle.radiusM, distanceToLegM(circle, from, point));
-      }
-      previous = point;
+      stretch.push(point);
+      if (point.seq < lastSeq) return;
+      const distanceToLineM = measureToLine(stretch);
+      for (const circle of nearby) circle.radiusM = distanceToLineM(circle, circle.radiusM);
+      stretch = [point];
     };
     const takeWhole = ({ bounds, last }) => {
       nearby = circlesWithin(circles, bounds);
-      if (nearby.length === 0) previous = last;
+      lastSeq = last.seq;
+      if (nearby.length === 0) stretch = [last];
       return nearby.length === 0;
     };
     await visitStretches(storage, trace, range, { takeWhole, takePoint });
