@@ -1,5 +1,5 @@
 // Where a trace starts and ends is where its owner lives, works or visits.
-import { distanceM } from './geo.js';
+import { METRES_PER_DEGREE, distanceM } from './geo.js';
 import { publishingCircle } from './publishing-circle.js';
 import { createZoneFinder } from './zones.js';
 
@@ -43,10 +43,29 @@ export const exposedEnds = (ends, preferences) =>
 
 export const isSamePlace = (end, other) => distanceM(end.place, other.place) <= SAME_PLACE_M;
 
+/** Ends at one place lie in the same band of latitude, or in neighbouring ones. */
+const bandOf = ({ place }) => Math.floor((place.lat * METRES_PER_DEGREE) / SAME_PLACE_M);
+
+/** Gives a function that yields those of `ends` at an end's place, without looking at them all. */
+const indexEnds = (ends) => {
+  const bands = {};
+  for (const end of ends) (bands[bandOf(end)] ??= []).push(end);
+  return function* (end) {
+    for (const step of [0, -1, 1]) {
+      for (const other of bands[bandOf(end) + step] ?? []) if (isSamePlace(end, other)) yield other;
+    }
+  };
+};
+
+export const endsAwayFrom = (ends, others) => {
+  const othersAt = indexEnds(others);
+  return ends.filter((end) => othersAt(end).next().done);
+};
+
 /** The first of `ends` that no zone covers and that several traces share, with their `traceCount`. */
 export const findFrequentEnd = (ends, allEnds, preferences) => {
-  const countTraces = (end) =>
-    new Set(allEnds.filter((other) => isSamePlace(end, other)).map((other) => other.traceId)).size;
+  const endsAt = indexEnds(allEnds);
+  const countTraces = (end) => new Set([...endsAt(end)].map(({ traceId }) => traceId)).size;
   const found = outsideZones(ends, preferences).find(
     (end) => trimmedM(end) < RING_RADIUS_M && countTraces(end) >= FREQUENT_TRACE_COUNT,
   );

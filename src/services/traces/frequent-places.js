@@ -1,6 +1,6 @@
 import { DEFAULT_ZONE_RADIUS_M } from '@treadline/contract/zone.js';
 import { failingAs } from '../../rules/app-error.js';
-import { findFrequentEnd, isSamePlace } from '../../rules/ends.js';
+import { endsAwayFrom, findFrequentEnd, isSamePlace } from '../../rules/ends.js';
 import { selectTraceEnds } from '../storage/trace-ends.js';
 
 const nameOf = ({ traceId, side }) => `${traceId} ${side}`;
@@ -21,10 +21,8 @@ export const createFrequentPlaces = ({ ownerId, storage, preferences, keyValue, 
       const answeredNames = new Set(await readAnswered());
       const answered = allEnds.filter((end) => answeredNames.has(nameOf(end)));
       const chosenIds = new Set(traceIds);
-      const open = allEnds.filter(
-        (end) => chosenIds.has(end.traceId) && !answered.some((other) => isSamePlace(end, other)),
-      );
-      return findFrequentEnd(open, allEnds, await preferences.load());
+      const chosen = allEnds.filter((end) => chosenIds.has(end.traceId));
+      return findFrequentEnd(endsAwayFrom(chosen, answered), allEnds, await preferences.load());
     },
 
     /** Every end at the place is noted, so that the answer outlasts the deletion of any one trace. */
