@@ -1,9 +1,9 @@
-import { createStore } from 'zustand/vanilla';
 import { topicsOfErasure } from '../../rules/topics.js';
 import { summaryOfPieces } from '../../rules/track/blocks.js';
 import { joinLines, simplifyLine, toCoordinates } from '../../rules/track/line.js';
 import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { createAttachments } from './attachments.js';
+import { createChanges } from './changes.js';
 import { createDatabase } from './database.js';
 import { packSomeOldPoints } from './old-point-table.js';
 import { selectPoints } from './point-table.js';
@@ -61,8 +61,7 @@ export const createTraceStorage = ({
 }) => {
   const database = createDatabase({ openDatabase, diskReserve });
   const attachments = createAttachments({ database, attachmentFiles, randomUUID, reportError });
-  const changes = createStore(() => ({ topics: [] }));
-  const announceChange = (topics) => changes.setState({ topics });
+  const { changes, announceChange, inBulk } = createChanges();
 
   const packTrack = (trackKey) =>
     repeatUntilDone(() => database.erase((sql) => packSomeOldPoints(sql, trackKey)));
@@ -143,6 +142,7 @@ export const createTraceStorage = ({
     removeStaleCopies: database.removeStaleCopies,
     changes,
     announceChange,
+    inBulk,
     change,
     remove,
     beginTrack,

@@ -78,15 +78,16 @@ export const createEnds = ({ ownerId, storage, preferences, traces }) => {
     findExposed,
     /** @returns {Promise<EndsTrim[]>} One for each trace with an exposed end. Nothing changes yet. */
     planHiding: async (traceIds) => {
-      const exposed = await findExposed(traceIds);
+      const exposedOf = {};
+      for (const end of await findExposed(traceIds)) (exposedOf[end.traceId] ??= []).push(end);
       const trims = [];
       for (const traceId of traceIds) {
-        const ends = exposed.filter((end) => end.traceId === traceId);
-        if (ends.length > 0) trims.push(await planOne(await traces.get(traceId), ends));
+        const ends = exposedOf[traceId];
+        if (ends) trims.push(await planOne(await traces.get(traceId), ends));
       }
       return trims;
     },
-    hide: (trims) => trimEach(trims, ({ ranges }) => ranges),
-    undoHiding: (trims) => trimEach(trims, ({ trace }) => keptRanges(trace)),
+    hide: (trims) => storage.inBulk(() => trimEach(trims, ({ ranges }) => ranges)),
+    undoHiding: (trims) => storage.inBulk(() => trimEach(trims, ({ trace }) => keptRanges(trace))),
   };
 };

@@ -43,10 +43,12 @@ export const createLibrary = ({ ownerId, storage, traces, startPacing }) => {
 
   /** The same for changes that the user makes. */
   const editEach = (chosen, changesOf) =>
-    changeEach(chosen, (trace) => {
-      const changes = changesOf(trace);
-      return changes && { ...changes, editedAtMs: Date.now() };
-    });
+    storage.inBulk(() =>
+      changeEach(chosen, (trace) => {
+        const changes = changesOf(trace);
+        return changes && { ...changes, editedAtMs: Date.now() };
+      }),
+    );
 
   /** What was sent, or may have been, stays as it went. */
   const editUnsent = (chosen, changesOf) =>
@@ -72,7 +74,7 @@ export const createLibrary = ({ ownerId, storage, traces, startPacing }) => {
     totals: (query) => storage.read((sql) => selectTotals(sql, ownerId, query)),
     changeEach,
     editEach,
-    removeEach,
+    removeEach: (chosen, pacing) => storage.inBulk(() => removeEach(chosen, pacing)),
     setVisibility: (chosen, visibility) => editUnsent(chosen, () => ({ visibility })),
     setHold: (chosen, hold) => editUnsent(chosen, () => withHold(hold)),
     changeTags: (chosen, { added, removed }) =>
