@@ -149,8 +149,9 @@ export const setbacks = async ({ phone, page, servers, look, taps }) => {
   await button(page, 'Retry').waitFor();
   await look('may-be-online');
   await look('may-be-online-form', { scrolled: 0.5 });
-  await phone.seedTrace({ seed: 3, lengthM: 300, description: 'Round the block' });
-  await phone.run(addHome, { ...points[0], radiusM: 600 });
+  const block = townPoints({ seed: 3, lengthM: 300 });
+  await phone.seedTrace({ points: block, description: 'Round the block' });
+  await phone.run(addHome, { ...block[0], radiusM: 600 });
   await taps('Back', /^Town walk/, 'Upload');
   await button(page, 'Retry').waitFor();
   await look('all-hidden');
