@@ -18,7 +18,8 @@ test('Export all names a trace that it cannot read, and shares the rest', async 
   });
   await phone.kill();
   await tap(page, 'Ajustes');
-  await receiveShared(page, 'Exportar todo');
+  await tap(page, 'Exportar todo');
+  await receiveShared(page, 'Exportar');
   await expect(page.getByText('1 traza no se pudo leer').first()).toBeVisible();
   await page.getByText(/Camino del molino.*La copia contiene 1 traza/s).scrollIntoViewIfNeeded();
   await phone.screenshot('backup-unreadable-small-es');

@@ -14,8 +14,8 @@ test.use({ phoneOptions: { controls: { permission: 'always' } } });
 const drawnIn = async ({ map }, type, color) => {
   const [layers, sources] = [await map.layers(), await map.sources()];
   return layers
-    .filter(({ paint }) => paint[`${type}-color`] === color)
-    .flatMap(({ source }) => sources[source].features)
+    .filter(({ paint }) => paint?.[`${type}-color`] === color)
+    .flatMap(({ source }) => sources[source]?.features ?? [])
     .flatMap(({ geometry }) => geometry.coordinates);
 };
 
@@ -102,8 +102,9 @@ test('a row highlights its trace and offers its page; anonymous points are never
       .getByRole('button', { name: /in this view/ })
       .last()
       .scrollIntoViewIfNeeded();
-    await row('Old points with no times').click({ timeout: 1000 });
+    await expect(row('Old points with no times')).toBeAttached({ timeout: 1000 });
   }).toPass();
+  await row('Old points with no times').click();
   await highlighted(phone).toEqual({ hasLine: false, hasDots: true });
   await expect(page.getByRole('link', { name: 'View on OpenStreetMap' })).toBeHidden();
   await row('Old points with no times').click();
