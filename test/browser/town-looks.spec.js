@@ -25,6 +25,8 @@ const toHex = (pixel) => `#${Buffer.from(pixel).toString('hex')}`;
 const difference = (a, b) => a.reduce((sum, value, index) => sum + Math.abs(value - b[index]), 0);
 const shareOf = (pixels, matches) => pixels.filter(matches).length / pixels.length;
 
+test.use({ hasBlankMaps: false });
+
 test('the seven looks draw the town offline, and differ', async ({ phone, page }) => {
   await phone.signIn();
   await phone.set({ isOffline: true });

@@ -30,7 +30,7 @@ const runAxe = () => {
 
 /** One line for each serious or critical fault that axe-core finds, and each small target. */
 export const findAccessibilityFaults = async (page) => {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   await page.waitForFunction(isAtRest);
   const { violations } = await page.evaluate(runAxe);
   return violations

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { PATHS } from '../../../dev/browser/paths.js';
 import { SAVED_STATE_KEY } from '../../../dev/simulator/saved-state.js';
 import { findAccessibilityFaults } from './accessibility.js';
+import { skipMapPainting } from './blank-maps.js';
 import { watchConsole } from './console-problems.js';
 import { createMapHandle } from './map-handle.js';
 import { townPoints } from './town-trace.js';
@@ -96,10 +97,14 @@ const createHandle = (page) => {
 
 /**
  * A fresh install on a simulated phone with an exact GPS and a stopped clock: time passes and
- * fixes arrive only by command. `controls` presets the simulator; other options go to the browser
- * context.
+ * fixes arrive only by command. `controls` presets the simulator, and `hasBlankMaps` leaves maps
+ * unpainted; other options go to the browser context.
  */
-export const openPhone = async (browser, { appUrl }, { controls, ...contextOptions } = {}) => {
+export const openPhone = async (
+  browser,
+  { appUrl },
+  { controls, hasBlankMaps, ...contextOptions } = {},
+) => {
   const value = JSON.stringify({
     controls: { speedUp: 0, gpsQuality: 'exact', speedStyle: 'ios', ...controls },
   });
@@ -118,6 +123,7 @@ export const openPhone = async (browser, { appUrl }, { controls, ...contextOptio
     { key: SAVED_STATE_KEY, value },
   );
   await page.addInitScript(paceTaps);
+  if (hasBlankMaps) await page.addInitScript(skipMapPainting);
   const phone = createHandle(page);
   await page.goto(appUrl + PATHS.phone);
   await phone.whenStarted().catch((cause) => {

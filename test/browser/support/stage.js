@@ -4,10 +4,11 @@ import { PATHS } from '../../../dev/browser/paths.js';
 import { startServers } from '../../helpers/servers.js';
 
 /**
- * Serves an export of the app, with a backend, a database and a stand-in OSM of its own.
+ * Serves an export of the app, with a backend, a database and a stand-in OSM of its own. With
+ * `hasBlankMaps`, the town's tiles are empty.
  * @returns what `startServers` returns, and `appUrl`.
  */
-export const startStage = async (exportFolder, { env, ...osmOptions } = {}) => {
+export const startStage = async (exportFolder, { env, hasBlankMaps, ...osmOptions } = {}) => {
   const site = express();
   const listener = site.listen(0, '127.0.0.1').unref();
   await once(listener, 'listening');
@@ -22,6 +23,7 @@ export const startStage = async (exportFolder, { env, ...osmOptions } = {}) => {
   site.get([PATHS.phone, PATHS.authRedirect], (request, response) =>
     response.sendFile('index.html', { root: exportFolder }),
   );
+  if (hasBlankMaps) site.use(PATHS.town, (request, response) => response.end());
   site.use(express.static(exportFolder));
 
   const close = async () => {
