@@ -239,3 +239,16 @@ test('with no traces, or when cancelled, nothing is shared or left behind', asyn
   await assert.rejects(services.backup.exportAll(controller), { code: 'files.cancelled' });
   assert.deepEqual([phone.sharedFiles, phone.temporaryFiles.size], [[], 0]);
 });
+
+test("another account's later backup does not widen the visibility of a copy", async () => {
+  const alice = await createTestApp();
+  const { id } = await storeTrace(alice.services, walk(0, 100));
+  const older = await backUp(alice);
+  await alice.services.traces.update(id, { name: 'Later', visibility: 'identifiable' });
+  const later = await backUp(alice);
+
+  const bob = await alice.phone.signIn('bob');
+  for (const bytes of [older, later]) await importContent(bob, bytes);
+  const { name, visibility } = await bob.traces.get(id);
+  assert.deepEqual([name, visibility], ['Later', 'trackable']);
+});

@@ -132,6 +132,13 @@ test('points and waypoints in a zone are never stored, and no line crosses it', 
   assert.equal((await importContent(services, text)).duplicateCount, 1);
 });
 
+test('nor does a line between two points on either side of a zone', async () => {
+  const { services } = await createTestApp();
+  await services.preferences.saveZone({ name: 'Home', ...placeAt(300), radiusM: 50 });
+  const { traces } = await importContent(services, gpxOf(walk(0, 100, { everyS: 20 })));
+  assert.deepEqual(segmentSizes(await readAllPoints(services, traces[0])), [3, 3]);
+});
+
 const REFUSALS = [
   ['an empty file', () => '', /empty/],
   ['a file cut off in its first point', () => LONG_GPX.slice(0, 200), /cut off/],

@@ -27,6 +27,15 @@ test('an end is exposed unless a zone covers it, whatever other zones there are'
   );
 });
 
+test('a trim hides an end only once the line stops 100 m from it', async () => {
+  const { services, ids } = await appWith([commute()]);
+  await services.traces.setTrim(ids[0], [{ fromSeq: 16, toSeq: 500 - 17 }]);
+  assert.deepEqual(
+    (await services.ends.findExposed(ids)).map(({ side }) => side),
+    ['start'],
+  );
+});
+
 describe('hiding the ends', () => {
   test('takes 200 to 400 m off each, differently each time, makes no zone and can be undone', async () => {
     const { services, ids } = await appWith(Array.from({ length: 8 }, () => commute()));

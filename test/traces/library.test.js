@@ -122,3 +122,13 @@ test('a shared selection is one zip, cut as each trace would be alone', async ()
   await assert.rejects(exporter.shareSeveral([all[1], all[1]]), { code: /^files\.export\.allIn/ });
   assert.equal(phone.temporaryFiles.size, 0);
 });
+
+test('the name that came with a file is in no path of that zip, if points are hidden', async () => {
+  const trim = { fromSeq: 50, toSeq: 100 };
+  const { exporter, phone, all } = await libraryOf(
+    {},
+    { name: 'Home', importedName: 'Home', trim },
+  );
+  await exporter.shareSeveral(all);
+  assert.doesNotMatch(Object.keys(unzipSync(phone.sharedFiles[0].bytes))[1], /Home/);
+});

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createRandom } from '../../dev/seeded-random.js';
-import { distanceM, distanceToLegM } from '../../src/rules/geo.js';
+import { destination, distanceM, distanceToLegM } from '../../src/rules/geo.js';
 import { publishingCircle } from '../../src/rules/publishing-circle.js';
 import { assertNear } from '../helpers/assert-near.js';
 import { fixAt, placeAt, walk } from '../helpers/journey.js';
@@ -63,6 +63,15 @@ test('markers under a zone or on a trimmed end are withheld', async () => {
     { fromSeq: 10, toSeq: 33 },
     { fromSeq: 67, toSeq: 90 },
   ]);
+});
+
+test('so is a marker in the extra margin', async () => {
+  const { services } = await createTestApp();
+  const zone = await services.preferences.saveZone({ name: 'Home', ...placeAt(0), radiusM: 100 });
+  const circle = publishingCircle(zone, (await services.preferences.load()).publishingSecret);
+  const markers = [0, Math.PI].map((bearingRad) => destination(circle, bearingRad, 290));
+  const trace = await storeTrace(services, walk(0, 200), { markers });
+  assert.equal((await services.publishing.planShare(trace)).leftOutMarkerCount, 2);
 });
 
 test('the cut made from block summaries equals one made point by point', async () => {

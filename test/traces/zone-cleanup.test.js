@@ -40,6 +40,14 @@ test('a new zone counts what it covers, names uploaded traces, and erases only t
   assert.equal((await zoneCleanup.survey(ZONE)).traces.length, 0);
 });
 
+test('the outline in the list loses the erased part too', async () => {
+  const { services } = await createTestApp();
+  const { id } = await storeTrace(services, walk(50, 100));
+  await services.zoneCleanup.erase(ZONE);
+  const [[[, firstLat]]] = (await services.traces.get(id)).outline;
+  assertNear(firstLat, placeAt(402).lat, 1e-5);
+});
+
 test('the trace being recorded is erased too, and recording goes on', async () => {
   const journey = await startJourney();
   await journey.live(walk(0, 50));
