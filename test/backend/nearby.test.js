@@ -46,6 +46,12 @@ test('OSM is not told who is looking', async () => {
   assert.equal(osm.requests('trackpoints')[0].headers.authorization, undefined);
 });
 
+test('nor does the key of a cached page tell where', async () => {
+  await alice.get(AREA);
+  const [{ key }] = await sql('SELECT key FROM nearby_pages');
+  assert.match(key, /^[\da-f]{64}$/);
+});
+
 test('a full page says that there is more', async () => {
   osm.addPublicTrace({ points: walk(5_010, 11.05) });
   const read = async (page) => {

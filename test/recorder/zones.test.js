@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { isInside } from '../../src/rules/zones.js';
 import { assertNear } from '../helpers/assert-near.js';
 import { fixAt, placeAt, secondsOf, segmentSizes, startJourney, walk } from '../helpers/journey.js';
 
@@ -102,4 +103,17 @@ test('poor fixes end the pause once they are clearly outside the zone', async ()
   assert.equal(journey.state().status, 'autoPaused');
   await journey.live(walk(16, 16, { accuracyM: 45 }));
   assert.equal(journey.state().status, 'recording');
+});
+
+test('a fix that was held back obeys a zone made meanwhile', async () => {
+  const journey = await startJourney();
+  await journey.live([...walk(0, 20), fixAt(21, 126, { eastM: 300 })]);
+  const zone = await journey.services.preferences.saveZone(zoneAt(79, 300));
+  await journey.live(walk(22, 80, { eastM: 300 }));
+  const { points } = await journey.finish();
+  assert.deepEqual(
+    points.filter((point) => isInside(zone, point)),
+    [],
+  );
+  assert.ok(secondsOf(points).includes(22));
 });

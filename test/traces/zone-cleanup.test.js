@@ -90,3 +90,11 @@ test("a zone neither counts nor erases another account's points and markers", as
   assert.equal((await owner.traces.get(id)).pointCount, 101);
   assert.equal((await owner.markers.list(id)).length, 1);
 });
+
+test('a zone left unsaved waits for its own account', async () => {
+  const { services, phone } = await createTestApp();
+  const unsaved = { original: null, draft: { name: 'Home', ...ZONE } };
+  await services.zoneDraft.keep(unsaved);
+  assert.equal(await (await phone.signIn('bob')).zoneDraft.take(), null);
+  assert.deepEqual(await (await phone.signIn('alice')).zoneDraft.take(), unsaved);
+});
