@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { assertNear } from '../helpers/assert-near.js';
-import { ORIGIN, fixAt, secondsOf, segmentSizes, startJourney, walk } from '../helpers/journey.js';
+import {
+  ORIGIN,
+  fixAt,
+  placeAt,
+  secondsOf,
+  segmentSizes,
+  startJourney,
+  walk,
+} from '../helpers/journey.js';
 import { accept, go, noisyJourney, rest } from '../helpers/noisy-journey.js';
 
 const zones = [{ ...ORIGIN, radiusM: 50 }];
@@ -31,6 +39,32 @@ for (const everyS of [1, 20, 120]) {
 test('nor are they when every fix at home is too poor to store', () => {
   const home = stayAt(0, 0, 5, 20).map((fix) => ({ ...fix, accuracyM: 65 }));
   assert.deepEqual(accept([...home, ...stayAt(460, 100, 5, 20)], { zones }).points, []);
+});
+
+test('nor is a run of strays that lasts for hours', () => {
+  const outside = walk(9000, 9100).map((fix, index) => ({ ...fix, ...placeAt(60 + 6 * index) }));
+  const fixes = [...stayAt(0, 0, 5, 20), ...stayAt(460, 100, 4000, 2), ...outside];
+  assert.deepEqual(secondsOf(accept(fixes, { zones }).points), secondsOf(outside));
+});
+
+test('nor are strays that come straight after Record or Resume', async () => {
+  const journey = await startJourney({ zones });
+  await journey.live([...stayAt(460, 0, 5, 20), ...stayAt(0, 100, 5, 20)]);
+  await journey.services.recorder.pause();
+  journey.waitUntilS(300);
+  await journey.services.recorder.resume();
+  await journey.live([...stayAt(-460, 320, 5, 20), ...stayAt(0, 420, 5, 20)]);
+  assert.equal(journey.state().trace.pointCount, 0);
+});
+
+test('poor first fixes near a zone are all kept if none falls into it', async () => {
+  const settings = { recordMode: 'time', intervalS: 1 };
+  assert.equal(accept(stayAt(460, 0, 5, 20), { zones, settings }).points.length, 5);
+
+  const journey = await startJourney({ zones });
+  const fixes = walk(0, 20, { eastM: 460, accuracyM: 20 });
+  await journey.live(fixes);
+  assert.deepEqual(secondsOf(await journey.storedPoints()), secondsOf(fixes));
 });
 
 test('strays leave the recording paused, and add no time', async () => {
@@ -65,7 +99,7 @@ test('strays just before a real exit are dropped from it', () => {
 
 test('a long stay elsewhere after a signal gap ends the pause, from when it began', async () => {
   const journey = await startJourney({ zones });
-  await journey.live([...stayAt(0, 0, 5, 20), ...stayAt(3000, 1000, 40, 20)]);
+  await journey.live([...stayAt(0, 0, 5, 20), ...stayAt(5000, 1000, 40, 20)]);
   assert.equal(journey.state().status, 'recording');
   assert.equal(journey.services.recorder.readLive().durationS, 39 * 20);
 });

@@ -104,11 +104,12 @@ export const createAcceptance = ({ periods, lastStored }) => {
       rules = { settings, zones, finder };
       if (hasNewZones) {
         applyToUnsaved(finder);
-        zoneExit.applyZones(finder);
+        zoneExit.applyZones(zones);
       }
       fixes.forEach(judge);
     },
     release: () => {
+      zoneExit.release();
       motion.release();
       rests.release();
     },
