@@ -68,6 +68,14 @@ for (const speedStyle of SPEED_STYLES) {
       assertNear(accept(fixes).summary.distanceM, 75, 12);
     });
 
+    test('so does one in town, where it lies within the drift radius', () => {
+      const stages = [rest(180), go(75, 1.2, { turnRad: 2 * Math.PI }), rest(180)];
+      for (let seed = 1; seed <= 5; seed += 1) {
+        const fixes = noisyJourney(stages, { seed, speedStyle, gpsQuality: 'town' });
+        assertNear(accept(fixes).summary.distanceM, 80, 20);
+      }
+    });
+
     test('a survey from door to door keeps each garden path', () => {
       const house = [
         go(15, 1.2, { headingRad: 0 }),

@@ -35,6 +35,12 @@ for (const [title, waitsS, sizes] of [
   });
 }
 
+test('a sparse train is one line although its stations are only two or three fixes apart', () => {
+  const legsDone = [0, 0, 0, 1, 2, 2, 2, 3, 4, 5, 5, 5];
+  const fixes = legsDone.map((count, index) => fixAt(70 * index, 2800 * count));
+  assert.deepEqual(sizesOfSegments(fixes), [12]);
+});
+
 test('points that share a second are kept, and a spike among them is not', () => {
   const fixes = Array.from({ length: 20 }, (_, index) => fixAt(index >> 1, 15 * index));
   assert.deepEqual(sizesOfSegments(fixes), [20]);

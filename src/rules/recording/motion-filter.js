@@ -9,6 +9,8 @@ const MIN_JUMP_SPEED_MPS = 25;
 /** A spike is this many times longer than the direct way, and faster than the pace before it. */
 const SPIKE_FACTOR = 3;
 const STROLLING_SPEED_MPS = 1;
+/** With this long between fixes, a train can set off and stop again within a few of them. */
+const SHORT_RIDE = { minWaitS: 30, minStraightness: 0.9 };
 /** A doubted fix waits for this many more, so a spike may be this many fixes long. */
 const MAX_LATER_FIXES = 3;
 
@@ -32,6 +34,14 @@ const sustainedSpeedMps = (fix, later) => {
     [later[index - 1] ?? fix, next],
   ]);
   return Math.min(...legs.map((leg) => speedBetweenMps(...leg)));
+};
+
+/** In a sparse stream, the speed of a leg that carries straight on from the one before it. */
+const onwardSpeedMps = (last, fix, next) => {
+  if (!last || !next || secondsBetween(last, fix) < SHORT_RIDE.minWaitS) return 0;
+  const pathM = distanceM(last, fix) + distanceM(fix, next);
+  const isStraight = distanceM(last, next) >= SHORT_RIDE.minStraightness * pathM;
+  return isStraight ? speedBetweenMps(fix, next) : 0;
 };
 
 const waitsAfterMs = (fix, later) =>
@@ -93,7 +103,11 @@ export const createMotionFilter = (pass) => {
     if (!canTell) return null;
 
     const hasEvidence = later.length > (last ? 1 : 0);
-    const speedMps = Math.max(recentSpeedMps, hasEvidence ? sustainedSpeedMps(fix, later) : 0);
+    const speedMps = Math.max(
+      recentSpeedMps,
+      hasEvidence ? sustainedSpeedMps(fix, later) : 0,
+      onwardSpeedMps(last, fix, next),
+    );
     const hasJumped = last !== null && isJump(last, fix, speedMps);
     const isLeftBehind = later.every((other) => !isWithinReach(fix, other, speedMps));
     const isBreak =

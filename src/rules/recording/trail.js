@@ -8,8 +8,10 @@ const MAX_PART_OF_ONE_STEP = 0.35;
 /** A leap is longer than the drift radius, and this many times as long as the steps before it. */
 const LEAP_FACTOR = 5;
 /** How many drift radii a walk must cover. The receiver's own speed is the stronger evidence. */
-const REPORTED_WALK = { minRadii: 0.3 };
+const REPORTED_WALK = { minRadii: 0.2 };
 const STRAIGHT_WALK = { minRadii: 0.5, minMps: 0.8, minStraightness: 0.9, minMs: 8000 };
+/** A walk round a bend gains little ground, but unlike drift it turns only a little at each step. */
+const SMOOTH_WALK = { minRadii: 0.4, minMps: 0.5, minStraightness: 0.9, minSteps: 8 };
 /** A receiver reports its own drift as speed, the more so the poorer its accuracy. */
 const DRIFT_SPEED = { minMps: 0.4, perAccuracyM: 0.04, maxMps: 1 };
 const MIN_STEP_M = 2;
@@ -33,6 +35,25 @@ const isStraightWalk = ({ gainM, pathM, elapsedMs }) =>
   gainM >= STRAIGHT_WALK.minStraightness * pathM &&
   isWalkingPace(gainM, elapsedMs);
 
+/** The smooth walk that a step carries on, or else the one that it begins. */
+const smoothWalkWith = (steps, { fix, lengthM }) => {
+  const last = steps.at(-1);
+  const before = steps.at(-2);
+  const carriesOn =
+    before &&
+    lengthM >= (SMOOTH_WALK.minMps * (fix.timeMs - last.fix.timeMs)) / 1000 &&
+    lengthM <= LEAP_FACTOR * last.lengthM &&
+    distanceM(before.fix, fix) >= SMOOTH_WALK.minStraightness * (last.lengthM + lengthM);
+  if (!carriesOn) return { sinceMs: fix.timeMs, longestStepM: 0, pathM: 0, stepCount: 0 };
+  const { sinceMs, longestStepM, pathM, stepCount } = last.walk;
+  return {
+    sinceMs,
+    longestStepM: Math.max(longestStepM, lengthM),
+    pathM: pathM + lengthM,
+    stepCount: stepCount + 1,
+  };
+};
+
 /**
  * @typedef {object} Travel
  * @property {number} sinceMs The time of the fix at which the evidence begins.
@@ -43,7 +64,7 @@ const isStraightWalk = ({ gainM, pathM, elapsedMs }) =>
 /**
  * Tells travel from drift and strays. Drift gets nowhere, and a stray gets far in one leap. Travel
  * gets beyond the drift radius step by step. At a walking pace it shows sooner, if the receiver
- * reports that speed or the steps are in a straight line.
+ * reports that speed or the steps are in a straight line or a smooth curve.
  *
  * @returns {(fix: object) => ?Travel} Takes each fix in turn, and gives the travel that ends at it.
  */
@@ -81,7 +102,13 @@ export const createTrail = () => {
     const previous = steps.at(-1)?.fix ?? fix;
     const lengthM = distanceM(previous, fix);
     if (steps.length > 0 && lengthM < MIN_STEP_M) return null;
-    if (steps.push({ fix, lengthM }) > REMEMBERED_STEPS) steps.shift();
+    const walk = smoothWalkWith(steps, { fix, lengthM });
+    if (steps.push({ fix, lengthM, walk }) > REMEMBERED_STEPS) steps.shift();
+    const { sinceMs, longestStepM, pathM, stepCount } = walk;
+    const isSmoothWalk =
+      stepCount >= SMOOTH_WALK.minSteps &&
+      pathM >= SMOOTH_WALK.minRadii * driftRadiusM(fix.accuracyM);
+    if (isSmoothWalk) return { sinceMs, longestStepM, isBrisk: true };
     return findTravel(fix, isWalkingPace(lengthM, fix.timeMs - previous.timeMs));
   };
 };
