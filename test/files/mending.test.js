@@ -48,10 +48,12 @@ const importAfresh = async (content) => {
 const FAULTY_POINTS = [
   ['at 0,0', [0, 1, 30, 31, 32, 33, 34, 79], () => ({ lat: 0, lon: 0 }), 'noPositionCount'],
   ['3 km off', [0, 20, 40, 41, 79], () => placeAt(0, 3000), 'spikeCount'],
+  ['3 km off for a while at each end', [0, 1, 2, 3, 78, 79], () => placeAt(0, 3000), 'spikeCount'],
   ['with a longitude of 0', [12], () => ({ lon: 0 }), 'spikeCount'],
   ['dated 1970', firstIndexes(30), laterBy(-START_MS / 1000), 'wrongTimeCount'],
   ['dated 2106', [79], () => ({ timeMs: 2 ** 32 * 1000 }), 'wrongTimeCount'],
   ['dated ten years ago at the start', [0, 1, 2], laterBy(-3650 * DAY_S), 'wrongTimeCount'],
+  ['dated 20 years ago for minutes', firstIndexes(26), laterBy(-7168 * DAY_S), 'wrongTimeCount'],
   ['a week ahead at the end', [78, 79], laterBy(7 * DAY_S), 'wrongTimeCount'],
   ['an hour ahead at the start', [0, 1], laterBy(HOUR_S), 'wrongTimeCount'],
   ['a day behind, as at midnight', [40, 41, 42], laterBy(-DAY_S), 'wrongTimeCount'],
@@ -98,6 +100,17 @@ test('zeros among mountain heights are no heights, even for a long start', async
     points.map(({ ele }) => ele || null),
   );
   assert.deepEqual([traces[0].ascentM, counts], [0, { noHeightCount: zeros.length }]);
+});
+
+test('a run of strays in mid-walk is left out, and a few points beyond a gap are not', async () => {
+  const strayed = changedAt([30, 31, 32, 33, 34, 35], () => placeAt(0, 3000));
+  const { pointsOfTraces, counts } = await importAfresh([...strayed, ...stroll(900, 3, 20_000)]);
+  assert.deepEqual([pointsOfTraces.map(segmentSizes), counts], [[[30, 44, 3]], { spikeCount: 6 }]);
+});
+
+test('where few points lie on either side of a jump, all stay', async () => {
+  const { pointsOfTraces } = await importAfresh([...stroll(0, 6), ...stroll(30, 6, 3000)]);
+  assert.deepEqual(pointsOfTraces.map(segmentSizes), [[6, 6]]);
 });
 
 test('no line joins across the stretch where a logger was off', async () => {

@@ -1,5 +1,6 @@
 import { isPossiblePosition } from '../recording/clean-fixes.js';
 import { createMotionFilter } from '../recording/motion-filter.js';
+import { createStrayRunFilter } from './stray-runs.js';
 import { createStrayTimeFilter, directionOfTime, withPossibleTimes } from './stray-times.js';
 import { createZeroHeightFilter } from './unknown-heights.js';
 
@@ -23,18 +24,24 @@ export const createMender = ({ nowMs }) => {
   let lastTimeMs = -Infinity;
   let segment = -1;
 
-  const motion = createMotionFilter((point, isBreak) => {
+  const strayRuns = createStrayRunFilter((point, isBreak) => {
     if (isBreak) segment += 1;
     point.segment = segment;
     passed.push(point);
   });
+  const motion = createMotionFilter(strayRuns.offer);
+
+  const endSegment = () => {
+    motion.endSegment();
+    strayRuns.endSegment();
+  };
 
   const checkMotion = (points) => {
     // Counted as spikes until they have passed.
     counts.spikeCount += points.length;
     for (let index = 0; index < points.length; index += 1) {
       const point = points[index];
-      if (point.segment !== lastSegmentInFile || point.timeMs < lastTimeMs) motion.endSegment();
+      if (point.segment !== lastSegmentInFile || point.timeMs < lastTimeMs) endSegment();
       lastSegmentInFile = point.segment;
       lastTimeMs = point.timeMs;
       motion.offer(point);
@@ -74,7 +81,7 @@ export const createMender = ({ nowMs }) => {
   const end = () => {
     mendPage();
     checkMotion(dropStrayTimes([], true));
-    motion.endSegment();
+    endSegment();
     return takePassed(true);
   };
 

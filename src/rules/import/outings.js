@@ -24,6 +24,8 @@ const MAX_OVERLAPPING_OUTINGS = 8;
 /** Each segment is a stretch, since a later one may belong before it, up to this many. */
 const MAX_SORTED_SEGMENTS = 5_000;
 const LONGEST_SCRAP_MS = 120_000;
+/** A receiver may need this long to learn the date, and until then it is out by years. */
+const COLD_START = { longestMs: HOUR_MS / 4, errorMs: 360 * 24 * HOUR_MS };
 /** No logger takes more than 50 points a second. */
 const SHORTEST_INTERVAL_MS = 20;
 /** A marker may be set a little before the first fix, or after the last. */
@@ -123,12 +125,17 @@ export const findOutings = (stretches) => {
   for (const { first, pointCount } of outings) {
     largestCountIn.set(first.track, Math.max(pointCount, largestCountIn.get(first.track) ?? 0));
   }
-  return outings.filter(({ first, last, pointCount }) => {
+  return outings.filter(({ first, last, pointCount }, index) => {
     const spanMs = last.timeMs - first.timeMs;
-    const isScrap =
-      spanMs <= LONGEST_SCRAP_MS &&
-      pointCount <= Math.min(MAX_STRAY_TIMES, largestCountIn.get(first.track) / 2);
-    return spanMs >= pointCount * SHORTEST_INTERVAL_MS && !isScrap;
+    const isScrap = spanMs <= LONGEST_SCRAP_MS && pointCount <= MAX_STRAY_TIMES;
+    const isColdStart =
+      spanMs <= COLD_START.longestMs &&
+      [outings[index - 1], outings[index + 1]].every(
+        (other) => !other || Math.abs(other.first.timeMs - first.timeMs) > COLD_START.errorMs,
+      );
+    const isMisdated =
+      (isScrap || isColdStart) && pointCount <= largestCountIn.get(first.track) / 2;
+    return spanMs >= pointCount * SHORTEST_INTERVAL_MS && !isMisdated;
   });
 };
 
