@@ -99,4 +99,3 @@ export const findGpxSources = async (file, pause) => {
   if (sources.length === 0) throw new AppError('files.import.noGpxInArchive');
   return sources;
 };
-export { readText } from './gpx-text.js';

@@ -1,11 +1,10 @@
 import { createTrail } from '../../rules/recording/trail.js';
+import { STRAY_REACH_M } from '../../rules/recording/zone-exit.js';
 import { rangeLength, wholeRange } from '../../rules/track/ranges.js';
 import { circlesWithin, createZoneFinder } from '../../rules/zones.js';
 import { selectPoints } from '../storage/point-table.js';
 import { visitStretches } from './visit-stretches.js';
 
-/** Strays that claim a good accuracy are hundreds of metres off, so this leaves a wide margin. */
-const STRAY_REACH_M = 3000;
 /** An hour of strays in time mode. A longer piece is not even read. */
 const MAX_STRAY_POINTS = 3600;
 const PAGE_LENGTH = 128;
