@@ -82,6 +82,16 @@ test('a house number is set off to its side, also after a turn and a stop', asyn
   assertAt(await addHouse('right'), placeAt(50, 15));
 });
 
+test('neither drift nor where the phone was last seen decides a house’s side', async () => {
+  const journey = await startJourney();
+  const addHouse = () => addMarkerHere(journey.services, { houseNumber: '1', side: 'left' });
+  await journey.live(walk(0, 30, { speedMs: 0.1 }));
+  assertAt(await addHouse(), placeAt(3));
+
+  await journey.live([900, 901, 902, 903].map((timeS) => fixAt(timeS, 1000)));
+  assertAt(await addHouse(), placeAt(1000));
+});
+
 test('no marker is put, set off or moved into a zone', async () => {
   const journey = await startJourney({ zones: [{ ...placeAt(60, 55), radiusM: 50 }] });
   const { services } = journey;

@@ -11,6 +11,8 @@ const SPIKE_M = 50;
 const MIN_HEADING_BASE_M = 8;
 const TRAIL_SPACING_M = 2;
 const TRAIL_LENGTH = 30;
+/** Whoever has gone this long and this far unseen may have turned any number of corners. */
+const [UNSEEN_MS, UNSEEN_M] = [60_000, 100];
 
 /**
  * @typedef {object} Spot Where the user was at a tap.
@@ -42,8 +44,12 @@ export const createRecentFixes = () => {
   const headingAt = (fix) => {
     const baseM = Math.max(MIN_HEADING_BASE_M, fix.accuracyM);
     const from = trail.findLast((earlier) => distanceM(earlier, fix) >= baseM) ?? trail[0];
-    return distanceM(from, fix) < TRAIL_SPACING_M ? null : bearingRad(from, fix);
+    const mayBeDrift = distanceM(from, fix) < Math.max(TRAIL_SPACING_M, fix.accuracyM);
+    return mayBeDrift ? null : bearingRad(from, fix);
   };
+
+  const hasGoneUnseen = (fix) =>
+    fix.timeMs - newest?.fix.timeMs > UNSEEN_MS && distanceM(newest.fix, fix) > UNSEEN_M;
 
   return {
     /** Takes a fix that is accurate enough, with the time of its arrival by the phone's clock. */
@@ -54,6 +60,7 @@ export const createRecentFixes = () => {
         delayMs < 0 ||
         (delayMs > MAX_FIX_AGE_MS && Math.abs(delayMs - lastDelayMs) < DELAY_JITTER_MS);
       if (!isSpike(fix, lastTwo)) {
+        if (hasGoneUnseen(fix)) trail.length = 0;
         newest = { fix, takenAtMs: isClockOff ? arrivedAtMs : fix.timeMs };
         const hasMoved = trail.length === 0 || distanceM(trail.at(-1), fix) >= TRAIL_SPACING_M;
         if (hasMoved && trail.push(fix) > TRAIL_LENGTH) trail.shift();
