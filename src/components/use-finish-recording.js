@@ -7,8 +7,8 @@ export const useFinishRecording = (onSaved) => {
   const { recorder } = useServices();
   const toast = useToast();
   const handleSaved = onSaved ?? (() => toast.show(t('auth.recording.saved')));
-  return async () => {
-    const { trace, isDiscarded } = await recorder.stop();
+  return async (options) => {
+    const { trace, isDiscarded } = await recorder.stop(options);
     if (isDiscarded) toast.show(t('map.stop.discarded'));
     if (trace) handleSaved(trace);
   };

@@ -47,7 +47,7 @@ export const createServices = ({ config, adapters }) => {
     keyValue,
     secrets,
     crashReports,
-    beforeOwnerChange: () => account?.services.recorder.stop(),
+    beforeOwnerChange: () => account?.services.recorder.stop({ sparesMarkers: true }),
   });
 
   const processServices = { config, adapters, reportError, language, display, position, auth };

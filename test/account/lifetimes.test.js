@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { ORIGIN, fixAt, placeAt, startJourney, walk } from '../helpers/journey.js';
+import { HOUR_MS, ORIGIN, fixAt, placeAt, startJourney, walk } from '../helpers/journey.js';
+import { addMarkerHere, photoBytes } from '../helpers/survey.js';
 import { createTestApp, readAllPoints, storeTrace } from '../helpers/test-app.js';
 
 test('starting again at any step of an erasure loses nothing', async () => {
@@ -68,6 +69,27 @@ test('a trace left paused by a lost account record waits for its owner, and bloc
   await journey.phone.signIn('alice');
   assert.deepEqual([journey.state().status, journey.state().trace.pointCount], ['paused', 10]);
 });
+
+for (const [event, leave] of Object.entries({
+  'another account’s sign-in': (phone) => phone.signIn('bob'),
+  'Sign out': (phone) => phone.services.auth.signOut(),
+})) {
+  test(`at ${event}, a trace too short to save waits in silence with its markers`, async () => {
+    const journey = await startJourney({ settings: { distanceM: 100 } });
+    const { phone } = journey;
+    await journey.live(walk(0, 5));
+    const marker = await addMarkerHere(journey.services, { photo: photoBytes() });
+    await journey.services.recorder.pause();
+    await leave(phone);
+    await phone.wait(HOUR_MS);
+    assert.deepEqual([phone.notification, phone.soundedAlerts], [null, []]);
+
+    const { markers } = await phone.signIn('alice');
+    assert.equal(journey.state().status, 'paused');
+    assert.deepEqual(await markers.list(journey.state().trace.id), [marker]);
+    assert.deepEqual([...phone.attachments.keys()], [marker.photo]);
+  });
+}
 
 describe('a bug', () => {
   test('is reported once, with its kind and stack and none of its words', async () => {

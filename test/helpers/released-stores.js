@@ -29,19 +29,19 @@ const rounded = (value) =>
   Number.isFinite(value) && !Number.isInteger(value) ? Number(value.toPrecision(11)) : value;
 
 /** Today's objects may have gained fields, so only those that the release knew are compared. */
-export const assertHasFields = (actual, expected) => {
+const assertHasFields = (actual, expected) => {
   const pick = (object) =>
     Object.fromEntries(Object.keys(expected).map((name) => [name, rounded(object[name])]));
   assert.deepEqual(pick(actual), pick(expected));
 };
 
-export const assertEachHasFields = (actual, expected) => {
+const assertEachHasFields = (actual, expected) => {
   assert.equal(actual.length, expected.length);
   actual.forEach((item, index) => assertHasFields(item, expected[index]));
 };
 
 /** A released trace's fields, under the names and in the shapes that they have today. */
-export const inTodaysTerms = ({ averageSpeedMs, topSpeedMs, ...fields }) => ({
+const inTodaysTerms = ({ averageSpeedMs, topSpeedMs, ...fields }) => ({
   ...fields,
   averageSpeedMps: averageSpeedMs,
   topSpeedMps: topSpeedMs,

@@ -40,6 +40,8 @@ export default {
     title: 'Account and sync',
     kind: 'OpenStreetMap account',
     endsRecording: 'This also stops the trace that you are recording, and saves it.',
+    pausesRecording:
+      'This also pauses your trace, which is still too short to save. It keeps its markers until you sign in again.',
   },
   sync: {
     states: {
@@ -99,7 +101,7 @@ export default {
         'The route and its times pass through Treadline’s server to OpenStreetMap, and become public. Your zones are cut out first, and markers are left out.',
       server:
         'Your OpenStreetMap user number, sessions, a record of each upload, and your settings and zones, encrypted. You can delete it all in Settings.',
-      maps: 'The map’s provider sees your IP address and the areas that you view. Nearby traces are fetched by grid square, never by your position.',
+      maps: 'The map’s provider sees your IP address and the areas that you view. Nearby traces are fetched by grid square, never by your position. A check against the map asks OpenStreetMap for the squares along what you would publish.',
       crashes:
         'A crash can be reported to Firebase Crashlytics with your user number, an install ID and details of the phone. It holds no positions.',
       limits:

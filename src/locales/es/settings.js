@@ -41,6 +41,8 @@ export default {
     title: 'Cuenta y sincronización',
     kind: 'Cuenta de OpenStreetMap',
     endsRecording: 'También se detiene y se guarda la traza que estás grabando.',
+    pausesRecording:
+      'También se pausa tu traza, que aún es demasiado corta para guardarla. Conserva sus marcadores hasta que vuelvas a iniciar sesión.',
   },
   sync: {
     states: {
@@ -101,7 +103,7 @@ export default {
         'La ruta y sus horas pasan por el servidor de Treadline hasta OpenStreetMap y se hacen públicas. Antes se recortan tus zonas y se omiten los marcadores.',
       server:
         'Tu número de usuario de OpenStreetMap, tus sesiones, un registro de cada subida y tus ajustes y zonas, cifrados. Puedes eliminarlo todo en Ajustes.',
-      maps: 'El proveedor del mapa ve tu dirección IP y las áreas que miras. Las trazas cercanas se piden por cuadrícula, nunca por tu posición.',
+      maps: 'El proveedor del mapa ve tu dirección IP y las áreas que miras. Las trazas cercanas se piden por cuadrícula, nunca por tu posición. Al comparar con el mapa se piden a OpenStreetMap las cuadrículas por las que pasa lo que publicarías.',
       crashes:
         'Un fallo puede notificarse a Firebase Crashlytics con tu número de usuario, un ID de instalación y datos del teléfono. No incluye posiciones.',
       limits:

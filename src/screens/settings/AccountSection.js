@@ -16,14 +16,14 @@ const AccountSection = () => {
   const { t } = useTranslation();
   const { auth, sync } = useServices();
   const finishRecording = useFinishRecording();
-  const lostCount = useMarkersLostByStop();
+  const onlyPauses = useMarkersLostByStop() > 0;
   const displayName = useAppStore('auth', ({ account }) => account?.displayName);
   const isRecording = useAppStore('recorder', ({ status }) => status !== 'idle');
   const [question, setQuestion] = useState(null);
   const handleClose = () => setQuestion(null);
 
   const [handleSignOut, isSigningOut] = useBusyAction(async () => {
-    if (isRecording) await finishRecording();
+    if (isRecording) await finishRecording({ sparesMarkers: true });
     await auth.signOut();
   });
 
@@ -35,9 +35,7 @@ const AccountSection = () => {
     <Banner
       tone="warning"
       message={
-        lostCount > 0
-          ? t('markers.tooShort.message', { count: lostCount })
-          : t('settings.account.endsRecording')
+        onlyPauses ? t('settings.account.pausesRecording') : t('settings.account.endsRecording')
       }
     />
   );

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { cleanFixes } from '../../rules/recording/clean-fixes.js';
 import { createSteadyClock } from '../../rules/recording/steady-clock.js';
 import { selectActiveTrace } from '../storage/trace-table.js';
-import { finishRecording, isTooShort } from './finish-recording.js';
+import { finishRecording, isTooShort, wouldLoseMarkers } from './finish-recording.js';
 import { openRecording } from './recording.js';
 
 const IDLE = { status: 'idle', trace: null, tail: [], settledSeq: -1, notice: null, losses: [] };
@@ -63,7 +63,7 @@ export const createRecorder = ({
   };
 
   const phase = () => {
-    if (!recording || stopping) return 'idle';
+    if (!recording || stopping || signal.aborted) return 'idle';
     if (isRunning()) return 'running';
     return notice ? 'killed' : 'paused';
   };
@@ -133,6 +133,7 @@ export const createRecorder = ({
       ({ access }, previous) => isRunning() && access !== previous.access && check(),
     ),
     listening.close,
+    updateAlerts,
   ];
   signal.addEventListener('abort', () => stopFollowing.forEach((stop) => stop()));
 
@@ -158,8 +159,10 @@ export const createRecorder = ({
     });
   };
 
-  const finish = async (atMs) => {
-    if (!recording) return { trace: null, isDiscarded: false };
+  const finish = async (atMs, sparesMarkers) => {
+    if (!recording || (sparesMarkers && (await wouldLoseMarkers(storage, recording)))) {
+      return { trace: null, isDiscarded: false };
+    }
     const trace = await finishRecording(storage, recording);
     justStopped = trace && { recording, untilMs: atMs + LATE_FIX_WINDOW_MS };
     recording = null;
@@ -168,11 +171,12 @@ export const createRecorder = ({
 
   const pause = () => enqueue((atMs) => isRunning() && halt(atMs));
 
-  const stop = () => {
+  /** With `sparesMarkers`, a trace that is too short to keep stays paused if it has markers. */
+  const stop = ({ sparesMarkers = false } = {}) => {
     stopping ??= pause()
       // The fix that makes it long enough may be on its way.
       .then(() => recording && isTooShort(recording) && listening.handover())
-      .then(() => enqueue(finish))
+      .then(() => enqueue((atMs) => finish(atMs, sparesMarkers)))
       .finally(() => (stopping = null));
     return stopping;
   };

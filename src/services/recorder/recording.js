@@ -134,7 +134,6 @@ export const openRecording = async ({ storage, preferences, clock, steadyClock }
     isAtRest,
     trouble,
     isRunning: () => isRunning,
-    isListening: periods.isOpen,
     isInZone: periods.isInZone,
     blocker: health.blocker,
     blockedForMs: () => steadyClock.nowMs() - health.blocker().sinceMs,
