@@ -31,7 +31,7 @@ import { whereTraces } from './trace-query.js';
  * @property {string | null} lastError An AppError's code. With no details it is a message, as
  *   version 1.0 stored it.
  * @property {object | null} lastErrorDetails
- * @property {number | null} editedAtMs When the user last changed its words or its trim.
+ * @property {number | null} editedAtMs When the user last changed its words, trim or hold.
  * @property {string | null} contentHash Of the outing that it was imported from.
  * @property {ImportOrigin | null} importOrigin Until it has been looked for at OpenStreetMap.
  * @property {string[]} importedWords Its file's description and tags, until the user has seen them.

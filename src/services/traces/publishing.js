@@ -12,7 +12,10 @@ import { markersAlongKeptPart } from './kept-markers.js';
  * @typedef {object} PublishingPlan
  * @property {{ fromSeq: number, toSeq: number }[]} ranges The points that may leave, in order.
  * @property {number} pointCount Of those ranges.
- * @property {{ ranges, pointCount, distanceM, zones }} withheld What zones hide inside the trim.
+ * @property {{ ranges, pointCount, distanceM, zones }} withheld What zones hide inside the trim,
+ *   strays included. `distanceM` counts only what the circles cut.
+ * @property {import('../storage/marker-table.js').Marker[]} [markers] Those that may be shared.
+ * @property {number} [leftOutMarkerCount] These two come only from `planShare`.
  */
 
 /** Decides what may leave the phone: a trace within its trim and outside today's zones. */
@@ -49,7 +52,6 @@ export const createPublishing = ({ storage, preferences }) => {
     planWith,
     plan: async (trace) => planWith(trace, await readCircles()),
 
-    /** The plan, with the `markers` that may be shared and the `leftOutMarkerCount`. */
     planShare: async (trace) => {
       const circles = await readCircles();
       const { zoneAt } = createZoneFinder(circles);
