@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { themedStyles, useColors } from '../../context/ThemeContext.js';
-import DockButton from './DockButton.js';
+import DockButton from '../../components/DockButton.js';
 import { usePlaces } from './use-places.js';
 
 const PlacesBar = ({ view }) => {

@@ -5,7 +5,7 @@ import { iconSizes, radii } from '../../config/theme.js';
 import { useAppStore } from '../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../context/ThemeContext.js';
 import Dashboard from './Dashboard.js';
-import DockButton from './DockButton.js';
+import DockButton from '../../components/DockButton.js';
 import StopDialog from './StopDialog.js';
 import { useRecorderSwitch } from './use-recorder-switch.js';
 

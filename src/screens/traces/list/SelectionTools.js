@@ -6,7 +6,7 @@ import VisibilitySheet from '../../../components/VisibilitySheet.js';
 import { useServices, useToast } from '../../../context/ServicesContext.js';
 import { isUnsent } from '../../../rules/receipts.js';
 import { KEEP_ON_PHONE } from '../../../rules/upload-holds.js';
-import DockButton from '../../map/DockButton.js';
+import DockButton from '../../../components/DockButton.js';
 import TagsSheet from './TagsSheet.js';
 
 /** Changes what the selected traces would be uploaded with. Those that were sent stay as they went. */

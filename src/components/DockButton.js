@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import AppText from '../../components/AppText.js';
-import Icon from '../../components/Icon.js';
-import Touchable from '../../components/Touchable.js';
-import { space, textScales } from '../../config/theme.js';
-import { useColors } from '../../context/ThemeContext.js';
+import AppText from './AppText.js';
+import Icon from './Icon.js';
+import Touchable from './Touchable.js';
+import { space, textScales } from '../config/theme.js';
+import { useColors } from '../context/ThemeContext.js';
 
 /**
  * An icon over its name. As in a system tab bar, the name grows only as far as the bar has room,
