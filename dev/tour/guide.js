@@ -4,6 +4,7 @@ import { tap } from '../../test/browser/support/controls.js';
 const USUAL_PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const SETTLE_MS = 300;
+const BROKEN_TEXT = /NaN|undefined|\{\{|\w\.\.(?!\.)/;
 
 /** The last look is the one in which a leg finds its controls. */
 const LOOKS = {
@@ -47,7 +48,8 @@ export const createGuide = ({ phone, legName, folder, report }) => {
         await prepare?.();
         if (scrolled !== undefined) await page.evaluate(scrollAllTo, scrolled);
         await phone.screenshot(fileName, path.join(folder, lookName));
-        const faults = await phone.accessibilityFaults();
+        const brokenTexts = await page.getByText(BROKEN_TEXT).allTextContents();
+        const faults = [...brokenTexts, ...(await phone.accessibilityFaults())];
         faults.forEach((fault) => report(`${lookName}/${fileName}: ${fault}`));
       }
     },

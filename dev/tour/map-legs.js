@@ -75,7 +75,7 @@ export const survey = async ({ phone, page, look, taps }) => {
   await look('saved');
   const { place } = await phone.read();
   await phone.walk(40);
-  await taps('Number', '1', '2', 'Left: 12');
+  await taps('Number', '1', '2', 'Left 12');
   await look('house-numbers');
   await taps('Letters');
   await look('house-letters');

@@ -46,7 +46,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.cardBorder,
     backgroundColor: colors.card,
   },
-  label: { maxWidth: '100%', fontWeight: '600', color: colors.accent },
+  label: { maxWidth: '100%', fontSize: 12, fontWeight: '600', color: colors.accent },
 }));
 
 export default TileGrid;

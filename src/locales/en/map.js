@@ -94,7 +94,7 @@ export default {
   },
   killed: {
     title: 'Recording was interrupted',
-    message: 'The app was closed on {{time}}. Your trace is safe: tap Resume to carry on.',
+    message: 'The app was closed on {{time}}, but your trace is safe. Tap Resume to carry on.',
   },
   battery: {
     title: 'Recording uses battery',

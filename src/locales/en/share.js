@@ -1,13 +1,12 @@
 export default {
   published: {
     title: 'As published',
-    contents:
-      'A GPX file, cut by your zones and trim as an upload is. It has no photos or voice notes.',
+    contents: 'A GPX file that hides what an upload hides. No photos or voice notes.',
   },
   editor: {
     title: 'For my editor',
     contents:
-      'A zip for JOSM with the GPX, photos, voice notes and a layer of tagged nodes. Unzip it before opening.',
+      'A zip for JOSM with the track, tagged markers, photos and voice notes. Unzip it first.',
     warning: 'It includes your private places, so keep it to yourself.',
   },
   leavesOut: 'Leaves out {{points}} and {{markers}}.',

@@ -45,7 +45,7 @@ export default {
     recording: 'Grabando',
     resting: 'Grabando · Sin movimiento',
     paused: 'En pausa',
-    autoPaused: 'En pausa: zona de exclusión',
+    autoPaused: 'Pausa: zona de exclusión',
     notRecording: 'No se está grabando',
     notSaving: 'No se guardan puntos',
     idle: 'Grabación detenida',
@@ -97,7 +97,7 @@ export default {
   },
   killed: {
     title: 'La grabación se interrumpió',
-    message: 'La app se cerró el {{time}}. Tu traza está a salvo: toca Reanudar para seguir.',
+    message: 'La app se cerró el {{time}}, pero tu traza está a salvo. Toca Reanudar.',
   },
   battery: {
     title: 'Grabar consume batería',

@@ -1,13 +1,12 @@
 export default {
   published: {
     title: 'Como se publica',
-    contents:
-      'Un archivo GPX, con tus zonas y tu recorte aplicados como en una subida. No lleva fotos ni notas de voz.',
+    contents: 'Un GPX que oculta lo mismo que una subida. Sin fotos ni notas de voz.',
   },
   editor: {
     title: 'Para mi editor',
     contents:
-      'Un zip para JOSM con el GPX, las fotos, las notas de voz y una capa de nodos etiquetados. Descomprímelo antes de abrirlo.',
+      'Un zip para JOSM con la traza, marcadores, fotos y notas de voz. Descomprímelo antes.',
     warning: 'Incluye tus lugares privados: guárdalo solo para ti.',
   },
   leavesOut: 'Omite {{points}} y {{markers}}.',
