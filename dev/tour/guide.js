@@ -32,6 +32,8 @@ export const createGuide = ({ phone, legName, folder, report }) => {
         Promise.all([display.choose('theme', theme), language.choose(code)]),
       choices,
     );
+    // What a map shows is read only once it has come to rest.
+    await phone.map.settle();
     await page.waitForTimeout(SETTLE_MS);
   };
 

@@ -80,8 +80,10 @@ export const survey = async ({ phone, page, look, taps }) => {
   await taps('Letters');
   await look('house-letters');
   await taps('Close', 'Photo');
+  await button(page, 'Take photo').click({ trial: true });
   await look('camera');
   await taps('Take photo', 'Voice');
+  await button(page, 'Save voice note').click({ trial: true });
   await look('voice');
   await taps('Discard');
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
