@@ -2,7 +2,10 @@
  * The system's side of local notifications, on a simulated clock. Call `showDue` when time has
  * passed. `onShown` gets each alert as it sounds, and `onTray` those that are on show.
  */
-export const createAlertSystem = ({ nowMs, onShown = () => {}, onTray }, saved = []) => {
+export const createAlertSystem = (
+  { nowMs, onShown = () => {}, onTray, areRefused = () => false },
+  saved = [],
+) => {
   const waiting = new Map(saved);
   const tray = new Map();
 
@@ -10,6 +13,7 @@ export const createAlertSystem = ({ nowMs, onShown = () => {}, onTray }, saved =
     for (const [id, alert] of waiting) {
       if (alert.dueMs > nowMs()) continue;
       waiting.delete(id);
+      if (areRefused()) continue;
       onShown(alert);
       onTray([...tray.set(id, alert).values()]);
     }
@@ -25,6 +29,7 @@ export const createAlertSystem = ({ nowMs, onShown = () => {}, onTray }, saved =
       if (tray.delete(id)) onTray([...tray.values()]);
     },
     isWaiting: async (id) => waiting.has(id),
+    areRefused: async () => areRefused(),
   };
 
   return { adapter, showDue, save: () => [...waiting] };

@@ -24,6 +24,7 @@ const AT_LAUNCH = {
   isKeptAwake: false,
   notification: null,
   alertsOnShow: [],
+  areAlertsRefused: false,
   playingName: null,
   crashUserId: null,
   events: [],
@@ -44,7 +45,8 @@ export const createSimulator = ({ storage, onFixes }) => {
   const { nowMs } = clock;
   const timers = createTimers({ nowMs, areFrozen: () => state.getState().isBackground });
   const onTray = (alertsOnShow) => state.setState({ alertsOnShow });
-  const alerts = createAlertSystem({ nowMs, onTray }, saved.alerts);
+  const areRefused = () => state.getState().areAlertsRefused;
+  const alerts = createAlertSystem({ nowMs, onTray, areRefused }, saved.alerts);
   const runWhatIsDue = () => timers.runDue().then(alerts.showDue);
 
   const save = () => saveState(storage, { state: state.getState(), clock, carrier, alerts });

@@ -32,6 +32,7 @@ export const signIn = async ({ phone, page, servers, look, taps }) => {
 
 export const settings = async ({ phone, page, look, taps }) => {
   await phone.signIn();
+  await phone.set({ areAlertsRefused: true });
   await taps('Settings');
   await look('top');
   await radio(page, /Imperial/).click();

@@ -46,6 +46,8 @@ const withdraw = (id) =>
 const isWaiting = async (id) =>
   (await getAllScheduledNotificationsAsync()).some(({ identifier }) => identifier === id);
 
+const areRefused = async () => (await getPermissionsAsync()).status === 'denied';
+
 /** Local notifications. The system shows them at their time, whether or not the app still runs. */
 export const createAlerts = () => {
   let hasAsked = false;
@@ -67,5 +69,5 @@ export const createAlerts = () => {
     );
   };
 
-  return { prepare, schedule, withdraw, isWaiting };
+  return { prepare, schedule, withdraw, isWaiting, areRefused };
 };

@@ -4,7 +4,7 @@
  * `randomUUID` and the clock's readings.
  *
  * @typedef {object} Adapters
- * @property {{ prepare, schedule, withdraw, isWaiting }} alerts Local notifications, by id.
+ * @property {{ prepare, schedule, withdraw, isWaiting, areRefused }} alerts Local notifications, by id.
  * @property {{ isForeground, subscribe }} appState `subscribe(listener)` returns its undoing.
  * @property {{ write, read, remove, uriOf }} attachmentFiles By name. `read` gives bytes or null.
  * @property {Function} authorize Opens OpenStreetMap's login page. Gives `{ type, code, ... }`.

@@ -70,7 +70,9 @@ test('every setting is kept within its limits, in the user’s units, and synced
   await field(page, 'Time between points').fill('12');
   await phone.set({ isBackground: true });
   await expect.poll(storedInterval, 'a half-typed number, on leaving the app').toBe(12);
-  await phone.set({ isBackground: false });
+  await expect(shown(page, 'Notifications are off')).toBeHidden();
+  await phone.set({ areAlertsRefused: true, isBackground: false });
+  await expect(shown(page, 'Notifications are off')).toBeVisible();
   await field(page, 'Time between points').fill('15');
   // As on a phone, where going back leaves the field focused.
   await button(page, 'Back').dispatchEvent('click');

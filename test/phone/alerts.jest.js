@@ -8,9 +8,11 @@ afterEach(() => jest.useRealTimers());
 test('a refusal of notifications is not asked about again', async () => {
   const { phone, alerts } = await startAdapters();
   phone.notifications.answer = 'denied';
+  expect(await alerts.areRefused()).toBe(false);
   await alerts.prepare({ channelName: 'Alerts' });
   await alerts.prepare({ channelName: 'Alerts' });
   expect(phone.gps.dialogs).toEqual(['notifications']);
+  expect(await alerts.areRefused()).toBe(true);
 });
 
 test('an alert can be pushed back, comes once with a vibration, and can be withdrawn', async () => {

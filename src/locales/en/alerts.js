@@ -1,5 +1,9 @@
 export default {
   channel: 'Recording alerts',
+  refused: {
+    title: 'Notifications are off',
+    consequence: 'Allow them, to be warned when a recording stops.',
+  },
   stopped: {
     title: 'Recording has stopped',
     body: 'Treadline is getting no positions. Open it to carry on.',

@@ -1,5 +1,9 @@
 export default {
   channel: 'Avisos de grabación',
+  refused: {
+    title: 'Sin notificaciones',
+    consequence: 'Permítelas para recibir un aviso si la grabación se detiene.',
+  },
   stopped: {
     title: 'La grabación se ha detenido',
     body: 'Treadline no recibe posiciones. Abre la aplicación para continuar.',

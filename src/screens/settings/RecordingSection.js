@@ -6,6 +6,7 @@ import Row from '../../components/Row.js';
 import SegmentedChoice from '../../components/SegmentedChoice.js';
 import { useSetting } from '../../components/use-setting.js';
 import { useFormat } from '../../context/ServicesContext.js';
+import AlertsOffRow from './AlertsOffRow.js';
 import Section from './Section.js';
 
 const NumberSetting = ({ name, unit }) => {
@@ -49,6 +50,7 @@ const RecordingSection = () => {
         detail={t('markers.own.summary')}
         onPress={() => navigation.navigate('OwnPresets')}
       />
+      <AlertsOffRow />
     </Section>
   );
 };
