@@ -62,7 +62,9 @@ test.describe('in a wide window', () => {
 
     await panel.getByRole('switch', { name: 'Offline' }).check();
     await panel.getByRole('button', { name: 'Kill and reopen app' }).click();
+    await app.getByRole('button', { name: '1 more notice' }).click();
     await expect(app.getByText('Recording was interrupted')).toBeVisible();
+    await app.getByRole('button', { name: 'Close', exact: true }).click();
     await app.getByRole('button', { name: 'Menu' }).click();
     await app.getByRole('button', { name: 'Settings', exact: true }).click();
     await expect(app.getByText('No connection')).toBeVisible();

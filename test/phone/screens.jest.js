@@ -154,7 +154,7 @@ describe('the whole app, through the phone entry', () => {
   });
 
   test('a zone is added where the user stands', async () => {
-    await open('Zones', 'No exclusion zones yet');
+    await open('Zones', 'Your zones have not arrived');
     await app.act(async () => phone.gps.moveDot(nativeLocation()));
     await open('Add zone at my location', 'Tap the map to move the zone');
     await open('Save', /Erase what this zone covers/);
