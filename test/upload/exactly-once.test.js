@@ -22,8 +22,8 @@ beforeEach(({ mock }) => {
   mock.method(globalThis, 'setTimeout', (...values) => startTimer(...values).unref());
 });
 
-const phoneWithZone = async () => {
-  const app = await rig.phoneWithTrace();
+const phoneWithZone = async (condition) => {
+  const app = await rig.phoneWithTrace({}, condition);
   await app.services.preferences.saveZone(HOME);
   return app;
 };
@@ -83,7 +83,8 @@ test('a reply lost between the backend and the phone', async () => {
 });
 
 test('OpenStreetMap takes the file, does not answer, and lists it late', async () => {
-  const app = await phoneWithZone();
+  // A wait that ended after midnight would be given with its date.
+  const app = await phoneWithZone({ nowMs: new Date(2027, 0, 5, 9, 0).getTime() });
   const fault = rig.osm.fault('upload', 'listLater', { times: 1 });
   const stillWorking = /may or may not have.*Retry after \d+:\d\d/;
   assert.match(reasonShown(app, await app.upload()), stillWorking);
