@@ -15,19 +15,33 @@ const LIBRARIES_TO_COMPILE = [
   'pbf',
 ];
 
+// Large, and already compiled.
+const FILES_TO_LEAVE = ['react-native/Libraries/Renderer/implementations/', 'expo/virtual/streams'];
+
+// Unlike the base preset, those for one platform expect the project to have a Babel config. Told
+// the engine, Babel rewrites only what it does for a phone.
+const babelOptions = ({ caller }) => ({
+  ...babelDefaults,
+  caller: { ...caller, engine: 'hermes' },
+});
+
 const project = ({ watchPlugins, ...preset }) => ({
   ...preset,
   roots: ['<rootDir>/test/phone'],
   testMatch: ['**/*.jest.js'],
-  // Unlike the base preset, those for one platform expect the project to have a Babel config.
   transform: {
     ...preset.transform,
-    [SOURCE_FILES]: ['babel-jest', { ...babelDefaults, ...preset.transform[SOURCE_FILES][1] }],
+    [SOURCE_FILES]: ['babel-jest', babelOptions(preset.transform[SOURCE_FILES][1])],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${LIBRARIES_TO_COMPILE.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
+    `/node_modules/(${FILES_TO_LEAVE.join('|')})`,
   ],
 });
 
-export default { projects: [iosPreset, androidPreset].map(project), testTimeout: 240_000 };
+export default {
+  projects: [iosPreset, androidPreset].map(project),
+  maxWorkers: 2,
+  testTimeout: 240_000,
+};
