@@ -28,3 +28,8 @@ test('the specified texts stand word for word', () => {
   const missing = SPECIFIED.filter((text) => !textsOf(en).includes(text));
   assert.deepEqual(missing, []);
 });
+
+test('no full stop follows a time, which may end in "a.m."', () => {
+  const doubled = textsOf({ en, es }).filter((text) => text.includes('{{time}}.'));
+  assert.deepEqual(doubled, []);
+});

@@ -147,7 +147,7 @@ test('a 429 holds the rest of a batch, and each shows the real wait until it is 
     [failed.length, rig.osm.count('upload'), failed.some(mayBeOnline)],
     [3, 1, false],
   );
-  for (const trace of failed) assert.match(reasonShown(app, trace), /Retry after 11:00\.$/);
+  for (const trace of failed) assert.match(reasonShown(app, trace), /Retry after 11:00$/);
 
   app.phone.passTime(120 * MINUTE_MS);
   assert.equal(reasonShown(app, failed[0]), 'Too many uploads in a short time.');

@@ -26,7 +26,7 @@ export default {
       'OpenStreetMap takes at most {{limit, number}} points in a trace, so nothing was sent. Trim it, then retry.',
     tooLarge: 'This trace is too large to upload. Trim it, then retry.',
     rateLimited: 'Too many uploads in a short time.',
-    withWait: '{{message}} Retry after {{time}}.',
+    withWait: '{{message}} Retry after {{time}}',
     osmUnreachable: 'OpenStreetMap could not be reached. Retry in a few minutes.',
     osmUnavailable: 'OpenStreetMap is not taking uploads just now. Retry later.',
     serverUnavailable: 'The Treadline server is unavailable. Retry in a few minutes.',
