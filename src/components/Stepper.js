@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { radii, textScales } from '../config/theme.js';
+import { fieldBox, textScales } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
 import { stepFrom } from '../rules/typed-number.js';
 import AppText from './AppText.js';
@@ -32,12 +32,7 @@ const Stepper = ({ label, valueText, value, onChange, ...steps }) => {
 
 const useStyles = themedStyles((colors) => ({
   stepper: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.fieldFill,
+    ...fieldBox(colors),
   },
   value: { minWidth: 62, fontVariant: ['tabular-nums'] },
 }));

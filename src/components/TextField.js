@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
-import { radii, sizes, space, textScales, typeStyles } from '../config/theme.js';
+import { fieldBox, sizes, space, textScales, typeStyles } from '../config/theme.js';
 import { themedStyles, useColors } from '../context/ThemeContext.js';
 import AppText from './AppText.js';
 import FieldNote from './FieldNote.js';
@@ -71,12 +71,7 @@ const TextField = ({
 const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
   box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.fieldFill,
+    ...fieldBox(colors),
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },

@@ -111,6 +111,15 @@ export const column = { width: '100%', maxWidth: sizes.column, alignSelf: 'cente
 
 export const iconSizes = { inline: 16, row: 20, bar: 24, state: 48 };
 
+export const fieldBox = (colors) => ({
+  flexDirection: 'row',
+  alignItems: 'center',
+  borderRadius: radii.field,
+  borderWidth: 1,
+  borderColor: colors.fieldBorder,
+  backgroundColor: colors.fieldFill,
+});
+
 export const typeStyles = (colors) => ({
   caption: { fontSize: 13, color: colors.textSecondary },
   secondary: { fontSize: 14, lineHeight: 19, color: colors.textSecondary },

@@ -7,6 +7,9 @@ export const metresPerDegreeEast = (lat) => METRES_PER_DEGREE * Math.cos(lat * R
 export const isOnEarth = ({ lat, lon }) =>
   Number.isFinite(lat) && Number.isFinite(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
 
+/** From GeoJSON's pair. */
+export const toPlace = ([lon, lat]) => ({ lat, lon });
+
 /** Brings a longitude, or a difference of two, into -180..180. */
 export const wrapLon = (lon) => lon - 360 * Math.round(lon / 360);
 

@@ -30,9 +30,10 @@ export const BLANK_RECEIPT = {
 
 export const isUnanswered = (trace) => trace.remoteId === null && trace.unansweredAtMs !== null;
 
+export const isLocalOrFailed = (trace) => ['local', 'failed'].includes(trace.uploadState);
+
 /** No upload of it is under way, done, or waiting for an answer. */
-export const isUnsent = (trace) =>
-  ['local', 'failed'].includes(trace.uploadState) && !isUnanswered(trace);
+export const isUnsent = (trace) => isLocalOrFailed(trace) && !isUnanswered(trace);
 
 export const mayBeOnline = (trace) =>
   isUnanswered(trace) || (trace.remoteId !== null && trace.remoteStatus !== 'gone');

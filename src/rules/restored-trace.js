@@ -1,6 +1,7 @@
 // What a backup's record of a trace means on the phone that restores it. `surviving` are the ranges
 // of the backup's points that the phone has, or null if it also has points that the backup lacks.
 import {
+  isLocalOrFailed,
   isUnanswered,
   isUnsent,
   receiptsAfterErasure,
@@ -61,7 +62,7 @@ const mergeUploads = (copy, restored) => {
     const details = known.details ?? receipt.details;
     return { receipts: [withErasedZones({ ...receipt, details }, copy)] };
   }
-  if (!isUnanswered(restored) || !['local', 'failed'].includes(copy.uploadState)) return {};
+  if (!isUnanswered(restored) || !isLocalOrFailed(copy)) return {};
   const known = receiptsOf(copy);
   const added = receiptsOf(restored).filter(({ id }) => !known.some((it) => it.id === id));
   return {

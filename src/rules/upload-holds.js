@@ -1,3 +1,5 @@
+import { isLocalOrFailed } from './receipts.js';
+
 /**
  * Why a trace that has not been uploaded is not waiting to be.
  *
@@ -9,8 +11,7 @@
 
 export const KEEP_ON_PHONE = { reason: 'keepOnPhone' };
 
-export const awaitsUpload = (trace) =>
-  ['local', 'failed'].includes(trace.uploadState) && trace.uploadHold === null;
+export const awaitsUpload = (trace) => isLocalOrFailed(trace) && trace.uploadHold === null;
 
 /** The changes that put a hold on an unsent trace, or with null lift it. An old failure is moot. */
 export const withHold = (uploadHold) => ({

@@ -1,6 +1,6 @@
 // Both take the parts that `ownTraces.readTiles` gave.
 import { mapColors, sizes } from '../../config/theme.js';
-import { boundsOverlap, circleBounds, distanceToLegM } from '../../rules/geo.js';
+import { boundsOverlap, circleBounds, distanceToLegM, toPlace } from '../../rules/geo.js';
 import { boundsOfLeg } from '../../rules/track/sketch.js';
 import { metresPerPixel } from '../../rules/track/view.js';
 import { feature, lineLayer, overlay } from './overlays.js';
@@ -22,8 +22,6 @@ export const ownTracesOverlay = (parts) => {
     sources: { 'own-traces': sources['own-traces'].replace('[]', () => `[${lines}]`) },
   };
 };
-
-const toPlace = ([lon, lat]) => ({ lat, lon });
 
 /** The trace nearest to a tap on the map, if one lies under the thumb; of equals, the newest. */
 export const traceIdAt = (parts, tap, zoom) => {

@@ -1,6 +1,7 @@
 // One file may hold years of outings, in any order. Its points are first cut into stretches, within
 // which time runs forward, and the stretches are then sorted and joined into outings.
 import { AppError } from '../app-error.js';
+import { clamp } from '../clamp.js';
 import { distanceM, joinBounds } from '../geo.js';
 import { MAX_OUTINGS } from '../gpx/limits.js';
 import { MAX_STRAY_TIMES } from './stray-times.js';
@@ -138,8 +139,6 @@ export const findOutings = (stretches) => {
     return spanMs >= pointCount * SHORTEST_INTERVAL_MS && !isMisdated;
   });
 };
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 const leastBy = (items, measure) => {
   const measures = items.map(measure);

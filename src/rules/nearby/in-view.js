@@ -1,7 +1,6 @@
 /** What a map view holds of the public traces that were loaded for the larger area around it. */
-import { boundsOverlap, distanceM, wrapLon } from '../geo.js';
+import { boundsOverlap, distanceM, toPlace, wrapLon } from '../geo.js';
 import { boundsContain } from './area.js';
-import { toPlace } from './public-traces.js';
 
 const createViewTest = ([west, south, east, north]) => {
   const [middle, reach] = [(west + east) / 2, (east - west) / 2];

@@ -3,7 +3,7 @@
  * `bounds` and `pointCount` of the part that has been loaded. The lines of the
  * anonymous trace are only bags of points.
  */
-import { distanceM, joinBounds } from '../geo.js';
+import { distanceM, joinBounds, toPlace } from '../geo.js';
 import { thinVertices } from '../track/line.js';
 
 // How far apart the two sides of a page break may be, and still be one line.
@@ -31,8 +31,6 @@ export const readTraces = ({ points, traces }) =>
       pointCount: sum(runs.map((run) => run.length)),
     };
   });
-
-export const toPlace = ([lon, lat]) => ({ lat, lon });
 
 const gapM = (earlier, later) =>
   distanceM(toPlace(earlier.lines.at(-1).at(-1)), toPlace(later.lines[0][0]));

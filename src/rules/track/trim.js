@@ -1,3 +1,4 @@
+import { clamp } from '../clamp.js';
 import { intersectRanges, mergeRanges, rangesAfterErasure, subtractRanges } from './range-sets.js';
 import { MIN_TRACE_POINTS, keptRanges, totalLength } from './ranges.js';
 
@@ -11,8 +12,6 @@ import { MIN_TRACE_POINTS, keptRanges, totalLength } from './ranges.js';
  */
 
 const MIN_SPAN = MIN_TRACE_POINTS - 1;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 /** The trim that keeps just `ranges` of `pointCount` points. It is null if they are all kept. */
 export const trimKeeping = (ranges, pointCount) => {

@@ -5,14 +5,13 @@ import { strFromU8 } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { MAX_ARCHIVE_ENTRIES } from '../../rules/gpx/limits.js';
 import { damaged } from './byte-streams.js';
+import { SEE_ZIP64, SIGNATURES, ZIP64_FIELD_ID } from './zip-format.js';
 
-const END = { signature: 0x06054b50, length: 22, maxCommentLength: 0xffff };
-const ZIP64_LOCATOR = { signature: 0x07064b50, length: 20 };
-const ZIP64_END = { signature: 0x06064b50, length: 56 };
-const ENTRY = { signature: 0x02014b50, length: 46 };
-const LOCAL_HEADER = { signature: 0x04034b50, length: 30 };
-const ZIP64_FIELD_ID = 1;
-const SEE_ZIP64 = 0xffffffff;
+const END = { signature: SIGNATURES.end, length: 22, maxCommentLength: 0xffff };
+const ZIP64_LOCATOR = { signature: SIGNATURES.zip64Locator, length: 20 };
+const ZIP64_END = { signature: SIGNATURES.zip64End, length: 56 };
+const ENTRY = { signature: SIGNATURES.entry, length: 46 };
+const LOCAL_HEADER = { signature: SIGNATURES.localHeader, length: 30 };
 const MAX_DIRECTORY_BYTES = MAX_ARCHIVE_ENTRIES * 400;
 
 /** A stretch of the file, read as little-endian numbers. */

@@ -1,9 +1,10 @@
-// The zip format: https://pkware.cachefly.net/webdocs/casestudies/APPNOTE.TXT. fflate's own writer
-// has no ZIP64, so past 4 GB, which a few thousand photos reach, it would write a damaged file.
+// fflate's own writer has no ZIP64, so past 4 GB, which a few thousand photos reach, it would write
+// a damaged file.
 import CRC32 from 'crc-32';
 import { Deflate, strToU8 } from 'fflate';
 import { AppError } from '../../rules/app-error.js';
 import { MAX_ARCHIVE_ENTRIES } from '../../rules/gpx/limits.js';
+import { SEE_ZIP64, SIGNATURES, ZIP64_FIELD_ID } from './zip-format.js';
 
 export const ZIP_MIME_TYPE = 'application/zip';
 
@@ -13,19 +14,9 @@ const CHECKSUM_BYTES = 128 * 1024;
 // `mem`, fflate would set up a table of 2 MB for every trace.
 const DEFLATE_OPTIONS = { level: 1, mem: 4 };
 
-const SIGNATURES = {
-  localHeader: 0x04034b50,
-  sizes: 0x08074b50,
-  entry: 0x02014b50,
-  zip64End: 0x06064b50,
-  zip64Locator: 0x07064b50,
-  end: 0x06054b50,
-};
 const VERSIONS = { plain: 20, zip64: 45 };
 const METHODS = { stored: 0, deflated: 8 };
 const FLAGS = { sizesFollow: 0x8, utf8: 0x800 };
-const ZIP64_FIELD_ID = 1;
-const SEE_ZIP64 = 0xffffffff;
 
 const littleEndian = (width) => (value) =>
   Array.from({ length: width }, (_, index) => Math.floor(value / 256 ** index) % 256);

@@ -1,4 +1,4 @@
-import { toPlace } from '../../rules/nearby/public-traces.js';
+import { toPlace } from '../../rules/geo.js';
 import { totalLength, wholeRange } from '../../rules/track/ranges.js';
 import { cutByCircles } from '../traces/cut-by-circles.js';
 

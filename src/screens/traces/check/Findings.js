@@ -11,6 +11,7 @@ import { useOpenUrl } from '../../../components/use-open-url.js';
 import { mapColors, radii } from '../../../config/theme.js';
 import { useFormat, useServices } from '../../../context/ServicesContext.js';
 import { themedStyles } from '../../../context/ThemeContext.js';
+import { isLocalOrFailed } from '../../../rules/receipts.js';
 import { describeFindings, formatStretch } from './use-findings.js';
 
 const ROWS_AT_A_TIME = 30;
@@ -24,7 +25,7 @@ const Findings = ({ trace, findings, shown, onShow }) => {
   const openUrl = useOpenUrl();
   const [rowCount, setRowCount] = useState(ROWS_AT_A_TIME);
   const { checkedAtMs, stretches, unchecked, isNarrowed } = findings;
-  const canNarrow = ['local', 'failed'].includes(trace.uploadState) && stretches.length > 0;
+  const canNarrow = isLocalOrFailed(trace) && stretches.length > 0;
 
   const [handleNarrow] = useBusyAction((isOn) =>
     isOn ? mapCheck.narrow(trace) : mapCheck.undoNarrowing(trace),

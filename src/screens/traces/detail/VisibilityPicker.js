@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppText from '../../../components/AppText.js';
 import Icon from '../../../components/Icon.js';
 import Touchable from '../../../components/Touchable.js';
-import { iconSizes, radii, sizes, space } from '../../../config/theme.js';
+import { fieldBox, iconSizes, sizes, space } from '../../../config/theme.js';
 import { themedStyles, useColors } from '../../../context/ThemeContext.js';
 
 /** The chosen visibility, drawn as a field that is no wider than its word. */
@@ -32,15 +32,10 @@ const useStyles = themedStyles((colors) => ({
     // As tall as a text field with its border.
     minHeight: sizes.touch + 2,
     maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
-    borderRadius: radii.field,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    backgroundColor: colors.fieldFill,
+    ...fieldBox(colors),
   },
   invalid: { borderColor: colors.error },
   name: { flexShrink: 1 },
