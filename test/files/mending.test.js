@@ -108,6 +108,11 @@ test('a run of strays in mid-walk is left out, and a few points beyond a gap are
   assert.deepEqual([pointsOfTraces.map(segmentSizes), counts], [[[30, 44, 3]], { spikeCount: 6 }]);
 });
 
+test('a few points between two small leaps along the way stay', async () => {
+  const points = [...stroll(0, 20), ...stroll(100, 8, 290), ...stroll(140, 20, 500)];
+  assert.equal((await importAfresh(points)).traces[0].pointCount, points.length);
+});
+
 test('where few points lie on either side of a jump, all stay', async () => {
   const { pointsOfTraces } = await importAfresh([...stroll(0, 6), ...stroll(30, 6, 3000)]);
   assert.deepEqual(pointsOfTraces.map(segmentSizes), [[6, 6]]);

@@ -1,6 +1,11 @@
+import { distanceM } from '../geo.js';
+
 const MAX_STRAY_POINTS = 10;
-/** A break within this time is a jump. In a longer one, the logger may really have been carried. */
-const SUDDEN_MS = 30_000;
+/** In a longer time the logger may have been carried, and a shorter step is a receiver catching up. */
+const JUMP = { maxMs: 30_000, minM: 500 };
+
+const isJumpBetween = (from, to) =>
+  to.timeMs - from.timeMs <= JUMP.maxMs && distanceM(from, to) >= JUMP.minM;
 
 /**
  * Drops a few points in a row that only a jump connects to a longer run, as when a logger starts
@@ -14,7 +19,7 @@ export const createStrayRunFilter = (pass) => {
   let run = [];
   let runBeforeJump = [];
   let hasJumpedFromLongRun = false;
-  let lastTimeMs = -Infinity;
+  let last = null;
 
   const passRun = (points) => points.forEach((point, index) => pass(point, index === 0));
 
@@ -29,8 +34,8 @@ export const createStrayRunFilter = (pass) => {
 
   return {
     offer: (point, isBreak) => {
-      if (isBreak) endRun(point.timeMs - lastTimeMs <= SUDDEN_MS);
-      lastTimeMs = point.timeMs;
+      if (isBreak) endRun(last !== null && isJumpBetween(last, point));
+      last = point;
       if (run === null) pass(point, false);
       else if (run.push(point) > MAX_STRAY_POINTS) {
         runBeforeJump = [];
@@ -40,7 +45,7 @@ export const createStrayRunFilter = (pass) => {
     },
     endSegment: () => {
       endRun(false);
-      lastTimeMs = -Infinity;
+      last = null;
     },
   };
 };
