@@ -117,6 +117,7 @@ describe('a rejected token', () => {
     await revoke(device);
     await assert.rejects(device.services.sync.syncNow(), { code: 'network.unauthorized' });
     assert.equal(device.services, services);
+    assert.equal(device.secrets.size, 0);
     assert.deepEqual(device.services.auth.state.getState(), expected);
     assert.deepEqual((await device.relaunch()).auth.state.getState(), expected);
     assert.equal(device.services.preferences.state.getState().isLoaded, true);

@@ -37,7 +37,12 @@ const CUT_TRACK = `<trk><name>Hill &amp; dale</name>
 `;
 
 const storeCutTrace = async (services) => {
-  const { id } = await storeTrace(services, STEPS, { name: 'Hill & dale', markers: MARKERS });
+  const { id } = await storeTrace(services, STEPS, {
+    name: 'Hill & dale',
+    description: 'From my house',
+    tags: ['home'],
+    markers: MARKERS,
+  });
   await services.preferences.saveZone({ name: 'Home', lat: 48.03, lon: 11, radiusM: 100 });
   return services.traces.setTrim(id, [{ fromSeq: 1, toSeq: 5 }]);
 };
@@ -114,7 +119,7 @@ test('with nothing left to publish, the message names the zone and its switch', 
   const trace = await storeTrace(services, walk(0, 5, { segment: 0 }));
   await services.preferences.saveZone({ name: 'Allotment', ...ORIGIN, radiusM: 100 });
   const error = await services.exporter.writeForUpload(trace).catch((reason) => reason);
-  assert.match(describeError(services.language.i18n.t, error), /Allotment.*publishing circle/);
+  assert.match(describeError(services.language.i18n.t, error), /Allotment.*extra margin/);
   assert.equal(phone.temporaryFiles.size, 0);
 });
 
