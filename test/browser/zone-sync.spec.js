@@ -104,8 +104,10 @@ test('a new phone says what it does not know: its zones, the limit, a deletion',
   await sync(phone);
   await page.unroute('**/sync');
   await tap(page, 'Sync now');
-  await expectOnScreen(phone, /Your zones have arrived.*erased: \d+ points/, 'zones-arrived');
   await expect(shown(page, /at most 200. Delete 1 zone to sync them/)).toBeVisible();
+  await tap(page, '1 more notice');
+  await expectOnScreen(phone, /Your zones have arrived.*erased: \d+ points/, 'zones-arrived');
+  await tap(page, 'Close');
 
   await tap(page, 'Back');
   await goTo(page, 'Settings');
