@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createRandom } from '../../dev/seeded-random.js';
 import { assertNear } from '../helpers/assert-near.js';
 import {
   ORIGIN,
@@ -45,6 +46,22 @@ test('nor is a run of strays that lasts for hours', () => {
   const outside = walk(9000, 9100).map((fix, index) => ({ ...fix, ...placeAt(60 + 6 * index) }));
   const fixes = [...stayAt(0, 0, 5, 20), ...stayAt(460, 100, 4000, 2), ...outside];
   assert.deepEqual(secondsOf(accept(fixes, { zones }).points), secondsOf(outside));
+});
+
+test('nor are widely scattered strays that line up by chance', () => {
+  const random = createRandom(2027);
+  const scatterM = () => 55 * (random() + random() + random() - 1.5);
+  const night = Array.from({ length: 8000 }, (_, index) => {
+    const isHome = index % 40 < 10;
+    const [northM, eastM] = isHome ? [0, 0] : [scatterM(), 460 + scatterM()];
+    return fixAt(5 * index, northM, { eastM, accuracyM: 25 });
+  });
+  assert.deepEqual(accept(night, { zones }).points, []);
+});
+
+test('a short walk out with poor fixes is kept when the trace stops', () => {
+  const outside = walk(60, 180, { speedMs: 1, accuracyM: 25 });
+  assertNear(accept([...stayAt(0, 0, 3, 20), ...outside], { zones }).summary.distanceM, 120, 10);
 });
 
 test('nor are strays that come straight after Record or Resume', async () => {

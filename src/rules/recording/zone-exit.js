@@ -1,11 +1,13 @@
 import { distanceM } from '../geo.js';
 import { isInside } from '../zones.js';
-import { createTrail, driftRadiusM } from './trail.js';
+import { createTrail, driftRadiusM, reportsWalking } from './trail.js';
 
 /** Strays that claim a good accuracy are hundreds of metres off, so this leaves a wide margin. */
 export const STRAY_REACH_M = 3000;
 /** Strays come from Wi-Fi and masts. It takes satellites to be this accurate. */
 const SATELLITE_ACCURACY_M = 10;
+/** Scattered strays can line up by chance over one drift radius, but not over two. */
+const CONFIRMING_RADII = 2;
 /** Fixes that stay outside for this long may be believed although they go nowhere. */
 const LONG_WAIT_MS = 10 * 60_000;
 /** Beyond this the oldest are dropped. They went nowhere, so at most a rest is lost. */
@@ -41,13 +43,24 @@ export const createZoneExit = (pass) => {
     fix.accuracyM <= SATELLITE_ACCURACY_M ||
     zones.every((zone) => distanceM(zone, fix) > zone.radiusM + STRAY_REACH_M);
 
+  const confirms = (fix, { from }) =>
+    isCredible(fix) ||
+    reportsWalking(fix) ||
+    distanceM(from, fix) > CONFIRMING_RADII * driftRadiusM(fix.accuracyM);
+
   const letOut = (fix) => {
     passedAtMs = fix.timeMs;
     pass(fix);
   };
 
   const beginWait = (lastInside) => {
-    wait = { follow: wait?.follow ?? createTrail(), lastInside, firstCredible: null, held: [] };
+    wait = {
+      follow: wait?.follow ?? createTrail(),
+      lastInside,
+      firstCredible: null,
+      travel: null,
+      held: [],
+    };
   };
 
   const endWait = (believed) => {
@@ -62,16 +75,20 @@ export const createZoneExit = (pass) => {
     const isLongAfter = (earlier) => fix.timeMs - earlier.timeMs > LONG_WAIT_MS;
     if (!lastInside) {
       if (travel || isCredible(fix) || isLongAfter(held[0])) endWait(held);
-    } else if (travel) {
-      endWait(wayOut(held, travel));
+    } else if (travel || wait.travel) {
+      wait.travel ??= { ...travel, from: wayOut(held, travel)[0] };
+      if (confirms(fix, wait.travel)) endWait(wayOut(held, wait.travel));
     } else if (isCredible(fix)) {
       wait.firstCredible ??= fix;
       if (isLongAfter(wait.firstCredible)) endWait(held.filter(isCredible));
     }
   };
 
-  /** At a Pause or Stop, first fixes that never fell into a zone are believed. */
-  const release = () => wait?.lastInside === null && endWait(wait.held);
+  /** At a Pause or Stop, travel is believed, and so are first fixes that never fell into a zone. */
+  const release = () => {
+    if (wait?.travel) endWait(wayOut(wait.held, wait.travel));
+    else if (wait?.lastInside === null) endWait(wait.held);
+  };
 
   return {
     /** `isUsable` says that the fix's time and accuracy would have let it be stored. */
