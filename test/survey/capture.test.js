@@ -57,6 +57,12 @@ describe('the place of a tap', () => {
     });
   }
 
+  test('is found at the first fix after walking on from a stop with no signal', async () => {
+    const journey = await startJourney();
+    await journey.live([...walk(0, 5, { speedMs: 0 }), fixAt(125, 160)]);
+    assertAt(await journey.services.spot.here(), placeAt(160));
+  });
+
   test('is found while paused', async () => {
     const journey = await startJourney();
     await journey.live(walk(0, 5));

@@ -7,6 +7,8 @@ export const MAX_FIX_AGE_MS = 3000;
 const DELAY_JITTER_MS = 1500;
 /** A fix is a spike if it is this much further from both fixes before it than their speed explains. */
 const SPIKE_M = 50;
+/** Whoever was standing still may have walked on since. */
+const BRISK_WALK_MPS = 2;
 /** Over a shorter distance, scatter decides the direction. */
 const MIN_HEADING_BASE_M = 8;
 const TRAIL_SPACING_M = 2;
@@ -25,7 +27,8 @@ const [UNSEEN_MS, UNSEEN_M] = [60_000, 100];
 
 const isSpike = (fix, [older, newer]) => {
   if (!newer) return false;
-  const speedMps = (1000 * distanceM(older, newer)) / Math.abs(newer.timeMs - older.timeMs);
+  const lastSpeedMps = (1000 * distanceM(older, newer)) / Math.abs(newer.timeMs - older.timeMs);
+  const speedMps = Math.max(lastSpeedMps, BRISK_WALK_MPS);
   const isOutOfReach = (from) =>
     distanceM(from, fix) > SPIKE_M + (speedMps * Math.abs(fix.timeMs - from.timeMs)) / 1000;
   return isOutOfReach(older) && isOutOfReach(newer);
