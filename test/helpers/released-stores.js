@@ -29,13 +29,13 @@ const rounded = (value) =>
   Number.isFinite(value) && !Number.isInteger(value) ? Number(value.toPrecision(11)) : value;
 
 /** Today's objects may have gained fields, so only those that the release knew are compared. */
-const assertHasFields = (actual, expected) => {
+export const assertHasFields = (actual, expected) => {
   const pick = (object) =>
     Object.fromEntries(Object.keys(expected).map((name) => [name, rounded(object[name])]));
   assert.deepEqual(pick(actual), pick(expected));
 };
 
-const assertEachHasFields = (actual, expected) => {
+export const assertEachHasFields = (actual, expected) => {
   assert.equal(actual.length, expected.length);
   actual.forEach((item, index) => assertHasFields(item, expected[index]));
 };
