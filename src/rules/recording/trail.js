@@ -11,7 +11,7 @@ const LEAP_FACTOR = 5;
 const REPORTED_WALK = { minRadii: 0.2 };
 const STRAIGHT_WALK = { minRadii: 0.5, minMps: 0.8, minStraightness: 0.9, minMs: 8000 };
 /** A walk round a bend gains little ground, but unlike drift it turns only a little at each step. */
-const SMOOTH_WALK = { minRadii: 0.4, minMps: 0.5, minStraightness: 0.9, minSteps: 8 };
+const SMOOTH_WALK = { minRadii: 0.4, minMps: 0.5, minStraightness: 0.85, minSteps: 8 };
 /** A receiver reports its own drift as speed, the more so the poorer its accuracy. */
 const DRIFT_SPEED = { minMps: 0.4, perAccuracyM: 0.04, maxMps: 1 };
 const MIN_STEP_M = 2;
