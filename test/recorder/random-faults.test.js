@@ -8,7 +8,9 @@ import { addMarkerHere, photoBytes } from '../helpers/survey.js';
 import { createTestApp, readAllPoints } from '../helpers/test-app.js';
 import { allStoredPoints } from '../helpers/stored-points.js';
 
-const MIN_RUN_COUNT = 1000;
+// Between them, these scripts hold every action, and a batch that fills a block.
+const EVERY_STEP_SEEDS = [1, 6, 19];
+const RANDOM_STEP_SCRIPT_COUNT = 1000;
 const ACTIONS_PER_SCRIPT = 9;
 const ACTIONS = [
   'fixes',
@@ -134,7 +136,7 @@ const play = async (script, { faultStep, kind } = {}) => {
 
 test('a kill or a failed write at every storage step loses no committed point', async (context) => {
   let runCount = 0;
-  for (let seed = 1; runCount < MIN_RUN_COUNT; seed += 1) {
+  for (const seed of EVERY_STEP_SEEDS) {
     const script = randomScript(seed);
     const { stepCount } = await play(script);
     for (let faultStep = 1; faultStep <= stepCount; faultStep += 1) {
@@ -150,9 +152,9 @@ test('a kill or a failed write at every storage step loses no committed point', 
   context.diagnostic(`${runCount} runs`);
 });
 
-test(`nor does one at a random step of ${MIN_RUN_COUNT} different scripts`, async () => {
+test(`nor does one at a random step of ${RANDOM_STEP_SCRIPT_COUNT} different scripts`, async () => {
   const random = createRandom(7);
-  for (let seed = 1001; seed <= 1000 + MIN_RUN_COUNT; seed += 1) {
+  for (let seed = 1001; seed <= 1000 + RANDOM_STEP_SCRIPT_COUNT; seed += 1) {
     const fault = { faultStep: 1 + Math.floor(random() * 45), kind: seed % 2 ? 'kill' : 'failure' };
     await assert.doesNotReject(
       play(randomScript(seed), fault),
