@@ -1,12 +1,15 @@
 // Queries on the upload columns of the traces table.
 
-/** What each of an owner's finished traces knows of its upload, and nothing else of it. */
-export const selectUploadStates = async (sql, ownerId) => {
+/** A page of an owner's finished traces, oldest first, with only what each knows of its upload. */
+export const selectUploadStates = async (sql, ownerId, { after, limit }) => {
+  const [afterMs, afterId] = after ? [after.startedAt, after.id] : [Number.MIN_SAFE_INTEGER, ''];
   const rows = await sql.all(
     `SELECT id, coalesce(upload_key, id) AS uploadKey, upload_state AS uploadState, receipts,
-       remote_id AS remoteId, remote_status AS remoteStatus, unanswered_at_ms AS unansweredAtMs
-     FROM traces WHERE owner_id = ? AND state = 'finished'`,
-    [ownerId],
+       remote_id AS remoteId, remote_status AS remoteStatus, unanswered_at_ms AS unansweredAtMs,
+       started_at_ms AS startedAt
+     FROM traces WHERE owner_id = ? AND state = 'finished' AND (started_at_ms, id) > (?, ?)
+     ORDER BY started_at_ms, id LIMIT ?`,
+    [ownerId, afterMs, afterId, limit],
   );
   return rows.map((row) => ({ ...row, receipts: JSON.parse(row.receipts) }));
 };

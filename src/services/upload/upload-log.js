@@ -8,6 +8,7 @@ import {
 } from '../../rules/upload-outcomes.js';
 import { selectTrace, updateTrace } from '../storage/trace-table.js';
 import { hasUnansweredUpload, selectUploadStates } from '../storage/upload-table.js';
+import { pageThrough } from '../traces/page-through.js';
 
 const FINDINGS_PER_WRITE = 50;
 
@@ -59,8 +60,16 @@ export const createUploadLog = ({ ownerId, storage, publishing, clock, randomUUI
     });
   };
 
+  /** It reads in pages, so that the list that has just opened does not wait behind it. */
+  const readStates = async () => {
+    const readPage = (page) => storage.read((sql) => selectUploadStates(sql, ownerId, page));
+    const states = [];
+    for await (const state of pageThrough(readPage)) states.push(state);
+    return states;
+  };
+
   return {
-    readStates: () => storage.read((sql) => selectUploadStates(sql, ownerId)),
+    readStates,
     hasUnanswered: () => storage.read((sql) => hasUnansweredUpload(sql, ownerId)),
 
     /** Resolves to the new receipt's id, or to null if the trace is no longer as it was `planned`. */
