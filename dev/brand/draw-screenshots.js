@@ -1,6 +1,6 @@
 // Draws the README's strip of screenshots, by using the app in the demo town.
 import path from 'node:path';
-import { goTo, tap } from '../../test/browser/support/controls.js';
+import { field, tap } from '../../test/browser/support/controls.js';
 import { exportApp } from '../../test/browser/support/export-app.js';
 import { mapScreen } from '../../test/browser/support/map-screen.js';
 import { openPhone } from '../../test/browser/support/phone.js';
@@ -8,37 +8,62 @@ import { startStage } from '../../test/browser/support/stage.js';
 import { launchChromium } from '../chromium.js';
 
 const OUTPUT_PATH = path.join(import.meta.dirname, '../../doc/screenshots.jpg');
-const UPLOADED = { uploadState: 'uploaded', remoteId: 1, remoteStatus: 'published' };
-const TRACES = [
-  { name: 'Footpath through the woods', seed: 9, lengthM: 3200, description: 'Unmapped footpath' },
-  { name: 'Old Town alleys', seed: 3, lengthM: 1500 },
-  { name: 'Bus stops and benches', seed: 2, lengthM: 5200, ...UPLOADED },
-  { name: 'New crossings', seed: 1, lengthM: 1500, ...UPLOADED },
-  { name: 'House numbers', seed: 0, lengthM: 2400, ...UPLOADED },
-];
+const HOUSE_ZOOM = 17;
+const HOUSE_WIDTH_M = 16;
 
 const takeScreenshots = async (phone) => {
-  const { recordFirstTrace } = mapScreen(phone);
+  const { page } = phone;
   const shots = [];
   const shoot = async (name, landmark) => {
-    await phone.page.getByText(landmark).filter({ visible: true }).first().waitFor();
+    await page.getByText(landmark).filter({ visible: true }).first().waitFor();
     shots.push(await phone.screenshot(name));
   };
+  const taps = async (...names) => {
+    for (const name of names) await tap(page, name);
+  };
+  const chooseTheme = (name) => phone.run(({ display }, to) => display.choose('theme', to), name);
 
-  await shoot('sign-in', 'Sign in with map account');
+  page.setDefaultTimeout(90_000);
   await phone.signIn();
-  for (const trace of TRACES) await phone.seedTrace(trace);
-  await recordFirstTrace();
-  await phone.walk(420);
-  await shoot('map', 'Recording');
-  await goTo(phone.page, 'Traces');
-  await shoot('traces', TRACES[0].name);
-  await phone.page.getByText(TRACES[0].name).click();
-  await shoot('trace-detail', /^Elevation .* to /);
-  for (const name of ['Back', 'Back', 'Menu', 'Zones', 'Add zone at my location'])
-    await tap(phone.page, name);
-  await phone.page.getByRole('textbox', { name: 'Name' }).fill('Home');
-  await shoot('zone-editor', 'Tap the map to move the zone');
+  await mapScreen(phone).recordFirstTrace();
+  await phone.walk(150);
+  await phone.walk(HOUSE_WIDTH_M);
+  await phone.map.panTo({ zoom: HOUSE_ZOOM });
+  await taps('Centre on me', 'Number', '2', 'Left 2', '1', 'Right 1');
+  for (const even of [4, 6, 8]) {
+    await phone.walk(HOUSE_WIDTH_M);
+    await taps(`Left ${even}`, `Right ${even - 1}`);
+  }
+  await phone.walk(HOUSE_WIDTH_M);
+  await shoot('house-numbers', '7 saved on the right');
+
+  await chooseTheme('daylight');
+  for (const preset of ['Bench', 'Bus stop']) {
+    await taps('Marker', preset);
+    await phone.walk(HOUSE_WIDTH_M);
+  }
+  await taps('Marker');
+  // A touch keeps the presets on offer.
+  await page.getByRole('group', { name: 'What is here' }).getByRole('status').click();
+  await phone.walk(HOUSE_WIDTH_M);
+  await shoot('presets', 'Surface');
+  await chooseTheme('charcoal');
+
+  await phone.walk(1250);
+  await taps('Gate', 'Stop', 'Stop and save', /^Check against the map/);
+  await shoot('map-check', 'Check again');
+
+  await taps('Back');
+  await phone.run(async ({ traces, review, preferences }) => {
+    const [trace] = await traces.list();
+    const { lat, lon } = await review.readPoint(trace, trace.pointCount - 1);
+    await preferences.saveZone({ name: 'Home', lat, lon, radiusM: 50 });
+  });
+  await field(page, 'Description').fill('Riverside trail');
+  await field(page, 'Description').blur();
+  await shoot('trace-detail', /m hidden/);
+  await taps('Share');
+  await shoot('share', /^Leaves out \d/);
   return shots;
 };
 
