@@ -32,6 +32,12 @@ const noteWith = async (phone, taps, expected) => {
   return marker;
 };
 
+const holdNextMarker = ({ markers }) => {
+  const { add } = markers;
+  const released = new Promise((resolve) => (window.releaseMarker = resolve));
+  markers.add = (...values) => released.then(() => add(...values));
+};
+
 const startWalking = async (phone) => {
   await phone.signIn();
   await mapScreen(phone).recordFirstTrace();
@@ -82,6 +88,15 @@ test.describe('with a camera and a microphone', () => {
     await noteWith(phone, ['7', 'Letters', 'A', 'Right 7A'], { houseNumber: '7A', side: 'right' });
     await noteWith(phone, ['Left 14'], { houseNumber: '14' });
     await noteWith(phone, ['Right 9'], { houseNumber: '9' });
+    await tap(page, 'Undo');
+
+    await phone.run(holdNextMarker);
+    await tapEach(page, ['5', 'Right 5', '3']);
+    await page.evaluate(() => window.releaseMarker());
+    await expect(button(page, 'Right 3')).not.toHaveAttribute('aria-busy', 'true');
+    await expect(captureStatus(page), 'a key pressed during the save').toHaveText('3');
+    await tap(page, 'Backspace');
+    await expect(captureStatus(page)).toHaveText('5 saved on the right');
     await tap(page, 'Undo');
     await expect(captureStatus(page)).toHaveText('14 saved on the left');
     await expectAccessible(phone);
@@ -161,6 +176,12 @@ test('markers are added while paused or by a long press, told apart, and moved',
   await expect(button(page, 'Resume')).toBeVisible();
   await expect(captureStatus(page)).toBeHidden();
   expect(await storedMarkers(phone)).toMatchObject([{ note: 'Locked <at night>\nNo ramp' }]);
+
+  await tapEach(page, ['Menu', 'Settings', 'Sign out']);
+  const question = page.getByRole('dialog', { name: 'Sign out?' });
+  await expect(question).toContainText('It keeps its markers');
+  await tap(question, 'Sign out');
+  await phone.signIn();
 
   await tap(page, 'Stop');
   await expect(page.getByRole('dialog')).toContainText('erases its marker');

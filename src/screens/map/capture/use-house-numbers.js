@@ -33,11 +33,19 @@ export const useHouseNumbers = ({ traceId, markers, opening }) => {
   };
 
   const store = async (side) => {
-    const spot = (typed && (await typedAt.current)) || (await services.spot.here());
-    const id = await services.markers.add(traceId, spot, { houseNumber: numberFor(side), side });
+    const begunAt = typed && typedAt.current;
+    // Saving can take seconds, and keys pressed meanwhile begin the next number.
     usedOpening.current = opening;
-    setSavedIds([...savedIds, id]);
     setTyped('');
+    try {
+      const spot = (await begunAt) || (await services.spot.here());
+      const id = await services.markers.add(traceId, spot, { houseNumber: numberFor(side), side });
+      setSavedIds([...savedIds, id]);
+    } catch (error) {
+      typedAt.current = begunAt;
+      setTyped(typed);
+      throw error;
+    }
   };
   const [save, isSaving] = useBusyAction((side) => outlastDoubleTap(store(side)));
   const [undo] = useBusyAction(() =>
