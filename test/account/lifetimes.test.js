@@ -110,6 +110,14 @@ describe('a bug', () => {
     assert.equal(journey.phone.errorReports[0].kind, 'TypeError');
   });
 
+  test('in the sync before an upload is not blamed on the zones', async (t) => {
+    const { services, phone } = await createTestApp();
+    const { id } = await storeTrace(services, walk(0, 9), { description: 'Lane' });
+    t.mock.method(services.sync, 'syncNow', () => Promise.reject(new TypeError('A bug')));
+    assert.equal((await services.uploader.upload(id)).lastError, 'storage.unexpected');
+    assert.equal(phone.errorReports[0].kind, 'TypeError');
+  });
+
   test('that names an unknown field throws, and is not blamed on the storage', async () => {
     const { services } = await createTestApp();
     const { id } = await storeTrace(services, walk(0, 9));

@@ -52,6 +52,7 @@ export const explainSendFailure = (error, nowMs) => {
 };
 
 export const explainSyncFailure = (error, nowMs) => {
+  if (!(error instanceof AppError)) return error;
   if (['network.offline', 'network.garbled'].includes(error.code)) return error;
   const isAboutRequests = error.code === 'network.unauthorized' || error.details?.status === 429;
   return isAboutRequests
