@@ -71,13 +71,11 @@ export const deleteTrackRow = (sql, key) => sql.run('DELETE FROM tracks WHERE ke
 
 /**
  * Covers a range with as few pieces as possible. Each has its `level`, its `summary` and the
- * `parts` asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too.
+ * `parts` asked for ('line', 'profile'); those at POINT_LEVEL have their `points` too. Given a
+ * run, such as `runInside` makes, no piece is above the run's `level`.
  */
 export const selectPieces = async (sql, trackKey, range, parts) =>
   readPieces(sql, await selectTrack(sql, trackKey), range, parts);
-
-/** The same for a run, such as `runInside` gives: no piece is above the run's `level`. */
-export const selectRun = selectPieces;
 
 /** Call it in a transaction. Returns the points as stored. */
 export const appendToTrack = async (sql, trackKey, points, startsSegment) => {

@@ -2,7 +2,7 @@ import { measureToLine } from '../../rules/track/nearest-leg.js';
 import { subtractRanges } from '../../rules/track/range-sets.js';
 import { keptRanges, wholeRange } from '../../rules/track/ranges.js';
 import { circlesWithin } from '../../rules/zones.js';
-import { selectPoints } from '../storage/point-table.js';
+import { selectPoint } from '../storage/point-table.js';
 import { visitStretches } from './visit-stretches.js';
 
 /** Further than this from a line, a marker has nothing to do with it. */
@@ -42,8 +42,7 @@ const measureDistances = async (storage, trace, ranges, markers) => {
 /** From when to when each kept range ran. An end that is not trimmed runs to the trace's own. */
 const readKeptTimes = (storage, trace) =>
   storage.read(async (sql) => {
-    const timeAt = async (seq) =>
-      (await selectPoints(sql, trace.trackKey, { fromSeq: seq, toSeq: seq }))[0].timeMs;
+    const timeAt = async (seq) => (await selectPoint(sql, trace.trackKey, seq)).timeMs;
     const times = [];
     for (const { fromSeq, toSeq } of keptRanges(trace)) {
       times.push({

@@ -3,7 +3,7 @@ import { POINT_LEVEL, coverRange, runInside } from '../../rules/track/blocks.js'
 import { thinVertices } from '../../rules/track/line.js';
 import { UNSEEN_PX, createSketch } from '../../rules/track/sketch.js';
 import { metresPerPixel } from '../../rules/track/view.js';
-import { selectRun } from '../storage/track-table.js';
+import { selectPieces } from '../storage/track-table.js';
 
 /** Only many laps of one place, or very many segments, put more than this in one view. */
 const EXACT_VERTICES = 12_000;
@@ -25,7 +25,8 @@ const createRunReader = (storage) => {
   return async (trackKey, run) => {
     const key = [trackKey, run.level, run.fromSeq, run.toSeq].join();
     const pieces =
-      recentRuns.get(key) ?? (await storage.read((sql) => selectRun(sql, trackKey, run, ['line'])));
+      recentRuns.get(key) ??
+      (await storage.read((sql) => selectPieces(sql, trackKey, run, ['line'])));
     recentRuns.delete(key);
     recentRuns.set(key, pieces);
     if (recentRuns.size > REMEMBERED_RUNS) recentRuns.delete(recentRuns.keys().next().value);

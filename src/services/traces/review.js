@@ -3,7 +3,7 @@ import { joinProfiles, thinProfile } from '../../rules/track/profile.js';
 import { uniteRanges } from '../../rules/track/range-sets.js';
 import { keptRanges, totalLength, wholeRange } from '../../rules/track/ranges.js';
 import { figuresOf } from '../../rules/track/summary.js';
-import { selectPoints } from '../storage/point-table.js';
+import { selectPoint } from '../storage/point-table.js';
 import { selectPieces } from '../storage/track-table.js';
 import { withoutFragments } from './fragments.js';
 import { createLineReader } from './line-reader.js';
@@ -47,9 +47,6 @@ export const createReview = ({ storage, startPacing }) => {
         trace,
         ...(await storage.read((sql) => withoutFragments(sql, trace, keptRanges(trace)))),
       ),
-    readPoint: async (trace, seq) => {
-      const range = { fromSeq: seq, toSeq: seq };
-      return (await storage.read((sql) => selectPoints(sql, trace.trackKey, range)))[0];
-    },
+    readPoint: (trace, seq) => storage.read((sql) => selectPoint(sql, trace.trackKey, seq)),
   };
 };

@@ -1,5 +1,5 @@
 import { runInside } from '../../rules/track/blocks.js';
-import { selectPieces, selectRun } from '../storage/track-table.js';
+import { selectPieces } from '../storage/track-table.js';
 
 /**
  * Goes through a range in order, opening as few blocks as it can. `takeWhole` is offered each
@@ -7,13 +7,13 @@ import { selectPieces, selectRun } from '../storage/track-table.js';
  * the points go to `takePoint`.
  */
 export const visitStretches = async (storage, { trackKey }, range, { takeWhole, takePoint }) => {
-  const visit = async (pieces) => {
-    for (const piece of pieces) {
+  const visit = async (part) => {
+    for (const piece of await storage.read((sql) => selectPieces(sql, trackKey, part))) {
       if (takeWhole(piece.summary)) continue;
       if (piece.points) piece.points.forEach(takePoint);
-      else await visit(await storage.read((sql) => selectRun(sql, trackKey, runInside(piece))));
+      else await visit(runInside(piece));
     }
   };
 
-  await visit(await storage.read((sql) => selectPieces(sql, trackKey, range)));
+  await visit(range);
 };
