@@ -148,6 +148,17 @@ test('one user who queues 100 pages does not keep another waiting', async () => 
   assert.ok(turn < 50, `Bob's page was download ${turn}`);
 });
 
+test('two users who wait for one page leave the other connection free', async () => {
+  const fault = osm.fault('trackpoints', 'hold', { times: 1 });
+  const waiting = Promise.all([alice.get(AREA), bob.get(AREA)]);
+  await fault.held();
+  for (const page of [1, 2]) assert.equal((await bob.get(`${AREA}&page=${page}`)).status, 200);
+  fault.release();
+
+  for (const { body } of await waiting) assert.equal(body.points.length, 2);
+  assert.equal(osm.count('trackpoints'), 3);
+});
+
 test("every backend waits out OSM's 429, and still serves what is cached", async () => {
   const elsewhere = bob.at(await addBackend());
   await alice.get(AREA);

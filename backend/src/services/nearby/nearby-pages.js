@@ -21,6 +21,7 @@ const busyError = (retryAfterS = BUSY_RETRY_S) =>
 /** Pages of public traces, cached for all processes, and fetched as sparingly as OSM asks. */
 export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) => {
   const readsByUser = new Map();
+  const turnsByKey = new Map();
   // A backlog waits here, in memory, so that only its head polls the shared queues.
   const backlog = withTimeout(
     new Semaphore(OSM_DOWNLOAD_CONNECTIONS),
@@ -59,7 +60,17 @@ export const createNearbyPages = ({ config, nearbyModel, osm, queues, vault }) =
       queues.run({ name: `nearby ${key}`, ...patience }, () =>
         findOr(() => downloadAndSave(key, area, patience)),
       );
-    return findOr(() => backlog.runExclusive(takeTurn, 1, priority));
+    return findOr(async () => {
+      const [, release] = await backlog.acquire(1, priority);
+      const finish = () => {
+        turnsByKey.delete(key);
+        release();
+      };
+      // Waiting for a page that another user is fetching must not keep a connection idle.
+      if (turnsByKey.has(key)) release();
+      else turnsByKey.set(key, takeTurn().finally(finish));
+      return turnsByKey.get(key);
+    });
   };
 
   return {
