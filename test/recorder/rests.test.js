@@ -76,6 +76,24 @@ for (const speedStyle of SPEED_STYLES) {
       }
     });
 
+    test('so does a stroll round one of any size, at any pace', () => {
+      for (const acrossM of [12, 16, 24, 40]) {
+        for (const paceMps of [0.3, 0.5, 0.8]) {
+          const loop = go(Math.PI * acrossM, paceMps, { turnRad: 2 * Math.PI });
+          const fixes = journeyOf([rest(120), loop, rest(120)]);
+          assertNear(worstMissM(fixes, accept(fixes).points), 0, 9);
+        }
+      }
+    });
+
+    test('a slow climb keeps every leg of its hairpin bends', () => {
+      for (const paceMps of [0.3, 0.5, 0.8]) {
+        const bend = [1.4, -1.4].map((headingRad) => go(25, paceMps, { headingRad }));
+        const fixes = journeyOf(Array(6).fill(bend).flat());
+        assertNear(worstMissM(fixes, accept(fixes).points), 0, 9);
+      }
+    });
+
     test('a survey from door to door keeps each garden path', () => {
       const house = [
         go(15, 1.2, { headingRad: 0 }),

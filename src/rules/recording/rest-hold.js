@@ -3,7 +3,7 @@ import { createStillnessGauge, isSameSpot } from './stillness.js';
 import { createTrail, driftRadiusM } from './trail.js';
 
 /** Someone who turns back passes where they just were, and has not stopped. */
-const BRISK_FOR_MS = 10_000;
+const WALKING_FOR_MS = 10_000;
 /** This bounds both the memory that held fixes take and what a kill can lose of them. */
 const MAX_HOLD_MS = 5 * 60_000;
 /** The centre is a mean of about this many fixes, so that it follows a slow drift. */
@@ -27,6 +27,12 @@ const centreWith = (centre, fix) => {
   };
 };
 
+/** A drifted position can glide straight back at a walking pace, but only a walker curves back. */
+const leadsAway = ({ shownBy }, radiiBefore, radii) => {
+  if (shownBy === 'distance') return radiiBefore > 1 && radii > 1;
+  return shownBy === 'curve' || radii > radiiBefore;
+};
+
 /**
  * Makes a rest count as one place, as a receiver's static hold does. While the user moves, fixes
  * pass at once and unchanged. Once the user stops, a fix is held until it shows what it was. If the
@@ -39,7 +45,7 @@ export const createRestHold = (pass) => {
   const follow = createTrail();
   const gauge = createStillnessGauge();
   const held = [];
-  let briskAtMs = -Infinity;
+  let walkingAtMs = -Infinity;
   /** `place` is where the user stopped, and `centre` is what the fixes have drifted around since. */
   let rest = null;
   let altitudeDrift = { errorM: 0, untilMs: -Infinity };
@@ -76,7 +82,7 @@ export const createRestHold = (pass) => {
     const { fix, travel, hasStopped, hasStayed } = reading;
     if (rest === null) {
       passMoving(reading);
-      if (hasStopped && fix.timeMs - briskAtMs > BRISK_FOR_MS) {
+      if (hasStopped && fix.timeMs - walkingAtMs > WALKING_FOR_MS) {
         rest = { place: fix, centre: { ...fix, count: 1 } };
       }
       return;
@@ -85,11 +91,10 @@ export const createRestHold = (pass) => {
     held.push(reading);
     const radii = radiiAway();
     const isFar = radii > 1;
-    const hasLeft = travel?.isBrisk ? radii > radiiBefore : travel && isFar && radiiBefore > 1;
     const hasFallenBack = !isFar && radiiBefore > Math.max(1, 2 * radii);
     const isOverdue = fix.timeMs - held[0].fix.timeMs > MAX_HOLD_MS;
 
-    if (hasLeft) moveOff();
+    if (travel && leadsAway(travel, radiiBefore, radii)) moveOff();
     else if (hasFallenBack || isSameSpot(rest.centre, fix) || (hasStayed && !isFar)) stay();
     else if (isOverdue && !isFar) passResting(held.shift());
     else if (isOverdue) {
@@ -105,7 +110,7 @@ export const createRestHold = (pass) => {
   return {
     offer: (fix, isBreak) => {
       const travel = follow(fix);
-      if (travel?.isBrisk) briskAtMs = fix.timeMs;
+      if (travel && travel.shownBy !== 'distance') walkingAtMs = fix.timeMs;
       judge({ fix, isBreak, travel, ...gauge(fix) });
     },
     release,

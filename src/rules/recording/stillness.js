@@ -12,7 +12,8 @@ export const isSameSpot = (place, fix) =>
 
 /**
  * Gives a function that compares each fix with those before it. The user `hasStopped` if they are
- * where they were 20 s ago, and `hasStayed` if they are where they were a minute ago.
+ * where they were 20 s ago, and `hasStayed` if they are where they were a minute ago and halfway
+ * since. The two legs of a hairpin bend meet only the first of those.
  */
 export const createStillnessGauge = () => {
   const recent = [];
@@ -25,6 +26,9 @@ export const createStillnessGauge = () => {
   return (fix) => {
     recent.push(fix);
     while (recent.length > 1 && fix.timeMs - recent[1].timeMs >= STAYED_MS) recent.shift();
-    return { hasStopped: wasHere(fix, STOPPED_MS), hasStayed: wasHere(fix, STAYED_MS) };
+    return {
+      hasStopped: wasHere(fix, STOPPED_MS),
+      hasStayed: wasHere(fix, STAYED_MS) && wasHere(fix, STAYED_MS / 2),
+    };
   };
 };

@@ -11,9 +11,11 @@ const LEAP_FACTOR = 5;
 const REPORTED_WALK = { minRadii: 0.2 };
 const STRAIGHT_WALK = { minRadii: 0.5, minMps: 0.8, minStraightness: 0.9, minMs: 8000 };
 /** A walk round a bend gains little ground, but unlike drift it turns only a little at each step. */
-const SMOOTH_WALK = { minRadii: 0.4, minMps: 0.5, minStraightness: 0.85, minSteps: 8 };
-/** A receiver reports its own drift as speed, the more so the poorer its accuracy. */
-const DRIFT_SPEED = { minMps: 0.4, perAccuracyM: 0.04, maxMps: 1 };
+const SMOOTH_WALK = { minRadii: 0.4, sureMps: 0.5, minStraightness: 0.85, minSteps: 8 };
+/** Drift can glide smoothly too, the faster the poorer the accuracy. */
+const DRIFT_MPS_PER_ACCURACY_M = 0.04;
+/** A receiver reports its own drift as speed, with some noise on top. */
+const REPORTED_SPEED = { noiseMps: 0.3, sureMps: 1 };
 const MIN_STEP_M = 2;
 const REMEMBERED_STEPS = 64;
 
@@ -23,10 +25,10 @@ export const driftRadiusM = (accuracyM) => {
   return Math.min(maxM, Math.max(minM, accuracies * (accuracyM || ASSUMED_ACCURACY_M)));
 };
 
-export const reportsWalking = ({ speedMs, accuracyM }) => {
-  const { minMps, perAccuracyM, maxMps } = DRIFT_SPEED;
-  return speedMs >= Math.min(maxMps, minMps + perAccuracyM * accuracyM);
-};
+const driftMps = ({ accuracyM }) => DRIFT_MPS_PER_ACCURACY_M * (accuracyM || ASSUMED_ACCURACY_M);
+
+export const reportsWalking = (fix) =>
+  fix.speedMs >= Math.min(REPORTED_SPEED.sureMps, REPORTED_SPEED.noiseMps + driftMps(fix));
 
 const isWalkingPace = (lengthM, elapsedMs) => lengthM >= (STRAIGHT_WALK.minMps * elapsedMs) / 1000;
 
@@ -39,9 +41,10 @@ const isStraightWalk = ({ gainM, pathM, elapsedMs }) =>
 const smoothWalkWith = (steps, { fix, lengthM }) => {
   const last = steps.at(-1);
   const before = steps.at(-2);
+  const minMps = Math.min(SMOOTH_WALK.sureMps, driftMps(fix));
   const carriesOn =
     before &&
-    lengthM >= (SMOOTH_WALK.minMps * (fix.timeMs - last.fix.timeMs)) / 1000 &&
+    lengthM >= (minMps * (fix.timeMs - last.fix.timeMs)) / 1000 &&
     lengthM <= LEAP_FACTOR * last.lengthM &&
     distanceM(before.fix, fix) >= SMOOTH_WALK.minStraightness * (last.lengthM + lengthM);
   if (!carriesOn) return { sinceMs: fix.timeMs, longestStepM: 0, pathM: 0, stepCount: 0 };
@@ -58,13 +61,14 @@ const smoothWalkWith = (steps, { fix, lengthM }) => {
  * @typedef {object} Travel
  * @property {number} sinceMs The time of the fix at which the evidence begins.
  * @property {number} longestStepM
- * @property {boolean} isBrisk Whether it is at a walking pace or more.
+ * @property {'distance' | 'pace' | 'curve'} shownBy The ground that it gained, a walking pace, or
+ *   its smoothness.
  */
 
 /**
  * Tells travel from drift and strays. Drift gets nowhere, and a stray gets far in one leap. Travel
- * gets beyond the drift radius step by step. At a walking pace it shows sooner, if the receiver
- * reports that speed or the steps are in a straight line or a smooth curve.
+ * gets beyond the drift radius step by step. It shows sooner in a smooth curve, or at a walking pace
+ * that the receiver reports or that keeps to a straight line.
  *
  * @returns {(fix: object) => ?Travel} Takes each fix in turn, and gives the travel that ends at it.
  */
@@ -93,7 +97,9 @@ export const createTrail = () => {
         : isUnderWay &&
           gainM >= STRAIGHT_WALK.minRadii * radiusM &&
           isStraightWalk({ gainM, pathM, elapsedMs: end.timeMs - start.timeMs });
-      if (isBrisk || gainM > radiusM) return { sinceMs: start.timeMs, longestStepM, isBrisk };
+      if (isBrisk || gainM > radiusM) {
+        return { sinceMs: start.timeMs, longestStepM, shownBy: isBrisk ? 'pace' : 'distance' };
+      }
     }
     return null;
   };
@@ -108,7 +114,7 @@ export const createTrail = () => {
     const isSmoothWalk =
       stepCount >= SMOOTH_WALK.minSteps &&
       pathM >= SMOOTH_WALK.minRadii * driftRadiusM(fix.accuracyM);
-    if (isSmoothWalk) return { sinceMs, longestStepM, isBrisk: true };
+    if (isSmoothWalk) return { sinceMs, longestStepM, shownBy: 'curve' };
     return findTravel(fix, isWalkingPace(lengthM, fix.timeMs - previous.timeMs));
   };
 };
