@@ -28,6 +28,18 @@ test('an altitude that settles after a cold start is no climb', () => {
   assert.equal(accept(fixes).summary.ascentM, 0);
 });
 
+test('with no vertical accuracy, a spell of poor fixes is no hill, and a real one still is', () => {
+  const ascentWith = (accuracyM, heightM) => {
+    const fixes = walk(0, 300, { speedMs: 1.4 }).map((fix, timeS) =>
+      timeS > 100 && timeS < 200 ? { ...fix, accuracyM, ele: 500 + heightM } : { ...fix, ele: 500 },
+    );
+    return accept(fixes).summary.ascentM;
+  };
+  assert.equal(ascentWith(20, 25), 0);
+  assertNear(ascentWith(5, 25), 25, 8);
+  assertNear(ascentWith(20, 100), 100, 20);
+});
+
 test('a climb counts in full although its accuracy keeps changing', () => {
   for (const everyS of [1, 7, 40]) {
     const fixes = walk(0, 1500, { speedMs: 1.4 }).map((fix, timeS) => ({

@@ -6,8 +6,14 @@ const REVERSAL = { minM: 6.5, accuracies: 2.75 };
 const DOUBTED_STEP_M = 40;
 /** A turn to an altitude that is this much more accurate is a correction, and no hill. */
 const CORRECTION_FACTOR = 2;
+/** What a phone claims under open sky. */
+const GOOD_ACCURACY_M = 5;
 
 export const NO_CLIMB = { levelM: null };
+
+/** For a receiver that gives no vertical accuracy: whatever spoils a position spoils its altitude. */
+export const assumedEleAccuracyM = (accuracyM) =>
+  accuracyM > GOOD_ACCURACY_M ? accuracyM - GOOD_ACCURACY_M : 0;
 
 const startAt = (ele, levelM, noiseM) => ({
   ele,
@@ -30,7 +36,7 @@ const startAt = (ele, levelM, noiseM) => ({
  * out (Brown's double exponential smoothing).
  */
 export const nextClimb = (climb, ele, elapsedMs, eleAccuracyM) => {
-  const ownNoiseM = Math.max(REVERSAL.minM, REVERSAL.accuracies * (eleAccuracyM ?? 0));
+  const ownNoiseM = Math.max(REVERSAL.minM, REVERSAL.accuracies * eleAccuracyM);
   // A climb that an earlier release stored has a level and no noise.
   if (climb.noiseM === undefined) return startAt(ele, climb.levelM ?? ele, ownNoiseM);
   const isFarBetter = CORRECTION_FACTOR * ownNoiseM < climb.extremeNoiseM;

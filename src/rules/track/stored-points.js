@@ -1,4 +1,4 @@
-import { NO_CLIMB, nextClimb } from './climb.js';
+import { NO_CLIMB, assumedEleAccuracyM, nextClimb } from './climb.js';
 
 /**
  * @typedef {object} Point A point as it is stored.
@@ -46,7 +46,8 @@ export const toStoredPoints = (points, { last, climb: startClimb, startsSegment 
     if (point.restoredLevelM !== undefined) {
       climb = { levelM: point.restoredLevelM, isRestored: true };
     } else if (ele !== null && !climb.isRestored) {
-      climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0, eleAccuracyM);
+      const errorM = eleAccuracyM ?? assumedEleAccuracyM(point.accuracyM);
+      climb = nextClimb(climb, ele, isJoined ? point.timeMs - previous.timeMs : 0, errorM);
     }
     previous = {
       seq: previous ? previous.seq + 1 : 0,
