@@ -152,6 +152,17 @@ for (const [pause, pauseS, apartM, traceCount] of PAUSES) {
   });
 }
 
+test('a minute’s walk elsewhere, on another day, is an outing of its own', async () => {
+  for (const days of [-3, 3]) {
+    const outings = [STROLL, stroll(days * DAY_S, 12, 5000)];
+    const { traces, counts } = await importAfresh((days < 0 ? outings.reverse() : outings).flat());
+    assert.deepEqual(
+      [traces.map(({ pointCount }) => pointCount), counts],
+      [outings.map(({ length }) => length), {}],
+    );
+  }
+});
+
 test('outings come in time order, each with its own name and markers', async () => {
   const markers = [
     { ...fixAt(31 * DAY_S + 60, 0), name: 'Timed in July' },

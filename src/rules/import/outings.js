@@ -13,9 +13,10 @@ import { MAX_STRAY_TIMES } from './stray-times.js';
  * @property {number} pointCount
  * @property {number[]} bounds West, south, east and north.
  * @property {boolean} followsOn Whether it goes on with the outing of the stretch before it.
+ * @property {number} leapM The shorter of the steps by which the file leaps in time to it and from it.
  */
 
-/** @typedef {Omit<Stretch, 'followsOn'> & { stretches: Stretch[] }} Outing */
+/** @typedef {Omit<Stretch, 'followsOn' | 'leapM'> & { stretches: Stretch[] }} Outing */
 
 const HOUR_MS = 3_600_000;
 const NEW_PLACE = { pauseMs: 6 * HOUR_MS, distanceM: 1000 };
@@ -25,6 +26,7 @@ const MAX_OVERLAPPING_OUTINGS = 8;
 /** Each segment is a stretch, since a later one may belong before it, up to this many. */
 const MAX_SORTED_SEGMENTS = 5_000;
 const LONGEST_SCRAP_MS = 120_000;
+const OWN_WAY = { minLengthM: 20, minLeapM: 100 };
 /** A receiver may need this long to learn the date, and until then it is out by years. */
 const COLD_START = { longestMs: HOUR_MS / 4, errorMs: 360 * 24 * HOUR_MS };
 /** No logger takes more than 50 points a second. */
@@ -61,7 +63,9 @@ export const createStretchFinder = () => {
 
   const begin = (first, followsOn) => {
     const bounds = [first.lon, first.lat, first.lon, first.lat];
-    stretches.push({ first, last: first, pointCount: 0, bounds, followsOn });
+    const leapM = previous && !followsOn ? distanceM(previous, first) : Infinity;
+    if (previous) stretches.at(-1).leapM = Math.min(stretches.at(-1).leapM, leapM);
+    stretches.push({ first, last: first, pointCount: 0, bounds, followsOn, leapM });
     if (!followsOn) leapCount += 1;
     if (leapCount > MAX_OUTINGS) {
       throw new AppError('files.import.tooManyOutings', { limit: MAX_OUTINGS });
@@ -114,6 +118,15 @@ const joinStretches = (stretches) => {
   return outings;
 };
 
+/** Points with a wrong date still lie on the way of those around them, and stale ones go nowhere. */
+const goesItsOwnWay = ({ first, last, stretches }) => {
+  const lengthM = distanceM(first, last);
+  return (
+    lengthM >= OWN_WAY.minLengthM &&
+    stretches.every(({ leapM }) => leapM > lengthM + OWN_WAY.minLeapM)
+  );
+};
+
 /**
  * The outings in a file, earliest first. It leaves out those whose times cannot be true: made-up
  * ones, and a few moments far from the rest of their track, as before a receiver has the date.
@@ -126,9 +139,11 @@ export const findOutings = (stretches) => {
   for (const { first, pointCount } of outings) {
     largestCountIn.set(first.track, Math.max(pointCount, largestCountIn.get(first.track) ?? 0));
   }
-  return outings.filter(({ first, last, pointCount }, index) => {
+  return outings.filter((outing, index) => {
+    const { first, last, pointCount } = outing;
     const spanMs = last.timeMs - first.timeMs;
-    const isScrap = spanMs <= LONGEST_SCRAP_MS && pointCount <= MAX_STRAY_TIMES;
+    const isScrap =
+      spanMs <= LONGEST_SCRAP_MS && pointCount <= MAX_STRAY_TIMES && !goesItsOwnWay(outing);
     const isColdStart =
       spanMs <= COLD_START.longestMs &&
       [outings[index - 1], outings[index + 1]].every(
