@@ -162,3 +162,22 @@ test('nor does a stale copy in the spare room of a page, once the app has been l
   await phone.setForeground(false);
   assert.equal(database.disk.writtenBytes, 0);
 });
+
+test('pocketing the phone after a deletion rebuilds nothing until the recording is over', async (context) => {
+  const database = openFile(context);
+  const journey = await startJourney({ database });
+  const { phone, services } = journey;
+  await storeTrace(services, seededPoints(5000));
+  await journey.live(walk(1, 10));
+  await services.traces.remove((await storeTrace(services, seededPoints(50))).id);
+  const writtenOnLeaving = async () => {
+    await phone.setForeground(true);
+    database.disk.writtenBytes = 0;
+    await phone.setForeground(false);
+    return database.disk.writtenBytes;
+  };
+
+  assert.equal(await writtenOnLeaving(), 0);
+  await journey.finish();
+  assert.ok((await writtenOnLeaving()) > 50_000);
+});

@@ -13,6 +13,7 @@ const PRAGMAS = `
 // Gives deleted pages back to the disk. It takes effect only in an empty file, or with a VACUUM.
 const SHRINK_ON_DELETE = 'PRAGMA auto_vacuum = FULL';
 const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
+const IS_RECORDING = "EXISTS (SELECT 1 FROM traces WHERE state IN ('recording', 'autoPaused'))";
 const SQLITE_FULL_TEXT = 'disk is full';
 
 const inTransaction = async (sql, work) => {
@@ -118,8 +119,9 @@ export const createDatabase = ({ openDatabase, diskReserve }) => {
     makeShrinkable: () => rebuildIfAny('pragma_auto_vacuum WHERE auto_vacuum = 0'),
     /**
      * SQLite overwrites a deleted row, but not the stale copy that is now and then left in a page's
-     * spare room when rows move. Only rebuilding the file removes those, and all else waits for it.
+     * spare room when rows move. Only rebuilding the file removes those. All else waits for that,
+     * so it is put off while fixes are coming in.
      */
-    removeStaleCopies: () => rebuildIfAny('pending_rebuild'),
+    removeStaleCopies: () => rebuildIfAny(`pending_rebuild WHERE NOT ${IS_RECORDING}`),
   };
 };
