@@ -70,4 +70,13 @@ test('a style that fails, is late or lacks its key gives way to a plain map', as
   await expectPlainMap('Topo Raster is not available');
   await expectAccessible(phone);
   await phone.screenshot('map-missing-key');
+
+  await phone.set({ isOffline: true });
+  await tap(page, 'Stop');
+  await tap(page.getByRole('dialog'), 'Stop and save');
+  await page.getByRole('textbox', { name: 'Description' }).fill('Lanes');
+  await tap(page, 'Upload');
+  await expect(page.getByTestId('notices').filter({ visible: true })).toHaveText(/No connection/);
+  await expect(page.getByText('Topo Raster is not available').last()).toBeVisible();
+  await phone.screenshot('trace-missing-key');
 });

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import markerImages from '../../../assets/markers/index.js';
 import { mapColors, sizes, space } from '../../config/theme.js';
 import { useMapKit } from '../../context/MapContext.js';
-import NoticeStack from '../NoticeStack.js';
 import MapCredit from './MapCredit.js';
+import MapNote from './MapNote.js';
 import MapServerNote from './MapServerNote.js';
 import ScaleBar from './ScaleBar.js';
 import { useBaseStyle } from './use-base-style.js';
@@ -29,9 +29,9 @@ const stack = (layers, firstLabelId) => [
  * Fills its parent with the user's map style under `overlays`, which are drawn in order. A layer
  * with `metadata.isBeneathLabels` goes under the others and, where the style allows, its labels.
  *
- * The scale and credit sit bottom left, and the notice of a style that is not showing top left. `inset`
+ * The scale and credit sit bottom left, and a note on a style that is not showing top left. `inset`
  * (`{ top, right, bottom, left }`) keeps both clear of a screen's cards; a screen that lays them
- * out itself passes `renderChrome({ notice, credit })`, and gets the notice as a Banner's props.
+ * out itself passes `renderChrome({ notice, credit })`, and gets that note as a Banner's props.
  */
 const BaseMap = ({
   overlays,
@@ -99,7 +99,7 @@ const BaseMap = ({
       {renderChrome?.({ notice, credit }) ?? (
         <View style={[styles.chrome, inset]}>
           <View style={styles.notice}>
-            <NoticeStack notices={[notice]} />
+            {notice && <MapNote icon={notice.icon} text={notice.message} />}
           </View>
           {credit}
         </View>
