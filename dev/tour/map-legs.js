@@ -103,8 +103,11 @@ export const survey = async ({ phone, page, look, taps }) => {
   await look('move');
 };
 
-export const nearby = async ({ phone, page, look, taps }) => {
+export const nearby = async ({ phone, page, servers, look, taps }) => {
   await phone.signIn();
+  const { id } = await phone.seedTrace({ description: 'Old Town alleys' });
+  await phone.run(({ uploader }, traceId) => uploader.upload(traceId), id);
+  await servers.osm.finishImports();
   await phone.map.panTo({ center: [TOWN_CENTER.lon, TOWN_CENTER.lat], zoom: 13 });
   await taps('Nearby');
   await button(page, /in this view/)
@@ -115,6 +118,6 @@ export const nearby = async ({ phone, page, look, taps }) => {
   await look('too-large');
   await phone.set({ isOffline: true });
   await phone.map.panTo({ center: [TOWN_CENTER.lon + 1, TOWN_CENTER.lat], zoom: 14 });
-  await button(page, 'Retry').waitFor();
-  await look('offline');
+  // Each look changes the view's size, which loads it again.
+  await look('offline', { prepare: () => page.getByRole('alert').waitFor() });
 };

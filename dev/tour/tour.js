@@ -6,11 +6,12 @@ import { openPhone } from '../../test/browser/support/phone.js';
 import { startStage } from '../../test/browser/support/stage.js';
 import { launchChromium } from '../chromium.js';
 import * as accountLegs from './account-legs.js';
+import * as faultLegs from './fault-legs.js';
 import { createGuide } from './guide.js';
 import * as mapLegs from './map-legs.js';
 import * as traceLegs from './trace-legs.js';
 
-const LEGS = { ...accountLegs, ...mapLegs, ...traceLegs };
+const LEGS = { ...accountLegs, ...mapLegs, ...traceLegs, ...faultLegs };
 const STEP_TIMEOUT_MS = 15_000;
 const DEFAULT_FOLDER = path.join(import.meta.dirname, '../../test-results/tour');
 

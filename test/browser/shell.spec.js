@@ -1,5 +1,6 @@
 import { field, tap } from './support/controls.js';
 import { expect, expectAccessible, test } from './support/fixtures.js';
+import { lockStorage } from './support/locked-storage.js';
 import { mapScreen } from './support/map-screen.js';
 
 test.use({ phoneOptions: { viewport: { width: 320, height: 568 } } });
@@ -29,14 +30,7 @@ test('a screen that crashes offers a way back, and recording goes on', async ({ 
 
 test('a failed start says that the data is kept, and Retry finds it', async ({ phone, page }) => {
   await phone.seedTrace({ name: 'Kept walk', lengthM: 100 });
-  await page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
-    window.mendStorage = () => void Object.assign(Storage.prototype, { getItem });
-    Storage.prototype.getItem = (key) => {
-      if (key.startsWith('treadline.language')) throw new Error('Storage is locked');
-      return getItem.call(localStorage, key);
-    };
-  });
+  await page.addInitScript(lockStorage);
   await phone.kill();
   await expect(page.getByText('Nothing has been deleted.')).toBeVisible();
   await expectAccessible(phone);

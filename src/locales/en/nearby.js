@@ -39,7 +39,7 @@ export default {
     },
     whyNoPage: {
       identifiable: 'OpenStreetMap gave no page for this trace.',
-      trackable: 'It was shared without a name, so it has no page on OpenStreetMap.',
+      trackable: 'It was shared without a name, so it has no public page on OpenStreetMap.',
       anonymous: 'These have no name or time, and may be in any order, so they form no line.',
     },
   },

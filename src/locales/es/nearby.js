@@ -41,7 +41,7 @@ export default {
     },
     whyNoPage: {
       identifiable: 'OpenStreetMap no ha indicado ninguna página para esta traza.',
-      trackable: 'Se compartió sin nombre, así que no tiene página en OpenStreetMap.',
+      trackable: 'Se compartió sin nombre, así que no tiene página pública en OpenStreetMap.',
       anonymous:
         'No tienen nombre ni hora y pueden venir desordenados, así que no forman una línea.',
     },
