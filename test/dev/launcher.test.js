@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
@@ -26,10 +27,15 @@ const occupyPort = async () => {
   return { port: server.address().port, free: () => once(server.close(), 'close') };
 };
 
+// Below the ports that the system hands out, so that no other test is given one in the meantime.
+let nextPort = randomInt(20_000, 30_000);
+
 const findFreePorts = async (count) => {
-  const held = await Promise.all(Array.from({ length: count }, occupyPort));
-  await Promise.all(held.map(({ free }) => free()));
-  return held.map(({ port }) => port);
+  const ports = [];
+  for (; ports.length < count; nextPort += 1) {
+    if (!(await isListening(nextPort))) ports.push(nextPort);
+  }
+  return ports;
 };
 
 const launch = async (t, [command, ...args], settings = {}) => {
