@@ -8,13 +8,23 @@ import { distanceM } from '../../src/rules/geo.js';
 import { geotagJpeg } from '../../src/rules/survey/geotag.js';
 import { besideTheWay, suggestHouseNumbers } from '../../src/rules/survey/house-numbers.js';
 import { writeOsmLayer } from '../../src/rules/survey/osm-layer.js';
+import { orderChoices, searchChoices } from '../../src/rules/survey/preset-choices.js';
 import { PRESET_IDS } from '../../src/rules/survey/presets.js';
 import { readTags } from '../../src/rules/survey/tags.js';
 import { loudnessOf, writeWav } from '../../src/rules/survey/wav.js';
 import { exifr, photoBytes, toneBuffer } from '../helpers/survey.js';
 import { EAST_RAD, ORIGIN, START_MS, placeAt } from '../helpers/journey.js';
+import { createTestApp } from '../helpers/test-app.js';
 
 const AWKWARD_TEXT = 'Café "El Río" <b>&amp;</b> 🚲\n\tsecond line';
+
+test('a search leads with the names that begin as typed, and then finds by tag', async () => {
+  const { t } = (await createTestApp()).services.language.i18n;
+  const choices = orderChoices(['steps'], []);
+  const find = (query) => searchChoices(t, choices, query).map((it) => it.value ?? it.preset);
+  assert.deepEqual(find('ba').slice(0, 3), ['cycleBarrier', 'bakery', 'gate']);
+  assert.deepEqual(searchChoices(t, choices, ''), choices);
+});
 
 test('every preset has an icon', () => {
   assert.deepEqual(

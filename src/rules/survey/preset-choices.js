@@ -23,14 +23,20 @@ export const orderChoices = (recentIds, ownPresets) => {
 export const valueChoices = (choice) =>
   ((!choice.value && PRESETS[choice.preset]?.values) || []).map((value) => ({ ...choice, value }));
 
-/** Finds by name or by tag. "Bakery" finds that kind of shop, and "shop" finds Shop alone. */
+/**
+ * Finds by name or by tag. "Bakery" finds that kind of shop, and "shop" finds Shop alone. Names
+ * whose words begin as typed come first.
+ */
 export const searchChoices = (t, choices, query) => {
   const words = foldText(query).split(/\s+/);
   const isMatch = (choice) => {
     const text = foldText(`${presetName(t, choice)} ${writeTags(markerTags(choice))}`);
     return words.every((word) => text.includes(word));
   };
-  return choices.flatMap((choice) =>
+  const beginsAsTyped = (choice) =>
+    words.every((word) => ` ${foldText(presetName(t, choice))}`.includes(` ${word}`));
+  const found = choices.flatMap((choice) =>
     isMatch(choice) ? [choice] : valueChoices(choice).filter(isMatch),
   );
+  return [...new Set([...found.filter(beginsAsTyped), ...found])];
 };
