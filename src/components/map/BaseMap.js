@@ -31,7 +31,7 @@ const stack = (layers, firstLabelId) => [
  *
  * The scale and credit sit bottom left, and a note on a style that is not showing top left. `inset`
  * (`{ top, right, bottom, left }`) keeps both clear of a screen's cards; a screen that lays them
- * out itself passes `renderChrome({ notice, credit })`, and gets that note as a Banner's props.
+ * out itself passes `renderChrome({ notice, credit })`, and gets it in full, as a Banner's props.
  */
 const BaseMap = ({
   overlays,
@@ -65,7 +65,7 @@ const BaseMap = ({
     .join();
   const images = useMemo(() => imagesNamed(imageNames.split(',')), [imageNames]);
 
-  const { notice } = baseStyle;
+  const { notice, briefNote } = baseStyle;
   const credit = (
     <View style={styles.credit}>
       <MapServerNote mapStyle={baseStyle.mapStyle} view={view} />
@@ -99,7 +99,7 @@ const BaseMap = ({
       {renderChrome?.({ notice, credit }) ?? (
         <View style={[styles.chrome, inset]}>
           <View style={styles.notice}>
-            {notice && <MapNote icon={notice.icon} text={notice.message} />}
+            {briefNote && <MapNote icon="map-outline" text={briefNote} />}
           </View>
           {credit}
         </View>

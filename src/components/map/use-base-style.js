@@ -41,15 +41,17 @@ export const useBaseStyle = () => {
     setAttempt((now) => (now.status === 'loading' ? { ...now, status: outcome } : now));
 
   const problem = ['failed', 'missingKey'].includes(status) ? status : null;
+  const name = t(`map.styles.names.${styleId}`);
   return {
     // The first credit is OpenStreetMap's, whose public points may still be drawn.
     credits: problem ? credits.slice(0, 1) : credits,
     notice: problem && {
       icon: 'map-outline',
-      message: t(`map.styleProblems.${problem}`, { name: t(`map.styles.names.${styleId}`) }),
+      message: t(`map.styleProblems.${problem}`, { name }),
       actionLabel: problem === 'failed' && t('map.reloadStyle'),
       onAction: () => setAttempt({ styleId, status: 'loading' }),
     },
+    briefNote: problem && t('map.styleProblems.brief', { name }),
     mapStyle: problem ? PLAIN_STYLE : style,
     onLoad: () => settle('loaded'),
     onError: () => settle('failed'),

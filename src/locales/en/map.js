@@ -8,6 +8,7 @@ export default {
   },
   ownTraces: { label: 'My traces', hint: 'Where you have been. Tap one to open it.' },
   styleProblems: {
+    brief: '{{name}} is not available.',
     failed: '{{name}} did not load, so the map is plain.',
     missingKey:
       '{{name}} is not available in this version, so the map is plain. Choose another style.',

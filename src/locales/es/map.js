@@ -11,6 +11,7 @@ export default {
     hint: 'Muestra por dónde has ido. Toca una línea para abrirla.',
   },
   styleProblems: {
+    brief: '{{name}} no está disponible.',
     failed: '{{name}} no se ha cargado, así que el mapa está en blanco.',
     missingKey:
       '{{name}} no está disponible en esta versión, así que el mapa está en blanco. Elige otro estilo.',
