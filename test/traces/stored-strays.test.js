@@ -118,6 +118,36 @@ test('a trace that never enters a zone loses its strays there, and keeps a lone 
   assert.deepEqual([withheld.pointCount, withheld.zones[0].name], [1, 'Home']);
 });
 
+/** Of fixes at home that move north in even steps, stay a while and then fall back. */
+const publishedCountOf = async ({ stepCount, everyS, stepM = 900 / stepCount, ...fields }) => {
+  const { services } = await createTestApp();
+  const zone = await services.preferences.saveZone({ name: 'Home', ...ORIGIN, radiusM: 50 });
+  const way = Array.from({ length: stepCount + 5 }, (_, step) => Math.min(step, stepCount) * stepM);
+  const fixes = [0, 0, ...way, 0, 0].map((northM, index) =>
+    fixAt(everyS * index, northM, { eastM: 9 * Math.sin(2 * index), accuracyM: 25, ...fields }),
+  );
+  const trace = await storeTrace(services, recordedInZone(fixes, zone));
+  return (await services.publishing.plan(trace)).pointCount;
+};
+
+test('a stray that glides out of a zone is not published', async () => {
+  for (const [stepCount, everyS] of [
+    [3, 1],
+    [30, 1],
+    [4, 20],
+    [10, 20],
+  ]) {
+    assert.equal(await publishedCountOf({ stepCount, everyS }), 0, `${stepCount}, ${everyS} s`);
+  }
+});
+
+test('the same way is published if it has a speed, good fixes, a walk’s pace or no end nearby', async () => {
+  const drive = { stepCount: 4, everyS: 20 };
+  for (const sign of [{ speedMs: 11 }, { accuracyM: 8 }, { stepCount: 30 }, { stepM: 1000 }]) {
+    assert.ok((await publishedCountOf({ ...drive, ...sign })) >= 3, JSON.stringify(sign));
+  }
+});
+
 test('the last steps of a walk out of a zone, and the first of one into it, are no strays', async () => {
   const { services } = await createTestApp();
   const zone = { name: 'Home', ...ORIGIN, radiusM: 100, hasPublishingCircle: false };

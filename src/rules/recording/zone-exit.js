@@ -5,7 +5,7 @@ import { createTrail, driftRadiusM, reportsWalking } from './trail.js';
 /** Strays that claim a good accuracy are hundreds of metres off, so this leaves a wide margin. */
 export const STRAY_REACH_M = 3000;
 /** Strays come from Wi-Fi and masts. It takes satellites to be this accurate. */
-const SATELLITE_ACCURACY_M = 10;
+export const SATELLITE_ACCURACY_M = 10;
 /** Scattered strays can line up by chance over one drift radius, but not over two. */
 const CONFIRMING_RADII = 2;
 /** Fixes that stay outside for this long may be believed although they go nowhere. */

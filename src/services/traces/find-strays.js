@@ -1,7 +1,8 @@
+import { createGlideGauge, mayBeGliding } from '../../rules/recording/glides.js';
 import { createTrail } from '../../rules/recording/trail.js';
 import { STRAY_REACH_M } from '../../rules/recording/zone-exit.js';
 import { rangeLength, wholeRange } from '../../rules/track/ranges.js';
-import { circlesWithin, createZoneFinder } from '../../rules/zones.js';
+import { circlesWithin, createZoneFinder, isInside } from '../../rules/zones.js';
 import { selectPoints } from '../storage/point-table.js';
 import { visitStretches } from './visit-stretches.js';
 
@@ -63,15 +64,22 @@ const createPager = (storage, trace) => {
   };
 };
 
-const showsTravel = async (pagesOf, { segment, fromSeq, toSeq }, besideCount) => {
+const showsTravel = async (pagesOf, { segment, fromSeq, toSeq, reach }, besideCount) => {
   const follow = createTrail();
+  const outlastsGlide = createGlideGauge();
   let endMs = null;
+  let hasTravelled = false;
+  let isNoGlide = false;
   for await (const points of pagesOf(fromSeq - besideCount, toSeq + besideCount)) {
     for (const point of points) {
       if (point.segment !== segment) continue;
       if (point.seq <= toSeq) endMs = point.timeMs;
       const travel = follow(point);
-      if (travel && point.seq >= fromSeq && travel.sinceMs <= endMs) return true;
+      const isOwn = point.seq >= fromSeq && point.seq <= toSeq;
+      hasTravelled ||= point.seq >= fromSeq && travel !== null && travel.sinceMs <= endMs;
+      isNoGlide ||=
+        (isOwn && !(mayBeGliding(point) && isInside(reach, point))) || outlastsGlide(point);
+      if (hasTravelled && isNoGlide) return true;
     }
   }
   return false;
@@ -97,9 +105,9 @@ export const findStrays = async (storage, trace, ranges, circles) => {
   const pagesOf = createPager(storage, trace);
   const strays = [];
   for (const range of ranges) {
-    for (const { reach, ...piece } of await findPieces(storage, trace, range, reaches)) {
+    for (const piece of await findPieces(storage, trace, range, reaches)) {
       if (!(await isStray(pagesOf, piece))) continue;
-      strays.push({ fromSeq: piece.fromSeq, toSeq: piece.toSeq, circle: reach.circle });
+      strays.push({ fromSeq: piece.fromSeq, toSeq: piece.toSeq, circle: piece.reach.circle });
     }
   }
   return strays;
