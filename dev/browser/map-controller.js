@@ -9,7 +9,7 @@ const FIRST_ZOOM = 14;
 const MAX_ZOOM = 19;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
-/** Every mounted map, oldest first, as `{ map, read() }`. */
+/** Every mounted map, oldest first, as `{ map, hasLoaded, read() }`. */
 export const openMaps = new Set();
 
 const viewOf = (map) => {
@@ -50,7 +50,7 @@ const createMap = (container) => {
 export const createMapController = (container, emit) => {
   const map = createMap(container);
   const overlays = createOverlays(map);
-  const handle = { map, read: () => ({ ...overlays.read(), view: viewOf(map) }) };
+  const handle = { map, hasLoaded: false, read: () => ({ ...overlays.read(), view: viewOf(map) }) };
   let wanted = { sources: {}, layers: [] };
   let isStyleReady = false;
   let heldCamera = null;
@@ -62,6 +62,7 @@ export const createMapController = (container, emit) => {
   };
   const gestures = watchGestures(map, { emit, onRelease: () => setCamera(heldCamera) });
 
+  map.once('load', () => (handle.hasLoaded = true));
   map.on('dragstart', () => setCamera(null));
   map.on('moveend', () => emit('onViewChange', viewOf(map)));
   map.once('style.load', () => emit('onViewChange', viewOf(map)));

@@ -1,7 +1,7 @@
 const LONG_PRESS_MS = 800;
 
 /** The map that is on screen. Each call waits until there is one. */
-export const createMapHandle = (page) => {
+export const createMapHandle = (page, { hasBlankMaps }) => {
   const inspect = async (read, argument) => {
     const visible = await page.waitForFunction(() =>
       [...window.treadline.openMaps].findLast(({ map }) => map.getCanvas().checkVisibility()),
@@ -28,13 +28,19 @@ export const createMapHandle = (page) => {
       return { x: left + x, y: top + y };
     }, place);
 
-  /** Resolves once every map on screen is still and fully drawn. */
-  const settle = () =>
-    page.waitForFunction(() =>
-      [...window.treadline.openMaps].every(
-        ({ map }) => !map.getCanvas().checkVisibility() || (map.loaded() && !map.isMoving()),
-      ),
+  /** Resolves once every map on screen is still and, unless maps are blank, has all its tiles. */
+  const settle = async () => {
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.waitForFunction(
+      (isBlank) =>
+        [...window.treadline.openMaps]
+          .filter(({ map }) => map.getCanvas().checkVisibility())
+          .every(
+            ({ map, hasLoaded }) => !map.isMoving() && ((isBlank && hasLoaded) || map.loaded()),
+          ),
+      hasBlankMaps,
     );
+  };
 
   // The app may be about to move the camera of a map that has only just appeared.
   const whenReadyForGesture = () => inspect(() => {}).then(settle);

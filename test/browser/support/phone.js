@@ -30,7 +30,7 @@ export const answerLoginPopup = async (button, choice) => {
   await Promise.all([popup.waitForEvent('close'), answer.click()]);
 };
 
-const createHandle = (page) => {
+const createHandle = (page, { hasBlankMaps }) => {
   const whenStarted = () => page.waitForFunction(() => Boolean(window.treadline));
 
   const runOn = async (part, work, argument) => {
@@ -68,7 +68,7 @@ const createHandle = (page) => {
       { points: JSON.stringify(points ?? townPoints({ seed, lengthM, startMs })), fields },
     );
 
-  const map = createMapHandle(page);
+  const map = createMapHandle(page, { hasBlankMaps });
 
   const screenshot = async (name, folder = SCREENSHOT_FOLDER) => {
     await map.settle();
@@ -124,7 +124,7 @@ export const openPhone = async (
   );
   await page.addInitScript(paceTaps);
   if (hasBlankMaps) await page.addInitScript(skipMapPainting);
-  const phone = createHandle(page);
+  const phone = createHandle(page, { hasBlankMaps });
   await page.goto(appUrl + PATHS.phone);
   await phone.whenStarted().catch((cause) => {
     throw new Error(`The app did not start.\n${problems.consoleProblems().join('\n')}`, { cause });
