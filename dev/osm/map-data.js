@@ -1,3 +1,4 @@
+import { toPlace } from '../../src/rules/geo.js';
 import { surveyTown } from '../town/features.js';
 import { readBbox } from './bbox.js';
 import { Refusal } from './refusal.js';
@@ -29,7 +30,7 @@ const listTownWays = () =>
     .filter(({ properties }) => properties.layer in TAGS_OF_LAYER)
     .map(({ properties, geometry: { type, coordinates } }) =>
       createWay(
-        (type === 'Polygon' ? coordinates[0] : coordinates).map(([lon, lat]) => ({ lat, lon })),
+        (type === 'Polygon' ? coordinates[0] : coordinates).map(toPlace),
         TAGS_OF_LAYER[properties.layer](properties),
       ),
     ));

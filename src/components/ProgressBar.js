@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii, space } from '../config/theme.js';
 import { themedStyles } from '../context/ThemeContext.js';
+import { clamp } from '../rules/clamp.js';
 import AppText from './AppText.js';
 
 /** How far a job has come, from 0 to 1, under its label and percentage. */
 const ProgressBar = ({ label, fraction }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const percent = Math.round(100 * Math.min(1, Math.max(0, fraction || 0)));
+  const percent = Math.round(100 * clamp(fraction || 0, 0, 1));
   return (
     <View
       accessible

@@ -31,9 +31,7 @@ const Stepper = ({ label, valueText, value, onChange, ...steps }) => {
 };
 
 const useStyles = themedStyles((colors) => ({
-  stepper: {
-    ...fieldBox(colors),
-  },
+  stepper: fieldBox(colors),
   value: { minWidth: 62, fontVariant: ['tabular-nums'] },
 }));
 

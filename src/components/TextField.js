@@ -70,9 +70,7 @@ const TextField = ({
 
 const useStyles = themedStyles((colors) => ({
   field: { gap: 6 },
-  box: {
-    ...fieldBox(colors),
-  },
+  box: fieldBox(colors),
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },
   icon: { marginLeft: 12 },

@@ -1,5 +1,6 @@
 // Where a trace starts and ends is where its owner lives, works or visits.
 import { METRES_PER_DEGREE, distanceM } from './geo.js';
+import { groupBy } from './group-by.js';
 import { publishingCircle } from './publishing-circle.js';
 import { createZoneFinder } from './zones.js';
 
@@ -48,11 +49,11 @@ const bandOf = ({ place }) => Math.floor((place.lat * METRES_PER_DEGREE) / SAME_
 
 /** Gives a function that yields those of `ends` at an end's place, without looking at them all. */
 const indexEnds = (ends) => {
-  const bands = {};
-  for (const end of ends) (bands[bandOf(end)] ??= []).push(end);
+  const bands = groupBy(ends, bandOf);
   return function* (end) {
     for (const step of [0, -1, 1]) {
-      for (const other of bands[bandOf(end) + step] ?? []) if (isSamePlace(end, other)) yield other;
+      const band = bands.get(bandOf(end) + step) ?? [];
+      for (const other of band) if (isSamePlace(end, other)) yield other;
     }
   };
 };

@@ -1,4 +1,5 @@
 import { AppError } from './app-error.js';
+import { clamp } from './clamp.js';
 
 const PLAIN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 const THOUSANDS_OR_DECIMALS = /^[-+]?[1-9]\d{0,2}[.,]\d{3}$/;
@@ -36,5 +37,5 @@ export const parseTypedAmount = (typed, { min, max, symbol }) => {
 /** The next multiple of `step` above (1) or below (-1) a value, within the limits. */
 export const stepFrom = (value, direction, { min, max, step = 1 }) => {
   const stepCount = direction > 0 ? Math.floor(value / step) + 1 : Math.ceil(value / step) - 1;
-  return Math.min(max, Math.max(min, stepCount * step));
+  return clamp(stepCount * step, min, max);
 };

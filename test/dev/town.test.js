@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { drawTown } from '../../dev/town/features.js';
 import { legsOf } from '../../dev/town/plane.js';
 import { routeThroughTown, TOWN_CENTER } from '../../dev/town/town.js';
-import { distanceM, distanceToLegM } from '../../src/rules/geo.js';
+import { distanceM, distanceToLegM, toPlace } from '../../src/rules/geo.js';
 
 test('a seed always gives the same route, of the length asked for', () => {
   const route = routeThroughTown(7, 2000);
@@ -16,7 +16,7 @@ test('a seed always gives the same route, of the length asked for', () => {
 test('routes keep to the streets that the map draws', () => {
   const streets = drawTown()
     .features.filter(({ properties }) => properties.layer === 'way')
-    .flatMap(({ geometry }) => legsOf(geometry.coordinates.map(([lon, lat]) => ({ lat, lon }))));
+    .flatMap(({ geometry }) => legsOf(geometry.coordinates.map(toPlace)));
   for (const place of [1, 2, 3].flatMap((seed) => routeThroughTown(seed, 1000))) {
     const nearby = streets.filter(([from]) => Math.abs(from.lat - place.lat) < 0.001);
     assert.ok(nearby.some((leg) => distanceToLegM(place, ...leg) < 1));

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createRandom } from '../../dev/seeded-random.js';
-import { circleBounds, distanceM, distanceToLegM } from '../../src/rules/geo.js';
+import { circleBounds, distanceM, distanceToLegM, toPlace } from '../../src/rules/geo.js';
 import { wholeRange } from '../../src/rules/track/ranges.js';
 import { figuresOf, summarize } from '../../src/rules/track/summary.js';
 import { metresPerPixel, snapView } from '../../src/rules/track/view.js';
@@ -53,9 +53,7 @@ test('the overview is short, and has a line for each segment', async () => {
 test('zoomed in, the line passes through every point in view', async () => {
   const centre = POINTS[12_345];
   const view = snapView({ bounds: circleBounds({ ...centre, radiusM: 60 }), zoom: 19 });
-  const vertices = (await review.readLine(trace, [wholeRange(trace)], view))
-    .flat()
-    .map(([lon, lat]) => ({ lat, lon }));
+  const vertices = (await review.readLine(trace, [wholeRange(trace)], view)).flat().map(toPlace);
   const inView = POINTS.filter((point) => distanceM(centre, point) < 60);
   assert.ok(inView.length > 10 && vertices.length < 4000);
   for (const point of inView) {

@@ -3,6 +3,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { roundDegrees } from '../track/stored-points.js';
+import { groupBy } from '../group-by.js';
 
 /**
  * @typedef {object} ImportOrigin What is kept of a trace's file until it has been looked for online.
@@ -34,12 +35,8 @@ export const originOf = (fileName, starts) => ({ fileName, starts: starts.map(ha
 
 /** Gives a function that finds, among the user's traces online, the one that holds an import. */
 export const createOnlineMatcher = (onlineTraces) => {
-  const tracesOfStart = new Map();
-  for (const online of onlineTraces) {
-    const start = online.firstPoint && hashPosition(online.firstPoint);
-    if (!tracesOfStart.has(start)) tracesOfStart.set(start, []);
-    tracesOfStart.get(start).push(online);
-  }
+  const startOf = ({ firstPoint }) => firstPoint && hashPosition(firstPoint);
+  const tracesOfStart = groupBy(onlineTraces, startOf);
 
   return ({ importOrigin: origin, startedAt }) => {
     const name = comparableName(origin.fileName);

@@ -1,5 +1,7 @@
 import Flatbush from 'flatbush';
+import { clamp } from '../clamp.js';
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '../geo.js';
+import { groupBy } from '../group-by.js';
 
 /** Flat geometry: it is good to a few centimetres at the distances that matter here. */
 const distanceToEdgeM = (place, { from, to }, metresEast) => {
@@ -8,7 +10,7 @@ const distanceToEdgeM = (place, { from, to }, metresEast) => {
   const edgeX = (to.lon - from.lon) * metresEast;
   const edgeY = (to.lat - from.lat) * METRES_PER_DEGREE;
   const along = (x * edgeX + y * edgeY) / (edgeX * edgeX + edgeY * edgeY || 1);
-  const nearest = Math.min(1, Math.max(0, along));
+  const nearest = clamp(along, 0, 1);
   return Math.sqrt((x - nearest * edgeX) ** 2 + (y - nearest * edgeY) ** 2);
 };
 
@@ -38,10 +40,8 @@ const edgesOf = (ways) => {
 };
 
 const areasOf = (ways) => {
-  const outlines = new Map();
-  for (const way of ways) {
-    if (way.area) outlines.set(way.area.id, [...(outlines.get(way.area.id) ?? []), way]);
-  }
+  const areaWays = ways.filter(({ area }) => area);
+  const outlines = groupBy(areaWays, ({ area }) => area.id);
   return [...outlines.values()].map((outline) => {
     const corner = (pick) =>
       outline

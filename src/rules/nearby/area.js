@@ -1,4 +1,5 @@
 import { MAX_NEARBY_SPAN_DEG, SPAN_ROUNDING_DEG } from '@treadline/contract/nearby.js';
+import { clamp } from '../clamp.js';
 import { wrapLon } from '../geo.js';
 
 // The grid is worked out in whole cells, so that equal boxes are equal to the last digit.
@@ -66,7 +67,7 @@ export const areaForView = ([west, south, east, north]) => {
 
   const step = chooseStep(span);
   const lons = snapAxis(across, step);
-  const lats = snapAxis(up, step).map((edge) => Math.max(-POLE_CELLS, Math.min(POLE_CELLS, edge)));
+  const lats = snapAxis(up, step).map((edge) => clamp(edge, -POLE_CELLS, POLE_CELLS));
   const toBounds = ([left, right], [bottom, top]) => [left, bottom, right, top].map(toDegrees);
   const boxes = splitAtAntimeridian(lons).map((columns) => toBounds(columns, lats));
   return { key: boxes.join(' '), bounds: toBounds(lons, lats), boxes };

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp.js';
 import { distanceM } from '../geo.js';
 
 const DRIFT_RADIUS = { accuracies: 5, minM: 15, maxM: 100 };
@@ -22,7 +23,7 @@ const REMEMBERED_STEPS = 64;
 /** How far the fixes of a receiver that lies still may wander. */
 export const driftRadiusM = (accuracyM) => {
   const { accuracies, minM, maxM } = DRIFT_RADIUS;
-  return Math.min(maxM, Math.max(minM, accuracies * (accuracyM || ASSUMED_ACCURACY_M)));
+  return clamp(accuracies * (accuracyM || ASSUMED_ACCURACY_M), minM, maxM);
 };
 
 const driftMps = ({ accuracyM }) => DRIFT_MPS_PER_ACCURACY_M * (accuracyM || ASSUMED_ACCURACY_M);

@@ -1,3 +1,5 @@
+import { clamp } from '../clamp.js';
+
 const SMOOTHING_SPAN_MS = 30_000;
 const MIN_SMOOTHING_WEIGHT = 0.2;
 /** A turn is a hill only if it is larger than the altitude's wandering, at best 3 m either way. */
@@ -50,7 +52,7 @@ export const nextClimb = (climb, ele, elapsedMs, eleAccuracyM) => {
   ) {
     return { ...climb, isDoubting: true };
   }
-  const weight = Math.min(1, Math.max(MIN_SMOOTHING_WEIGHT, elapsedMs / SMOOTHING_SPAN_MS));
+  const weight = clamp(elapsedMs / SMOOTHING_SPAN_MS, MIN_SMOOTHING_WEIGHT, 1);
   const onceM = climb.onceM + weight * (ele - climb.onceM);
   const twiceM = climb.twiceM + weight * (onceM - climb.twiceM);
   const noiseM = Math.max(ownNoiseM, climb.noiseM + weight * (ownNoiseM - climb.noiseM));

@@ -9,6 +9,7 @@ import { space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { themedStyles, useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
+import { groupBy } from '../../rules/group-by.js';
 import { describeFlaw, LEFT_OUT_COUNTS } from '../../rules/import/result.js';
 
 const FIRST_NAME_COUNT = 6;
@@ -32,24 +33,17 @@ const Part = ({ icon, tone = 'accent', title, children }) => {
   );
 };
 
-const groupByReason = (entries) => {
-  const namesOf = new Map();
-  for (const { name, reason } of entries) {
-    namesOf.set(reason, [...(namesOf.get(reason) ?? []), name]);
-  }
-  return [...namesOf];
-};
-
 /** Names every item, and gives each reason once. A zip can hold thousands, so they come in pages. */
 const NamesPart = ({ items, describe, ...partProps }) => {
   const { t } = useTranslation();
   const [shownCount, setShownCount] = useState(FIRST_NAME_COUNT);
   if (items.length === 0) return null;
+  const groups = groupBy(items.slice(0, shownCount).map(describe), ({ reason }) => reason);
   return (
     <Part {...partProps}>
-      {groupByReason(items.slice(0, shownCount).map(describe)).map(([reason, names]) => (
+      {[...groups].map(([reason, entries]) => (
         <View key={reason}>
-          <AppText variant="label">{names.join(', ')}</AppText>
+          <AppText variant="label">{entries.map(({ name }) => name).join(', ')}</AppText>
           <Line>{reason}</Line>
         </View>
       ))}

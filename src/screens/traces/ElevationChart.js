@@ -5,6 +5,7 @@ import { space } from '../../config/theme.js';
 import { useFormat, useServices } from '../../context/ServicesContext.js';
 import { useColors } from '../../context/ThemeContext.js';
 import { describeError } from '../../rules/app-error.js';
+import { clamp } from '../../rules/clamp.js';
 import { elevationExtent, samplesWithin } from '../../rules/track/drawing.js';
 import { keptRanges } from '../../rules/track/ranges.js';
 import ElevationPlot from './ElevationPlot.js';
@@ -54,7 +55,7 @@ const ElevationChart = ({ trace, picked, onPick, height }) => {
   const handleStep = ({ nativeEvent }) => {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
     const next = index + direction * Math.ceil(kept.length / SCREEN_READER_STEPS);
-    onPick(kept[Math.min(kept.length - 1, Math.max(0, next))]);
+    onPick(kept[clamp(next, 0, kept.length - 1)]);
   };
 
   const sliderProps = onPick && {

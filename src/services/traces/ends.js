@@ -1,6 +1,7 @@
 import { AppError } from '../../rules/app-error.js';
 import { HIDDEN_BEYOND_M, exposedEnds, randomHiddenLengthM } from '../../rules/ends.js';
 import { distanceM } from '../../rules/geo.js';
+import { groupBy } from '../../rules/group-by.js';
 import { intersectRanges } from '../../rules/track/range-sets.js';
 import { MIN_TRACE_POINTS, keptRanges, totalLength, wholeRange } from '../../rules/track/ranges.js';
 import { selectPoints } from '../storage/point-table.js';
@@ -78,11 +79,10 @@ export const createEnds = ({ ownerId, storage, preferences, traces }) => {
     findExposed,
     /** @returns {Promise<EndsTrim[]>} One for each trace with an exposed end. Nothing changes yet. */
     planHiding: async (traceIds) => {
-      const exposedOf = {};
-      for (const end of await findExposed(traceIds)) (exposedOf[end.traceId] ??= []).push(end);
+      const exposedOf = groupBy(await findExposed(traceIds), ({ traceId }) => traceId);
       const trims = [];
       for (const traceId of traceIds) {
-        const ends = exposedOf[traceId];
+        const ends = exposedOf.get(traceId);
         if (ends) trims.push(await planOne(await traces.get(traceId), ends));
       }
       return trims;
